@@ -1,0 +1,27 @@
+import { DAY_MS } from './dates.js';
+
+export const ROLES = ['retailer', 'distributor'];
+
+export const CONNECTION_STATUSES = ['pending', 'accepted', 'rejected', 'disconnected'];
+
+export const REQUESTS_PER_DAY = 5;
+
+const MOVES = {
+  retailer: { pending: ['disconnected'], accepted: ['disconnected'] },
+  distributor: { pending: ['accepted', 'rejected'], accepted: ['disconnected'], rejected: ['accepted'] },
+};
+
+/** Until this instant (milliseconds) a rejection can be taken back, and the shop cannot ask again. */
+export const rejectionEndsAt = (connection) => Date.parse(connection.decidedAt) + DAY_MS;
+
+export function mayMoveConnection(role, connection, to, now) {
+  if (connection.status === 'rejected' && now >= rejectionEndsAt(connection)) return false;
+  return MOVES[role][connection.status]?.includes(to) ?? false;
+}
+
+/** The error code that a new request would meet, or null when the shop may ask. */
+export function requestObstacle(connection, now) {
+  if (connection?.status === 'pending' || connection?.status === 'accepted') return 'already_requested';
+  if (connection?.status === 'rejected' && now < rejectionEndsAt(connection)) return 'too_soon';
+  return null;
+}

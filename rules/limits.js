@@ -1,0 +1,18 @@
+export const LIMITS = Object.freeze({
+  bodyBytes: 1024 * 1024,
+  linesPerOrder: 200,
+  quantity: 999,
+  daysAhead: 14,
+  itemName: 40,
+  businessName: 80,
+  area: 80,
+  email: 254,
+  longText: 500,
+  price: 100_000_000,
+  passwordMin: 8,
+  passwordMax: 200,
+  smsCodeDigits: 6,
+  ordersPerMove: 5000,
+  pageSize: 500,
+  listedDates: 366,
+});

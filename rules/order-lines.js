@@ -1,0 +1,57 @@
+import { LIMITS } from './limits.js';
+import { withAsciiDigits, withoutInvisibleMarks } from './text.js';
+
+export const UNITS = ['L', 'ml-pack', 'crate', 'kg'];
+
+export const unitLabel = (unit) => (unit === 'ml-pack' ? 'pack' : unit);
+
+export const totalOf = (lines) => lines.reduce((sum, line) => sum + line.unitPrice * line.quantity, 0);
+
+export const indexItems = (items) => new Map(items.map((item) => [item.id, item]));
+
+/** Why these `{ itemId, quantity }` lines make no order, or null when they do. */
+export function linesProblem(lines) {
+  const wanted = lines.filter((line) => line.quantity > 0);
+  if (new Set(lines.map((line) => line.itemId)).size < lines.length) return 'An item is listed twice';
+  if (wanted.length === 0) return 'Add at least one item';
+  if (wanted.length > LIMITS.linesPerOrder) return `An order can have ${LIMITS.linesPerOrder} items at most`;
+  return null;
+}
+
+/**
+ * Prices the wanted lines from a catalogue (see `indexItems`), dropping quantities of 0.
+ * A line agreed in another unit is unavailable: 12 litres never become 12 crates.
+ */
+export function priceLines(wanted, itemsById) {
+  const lines = [];
+  const unavailable = [];
+  for (const line of wanted) {
+    if (line.quantity === 0) continue;
+    const item = itemsById.get(line.itemId);
+    if (item?.active && (line.unit ?? item.unit) === item.unit) {
+      const { id: itemId, name, unit, price: unitPrice } = item;
+      lines.push({ itemId, name, unit, unitPrice, quantity: line.quantity });
+    } else {
+      unavailable.push(line);
+    }
+  }
+  return { lines, unavailable, total: totalOf(lines) };
+}
+
+/** What a request carries of each line: the server supplies names and prices. */
+export const requestedLines = (lines) =>
+  lines.map(({ itemId, quantity, unit }) => ({ itemId, quantity, unit }));
+
+/** "10 Toned milk, 24 Full cream, +1" */
+export function linesSummary(lines, mostNamed = lines.length) {
+  const named = lines.slice(0, mostNamed).map((line) => `${line.quantity} ${line.name}`);
+  return (lines.length > mostNamed ? [...named, `+${lines.length - mostNamed}`] : named).join(', ');
+}
+
+/** Reads a typed quantity: `{ value }`, or `{ problem }` fit to show. Nothing typed is 0. */
+export function readQuantity(text) {
+  const digits = withAsciiDigits(withoutInvisibleMarks(text)).trim();
+  if (!/^\d*$/.test(digits)) return { problem: 'Use whole numbers only' };
+  const value = Number(digits);
+  return value > LIMITS.quantity ? { problem: `${LIMITS.quantity} is the most per item` } : { value };
+}

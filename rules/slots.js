@@ -1,0 +1,68 @@
+import { DAY_MS, dateAfter } from './dates.js';
+
+export const SLOTS = ['morning', 'evening'];
+
+export const DEFAULT_HOURS = Object.freeze({
+  morning: { daysBefore: 0, time: '06:00' },
+  evening: { daysBefore: 0, time: '24:00' },
+});
+
+const EARLIEST_TIME_ON_DAY_BEFORE = '12:00';
+
+export const CLOSING_TIME_PATTERN = /^(?:(?:[01]\d|2[0-3]):[0-5]\d|24:00)$/;
+
+/** Why a distributor may not close the slot at that time, or null when they may. */
+export function closingProblem(slot, { daysBefore, time }) {
+  if (daysBefore === 1 && time < EARLIEST_TIME_ON_DAY_BEFORE) {
+    return `Orders can close no earlier than ${EARLIEST_TIME_ON_DAY_BEFORE} on the day before`;
+  }
+  if (daysBefore === 0 && time > DEFAULT_HOURS[slot].time) {
+    return `The ${slot} slot closes by ${DEFAULT_HOURS[slot].time} at the latest`;
+  }
+  return null;
+}
+
+/** A calendar's day, with each slot open or not at the instant `now` (milliseconds). */
+export function dayAt(day, now) {
+  const slotAt = ({ closesAt }) => ({ open: !day.closed && now < Date.parse(closesAt), closesAt });
+  return { ...day, morning: slotAt(day.morning), evening: slotAt(day.evening) };
+}
+
+// The phone has no zone rules, so a guessed day may be an hour out. The server still decides.
+function guessNextDay(day, closedDates) {
+  const dayLater = (instant) => new Date(Date.parse(instant) + DAY_MS).toISOString();
+  const date = dateAfter(day.date, 1);
+  return {
+    date,
+    closed: closedDates.includes(date),
+    endsAt: dayLater(day.endsAt),
+    morning: { closesAt: dayLater(day.morning.closesAt) },
+    evening: { closesAt: dayLater(day.evening.closesAt) },
+  };
+}
+
+/** A calendar fetched earlier, moved on to the instant `now` (milliseconds). */
+export function calendarAt(calendar, now) {
+  const days = [...calendar.days];
+  while (Date.parse(days[0].endsAt) <= now) {
+    days.push(guessNextDay(days.at(-1), calendar.closedDates));
+    days.shift();
+  }
+  return {
+    ...calendar,
+    now: new Date(now).toISOString(),
+    today: days[0].date,
+    days: days.map((day) => dayAt(day, now)),
+  };
+}
+
+/** The next instant (milliseconds) at which a slot closes or the date turns. */
+export function nextCalendarChange(calendar) {
+  const now = Date.parse(calendar.now);
+  const instants = calendar.days.flatMap((day) => [day.endsAt, day.morning.closesAt, day.evening.closesAt]);
+  return Math.min(...instants.map(Date.parse).filter((instant) => instant > now));
+}
+
+export const dayOf = (calendar, date) => calendar.days.find((day) => day.date === date);
+
+export const isSlotOpen = (calendar, date, slot) => dayOf(calendar, date)?.[slot].open ?? false;
