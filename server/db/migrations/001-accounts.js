@@ -1,0 +1,31 @@
+export async function up(db, { text }) {
+  await db.schema
+    .createTable('users')
+    .addColumn('uid', text, (column) => column.primaryKey())
+    .addColumn('email', text, (column) => column.unique())
+    .addColumn('passwordHash', text)
+    .addColumn('googleSub', text, (column) => column.unique())
+    .addColumn('signInPhone', text, (column) => column.unique())
+    .addColumn('role', text)
+    .addColumn('businessName', text)
+    .addColumn('phone', text)
+    .addColumn('area', text)
+    .addColumn('timeZone', text)
+    .addColumn('currency', text)
+    .addColumn('hours', text)
+    .addColumn('closedDates', text, (column) => column.notNull().defaultTo('[]'))
+    .addColumn('notificationsOn', 'integer', (column) => column.notNull().defaultTo(1))
+    .addColumn('createdAt', text, (column) => column.notNull())
+    .addColumn('deletedAt', text)
+    .execute();
+
+  await db.schema
+    .createTable('sessions')
+    .addColumn('id', text, (column) => column.primaryKey())
+    .addColumn('uid', text, (column) => column.notNull())
+    .addColumn('method', text, (column) => column.notNull())
+    .addColumn('createdAt', text, (column) => column.notNull())
+    .addColumn('usedAt', text, (column) => column.notNull())
+    .execute();
+  await db.schema.createIndex('sessionsByUser').on('sessions').column('uid').execute();
+}

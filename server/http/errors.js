@@ -1,0 +1,47 @@
+/** An answer of "no", with a message fit to show. Throwing one rolls its transaction back. */
+export class Refusal extends Error {
+  constructor(status, code, message, details = {}) {
+    super(message);
+    Object.assign(this, { status, code, details });
+  }
+}
+
+export const invalid = (field, message) => new Refusal(400, 'invalid', message, { field });
+
+export const unauthorized = (message = 'Please sign in again') => new Refusal(401, 'unauthorized', message);
+
+export const forbidden = (message) => new Refusal(403, 'forbidden', message);
+
+export const notFound = (thing) => new Refusal(404, 'not_found', `${thing} was not found`);
+
+export const conflict = (code, message, details) => new Refusal(409, code, message, details);
+
+export const unprocessable = (code, message, details) => new Refusal(422, code, message, details);
+
+export const rateLimited = (message, waitMs) =>
+  new Refusal(429, 'rate_limited', message, { retryAfter: Math.max(1, Math.ceil(waitMs / 1000)) });
+
+/** The value of a rule's `{ value }` or `{ problem }` reading. */
+export function accepted(field, { value, problem }) {
+  if (problem) throw invalid(field, problem);
+  return value;
+}
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.statusCode === 413) return new Refusal(413, 'too_large', 'This request is too large');
+  if (error.statusCode >= 400 && error.statusCode < 500)
+    return invalid('body', 'This request could not be read');
+  return null;
+}
+
+export function answerError(error, request, reply) {
+  let refusal = asRefusal(error);
+  if (!refusal) {
+    request.log.error({ err: error }, 'A request failed');
+    refusal = new Refusal(500, 'internal', 'Something went wrong on the server. Please try again');
+  }
+  const { status, code, message, details } = refusal;
+  if (details.retryAfter) reply.header('retry-after', details.retryAfter);
+  return reply.code(status).send({ error: { code, message, ...details } });
+}
