@@ -1,0 +1,91 @@
+import { fileURLToPath } from 'node:url';
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const inProject = (path) => fileURLToPath(new URL(path, import.meta.url));
+
+/** Files in `target` may not import from `from`. */
+const zone = (target, from, message) => ({ target, from, message });
+
+const inApp = (...folders) => folders.map((folder) => `mobile/src/${folder}`);
+const APP_WAY = 'Imports run one way: screens, hooks, store, services, rules.';
+
+const ZONES = [
+  zone('rules', ['server', 'mobile', 'scripts', 'e2e', 'bench'], 'Rules stand alone.'),
+  zone('server', ['mobile', 'e2e', 'bench'], 'The server shares only rules/ with the rest.'),
+  zone(['mobile/src', 'mobile/index.js'], 'server', 'The app reaches the server over HTTP only.'),
+  zone('mobile/src', 'rules/zoned-calendar.js', "Hermes lacks time zones: use the server's calendar."),
+  zone(inApp('components', 'hooks', 'store', 'services', 'constants'), inApp('screens'), APP_WAY),
+  zone(inApp('store', 'services', 'constants'), inApp('hooks', 'components'), APP_WAY),
+  zone(inApp('services', 'constants'), inApp('store'), APP_WAY),
+];
+
+const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+const HEAVY_BARRELS = {
+  regex: '^(@expo/vector-icons|@expo-google-fonts/[^/]+|date-fns(/locale)?|lodash|zod|@date-fns/tz)$',
+  message: 'This brings the whole library into the app. Import the one file that is needed.',
+};
+
+export default defineConfig([
+  globalIgnores(['web/', '**/.expo/', 'mobile/android/', 'mobile/ios/']),
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+  js.configs.recommended,
+
+  { files: ['mobile/**/*.{js,jsx}'], extends: [expo] },
+  {
+    ignores: ['mobile/**'],
+    plugins: { import: expo.find((part) => part.plugins?.import).plugins.import },
+    languageOptions: { globals: globals.nodeBuiltin },
+    rules: { 'import/extensions': ['error', 'ignorePackages'] },
+  },
+
+  {
+    files: ['**/*.{js,jsx}'],
+    languageOptions: { ecmaVersion: 'latest' },
+    settings: {
+      'import/ignore': ['node_modules[\\\\/]+@?react-native'],
+      'import/resolver': {
+        // Despite its name, this resolver needs no TypeScript: it knows aliases and packages' "exports".
+        typescript: { alias: { '@': [inProject('mobile/src')], '@rules': [inProject('rules')] } },
+      },
+    },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'no-var': 'error',
+      'object-shorthand': 'error',
+      'prefer-const': ['error', { destructuring: 'all' }],
+      'import/named': 'error',
+      'import/no-duplicates': 'error',
+      'import/no-unresolved': 'error',
+      'import/no-restricted-paths': ['error', { basePath: inProject('.'), zones: ZONES }],
+    },
+  },
+
+  { files: ['mobile/src/**', 'mobile/index.js'], rules: forbid(HEAVY_BARRELS) },
+  { files: ['mobile/*.js'], ignores: ['mobile/index.js'], languageOptions: { globals: globals.node } },
+  { files: ['mobile/test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+
+  // Functions given to page.evaluate run in the browser.
+  { files: ['e2e/**', 'scripts/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+
+  {
+    files: ['rules/*.js'],
+    rules: {
+      ...forbid(HEAVY_BARRELS, { regex: '^(node:|react)', message: 'Rules do no I/O and know no React.' }),
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Rules are given the time.' },
+      ],
+    },
+  },
+  { files: ['rules/zoned-calendar.js'], rules: forbid({ regex: '^(node:|react)' }) },
+  {
+    files: ['server/*/**/*.js'],
+    ignores: ['server/**/*routes.js', 'server/test/**'],
+    rules: forbid({ regex: 'routes\\.js$', message: 'Imports run one way: routes, logic, queries.' }),
+  },
+]);
