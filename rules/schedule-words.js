@@ -1,0 +1,54 @@
+import { dateLabel, nearDayName, shortWeekdayName } from './dates.js';
+import { listOf } from './text.js';
+
+/** Monday first, as weekdays are shown. */
+export const WEEK = [1, 2, 3, 4, 5, 6, 0];
+
+/** "Mon, Wed and Fri", "Mon to Sat" or "Every day" */
+export function weekdaysLabel(weekdays) {
+  const days = WEEK.filter((day) => weekdays.includes(day));
+  if (days.length === WEEK.length) return 'Every day';
+  const names = days.map(shortWeekdayName);
+  const isRun = WEEK.indexOf(days.at(-1)) - WEEK.indexOf(days[0]) === days.length - 1;
+  return isRun && days.length > 3 ? `${names[0]} to ${names.at(-1)}` : listOf(names);
+}
+
+/** "tomorrow, Thu 7 Jan" or "Sat 9 Jan", for the middle of a sentence. */
+export function spokenDate(date, today) {
+  const near = nearDayName(date, today);
+  return near ? `${near.toLowerCase()}, ${dateLabel(date)}` : dateLabel(date);
+}
+
+const MOST_NAMED = 3;
+
+function namesOf(lines) {
+  const names = lines.slice(0, MOST_NAMED).map((line) => line.name);
+  return listOf(lines.length > MOST_NAMED ? [...names, `${lines.length - MOST_NAMED} more`] : names);
+}
+
+const DROP_CAUSES = { inactive: 'not available', unit: 'now sold in another unit' };
+
+/** "Curd is not available. Toned milk is now sold in another unit" */
+export const droppedReason = (dropped) =>
+  Object.entries(DROP_CAUSES)
+    .map(([why, cause]) => [dropped.filter((line) => line.why === why), cause])
+    .filter(([lines]) => lines.length > 0)
+    .map(([lines, cause]) => `${namesOf(lines)} ${lines.length === 1 ? 'is' : 'are'} ${cause}`)
+    .join('. ');
+
+const STOP_REASONS = {
+  skipped: 'Skipped',
+  paused: 'Paused',
+  closed: 'The distributor is closed',
+  missed: 'Ordering closed before it could be placed',
+  disconnected: 'You are not connected to this distributor',
+};
+
+/** Why a repetition is stopped, replaced or smaller than agreed. Null when it runs as agreed. */
+export function repetitionReason({ state, dropped, order }) {
+  if (order?.status === 'cancelled' || order?.status === 'rejected') {
+    return `${state === 'replaced' ? 'Another order' : 'The order'} for this day was ${order.status}`;
+  }
+  if (state === 'replaced') return 'Another order takes its place';
+  return STOP_REASONS[state] ?? (dropped.length > 0 ? droppedReason(dropped) : null);
+}

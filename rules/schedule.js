@@ -1,0 +1,113 @@
+// What a standing order does on a date. The job, the preview and the dashboard all ask here.
+import { dateAfter, datesFrom, weekdayOf } from './dates.js';
+import { LIMITS } from './limits.js';
+import { priceLines } from './order-lines.js';
+import { isCountedOrder } from './order-status.js';
+import { dayOf } from './slots.js';
+
+const DAYS_SEARCHED_PAST_CALENDAR = 62;
+
+export const isPausedOn = ({ paused, resumeOn }, date) => paused && (!resumeOn || date < resumeOn);
+
+export const isOnSchedule = ({ weekdays, startsOn }, date) =>
+  date >= startsOn && weekdays.includes(weekdayOf(date));
+
+export const overrideOn = ({ overrides }, date) => overrides.find((override) => override.date === date);
+
+/** The day's wanted lines at today's prices. Each dropped line says why: "inactive" or "unit". */
+export function pricedOn(standingOrder, date, itemsById) {
+  const wanted = (overrideOn(standingOrder, date) ?? standingOrder).lines;
+  const { lines, unavailable, total } = priceLines(wanted, itemsById);
+  const dropped = unavailable.map((line) => {
+    const item = itemsById.get(line.itemId);
+    return { ...line, name: item?.name ?? line.name, why: item?.active ? 'unit' : 'inactive' };
+  });
+  return { lines, dropped, total };
+}
+
+function madeOrder(order, outcome) {
+  const { lines = [], total } = order;
+  const isStillMissing = ({ itemId }) => !lines.some((line) => line.itemId === itemId);
+  return { state: 'ordered', order, lines, total, dropped: outcome?.dropped.filter(isStillMissing) ?? [] };
+}
+
+function decide(standingOrder, date, { calendar, itemsById, orders, connected }) {
+  const isOwn = (order) => order.standingOrderId === standingOrder.id;
+  const inTheWay = orders.filter(
+    (order) => order.deliveryDate === date && (order.slot === standingOrder.slot || isOwn(order)),
+  );
+  const outcome = standingOrder.outcomes.find((decided) => decided.date === date);
+  const takenBy = (order) => (isOwn(order) ? madeOrder(order, outcome) : { state: 'replaced', order });
+
+  // Milk that is on its way is shown whatever has changed since.
+  const counted = inTheWay.filter(isCountedOrder);
+  if (counted.some(isOwn)) return takenBy(counted.find(isOwn));
+  if (!isOnSchedule(standingOrder, date)) return null;
+  if (counted.length > 0) return takenBy(counted[0]);
+
+  if (!connected) return { state: 'disconnected' };
+  if (isPausedOn(standingOrder, date)) return { state: 'paused' };
+  if (standingOrder.skipDates.includes(date)) return { state: 'skipped' };
+  if (inTheWay.length > 0) return takenBy(inTheWay.reduce((a, b) => (a.id > b.id ? a : b)));
+
+  // A shop that was told "nothing is coming" may have bought elsewhere, so a decided date stays so.
+  if (date <= standingOrder.decidedThrough) return outcome?.state === 'ordered' ? null : outcome;
+  if (calendar.closedDates.includes(date)) return { state: 'closed' };
+  if (date < calendar.today || dayOf(calendar, date)?.[standingOrder.slot].open === false) {
+    return { state: 'missed' };
+  }
+
+  const priced = pricedOn(standingOrder, date, itemsById);
+  if (priced.lines.length === 0) return { state: 'unavailable', dropped: priced.dropped };
+  return { state: overrideOn(standingOrder, date) ? 'changed' : 'scheduled', ...priced };
+}
+
+/**
+ * The standing order's repetition on a date, or null when it has none:
+ * `{ date, slot, state, lines, total, dropped, order }`.
+ *
+ * `facts` is `{ calendar, itemsById, orders, connected }`, where `orders` are the shop's with that
+ * distributor. The state is one of:
+ * - still to be ordered: scheduled, changed;
+ * - with an `order`, in any status: ordered (its own), replaced (another took the slot);
+ * - stopped: skipped, paused, closed, missed, unavailable, disconnected.
+ */
+export function repetitionOn(standingOrder, date, facts) {
+  const decision = decide(standingOrder, date, facts);
+  if (!decision) return null;
+  const slot = decision.order?.slot ?? standingOrder.slot;
+  return { date, slot, lines: [], total: 0, dropped: [], order: null, ...decision };
+}
+
+export const isToBeOrdered = ({ state }) => state === 'scheduled' || state === 'changed';
+
+export const bringsMilk = (repetition) =>
+  repetition.order ? isCountedOrder(repetition.order) : isToBeOrdered(repetition);
+
+/** The repetitions of today and the 14 days after it. */
+export const repetitionsAhead = (standingOrder, facts) =>
+  facts.calendar.days.map(({ date }) => repetitionOn(standingOrder, date, facts)).filter(Boolean);
+
+/** The date of the next delivery that is still to arrive, or null when none is in sight. */
+export function nextDelivery(standingOrder, facts) {
+  const arrivesOn = (date) => {
+    const repetition = repetitionOn(standingOrder, date, facts);
+    return repetition && bringsMilk(repetition) && repetition.order?.status !== 'delivered';
+  };
+  const soon = facts.calendar.days.find(({ date }) => arrivesOn(date));
+  if (soon) return soon.date;
+
+  const pastCalendar = dateAfter(facts.calendar.today, LIMITS.daysAhead + 1);
+  const from = standingOrder.resumeOn > pastCalendar ? standingOrder.resumeOn : pastCalendar;
+  return datesFrom(from, DAYS_SEARCHED_PAST_CALENDAR).find(arrivesOn) ?? null;
+}
+
+/** Among a shop's standing orders with one distributor, the one that has that slot on one of those weekdays. */
+export const clashingStandingOrder = (standingOrders, { id, slot, weekdays }) =>
+  standingOrders.find(
+    (other) => other.id !== id && other.slot === slot && other.weekdays.some((day) => weekdays.includes(day)),
+  );
+
+/** Cancelled before the distributor took it on. Undoing a skip, or resuming, may place such an order afresh. */
+export const isWithdrawn = (order) =>
+  order.status === 'cancelled' && !order.history.some((entry) => entry.status === 'confirmed');
