@@ -1,0 +1,66 @@
+import { mkdir } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { assertAccessible } from './accessibility.js';
+import { controlsOf } from './controls.js';
+
+const SESSION_KEY = 'milk-orders/session';
+// Only a failing test waits this long, so it can be generous to a loaded machine.
+const PATIENCE_MS = 20_000;
+
+function signedInAs({ token, ...user }, url) {
+  const value = JSON.stringify({ token, user: user.role ? user : null });
+  return { cookies: [], origins: [{ origin: url, localStorage: [{ name: SESSION_KEY, value }] }] };
+}
+
+async function countTaps(page, work) {
+  const counter = await page.evaluateHandle(() => {
+    const seen = { taps: 0 };
+    window.addEventListener('pointerdown', () => (seen.taps += 1), { capture: true });
+    return seen;
+  });
+  await work();
+  return counter.evaluate(({ taps }) => taps);
+}
+
+async function takeScreenshot(page, name, folder) {
+  await mkdir(folder, { recursive: true });
+  const path = join(folder, `${name}.png`);
+  await page.evaluate(() => document.fonts.ready);
+  await page.screenshot({ path, animations: 'disabled' });
+  return path;
+}
+
+/** The web app in a phone-sized browser context of its own. `person` is `{ token, ...user }`, or nobody. */
+export async function openPhone({ browser, url }, person, { path = '', ...contextOptions } = {}) {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-IN',
+    timezoneId: 'Asia/Kolkata',
+    storageState: person ? signedInAs(person, url) : undefined,
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(PATIENCE_MS);
+  const errors = [];
+  context.on('weberror', (webError) => errors.push(webError.error()));
+
+  const page = await context.newPage();
+  const goTo = (appPath) => page.goto(new URL(appPath, `${url}/app/`).href);
+  await goTo(path);
+
+  return {
+    page,
+    context,
+    errors,
+    goTo,
+    ...controlsOf(page),
+    goOffline: () => context.setOffline(true),
+    goOnline: () => context.setOffline(false),
+    countTaps: (work) => countTaps(page, work),
+    assertAccessible: () => assertAccessible(page),
+    screenshot: (name, folder = process.env.SCREENSHOT_DIR ?? join(tmpdir(), 'milk-orders-screenshots')) =>
+      takeScreenshot(page, name, folder),
+  };
+}

@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { after, afterEach, before, beforeEach, describe } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { launchChromium } from '../../scripts/lib/chromium.js';
+import { START } from '../../server/test/support/clock.js';
+import { startTestServer } from '../../server/test/support/server.js';
+import { openPhone } from './phone.js';
+
+const webDir = process.env.WEB_DIR ?? fileURLToPath(new URL('../../web', import.meta.url));
+
+async function describeScreens(test, phones) {
+  for (const [index, phone] of phones.entries()) {
+    test.diagnostic(`Phone ${index + 1} showed:\n${await phone.outline().catch(String)}`);
+  }
+}
+
+/**
+ * Declares a suite that has the real server, its web app and Chromium. `server` is filled in before the
+ * first test, and adds `openPhone(person, options)` to `startTestServer`'s. Each test starts at START,
+ * and fails on an uncaught error in any of its pages.
+ */
+export function inBrowser(name, declareTests, serverOptions) {
+  describe(name, () => {
+    const phones = [];
+    const server = {
+      async openPhone(person, options) {
+        const phone = await openPhone(server, person, options);
+        phones.push(phone);
+        return phone;
+      },
+    };
+
+    before(async () => {
+      if (!existsSync(join(webDir, 'index.html'))) throw new Error('Run "npm test browser", or set WEB_DIR');
+      Object.assign(server, await startTestServer({ webDir, ...serverOptions }));
+      server.browser = await launchChromium();
+    });
+    beforeEach(() => server.clock.set(START));
+    afterEach(async (test) => {
+      const used = phones.splice(0);
+      const errors = used.flatMap((phone) => phone.errors);
+      if (!test.passed) await describeScreens(test, used);
+      for (const error of errors) test.diagnostic(`Uncaught in the page: ${error.stack}`);
+      await Promise.all(used.map((phone) => phone.context.close()));
+      if (errors.length > 0) throw errors[0];
+    });
+    after(async () => {
+      await server.browser?.close();
+      await server.stop?.();
+    });
+
+    declareTests(server);
+  });
+}
