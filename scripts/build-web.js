@@ -1,0 +1,4 @@
+import { buildWebApp } from './lib/expo.js';
+import { main } from './lib/project.js';
+
+await main(buildWebApp);

@@ -1,0 +1,53 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { relative } from 'node:path';
+import { filesUnder, inProject, runNode, say } from './project.js';
+
+const WEB = inProject('web');
+const STAMP = inProject('web/.built-from');
+
+/** The path of a file in one of the app's packages. */
+export const inAppPackage = (file) => createRequire(inProject('mobile/package.json')).resolve(file);
+
+export const runExpo = (args, env) =>
+  runNode([inAppPackage('expo/bin/cli'), ...args], {
+    cwd: inProject('mobile'),
+    env: { EXPO_NO_TELEMETRY: '1', ...env },
+  });
+
+/** Exports the app for those platforms, and returns the folder that holds it. */
+export async function exportApp(platforms, flags = []) {
+  const folder = inProject('mobile/.expo', `export-${platforms.join('-')}`);
+  const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
+  await runExpo(['export', ...platformFlags, '--output-dir', folder, ...flags], { EXPO_OFFLINE: '1' });
+  return folder;
+}
+
+const filesIn = (folder) =>
+  readdirSync(inProject(folder), { withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => inProject(folder, entry.name));
+
+function sourcesDigest() {
+  const files = [
+    inProject('package-lock.json'),
+    ...['mobile', 'rules'].flatMap(filesIn),
+    ...['mobile/src', 'mobile/assets', 'mobile/public'].flatMap(filesUnder),
+  ];
+  const hash = createHash('sha256');
+  for (const file of files) hash.update(relative(inProject(), file)).update(readFileSync(file));
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  return hash.update(JSON.stringify(settings.sort())).digest('hex');
+}
+
+/** Builds the web app into web/, unless what is there was built from these sources and settings. */
+export async function buildWebApp() {
+  const digest = sourcesDigest();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
+  say('Building the web app. The first time, this takes a minute or two.');
+  const folder = await exportApp(['web']);
+  rmSync(WEB, { recursive: true, force: true });
+  renameSync(folder, WEB);
+  writeFileSync(STAMP, digest);
+}

@@ -1,0 +1,70 @@
+// npm test [part...]
+import { rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { findChromium } from './lib/chromium.js';
+import { buildWebApp, exportApp, inAppPackage } from './lib/expo.js';
+import { findPostgres, startCluster } from './lib/postgres.js';
+import { filesUnder, inProject, main, runNode, say } from './lib/project.js';
+import { installProgram } from './lib/system-packages.js';
+
+// Only so that a hung file cannot hold the run for ever.
+const FILE_TIMEOUT_MS = 8 * 60_000;
+
+function runTestsUnder(folder, env) {
+  const files = filesUnder(folder).filter((file) => file.endsWith('.test.js'));
+  const flags = [`--test-concurrency=${availableParallelism()}`, `--test-timeout=${FILE_TIMEOUT_MS}`];
+  return runNode(['--test', '--test-reporter=spec', ...flags, ...files], { env });
+}
+
+const PARTS = {
+  rules: () => runTestsUnder('rules/test'),
+
+  async server() {
+    if (!findPostgres()) await installProgram('PostgreSQL');
+    const cluster = await startCluster();
+    await runTestsUnder('server/test', { TEST_POSTGRES_URL: cluster.url }).finally(cluster.stop);
+  },
+
+  app: () =>
+    runNode([inAppPackage('jest/bin/jest'), `--maxWorkers=${availableParallelism()}`], {
+      cwd: inProject('mobile'),
+    }),
+
+  async browser() {
+    if (!findChromium()) await installProgram('Chromium');
+    await buildWebApp();
+    await runTestsUnder('e2e');
+  },
+
+  async bundles() {
+    // Hermes ships no compiler for Linux on Arm.
+    const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+    rmSync(await exportApp(['ios', 'android'], flags), { recursive: true });
+  },
+};
+
+async function runPart(name) {
+  say(`Testing: ${name}`);
+  const startedAt = performance.now();
+  const error = await PARTS[name]().catch((failure) => failure);
+  if (error) console.error(`error: ${error.message}`);
+  return { name, passed: !error, seconds: Math.round((performance.now() - startedAt) / 1000) };
+}
+
+// Leaving through process.exit lets the cluster remove itself.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+
+await main(async () => {
+  const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(PARTS);
+  const unknown = names.find((name) => !Object.hasOwn(PARTS, name));
+  if (unknown) throw new Error(`"${unknown}" is not one of the parts: ${Object.keys(PARTS).join(', ')}`);
+
+  const results = [];
+  for (const name of names) results.push(await runPart(name));
+
+  say('Results');
+  for (const { name, passed, seconds } of results) {
+    console.error(`${name.padEnd(8)} ${passed ? 'passed' : 'FAILED'} in ${seconds} s`);
+  }
+  if (!results.every(({ passed }) => passed)) process.exitCode = 1;
+});
