@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, tones } from '@/constants/theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICONS = {
+  notice: 'alert-circle-outline',
+  error: 'warning-outline',
+  info: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  neutral: 'information-circle-outline',
+};
+
+export function Banner({
+  kind = 'notice',
+  title,
+  text,
+  icon = ICONS[kind],
+  action,
+  actions = action ? [action] : [],
+  onDismiss,
+  flush,
+  style,
+}) {
+  const { color, tint } = tones[kind];
+  return (
+    <View
+      role={kind === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[
+        styles.banner,
+        { backgroundColor: tint, borderColor: `${color}26` },
+        flush && styles.flush,
+        style,
+      ]}
+    >
+      {icon ? <Icon name={icon} size={18} color={color} style={styles.icon} /> : null}
+      <View style={styles.middle}>
+        <View style={styles.words}>
+          {title ? (
+            <Text variant="strong" color={color}>
+              {title}
+            </Text>
+          ) : null}
+          {text ? <Text color={color}>{text}</Text> : null}
+        </View>
+        {actions.length > 0 ? (
+          <View style={styles.actions}>
+            {actions.map(({ label, onPress }) => (
+              <Touchable key={label} onPress={onPress}>
+                <Text variant="strong" color={color} style={styles.action}>
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+        ) : null}
+      </View>
+      {onDismiss ? (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          size={18}
+          color={color}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+  flush: { paddingHorizontal: space.gutter, borderRadius: 0, borderWidth: 0, borderBottomWidth: 1 },
+  icon: { marginTop: 13 },
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  words: { flexGrow: 1, flexShrink: 1, paddingVertical: space.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.xl },
+  action: { textDecorationLine: 'underline' },
+  dismiss: { marginRight: -space.md },
+});

@@ -1,0 +1,14 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import { useColor } from './useColor';
+
+/** Decoration, unless it has a `label`. */
+export function Icon({ name, size = 20, color = 'text', label, style }) {
+  const ink = useColor(color);
+  const meaning = label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true };
+  return (
+    <View style={[{ width: size, height: size }, style]} {...meaning}>
+      <Ionicons name={name} size={size} color={ink} selectable={false} style={{ lineHeight: size }} />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useTextScale } from './useTextScale';
+
+const NARROWEST_WORDS = 96;
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  left,
+  right,
+  chevron,
+  onPress,
+  style,
+  children,
+  ...rest
+}) {
+  const flexBasis = NARROWEST_WORDS * useTextScale();
+  const Box = onPress ? Touchable : View;
+  return (
+    <Box style={[styles.row, style]} {...(onPress && { onPress })} {...rest}>
+      {icon ? <IconCircle icon={icon} tone={tone} /> : left}
+      <View style={styles.middle}>
+        <View style={[styles.words, { flexBasis }]}>
+          {typeof title === 'string' ? <Text variant="cardTitle">{title}</Text> : title}
+          {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+          {children}
+        </View>
+        {right}
+      </View>
+      {chevron ? <Icon name="chevron-forward" size={18} color="secondary" /> : null}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 10 },
+  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,14 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+
+export function Row({ gap = space.sm, between, wrap, style, ...rest }) {
+  return (
+    <View style={[styles.row, { gap }, between && styles.between, wrap && styles.wrap, style]} {...rest} />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  between: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '@/constants/theme';
+import { useAccent } from './Accent';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function Segments({ label, options, value, onChange, style }) {
+  const accent = useAccent();
+  return (
+    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            haptic
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.fill, selected && { backgroundColor: accent.color }]}>
+              <Text variant="label" color={selected ? 'onAccent' : 'secondary'} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  segment: { flex: 1, padding: space.xs, borderRadius: radius.button },
+  fill: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.control },
+});

@@ -1,0 +1,62 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { colors, radius, shadows, size, space } from '@/constants/theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const ICONS = {
+  success: { name: 'checkmark-circle', color: 'success' },
+  error: { name: 'alert-circle', color: 'danger' },
+  info: { name: 'notifications', color: 'info' },
+};
+
+function Message({ text, kind, action, hide }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  function act() {
+    hide();
+    action.onPress();
+  }
+
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon size={22} {...ICONS[kind]} />
+      <Text variant="label" style={styles.text}>
+        {text}
+      </Text>
+      {action ? <Button variant="link" title={action.label} onPress={act} style={styles.action} /> : null}
+    </View>
+  );
+}
+
+// The library only slides a toast out of view, which would leave its button for the keyboard to find.
+const CONFIG = {
+  message: ({ isVisible, props, hide }) => (isVisible ? <Message {...props} hide={hide} /> : null),
+};
+
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={CONFIG} type="message" topOffset={top + space.sm} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    ...shadows.raised,
+    alignSelf: 'stretch',
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginHorizontal: space.md,
+    paddingHorizontal: 14,
+    borderRadius: radius.button,
+    backgroundColor: colors.card,
+  },
+  text: { flex: 1, paddingVertical: space.md },
+  action: { maxWidth: '40%' },
+});

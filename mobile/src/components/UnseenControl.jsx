@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, size } from '@/constants/theme';
+import { useAccent } from './Accent';
+import { useFocus } from './useFocus';
+
+/** Shows `children`, and lays over them, unseen, the platform's control that `renderControl` makes. */
+export function UnseenControl({ renderControl, style, children }) {
+  const accent = useAccent();
+  const [focused, focusHandlers] = useFocus();
+  return (
+    <View style={[styles.box, style, focused && [styles.ring, { outlineColor: accent.color }]]}>
+      {children}
+      {renderControl({ ...focusHandlers, style: COVER })}
+    </View>
+  );
+}
+
+// A plain object, since a browser's own elements take it too.
+const COVER = {
+  position: 'absolute',
+  top: 0,
+  left: 0,
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  opacity: 0,
+  cursor: 'pointer',
+};
+
+const styles = StyleSheet.create({
+  box: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center', borderRadius: radius.button },
+  ring: { outlineWidth: 2, outlineStyle: 'solid', outlineOffset: 1 },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { WEEKDAY_NAMES } from '@rules/dates';
+import { colors, radius } from '@/constants/theme';
+import { useAccent } from './Accent';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+/** Without `onChange` it only shows the days. */
+export function WeekdayChips({ value, onChange, disabled }) {
+  const accent = useAccent();
+  const toggled = (day) =>
+    value.includes(day) ? value.filter((other) => other !== day) : [...value, day].sort();
+  return (
+    <View role="group" aria-label="Weekdays" style={styles.row}>
+      {MONDAY_FIRST.map((day) => {
+        const chosen = value.includes(day);
+        return (
+          <Touchable
+            key={day}
+            role="checkbox"
+            label={WEEKDAY_NAMES[day]}
+            aria-checked={chosen}
+            disabled={disabled || !onChange}
+            haptic
+            onPress={() => onChange(toggled(day))}
+            style={styles.day}
+          >
+            <View
+              style={[styles.circle, chosen && { borderColor: accent.color, backgroundColor: accent.color }]}
+            >
+              <Text variant="strong" color={chosen ? 'onAccent' : 'secondary'} maxFontSizeMultiplier={1.4}>
+                {WEEKDAY_NAMES[day][0]}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginHorizontal: -2 },
+  day: { flex: 1, minWidth: 0, alignItems: 'center', paddingHorizontal: 2, borderRadius: radius.round },
+  circle: {
+    width: '100%',
+    maxWidth: 44,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.card,
+  },
+});
