@@ -1,5 +1,5 @@
 // What a standing order does on a date. The job, the preview and the dashboard all ask here.
-import { dateAfter, datesFrom, weekdayOf } from './dates.js';
+import { DAY_MS, dateAfter, datesFrom, weekdayOf } from './dates.js';
 import { LIMITS } from './limits.js';
 import { priceLines } from './order-lines.js';
 import { isCountedOrder } from './order-status.js';
@@ -111,3 +111,7 @@ export const clashingStandingOrder = (standingOrders, { id, slot, weekdays }) =>
 /** Cancelled before the distributor took it on. Undoing a skip, or resuming, may place such an order afresh. */
 export const isWithdrawn = (order) =>
   order.status === 'cancelled' && !order.history.some((entry) => entry.status === 'confirmed');
+
+/** The dates after `first`, up to and including `last`. */
+export const datesAfter = (first, last) =>
+  datesFrom(dateAfter(first, 1), Math.max(0, (Date.parse(last) - Date.parse(first)) / DAY_MS));

@@ -1,1 +1,75 @@
-export function standingOrderRoutes() {}
+import { id, idParams, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
+import { idempotencyHeaders, writeOnce } from '../idempotency/once.js';
+import { changeStandingOrder, deleteStandingOrder } from './change.js';
+import { createStandingOrder } from './create.js';
+import { findStandingOrder, listStandingOrders, missing } from './read.js';
+import { changedSchema, newStandingOrder, standingOrderChange, standingOrderSchema } from './schemas.js';
+
+const forShops = { access: 'retailer' };
+
+export function standingOrderRoutes(app, context) {
+  const { db, write } = context;
+
+  app.get('/standing-orders', {
+    schema: {
+      summary: 'List your standing orders, oldest first',
+      querystring: pageQuery({ distributorUid: id, retailerUid: id }),
+      response: { 200: pageOf(standingOrderSchema) },
+    },
+    handler: ({ caller, query }) => listStandingOrders(db, caller, query),
+  });
+
+  app.get('/standing-orders/:id', {
+    schema: { summary: 'Read a standing order', params: idParams, response: { 200: standingOrderSchema } },
+    async handler({ caller, params }) {
+      const standingOrder = await findStandingOrder(db, caller, params.id);
+      if (!standingOrder) throw missing();
+      return standingOrder;
+    },
+  });
+
+  app.post('/standing-orders', {
+    config: forShops,
+    schema: {
+      summary: 'Start a standing order, from tomorrow',
+      headers: idempotencyHeaders,
+      body: newStandingOrder,
+      // A repeated request is answered with the id alone once the standing order has been deleted.
+      response: { 201: object({ id: string }, standingOrderSchema.properties) },
+    },
+    async handler(request, reply) {
+      const { caller, body } = request;
+      const read = async (tx, madeId) => (await findStandingOrder(tx.db, caller, madeId)) ?? { id: madeId };
+      const perform = async (tx) => read(tx, await createStandingOrder(tx, caller.uid, body));
+      return reply.code(201).send(await writeOnce(context, request, { perform, replay: read }));
+    },
+  });
+
+  app.patch('/standing-orders/:id', {
+    config: forShops,
+    schema: {
+      summary: 'Edit, pause or resume a standing order, or skip or change single days',
+      params: idParams,
+      body: standingOrderChange,
+      response: { 200: changedSchema },
+    },
+    handler: ({ caller, params, body }) =>
+      write(async (tx) => {
+        const warnings = await changeStandingOrder(tx, caller.uid, params.id, body);
+        return { ...(await findStandingOrder(tx.db, caller, params.id)), warnings };
+      }),
+  });
+
+  app.delete('/standing-orders/:id', {
+    config: forShops,
+    schema: {
+      summary: 'Delete a standing order; orders that it has made stay',
+      params: idParams,
+      response: { 204: noContent },
+    },
+    async handler({ caller, params }, reply) {
+      await write((tx) => deleteStandingOrder(tx, caller.uid, params.id));
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,0 +1,62 @@
+import { calendarOf } from '../calendar/calendar.js';
+import { lockOrders } from '../orders/queries.js';
+import { amend } from './amend.js';
+import { refuseClash } from './create.js';
+import { followChange } from './follow.js';
+import { lockCatalogue } from './lines.js';
+import {
+  announceChange,
+  fromRow,
+  itemIdsOf,
+  lockConnection,
+  readDistributor,
+  selectStandingOrders,
+  toRow,
+} from './queries.js';
+import { missing } from './read.js';
+
+async function lockOwn(tx, retailerUid, id) {
+  const query = selectStandingOrders(tx.db).where((eb) => eb.and({ id, retailerUid }));
+  const seen = await query.executeTakeFirst();
+  const connected = seen && (await lockConnection(tx, seen));
+  const row = seen && (await tx.locking(query).executeTakeFirst());
+  if (!row) throw missing();
+  return { before: fromRow(row), connected };
+}
+
+/** Changes a shop's standing order, with what follows for its orders. Returns warnings fit to show. */
+export async function changeStandingOrder(tx, retailerUid, id, wish) {
+  const { before, connected } = await lockOwn(tx, retailerUid, id);
+  const distributor = await readDistributor(tx.db, before.distributorUid);
+  const calendar = calendarOf(distributor, tx.now);
+  const itemIds = itemIdsOf([before, { lines: wish.lines ?? [], overrides: wish.overrides ?? [] }]);
+  const itemsById = await lockCatalogue(tx, distributor.uid, itemIds);
+
+  const after = amend(before, wish, { today: calendar.today, itemsById, connected });
+  await refuseClash(tx, after);
+
+  const isBehind = before.dueAt !== null && before.decidedThrough < calendar.today;
+  const orders = await lockOrders(tx, (query) =>
+    query
+      .where('orders.retailerUid', '=', retailerUid)
+      .where('orders.distributorUid', '=', distributor.uid)
+      .where('orders.deliveryDate', '>=', isBehind ? before.decidedThrough : calendar.today),
+  );
+  const facts = { calendar, itemsById, orders, connected };
+  const warnings = await followChange(tx, { before, after, distributor, facts });
+
+  await tx.db.updateTable('standingOrders').set(toRow(after)).where('id', '=', id).execute();
+  announceChange(tx, after);
+  return warnings;
+}
+
+/** Orders that it has made stay. */
+export async function deleteStandingOrder(tx, retailerUid, id) {
+  const deleted = await tx.db
+    .deleteFrom('standingOrders')
+    .where((eb) => eb.and({ id, retailerUid }))
+    .returningAll()
+    .executeTakeFirst();
+  if (!deleted) throw missing();
+  announceChange(tx, deleted);
+}

@@ -1,0 +1,79 @@
+import { dateAfter } from '../../rules/dates.js';
+import { requestedLines } from '../../rules/order-lines.js';
+import { clashingStandingOrder } from '../../rules/schedule.js';
+import { weekdaysLabel } from '../../rules/schedule-words.js';
+import { calendarOf } from '../calendar/calendar.js';
+import { newId } from '../db/ids.js';
+import { conflict, notConnected } from '../http/errors.js';
+import { agreeLines, lockCatalogue } from './lines.js';
+import {
+  DUE_AT_ONCE,
+  announceChange,
+  inOrderOnce,
+  lockConnection,
+  ofPair,
+  readDistributor,
+  toRow,
+} from './queries.js';
+
+/** The caller holds the pair's connection, so no other standing order of theirs can appear meanwhile. */
+export async function refuseClash(tx, standingOrder) {
+  const rows = await tx.db
+    .selectFrom('standingOrders')
+    .select(['id', 'slot', 'weekdays'])
+    .where(ofPair(standingOrder))
+    .orderBy('id')
+    .execute();
+  const others = rows.map((row) => ({ ...row, weekdays: JSON.parse(row.weekdays) }));
+  const other = clashingStandingOrder(others, standingOrder);
+  if (!other) return;
+  const message = `You already have a standing order for the ${other.slot}: ${weekdaysLabel(other.weekdays)}`;
+  throw conflict('standing_order_exists', message, { standingOrderId: other.id });
+}
+
+async function insert(tx, { weekdays, ...fields }) {
+  const standingOrder = {
+    id: newId(),
+    weekdays: inOrderOnce(weekdays),
+    paused: false,
+    skipDates: [],
+    overrides: [],
+    outcomes: [],
+    dueAt: DUE_AT_ONCE,
+    createdAt: tx.at,
+    ...fields,
+  };
+  await refuseClash(tx, standingOrder);
+  await tx.db.insertInto('standingOrders').values(toRow(standingOrder)).execute();
+  announceChange(tx, standingOrder);
+  return standingOrder.id;
+}
+
+/** For an order placed with Repeat on, in that order's transaction. Returns the standing order's id. */
+export const startRepeating = (tx, { retailerUid, distributorUid, weekdays, slot, lines, firstDate }) =>
+  insert(tx, {
+    retailerUid,
+    distributorUid,
+    weekdays,
+    slot,
+    lines: requestedLines(lines),
+    startsOn: firstDate,
+    decidedThrough: dateAfter(firstDate, -1),
+    lastGeneratedDate: firstDate,
+  });
+
+/** Returns the new standing order's id. The job makes its first order, for tomorrow at the earliest. */
+export async function createStandingOrder(tx, retailerUid, { distributorUid, weekdays, slot, lines }) {
+  if (!(await lockConnection(tx, { retailerUid, distributorUid }))) throw notConnected();
+  const { today } = calendarOf(await readDistributor(tx.db, distributorUid), tx.now);
+  const itemIds = lines.map((line) => line.itemId);
+  return insert(tx, {
+    retailerUid,
+    distributorUid,
+    weekdays,
+    slot,
+    lines: agreeLines('lines', lines, await lockCatalogue(tx, distributorUid, itemIds)),
+    startsOn: dateAfter(today, 1),
+    decidedThrough: today,
+  });
+}

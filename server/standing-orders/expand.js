@@ -1,0 +1,119 @@
+// One transaction of the job: a chunk of due standing orders, in a fixed number of queries.
+import { indexItems } from '../../rules/order-lines.js';
+import { datesAfter, isPausedOn, isToBeOrdered, repetitionOn } from '../../rules/schedule.js';
+import { calendarOf } from '../calendar/calendar.js';
+import { locking } from '../db/locking.js';
+import { prepared } from '../db/prepared.js';
+import { isAnyOf, rowsOf } from '../db/sets.js';
+import { carryOut } from './carry-out.js';
+import {
+  announceChange,
+  fromRow,
+  itemIdsOf,
+  joinConnection,
+  readDistributors,
+  readItems,
+  readOrdersBetween,
+  selectStandingOrders,
+} from './queries.js';
+import { noteForSummary } from './summary.js';
+
+const PROGRESS = [
+  'decidedThrough',
+  'dueAt',
+  'lastGeneratedDate',
+  'outcomes',
+  'paused',
+  'resumeOn',
+  'skipDates',
+  'overrides',
+];
+
+// Held so that a disconnect comes wholly before or after the orders are made.
+const lockConnections = prepared((db, { ids }) => {
+  const query = joinConnection(db.selectFrom('standingOrders'))
+    .select(['standingOrders.id', 'connections.status'])
+    .where(isAnyOf(db, 'standingOrders.id', ids))
+    .orderBy('connections.id');
+  return locking(db, query, 'share', 'connections');
+});
+
+const lockStandingOrders = prepared((db, { ids }) =>
+  locking(
+    db,
+    selectStandingOrders(db)
+      .where(isAnyOf(db, 'id', ids))
+      .orderBy('id'),
+  ),
+);
+
+const storeProgress = prepared((db, { rows }) =>
+  db
+    .updateTable('standingOrders')
+    .from(rowsOf(db, 'standingOrders', ['id', ...PROGRESS], rows).as('progress'))
+    .set(({ ref }) => Object.fromEntries(PROGRESS.map((column) => [column, ref(`progress.${column}`)])))
+    .whereRef('standingOrders.id', '=', 'progress.id'),
+);
+
+async function plan(tx, standingOrders, connectedIds) {
+  const uids = [...new Set(standingOrders.map((standingOrder) => standingOrder.distributorUid))];
+  const distributors = new Map((await readDistributors(tx.db, { uids })).map((row) => [row.uid, row]));
+  const itemsById = indexItems(await readItems(tx.db, { ids: itemIdsOf(standingOrders) }));
+
+  // Nearly every row of a chunk has the same dates to decide.
+  const spans = new Map();
+  const due = standingOrders.map((standingOrder) => {
+    const distributor = distributors.get(standingOrder.distributorUid);
+    const calendar = calendarOf(distributor, tx.now);
+    const tomorrow = calendar.days[1].date;
+    const span = `${standingOrder.decidedThrough} ${tomorrow}`;
+    if (!spans.has(span)) spans.set(span, datesAfter(standingOrder.decidedThrough, tomorrow));
+    return { standingOrder, distributor, calendar, today: calendar.today, dates: spans.get(span) };
+  });
+
+  const everyDate = [...spans.values()].flat().sort();
+  const ordersOf = await readOrdersBetween(tx.db, standingOrders, everyDate[0] ?? '', everyDate.at(-1) ?? '');
+  return due.map((each) => {
+    const { standingOrder, calendar, dates } = each;
+    const connected = connectedIds.has(standingOrder.id);
+    const facts = { calendar, itemsById, orders: ordersOf(standingOrder), connected };
+    const repetitions = dates.map((date) => repetitionOn(standingOrder, date, facts)).filter(Boolean);
+    return { ...each, repetitions };
+  });
+}
+
+function progressOf({ standingOrder, calendar, today, dates }) {
+  const paused = isPausedOn(standingOrder, calendar.days[1].date);
+  return {
+    id: standingOrder.id,
+    decidedThrough: dates.at(-1) ?? standingOrder.decidedThrough,
+    dueAt: calendar.days[0].endsAt,
+    lastGeneratedDate: standingOrder.lastGeneratedDate,
+    outcomes: standingOrder.outcomes,
+    paused: Number(paused),
+    resumeOn: paused ? standingOrder.resumeOn : null,
+    skipDates: standingOrder.skipDates.filter((date) => date >= today),
+    overrides: standingOrder.overrides.filter(({ date }) => date >= today),
+  };
+}
+
+// A repetition that runs as agreed shows through its order alone.
+const isNews = ({ standingOrder, repetitions }) =>
+  standingOrder.paused || repetitions.some((each) => !isToBeOrdered(each) || each.dropped.length > 0);
+
+/** Decides every date up to tomorrow for those of `ids` that are still due. Returns how many orders it made. */
+export async function expand(tx, ids) {
+  const connections = await lockConnections(tx.db, { ids });
+  const rows = await lockStandingOrders(tx.db, { ids });
+  // Another run, or a pause, may have got here first.
+  const standingOrders = rows.filter(({ dueAt }) => dueAt !== null && dueAt <= tx.at).map(fromRow);
+  if (standingOrders.length === 0) return 0;
+
+  const connectedIds = new Set(connections.filter((row) => row.status === 'accepted').map((row) => row.id));
+  const plans = await plan(tx, standingOrders, connectedIds);
+  const made = await carryOut(tx, plans);
+  await storeProgress(tx.db, { rows: JSON.stringify(plans.map(progressOf)) });
+  await noteForSummary(tx, made);
+  for (const { standingOrder } of plans.filter(isNews)) announceChange(tx, standingOrder);
+  return made.length;
+}

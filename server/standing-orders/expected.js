@@ -1,0 +1,57 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { indexItems } from '../../rules/order-lines.js';
+import { isToBeOrdered, repetitionOn } from '../../rules/schedule.js';
+import { calendarOf } from '../calendar/calendar.js';
+import { prepared } from '../db/prepared.js';
+import {
+  fromRow,
+  itemIdsOf,
+  joinConnection,
+  readDistributor,
+  readItems,
+  readOrdersBetween,
+  selectStandingOrders,
+} from './queries.js';
+
+const CHUNK = 500;
+
+const readUndecided = prepared((db, { distributorUid, date, afterId }) =>
+  joinConnection(selectStandingOrders(db))
+    .where('standingOrders.distributorUid', '=', distributorUid)
+    .where('standingOrders.id', '>', afterId)
+    .where('decidedThrough', '<', date)
+    .where('connections.status', '=', 'accepted')
+    .orderBy('standingOrders.id')
+    .limit(CHUNK),
+);
+
+async function repetitionsToOrder(db, standingOrders, date, calendar) {
+  const itemsById = indexItems(await readItems(db, { ids: itemIdsOf(standingOrders) }));
+  const ordersOf = await readOrdersBetween(db, standingOrders, date, date);
+  return standingOrders
+    .map((each) => repetitionOn(each, date, { calendar, itemsById, orders: ordersOf(each), connected: true }))
+    .filter((repetition) => repetition && isToBeOrdered(repetition));
+}
+
+/** What standing orders will still order for a date after today, per item and by name. */
+export async function expectedQuantities({ db, clock }, distributorUid, date) {
+  const calendar = calendarOf(await readDistributor(db, distributorUid), clock.now());
+  if (date <= calendar.today) return [];
+
+  const totals = new Map();
+  let rows = await readUndecided(db, { distributorUid, date, afterId: '' });
+  while (rows.length > 0) {
+    for (const { slot, lines } of await repetitionsToOrder(db, rows.map(fromRow), date, calendar)) {
+      for (const { itemId, name, unit, quantity } of lines) {
+        if (!totals.has(itemId))
+          totals.set(itemId, { itemId, name, unit, quantity: 0, morning: 0, evening: 0 });
+        totals.get(itemId).quantity += quantity;
+        totals.get(itemId)[slot] += quantity;
+      }
+    }
+    if (rows.length < CHUNK) break;
+    await nextTurn();
+    rows = await readUndecided(db, { distributorUid, date, afterId: rows.at(-1).id });
+  }
+  return [...totals.values()].sort((a, b) => a.name.localeCompare(b.name));
+}

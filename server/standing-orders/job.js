@@ -1,0 +1,81 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Cron } from 'croner';
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared.js';
+import { expand } from './expand.js';
+import { sendSummaries } from './summary.js';
+
+// Small enough that requests waiting behind a chunk hardly notice.
+const CHUNK = 250;
+
+const BEFORE_ALL = { dueAt: '', distributorUid: '', id: '' };
+
+const readDue = prepared((db, { now, dueAt, distributorUid, id }) =>
+  db
+    .selectFrom('standingOrders')
+    .select(['dueAt', 'distributorUid', 'id'])
+    .where('dueAt', '<=', now)
+    .where(sql`("dueAt", "distributorUid", "id") > (${dueAt}, ${distributorUid}, ${id})`)
+    .orderBy('dueAt')
+    .orderBy('distributorUid')
+    .orderBy('id')
+    .limit(sql.lit(CHUNK)),
+);
+
+/** Halves a chunk that fails until the bad rows stand alone. They stay due, and the rest go through. */
+async function expandApart(context, ids, tally) {
+  try {
+    tally.made += await context.write((tx) => expand(tx, ids));
+  } catch (error) {
+    // If even an empty transaction fails, the database is at fault and the run ends here.
+    await context.write(async () => {});
+    if (ids.length === 1) {
+      tally.failed += 1;
+      context.log.error({ err: error, standingOrderId: ids[0] }, 'A standing order could not be run');
+      return;
+    }
+    const half = Math.ceil(ids.length / 2);
+    await expandApart(context, ids.slice(0, half), tally);
+    await expandApart(context, ids.slice(half), tally);
+  }
+}
+
+/**
+ * Runs every due standing order, and resolves to `{ made, failed }`: orders made, and rows left for the
+ * next run. Any number of runs may overlap, and `signal` ends this one between two chunks.
+ */
+export async function runStandingOrders(context, signal) {
+  const now = new Date(context.clock.now()).toISOString();
+  const tally = { made: 0, failed: 0 };
+  let due = await readDue(context.db, { now, ...BEFORE_ALL });
+  while (due.length > 0 && !signal?.aborted) {
+    await expandApart(
+      context,
+      due.map((row) => row.id),
+      tally,
+    );
+    await nextTurn();
+    due = await readDue(context.db, { now, ...due.at(-1) });
+  }
+  await sendSummaries(context);
+  return tally;
+}
+
+/** Runs the job now and every minute. Returns a stop that waits for the chunk in hand. */
+export function startStandingOrderJob(context) {
+  const stopping = new AbortController();
+  let running;
+  const cron = new Cron('* * * * *', { protect: true }, () => {
+    running = runStandingOrders(context, stopping.signal).catch((error) =>
+      context.log.error({ err: error }, 'The standing orders could not be run'),
+    );
+    return running;
+  });
+  cron.trigger();
+
+  return async function stop() {
+    cron.stop();
+    stopping.abort();
+    await running;
+  };
+}

@@ -1,0 +1,37 @@
+import { indexItems, linesProblem } from '../../rules/order-lines.js';
+import { invalid, unprocessable } from '../http/errors.js';
+import { lockItems } from '../items/queries.js';
+
+/** Those of the items that are this distributor's, safe from deletion until the transaction ends. */
+export async function lockCatalogue(tx, distributorUid, itemIds) {
+  const items = await lockItems(tx, itemIds);
+  return indexItems(items.filter((item) => item.distributorUid === distributorUid));
+}
+
+/**
+ * The lines to store, each with the unit that its quantity is agreed in.
+ * What the standing order has already (`kept`) may stay while unavailable, so it never blocks an edit.
+ */
+export function agreeLines(field, wanted, itemsById, kept = []) {
+  const problem = linesProblem(wanted);
+  if (problem) throw invalid(field, problem);
+
+  const lines = wanted
+    .filter((line) => line.quantity > 0)
+    .map(({ itemId, quantity, unit }) => {
+      // A line sent back unchanged has not been entered anew, so it keeps its old unit.
+      const unchanged = kept.find((old) => old.itemId === itemId && old.quantity === quantity);
+      return { itemId, quantity, unit: unit ?? (unchanged ?? itemsById.get(itemId))?.unit };
+    });
+
+  const isAllowed = ({ itemId, unit }) => {
+    const item = itemsById.get(itemId);
+    const isOnSale = item?.active && item.unit === unit;
+    return isOnSale || kept.some((old) => old.itemId === itemId && old.unit === unit);
+  };
+  const itemIds = lines.filter((line) => !isAllowed(line)).map((line) => line.itemId);
+  if (itemIds.length > 0) {
+    throw unprocessable('item_unavailable', 'Some of these items are no longer available', { itemIds });
+  }
+  return lines;
+}
