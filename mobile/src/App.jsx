@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { Provider } from 'react-redux';
+import { AppFrame } from '@/components/AppFrame';
+import { OfflineBanner } from '@/components/connected/OfflineBanner';
+import { ScreenBannerContext } from '@/components/Screen';
+import { useUser } from '@/hooks/useUser';
+import { AppNavigation } from '@/navigation/AppNavigation';
+import { runInForeground } from '@/store/runInForeground';
+
+function FramedNavigation({ ready }) {
+  const role = useUser()?.role;
+  return (
+    <AppFrame role={role}>
+      <ScreenBannerContext value={role && <OfflineBanner />}>
+        {ready && <AppNavigation />}
+      </ScreenBannerContext>
+    </AppFrame>
+  );
+}
+
+/** `state` is what `createStore` returns. */
+export function App({ state }) {
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    const running = state.ready.then(() => {
+      const stop = runInForeground(state);
+      setReady(true);
+      return stop;
+    });
+    return () => void running.then((stop) => stop());
+  }, [state]);
+
+  return (
+    <Provider store={state.store}>
+      <FramedNavigation ready={ready} />
+    </Provider>
+  );
+}

@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectIsOffline } from '@/store/link';
+
+export const useIsOffline = () => useSelector(selectIsOffline);

@@ -1,0 +1,4 @@
+import { useSelector } from 'react-redux';
+import { selectUser } from '@/store/session/slice';
+
+export const useUser = () => useSelector(selectUser);

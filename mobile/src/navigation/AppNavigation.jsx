@@ -1,0 +1,68 @@
+import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { colors } from '@/constants/theme';
+import { RoleSetupScreen } from '@/screens/auth/RoleSetupScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { useFreshProfile } from '@/store/api/profile';
+import { selectSession } from '@/store/session/slice';
+import { DistributorNavigator } from './DistributorNavigator';
+import { linkingFor } from './linking';
+import { NO_HEADER, Stack } from './navigators';
+import { RetailerNavigator } from './RetailerNavigator';
+import { useInviteLinks } from './useInviteLinks';
+import { useNoticeToasts } from './useNoticeToasts';
+import { usePushes } from './usePushes';
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+const DOCUMENT_TITLE = { formatter: () => 'Milk Orders' };
+
+function SignedOutNavigator({ needsProfile }) {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      {needsProfile ? (
+        <Stack.Screen name="RoleSetup" component={RoleSetupScreen} />
+      ) : (
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+function InviteLinks({ role }) {
+  useInviteLinks(useNavigation(), role);
+  return null;
+}
+
+function AccountListeners() {
+  useFreshProfile();
+  useNoticeToasts();
+  usePushes();
+  return null;
+}
+
+function Navigation({ token, role }) {
+  // What can open a screen waits until there are screens to open.
+  const [ready, setReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      linking={linkingFor(role)}
+      theme={THEME}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setReady(true)}
+    >
+      {role === 'retailer' && <RetailerNavigator />}
+      {role === 'distributor' && <DistributorNavigator />}
+      {!role && <SignedOutNavigator needsProfile={Boolean(token)} />}
+      {ready && <InviteLinks role={role} />}
+      {ready && role && <AccountListeners />}
+    </NavigationContainer>
+  );
+}
+
+/** Starts afresh for each account, so that none sees another's screens. */
+export function AppNavigation() {
+  const { token, user } = useSelector(selectSession);
+  return <Navigation key={user?.uid} token={token} role={user?.role} />;
+}

@@ -1,0 +1,31 @@
+import * as Linking from 'expo-linking';
+import { useEffect, useEffectEvent } from 'react';
+import { showToast } from '@/components/toast';
+import { invitedBy, keepInvite, takeInvite } from '@/services/invites';
+import { pathTo } from './routes';
+
+async function keepIfInvite(link) {
+  const distributorUid = invitedBy(link);
+  if (distributorUid) await keepInvite(distributorUid);
+}
+
+// Read as the bundle loads, before navigation rewrites the browser's address.
+const launchLinkKept = Linking.getInitialURL().then(keepIfInvite);
+
+/** Keeps an opened invite link through sign-up and Role setup, then shows its distributor. */
+export function useInviteLinks(navigation, role) {
+  const openKeptInvite = useEffectEvent(async () => {
+    const invite = role && (await takeInvite());
+    if (!invite) return;
+    if (role === 'retailer') navigation.navigate(...pathTo(role, 'DistributorList', { invite }));
+    else showToast({ kind: 'info', text: 'That invite is for shops. You are signed in as a distributor.' });
+  });
+
+  useEffect(() => {
+    launchLinkKept.then(() => openKeptInvite());
+    const links = Linking.addEventListener('url', ({ url }) =>
+      keepIfInvite(url).then(() => openKeptInvite()),
+    );
+    return () => links.remove();
+  }, []);
+}

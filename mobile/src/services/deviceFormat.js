@@ -1,0 +1,18 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { getLocales } from 'expo-localization';
+import { dateLabel, fromLocalTime, nearDayName } from '@rules/dates';
+import { formatMoney } from '@rules/money';
+
+const [locale] = getLocales();
+
+export const decimalMark = locale.decimalSeparator ?? '.';
+
+/** An amount in the distributor's currency, written as this device writes numbers. */
+export const money = (minorUnits, currency) => formatMoney(minorUnits, currency, locale.languageTag);
+
+/** "today, 09:12" or "Thu 7 Jan, 09:12", in this device's zone. */
+export function momentLabel(instant, now) {
+  const date = fromLocalTime(instant);
+  const day = nearDayName(date, fromLocalTime(now))?.toLowerCase() ?? dateLabel(date);
+  return `${day}, ${lightFormat(instant, 'HH:mm')}`;
+}

@@ -1,0 +1,49 @@
+import { serverAddress } from './serverAddress';
+
+const TIMEOUT_MS = 10_000;
+
+const UNREACHABLE = {
+  code: 'unreachable',
+  message: 'No connection. Check your signal and try again.',
+  temporary: true,
+};
+
+function addressOf(path, params = {}) {
+  const given = Object.entries(params).filter(([, value]) => value != null && value !== '');
+  const query = given.map(([name, value]) => `${name}=${encodeURIComponent(value)}`).join('&');
+  return `${serverAddress()}${path}${query && `?${query}`}`;
+}
+
+/**
+ * One call to the API. Resolves to `{ data }` or `{ error: { code, message, temporary, ... } }`,
+ * with `clockOffset` (the server's clock less ours) whenever the server itself answered.
+ */
+export async function request({ method = 'GET', path, params, body, token, idempotencyKey }) {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  try {
+    const response = await fetch(addressOf(path, params), {
+      method,
+      signal: timeout.signal,
+      body: JSON.stringify(body),
+      headers: {
+        ...(body && { 'Content-Type': 'application/json' }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+      },
+    });
+    // A proxy's error page or a Wi-Fi sign-in page is no answer from our server.
+    const serverTime = response.headers.get('X-Server-Time');
+    if (!serverTime) return { error: UNREACHABLE };
+
+    const clockOffset = Number(serverTime) - Date.now();
+    const { ok, status } = response;
+    const answer = status === 204 ? null : await response.json();
+    if (ok) return { clockOffset, data: answer };
+    return { clockOffset, error: { ...answer.error, status, temporary: status >= 500 || status === 429 } };
+  } catch {
+    return { error: UNREACHABLE };
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,1 @@
+export const serverAddress = () => process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') || location.origin;

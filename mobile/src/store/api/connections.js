@@ -1,0 +1,34 @@
+import { api, pagedList, wholeList } from './base';
+import { cachedPages, cachedQuery } from './cachedHooks';
+
+const { endpoints } = api.injectEndpoints({
+  endpoints: (build) => ({
+    connections: build.query({
+      queryFn: wholeList((status) => ({ path: '/connections', params: { status } })),
+      providesTags: ['Connections'],
+    }),
+    connectionPages: build.infiniteQuery({
+      ...pagedList('/connections'),
+      providesTags: ['Connections', 'OrderViews'],
+    }),
+    connection: build.query({
+      query: (id) => ({ path: `/connections/${encodeURIComponent(id)}` }),
+      providesTags: ['Connections', 'OrderViews', 'StandingOrders'],
+    }),
+    // A mutation, because a search is rate-limited: it is neither cached nor refreshed unasked.
+    findDistributor: build.mutation({
+      query: ({ key, uid }) =>
+        uid ? { path: `/distributors/${encodeURIComponent(uid)}` } : { path: '/lookup', params: { key } },
+    }),
+    moveConnection: build.mutation({
+      query: ({ id, status }) => ({ method: 'PATCH', path: `/connections/${id}`, body: { status } }),
+      invalidatesTags: ['Connections', 'Items', 'Orders', 'OrderViews', 'StandingOrders'],
+    }),
+  }),
+});
+
+export const useConnections = cachedQuery(endpoints.connections);
+export const useConnectionPages = cachedPages(endpoints.connectionPages);
+export const useConnection = cachedQuery(endpoints.connection);
+export const useFindDistributor = endpoints.findDistributor.useMutation;
+export const useMoveConnection = endpoints.moveConnection.useMutation;

@@ -1,0 +1,69 @@
+import { useSelector } from 'react-redux';
+import { DAY_MS } from '@rules/dates';
+import { ordersChanged, selectKnownOrder } from '../cache/slice';
+import { selectServerMinute } from '../clock';
+import { api, pagedList, whenAnswered, wholeList } from './base';
+import { cachedPages, cachedQuery } from './cachedHooks';
+
+const RECENT_ORDERS = 60;
+
+// No zone's today is earlier than yesterday in UTC.
+const earliestToday = (state) => new Date(selectServerMinute(state) - DAY_MS).toISOString().slice(0, 10);
+
+const { endpoints } = api.injectEndpoints({
+  endpoints: (build) => ({
+    upcomingOrders: build.query({
+      queryFn: wholeList((_, state) => ({ path: '/orders', params: { from: earliestToday(state) } })),
+      providesTags: ['Orders'],
+    }),
+    recentOrders: build.query({
+      query: (distributorUid) => ({ path: '/orders', params: { distributorUid, limit: RECENT_ORDERS } }),
+      transformResponse: (page) => page.data,
+      providesTags: ['Orders'],
+    }),
+    dayOrders: build.query({
+      queryFn: wholeList((date) => ({ path: '/orders', params: { date } })),
+      providesTags: ['Orders'],
+    }),
+    order: build.query({
+      query: (id) => ({ path: `/orders/${encodeURIComponent(id)}` }),
+      providesTags: ['Orders'],
+    }),
+    history: build.infiniteQuery({ ...pagedList('/orders'), providesTags: ['OrderViews'] }),
+    dashboard: build.query({
+      query: (date) => ({ path: '/dashboard', params: { date } }),
+      providesTags: ['OrderViews', 'StandingOrders', 'Items', 'Calendar'],
+    }),
+    summary: build.query({
+      query: () => ({ path: '/summary' }),
+      providesTags: ['OrderViews', 'Connections'],
+    }),
+
+    moveOrder: build.mutation({
+      query: ({ id, ...body }) => ({ method: 'PATCH', path: `/orders/${id}/status`, body }),
+      onQueryStarted: whenAnswered((order) => ordersChanged([order])),
+      invalidatesTags: (_, error) => (error ? ['Orders', 'OrderViews'] : ['OrderViews']),
+    }),
+    moveOrders: build.mutation({
+      query: (body) => ({ method: 'POST', path: '/orders/status', body }),
+      invalidatesTags: ['Orders', 'OrderViews'],
+    }),
+  }),
+});
+
+export const useUpcomingOrders = cachedQuery(endpoints.upcomingOrders);
+export const useRecentOrders = cachedQuery(endpoints.recentOrders);
+export const useDayOrders = cachedQuery(endpoints.dayOrders);
+export const useHistory = cachedPages(endpoints.history);
+export const useDashboard = cachedQuery(endpoints.dashboard);
+export const useSummary = cachedQuery(endpoints.summary);
+export const useMoveOrder = endpoints.moveOrder.useMutation;
+export const useMoveOrders = endpoints.moveOrders.useMutation;
+
+const useFetchedOrder = cachedQuery(endpoints.order);
+
+export function useOrder(id, options) {
+  const query = useFetchedOrder(id, options);
+  const known = useSelector((state) => (id ? selectKnownOrder(state, id) : undefined));
+  return { ...query, data: query.data && query.data.version >= known.version ? query.data : known };
+}

@@ -1,0 +1,51 @@
+import { createAction } from '@reduxjs/toolkit';
+import { api } from '../api/base';
+import { ordersChanged } from '../cache/slice';
+
+export const noticeArrived = createAction('live/noticeArrived');
+
+const GATHER_MS = 30;
+// A busy stream must not keep lists refetching without end.
+const REST_MS = 500;
+
+const STALE_AFTER = {
+  order: ['OrderViews'],
+  orders: ['Orders', 'OrderViews'],
+  connection: ['Connections', 'Items'],
+  item: ['Items'],
+  'standing-order': ['StandingOrders'],
+  calendar: ['Calendar'],
+  profile: ['Me'],
+};
+
+/** Applies the stream's events to the store in batches. Returns `{ apply, stop }`. */
+export function createEventApplier(dispatch) {
+  let orders = [];
+  let staleTags = new Set();
+  let notice = null;
+  let timer = null;
+
+  function flush() {
+    const idle = orders.length === 0 && staleTags.size === 0 && !notice;
+    timer = idle ? null : setTimeout(flush, REST_MS);
+    if (orders.length > 0) dispatch(ordersChanged(orders));
+    if (staleTags.size > 0) dispatch(api.util.invalidateTags([...staleTags]));
+    if (notice) dispatch(noticeArrived(notice));
+    [orders, staleTags, notice] = [[], new Set(), null];
+  }
+
+  function apply(name, data) {
+    for (const tag of STALE_AFTER[name] ?? []) staleTags.add(tag);
+    if (name === 'order') {
+      if (data.version) orders.push(data);
+      else staleTags.add('Orders');
+    }
+    if (name === 'notice') {
+      if (data.stored) staleTags.add('Notices');
+      if (!notice || notice.quiet || !data.quiet) notice = data;
+    }
+    timer ??= setTimeout(flush, GATHER_MS);
+  }
+
+  return { apply, stop: () => clearTimeout(timer) };
+}

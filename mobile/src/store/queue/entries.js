@@ -1,0 +1,71 @@
+/**
+ * What can be queued, as plain values. Stored, an entry also has:
+ * - `id`, `uid` (its account), `position` and `key` (for Idempotency-Key);
+ * - `state`: "waiting"; "refused", with `refusal`; or "changed": sent, but not as it was shown, with `accepted`;
+ * - `doubtful`: an attempt may have reached the server without its answer reaching us;
+ * - `dropped`: lines left out because their items had become unavailable.
+ */
+import { requestedLines, totalOf } from '@rules/order-lines';
+
+// What the shop saw, to show while the entry waits and to compare with what the server accepts.
+const shown = ({ distributorUid, distributorName, deliveryDate, slot, closesAt, currency, lines, note }) => ({
+  distributorUid,
+  distributorName,
+  deliveryDate,
+  slot,
+  closesAt,
+  currency,
+  lines,
+  note,
+  total: totalOf(lines),
+});
+
+const contents = ({ lines, note }) => ({ lines: requestedLines(lines), ...(note && { note }) });
+
+export function newOrderEntry(order) {
+  const { distributorUid, deliveryDate, slot, repeat, replacesRepetition } = order;
+  const options = { ...(repeat && { repeat }), ...(replacesRepetition && { replacesRepetition }) };
+  return {
+    kind: 'order',
+    subject: `order ${distributorUid} ${deliveryDate} ${slot}`,
+    order: { ...shown(order), repeat },
+    request: {
+      method: 'POST',
+      path: '/orders',
+      body: { distributorUid, deliveryDate, slot, ...contents(order), ...options },
+    },
+  };
+}
+
+export const orderEditEntry = (order) => ({
+  kind: 'edit',
+  subject: `edit ${order.id}`,
+  order: { ...shown(order), id: order.id },
+  request: {
+    method: 'PUT',
+    path: `/orders/${order.id}`,
+    body: { ...contents(order), version: order.version },
+  },
+});
+
+export const connectionRequestEntry = ({ uid, businessName, area }) => ({
+  kind: 'request',
+  subject: `request ${uid}`,
+  distributor: { uid, businessName, area },
+  request: { method: 'POST', path: '/connections', body: { distributorUid: uid } },
+});
+
+export const isUnsent = (entry) => entry.state !== 'changed';
+
+/** The entry without those items, or null when that would change nothing or leave nothing. */
+export function withoutItems(entry, itemIds) {
+  const isGone = (line) => itemIds.includes(line.itemId);
+  const lines = entry.order.lines.filter((line) => !isGone(line));
+  if (lines.length === 0 || lines.length === entry.order.lines.length) return null;
+  return {
+    ...entry,
+    dropped: [...entry.dropped, ...entry.order.lines.filter(isGone)],
+    order: { ...entry.order, lines },
+    request: { ...entry.request, body: { ...entry.request.body, lines: requestedLines(lines) } },
+  };
+}

@@ -1,0 +1,22 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { token: null, user: null, expired: false },
+  reducers: {
+    sessionOpened: (_, { payload: { token, user } }) => ({ token, user, expired: false }),
+    /** Why: "left" by its user, "expired" on the server, or "absent" from this device. */
+    sessionClosed: (_, { payload: why }) => ({ token: null, user: null, expired: why === 'expired' }),
+  },
+  selectors: {
+    selectSession: (session) => session,
+    selectToken: (session) => session.token,
+    selectUser: (session) => session.user,
+    selectUid: (session) => session.user?.uid,
+  },
+});
+
+export const { sessionOpened, sessionClosed } = sessionSlice.actions;
+export const { selectSession, selectToken, selectUser, selectUid } = sessionSlice.selectors;
+
+export const SESSION_SECRET = 'session';
