@@ -1,45 +1,92 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { LIMITS } from '../rules/limits.js';
 import { accountRoutes } from './accounts/routes.js';
+import { calendarRoutes } from './calendar/routes.js';
 import { connectionRoutes } from './connections/routes.js';
+import { dashboardRoutes } from './dashboard/routes.js';
+import { eventRoutes } from './events/routes.js';
 import { enforceAccess, identifyCaller } from './http/access.js';
+import { closeGracefully } from './http/closing.js';
+import { collectDocs } from './http/docs.js';
 import { answerError, notFound, rateLimited } from './http/errors.js';
-import { compileValidator, describeInvalid, screenInput } from './http/validation.js';
+import { serviceRoutes } from './http/routes.js';
+import { acceptJson, compileValidator, describeInvalid, screenInput } from './http/validation.js';
+import { PACKAGED_WEB_DIR, webAppRoutes } from './http/web-app.js';
+import { idempotencyRoutes } from './idempotency/routes.js';
+import { itemRoutes } from './items/routes.js';
+import { orderRoutes } from './orders/routes.js';
 import { pushRoutes } from './push/routes.js';
 import { standingOrderRoutes } from './standing-orders/routes.js';
 
-const SUBJECTS = [accountRoutes, connectionRoutes, pushRoutes, standingOrderRoutes];
+const SUBJECTS = [
+  serviceRoutes,
+  accountRoutes,
+  connectionRoutes,
+  itemRoutes,
+  calendarRoutes,
+  orderRoutes,
+  idempotencyRoutes,
+  standingOrderRoutes,
+  dashboardRoutes,
+  eventRoutes,
+  pushRoutes,
+];
+
+const RATE_HEADERS_OFF = {
+  'x-ratelimit-limit': false,
+  'x-ratelimit-remaining': false,
+  'x-ratelimit-reset': false,
+};
 
 /** Builds the HTTP app over an open context, without listening. */
-export async function buildApp(context) {
+export async function buildApp(context, { webDir = PACKAGED_WEB_DIR } = {}) {
   const { settings, clock, log } = context;
   const app = Fastify({
     loggerInstance: log,
-    disableRequestLogging: true,
+    // An address can hold a looked-up email or phone number.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
     bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 60_000,
     trustProxy: settings.TRUST_PROXY || false,
     schemaErrorFormatter: describeInvalid,
+    frameworkErrors: answerError,
     forceCloseConnections: true,
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(compileValidator);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(notFound('This address')));
   app.decorateRequest('caller', null);
+  acceptJson(app);
+  closeGracefully(app, context);
 
-  await app.register(cors, { methods: '*', exposedHeaders: ['x-server-time', 'retry-after'] });
-  app.addHook('onRequest', async (request, reply) => void reply.header('x-server-time', clock.now()));
+  await collectDocs(app, context);
+  await app.register(compress, { globalDecompression: false, threshold: 2048, encodings: ['br', 'gzip'] });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.headers({
+      'x-server-time': clock.now(),
+      'cache-control': 'no-store',
+      'x-content-type-options': 'nosniff',
+    });
+    done();
+  });
+  await app.register(cors, { methods: '*', exposedHeaders: 'x-server-time, retry-after', maxAge: 7200 });
   app.addHook('onRequest', identifyCaller(context));
   await app.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,
+    cache: 50_000,
+    addHeadersOnExceeding: RATE_HEADERS_OFF,
     keyGenerator: (request) => request.caller?.uid ?? request.ip,
     errorResponseBuilder: (request, { ttl }) => rateLimited('Too many requests. Please wait a minute', ttl),
   });
   app.addHook('preParsing', enforceAccess);
   app.addHook('preValidation', screenInput);
 
-  app.get('/health', { config: { access: 'public' } }, () => ({ ok: true }));
   for (const routes of SUBJECTS) await app.register(async (scope) => routes(scope, context));
+  await app.register(webAppRoutes, { settings, webDir });
   return app;
 }

@@ -1,16 +1,29 @@
 import pino from 'pino';
 import { buildApp } from './app.js';
 import { openContext } from './context.js';
+import { startForgettingKeys } from './idempotency/keys.js';
+import { startPushDelivery } from './push/delivery.js';
+import { startStandingOrderJob } from './standing-orders/job.js';
+
+const BACKGROUND_WORK = [startPushDelivery, startStandingOrderJob, startForgettingKeys];
 
 /** Migrates, listens and starts the background work. Returns `{ url, app, context, stop }`. */
-export async function startServer({ settings, clock, log = pino() }) {
+export async function startServer({ settings, clock, webDir, log = pino() }) {
   const context = await openContext({ settings, clock, log });
-  const app = await buildApp(context);
-  const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-
+  const stops = [context.close];
   async function stop() {
-    await app.close();
-    await context.close();
+    while (stops.length > 0) await stops.pop()();
   }
-  return { url, app, context, stop };
+
+  try {
+    stops.push(await context.followOtherProcesses());
+    const app = await buildApp(context, { webDir });
+    const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+    for (const start of BACKGROUND_WORK) stops.push(start(context));
+    stops.push(() => app.close());
+    return { url, app, context, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

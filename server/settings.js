@@ -1,26 +1,67 @@
+import { isIP } from 'node:net';
 import envPaths from 'env-paths';
 import envSchema from 'env-schema';
+import { isSupportedCountry } from 'libphonenumber-js';
 
-const optionalText = { type: 'string', default: '' };
+const text = (fallback = '') => ({ type: 'string', default: fallback });
 
 const schema = {
   type: 'object',
   properties: {
-    HOST: { type: 'string', default: '127.0.0.1' },
+    HOST: text('127.0.0.1'),
     PORT: { type: 'integer', minimum: 0, maximum: 65535, default: 3000 },
-    DATA_DIR: { type: 'string', minLength: 1, default: envPaths('milk-orders', { suffix: '' }).data },
-    DATABASE_URL: optionalText,
-    PUBLIC_URL: optionalText,
-    TRUST_PROXY: optionalText,
-    GOOGLE_CLIENT_IDS: optionalText,
-    GOOGLE_JWKS_URL: { type: 'string', default: 'https://www.googleapis.com/oauth2/v3/certs' },
-    PHONE_REGION: { type: 'string', default: 'IN' },
+    DATA_DIR: text(envPaths('milk-orders', { suffix: '' }).data),
+    DATABASE_URL: text(),
+    PUBLIC_URL: text(),
+    TRUST_PROXY: text(),
+    GOOGLE_CLIENT_IDS: text(),
+    GOOGLE_JWKS_URL: text('https://www.googleapis.com/oauth2/v3/certs'),
+    PHONE_REGION: text('IN'),
     REQUESTS_PER_MINUTE: { type: 'integer', minimum: 1, default: 1200 },
-    PUSH_RELAY_URL: optionalText,
-    SMS_RELAY_URL: optionalText,
-    RELAY_SECRET: optionalText,
+    PUSH_RELAY_URL: text(),
+    SMS_RELAY_URL: text(),
+    RELAY_SECRET: text(),
   },
 };
 
-export const readSettings = (environment = process.env) =>
-  envSchema({ schema, data: { ...environment }, env: false });
+const isWebAddress = (value) => /^https?:\/\//.test(value) && URL.canParse(value);
+const isProxy = (entry) =>
+  isIP(entry.replace(/\/\d+$/, '')) || /^(loopback|linklocal|uniquelocal)$/.test(entry);
+
+const WEB_ADDRESS = [isWebAddress, 'an address that starts with https:// or http://'];
+
+const FORMS = {
+  DATABASE_URL: [(value) => /^postgres(ql)?:\/\//.test(value), 'like postgres://user:password@host/database'],
+  PUBLIC_URL: WEB_ADDRESS,
+  GOOGLE_JWKS_URL: WEB_ADDRESS,
+  PUSH_RELAY_URL: WEB_ADDRESS,
+  SMS_RELAY_URL: WEB_ADDRESS,
+  TRUST_PROXY: [
+    (value) => value.split(/\s*,\s*/).every(isProxy),
+    'IP addresses or ranges, separated by commas',
+  ],
+  PHONE_REGION: [isSupportedCountry, 'a country code such as IN'],
+};
+
+/** The settings in `environment`, where an empty one counts as unset. An error never shows a value. */
+export function readSettings(environment = process.env) {
+  const given = Object.keys(schema.properties).filter(
+    (name) => String(environment[name] ?? '').trim() !== '',
+  );
+  const data = Object.fromEntries(given.map((name) => [name, environment[name]]));
+  let settings;
+  try {
+    settings = envSchema({ schema, data, env: false });
+  } catch ({ errors: [{ instancePath, message }] }) {
+    throw new Error(`The setting ${instancePath.slice(1)} ${message}`);
+  }
+  settings.PHONE_REGION = settings.PHONE_REGION.toUpperCase();
+
+  for (const [name, [isValid, form]] of Object.entries(FORMS)) {
+    if (settings[name] && !isValid(settings[name])) throw new Error(`The setting ${name} must be ${form}`);
+  }
+  if ((settings.PUSH_RELAY_URL || settings.SMS_RELAY_URL) && !settings.RELAY_SECRET) {
+    throw new Error('The setting RELAY_SECRET is needed to sign what is sent to a relay');
+  }
+  return settings;
+}

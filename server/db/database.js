@@ -1,3 +1,6 @@
+import { createPostgresRelay } from '../events/postgres-relay.js';
+import { createSqliteRelay } from '../events/sqlite-relay.js';
+import { locking } from './locking.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
@@ -7,27 +10,40 @@ export async function openDatabase({ settings, clock, events, log }) {
   const engine = settings.DATABASE_URL
     ? openPostgres(settings.DATABASE_URL, log)
     : openSqlite(settings.DATA_DIR);
-  await migrate(engine);
+  try {
+    await migrate(engine);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  const createRelay = engine.dialect === 'postgres' ? createPostgresRelay : createSqliteRelay;
+  const relay = createRelay({ settings, events, log, db: engine.reader, transact: engine.transact });
+
+  async function attempt(db, work) {
+    const emitted = [];
+    const now = clock.now();
+    const tx = {
+      db,
+      now,
+      at: new Date(now).toISOString(),
+      locking: (query, strength, table) => locking(db, query, strength, table),
+      emit: (uids, name, data) => emitted.push({ uids, name, data }),
+    };
+    const result = await work(tx);
+    if (emitted.length > 0) await relay.send(tx, emitted);
+    return { result, emitted };
+  }
 
   /**
-   * Runs `work(tx)` in a transaction, then publishes what it emitted.
+   * Runs `work(tx)` in a transaction and, once that is durable, publishes what it emitted.
    * `work` awaits only SQL, and only on `tx.db`: on SQLite anything else stalls every writer.
+   * It has no other effects, since PostgreSQL may ask for it to be run again.
    */
   async function write(work) {
-    const emitted = [];
-    const result = await engine.transact((db) => {
-      const now = clock.now();
-      return work({
-        db,
-        now,
-        at: new Date(now).toISOString(),
-        locking: engine.locking,
-        emit: (uids, name, data) => emitted.push({ uids, name, data }),
-      });
-    });
+    const { result, emitted } = await engine.transact((db) => attempt(db, work));
     events.publish(emitted);
     return result;
   }
 
-  return { db: engine.reader, write, close: engine.close };
+  return { db: engine.reader, write, followOtherProcesses: relay.listen, close: engine.close };
 }

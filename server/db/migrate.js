@@ -18,8 +18,16 @@ async function migrationsFor(dialect) {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-export async function migrate({ writer, dialect }) {
+const FROM_NEWER_RELEASE = /previously executed migration .* is missing/;
+
+/** Brings the database up to date, all or nothing, however many processes start at once. */
+export function migrate({ writer, dialect, exclusively }) {
   const migrator = new Migrator({ db: writer, provider: { getMigrations: () => migrationsFor(dialect) } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  return exclusively(async () => {
+    const { error } = await migrator.migrateToLatest();
+    if (FROM_NEWER_RELEASE.test(error?.message)) {
+      throw new Error('This database is from a newer release of Milk Orders. Upgrade to open it');
+    }
+    if (error) throw error;
+  });
 }

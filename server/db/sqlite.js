@@ -2,8 +2,12 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { inBatches } from './batches.js';
 
 export const IN_MEMORY = ':memory:';
+
+const WRITES_PER_COMMIT = 64;
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'milk-orders.sqlite');
 
@@ -14,7 +18,72 @@ function connect(file) {
   return connection;
 }
 
-const kyselyOver = (database) => new Kysely({ dialect: new SqliteDialect({ database }) });
+// A list is bound as JSON, which `isAnyOf` expands.
+const bindable = (values) => values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+
+function kyselyOver(connection) {
+  const statements = new LRUCache({
+    maxSize: 500_000,
+    sizeCalculation: (_, text) => text.length,
+    memoMethod(text) {
+      const statement = connection.prepare(text);
+      return {
+        reader: statement.reader,
+        all: (values) => statement.all(bindable(values)),
+        run: (values) => statement.run(bindable(values)),
+        iterate: (values) => connection.prepare(text).iterate(bindable(values)),
+      };
+    },
+  });
+  const database = {
+    prepare: (text) => statements.memo(text),
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+  };
+  return new Kysely({ dialect: new SqliteDialect({ database }) });
+}
+
+async function inTransaction(connection, work) {
+  // A plain BEGIN fails, instead of waiting, when another process writes first.
+  connection.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await work();
+    connection.exec('COMMIT');
+    return result;
+  } finally {
+    if (connection.inTransaction) connection.exec('ROLLBACK');
+  }
+}
+
+/** Writes that wait together share one commit, and so one sync to disk. Each has its own savepoint. */
+function groupCommits(connection, writer) {
+  async function attempt(db, work) {
+    connection.exec('SAVEPOINT work');
+    try {
+      return await work(db);
+    } catch (error) {
+      // Some failures, such as a full disk, end the whole transaction.
+      if (!connection.inTransaction) throw error;
+      connection.exec('ROLLBACK TO work');
+      return error;
+    } finally {
+      if (connection.inTransaction) connection.exec('RELEASE work');
+    }
+  }
+
+  const commitTogether = (works) =>
+    writer.connection().execute((db) =>
+      inTransaction(connection, async () => {
+        const outcomes = [];
+        for (const work of works) outcomes.push(await attempt(db, work));
+        return outcomes;
+      }),
+    );
+
+  return inBatches(commitTogether, { most: WRITES_PER_COMMIT });
+}
 
 export function openSqlite(dataDir) {
   const inMemory = dataDir === IN_MEMORY;
@@ -22,25 +91,21 @@ export function openSqlite(dataDir) {
   const file = inMemory ? IN_MEMORY : sqliteFileIn(dataDir);
   const connection = connect(file);
   const writer = kyselyOver(connection);
-  const reader = inMemory ? writer : kyselyOver(connect(file));
+  const readConnection = inMemory ? connection : connect(file);
+  const reader = inMemory ? writer : kyselyOver(readConnection);
+  const transact = groupCommits(connection, writer);
 
   return {
     dialect: 'sqlite',
     reader,
     writer,
-    // Writers take turns, so a row that was read stays as it is.
-    locking: (query) => query,
-    transact: (work) =>
-      writer.connection().execute(async (db) => {
-        connection.exec('BEGIN IMMEDIATE');
-        try {
-          const result = await work(db);
-          connection.exec('COMMIT');
-          return result;
-        } finally {
-          if (connection.inTransaction) connection.exec('ROLLBACK');
-        }
-      }),
-    close: () => Promise.all([reader.destroy(), writer.destroy()]),
+    transact,
+    exclusively: (work) => inTransaction(connection, work),
+    async close() {
+      // Waits for the writes that are ahead of it.
+      await transact(() => {}).catch(() => {});
+      readConnection.close();
+      connection.close();
+    },
   };
 }

@@ -1,9 +1,14 @@
 import { callerWith } from '../accounts/sessions.js';
 import { forbidden, unauthorized } from './errors.js';
 
+/** Who sent this Authorization header, or null. */
+export async function identify(context, authorization = '') {
+  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
+  return token ? callerWith(context, token) : null;
+}
+
 export const identifyCaller = (context) => async (request) => {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  request.caller = token ? await callerWith(context, token) : null;
+  request.caller = await identify(context, request.headers.authorization);
 };
 
 /**

@@ -1,3 +1,5 @@
+import { isUnavailable } from '../db/unavailable.js';
+
 /** An answer of "no", with a message fit to show. Throwing one rolls its transaction back. */
 export class Refusal extends Error {
   constructor(status, code, message, details = {}) {
@@ -12,6 +14,9 @@ export const unauthorized = (message = 'Please sign in again') => new Refusal(40
 
 export const forbidden = (message) => new Refusal(403, 'forbidden', message);
 
+export const notConnected = () =>
+  new Refusal(403, 'not_connected', 'You are not connected to this distributor');
+
 export const notFound = (thing) => new Refusal(404, 'not_found', `${thing} was not found`);
 
 export const conflict = (code, message, details) => new Refusal(409, code, message, details);
@@ -20,6 +25,11 @@ export const unprocessable = (code, message, details) => new Refusal(422, code, 
 
 export const rateLimited = (message, waitMs) =>
   new Refusal(429, 'rate_limited', message, { retryAfter: Math.max(1, Math.ceil(waitMs / 1000)) });
+
+export const unavailable = () =>
+  new Refusal(503, 'unavailable', 'The server cannot do this just now. Please try again soon', {
+    retryAfter: 2,
+  });
 
 /** The value of a rule's `{ value }` or `{ problem }` reading. */
 export function accepted(field, { value, problem }) {
@@ -38,8 +48,13 @@ function asRefusal(error) {
 export function answerError(error, request, reply) {
   let refusal = asRefusal(error);
   if (!refusal) {
-    request.log.error({ err: error }, 'A request failed');
-    refusal = new Refusal(500, 'internal', 'Something went wrong on the server. Please try again');
+    request.log.error(
+      { err: error, route: `${request.method} ${request.routeOptions.url}` },
+      'A request failed',
+    );
+    refusal = isUnavailable(error)
+      ? unavailable()
+      : new Refusal(500, 'internal', 'Something went wrong on the server. Please try again');
   }
   const { status, code, message, details } = refusal;
   if (details.retryAfter) reply.header('retry-after', details.retryAfter);

@@ -5,6 +5,7 @@ export const string = { type: 'string' };
 export const integer = { type: 'integer' };
 export const boolean = { type: 'boolean' };
 export const id = { type: 'string', minLength: 1, maxLength: 64 };
+export const uuid = { type: 'string', pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' };
 export const date = { type: 'string', format: 'date' };
 export const noContent = { type: 'null', description: 'Done' };
 

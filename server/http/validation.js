@@ -6,7 +6,7 @@ import { invalid } from './errors.js';
 const DEEPEST_NESTING = 8;
 
 function checkText(field, text, _schema, { parentData, parentDataProperty }) {
-  const { value, problem } = readText(field, text.toWellFormed());
+  const { value, problem } = readText(field, text);
   parentData[parentDataProperty] = value;
   checkText.errors = problem ? [{ keyword: 'x-text', message: problem, params: {} }] : null;
   return !problem;
@@ -27,7 +27,7 @@ function ajvWith(options) {
 }
 
 // An address holds only text, but a wrong type in a body is the caller's mistake.
-const forBodies = ajvWith({ coerceTypes: false });
+const forBodies = ajvWith({ coerceTypes: false, removeAdditional: 'all' });
 const forAddresses = ajvWith({ coerceTypes: true });
 
 export const compileValidator = ({ schema, httpPart }) =>
@@ -43,16 +43,27 @@ export function describeInvalid([{ instancePath, keyword, message, params }], pa
   return invalid(field, `${name} ${message}`);
 }
 
-function refuseUnstorable(value, field, depth) {
-  if (typeof value === 'string' && value.includes('\0')) {
-    throw invalid(field, 'This holds a character that cannot be saved');
-  }
-  if (typeof value !== 'object' || value === null) return;
+function screen(container, field, depth) {
   if (depth > DEEPEST_NESTING) throw invalid(field, 'This is nested too deeply');
-  for (const key in value) refuseUnstorable(value[key], field ?? key, depth + 1);
+  for (const key of Array.isArray(container) ? container.keys() : Object.keys(container)) {
+    const value = container[key];
+    if (typeof value === 'object' && value !== null) screen(value, field ?? String(key), depth + 1);
+    if (typeof value !== 'string') continue;
+    if (value.includes('\0'))
+      throw invalid(field ?? String(key), 'This holds a character that cannot be saved');
+    if (!value.isWellFormed()) container[key] = value.toWellFormed();
+  }
 }
 
-/** PostgreSQL can neither store nor search for NUL, so no route ever sees one. */
-export async function screenInput(request) {
-  for (const part of [request.params, request.query, request.body]) refuseUnstorable(part, undefined, 0);
+/** PostgreSQL can neither store nor search for NUL or half a character, so no route ever sees either. */
+export async function screenInput({ params, query, body }) {
+  for (const part of [params, query, body]) if (typeof part === 'object' && part) screen(part, undefined, 0);
+}
+
+/** Many clients declare JSON on every call, also on those that have no body. */
+export function acceptJson(app) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parse(request, text, done),
+  );
 }

@@ -1,23 +1,50 @@
 import { newId } from '../db/ids.js';
+import { prepared } from '../db/prepared.js';
+import { insertFrom, rowsOf } from '../db/sets.js';
+import { DELETED_NAME } from '../orders/queries.js';
+
+const COLUMNS = ['id', 'uid', 'fromUid', 'message', 'createdAt'];
+
+const insertPushes = prepared((db, { rows }) => insertFrom(db, 'outbox', COLUMNS, rows));
+const insertNotices = prepared((db, { rows }) => insertFrom(db, 'notices', COLUMNS, rows));
 
 /**
  * Stores pushes in the transaction of their cause, and shows them on open streams.
- * Each is `{ uid, title, body, target: { type, id }, quiet, stored }`; a stored one is also a notice.
+ * Each is `{ uid, title, body, target: { type, id }, quiet, stored, from }`. A stored one is also a notice,
+ * and `from` is the `{ uid, name }` of the account that its words name.
  */
 export async function sendAll(tx, pushes) {
   if (pushes.length === 0) return;
   const outbox = [];
   const notices = [];
-  for (const { uid, title, body, target, quiet = false, stored = false } of pushes) {
+  for (const { uid, title, body, target, from, quiet = false, stored = false } of pushes) {
     const id = newId();
-    const message = { title, body, target, quiet };
-    const row = { id, uid, message: JSON.stringify(message), createdAt: tx.at };
+    const message = { title, body, target, quiet, fromName: from?.name };
+    const row = { id, uid, fromUid: from?.uid, message, createdAt: tx.at };
     outbox.push(row);
     if (stored) notices.push(row);
-    tx.emit([uid], 'notice', { id, ...message, stored });
+    tx.emit([uid], 'notice', { id, title, body, target, quiet, stored });
   }
-  await tx.db.insertInto('outbox').values(outbox).execute();
-  if (notices.length > 0) await tx.db.insertInto('notices').values(notices).execute();
+  await insertPushes(tx.db, { rows: JSON.stringify(outbox) });
+  if (notices.length > 0) await insertNotices(tx.db, { rows: JSON.stringify(notices) });
 }
 
 export const send = (tx, uid, push) => sendAll(tx, [{ uid, ...push }]);
+
+/** Takes a deleted account's name, as it was at the time, out of every stored push and notice. */
+export async function forgetSender(tx, uid) {
+  for (const table of ['outbox', 'notices']) {
+    const rows = await tx.db.selectFrom(table).select(['id', 'message']).where('fromUid', '=', uid).execute();
+    const changes = rows.map(({ id, message }) => {
+      const { fromName, title, body, ...rest } = JSON.parse(message);
+      const nameless = (text) => text.replaceAll(fromName, DELETED_NAME);
+      return { id, message: { ...rest, title: nameless(title), body: nameless(body) } };
+    });
+    await tx.db
+      .updateTable(table)
+      .from(rowsOf(tx.db, table, ['id', 'message'], JSON.stringify(changes)).as('changed'))
+      .set(({ ref }) => ({ message: ref('changed.message'), fromUid: null }))
+      .whereRef(`${table}.id`, '=', 'changed.id')
+      .execute();
+  }
+}

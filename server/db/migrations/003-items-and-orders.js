@@ -2,12 +2,13 @@ import { sql } from 'kysely';
 
 const required = (column) => column.notNull();
 
-export async function up(db, { text }) {
+export async function up(db, { text, serial }) {
   await db.schema
     .createTable('items')
     .addColumn('id', text, (column) => column.primaryKey())
     .addColumn('distributorUid', text, required)
     .addColumn('name', text, required)
+    .addColumn('sortName', text, required)
     .addColumn('unit', text, required)
     .addColumn('price', 'integer', required)
     .addColumn('description', text)
@@ -15,7 +16,11 @@ export async function up(db, { text }) {
     .addColumn('everOrdered', 'integer', required)
     .addColumn('updatedAt', text, required)
     .execute();
-  await db.schema.createIndex('itemsByDistributor').on('items').column('distributorUid').execute();
+  await db.schema
+    .createIndex('itemsByDistributor')
+    .on('items')
+    .columns(['distributorUid', 'sortName', 'id'])
+    .execute();
 
   await db.schema
     .createTable('orders')
@@ -29,7 +34,8 @@ export async function up(db, { text }) {
     .addColumn('currency', text, required)
     .addColumn('note', text)
     .addColumn('status', text, required)
-    .addColumn('reason', text)
+    .addColumn('rejectReason', text)
+    .addColumn('cancelReason', text)
     .addColumn('standingOrderId', text)
     .addColumn('version', 'integer', required)
     .addColumn('history', text, required)
@@ -50,4 +56,24 @@ export async function up(db, { text }) {
       .columns([party, 'deliveryDate', 'id'])
       .execute();
   }
+
+  await db.schema
+    .createTable('idempotencyKeys')
+    .addColumn('uid', text, required)
+    .addColumn('key', text, required)
+    .addColumn('fingerprint', text)
+    .addColumn('resultId', text)
+    .addColumn('createdAt', text, required)
+    .addPrimaryKeyConstraint('oneUsePerKey', ['uid', 'key'])
+    .execute();
+  await db.schema.createIndex('keysByAge').on('idempotencyKeys').column('createdAt').execute();
+
+  // How a command's events reach the server beside it on SQLite.
+  await db.schema
+    .createTable('relayedEvents')
+    .addColumn('position', serial)
+    .addColumn('events', text, required)
+    .addColumn('createdAt', text, required)
+    .execute();
+  await db.schema.createIndex('relayedEventsByAge').on('relayedEvents').column('createdAt').execute();
 }

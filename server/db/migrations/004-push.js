@@ -6,6 +6,7 @@ export async function up(db, { text, serial }) {
     .addColumn('position', serial)
     .addColumn('id', text, required)
     .addColumn('uid', text, required)
+    .addColumn('fromUid', text)
     .addColumn('message', text, required)
     .addColumn('createdAt', text, required)
     .execute();
@@ -14,8 +15,10 @@ export async function up(db, { text, serial }) {
     .createTable('notices')
     .addColumn('id', text, (column) => column.primaryKey())
     .addColumn('uid', text, required)
+    .addColumn('fromUid', text)
     .addColumn('message', text, required)
     .addColumn('createdAt', text, required)
     .execute();
   await db.schema.createIndex('noticesByUser').on('notices').columns(['uid', 'id']).execute();
+  await db.schema.createIndex('noticesBySender').on('notices').column('fromUid').execute();
 }

@@ -1,0 +1,39 @@
+import { LRUCache } from 'lru-cache';
+import { DEFAULT_HOURS, dayOf, nextCalendarChange } from '../../rules/slots.js';
+import { calendarFor } from '../../rules/zoned-calendar.js';
+import { dateLabel } from '../../rules/dates.js';
+import { LIMITS } from '../../rules/limits.js';
+import { unprocessable } from '../http/errors.js';
+
+// Keyed by the settings themselves, so nothing goes stale and most distributors share an entry.
+const calendars = new LRUCache({ max: 2000 });
+
+/** The ordering hours and closed dates in a distributor's row. */
+export const orderingOf = ({ hours, closedDates }) => ({
+  hours: hours ? JSON.parse(hours) : DEFAULT_HOURS,
+  closedDates: JSON.parse(closedDates),
+});
+
+/** The calendar of a distributor's row at `now`. Callers share it, and its own `now` is when it was made. */
+export function calendarOf(distributor, now) {
+  const key = `${distributor.timeZone} ${distributor.hours} ${distributor.closedDates}`;
+  const kept = calendars.get(key);
+  if (kept && kept.from <= now && now < kept.until) return kept.calendar;
+
+  const calendar = calendarFor({ timeZone: distributor.timeZone, ...orderingOf(distributor) }, now);
+  calendars.set(key, { calendar, from: now, until: nextCalendarChange(calendar) });
+  return calendar;
+}
+
+/** Why nothing can be ordered for that date and slot, or null when it can. */
+export function slotRefusal(calendar, { deliveryDate, slot }) {
+  const day = dayOf(calendar, deliveryDate);
+  if (!day)
+    return unprocessable('date_out_of_range', `Choose a date from today to ${LIMITS.daysAhead} days ahead`);
+  if (day[slot].open) return null;
+  const date = dateLabel(deliveryDate);
+  return unprocessable(
+    'slot_closed',
+    day.closed ? `Your distributor is closed on ${date}` : `Ordering has closed for ${date}, ${slot}`,
+  );
+}

@@ -1,0 +1,28 @@
+import { once } from 'node:events';
+import { readSettings } from '../settings.js';
+
+/** Resolves at the first SIGINT or SIGTERM. A second one ends the process at once. */
+export async function stopRequested() {
+  const heard = new AbortController();
+  await Promise.race(['SIGINT', 'SIGTERM'].map((name) => once(process, name, { signal: heard.signal })));
+  heard.abort();
+}
+
+export function registerServe(program) {
+  program
+    .command('serve')
+    .description('migrate the database, then serve the API and the web app')
+    .action(async () => {
+      const { startServer } = await import('../server.js');
+      const { PACKAGED_WEB_DIR, isWebAppBuilt } = await import('../http/web-app.js');
+      const settings = readSettings();
+      const server = await startServer({ settings });
+      const stopping = stopRequested();
+      console.log(`Milk Orders is running at ${server.url}${isWebAppBuilt(PACKAGED_WEB_DIR) ? '/app/' : ''}`);
+      if (!isWebAppBuilt(PACKAGED_WEB_DIR))
+        console.log('The web app is not built, so only the API is served.');
+      console.log(`Its data is in ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}`);
+      await stopping;
+      await server.stop();
+    });
+}

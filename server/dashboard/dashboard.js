@@ -1,0 +1,50 @@
+import { dateAfter, datesFrom } from '../../rules/dates.js';
+import { COUNTED_STATUSES, ORDER_STATUSES } from '../../rules/order-status.js';
+import { searchForm } from '../../rules/text.js';
+import { expectedQuantities } from '../standing-orders/expected.js';
+import { countByDateAndStatus, countConnections, countOpenOrders, sumQuantities } from './queries.js';
+
+const WEEK = 7;
+
+/** One row for each item and unit, so that litres are never added to crates. */
+function itemTotals(sums) {
+  const totals = new Map();
+  for (const { itemId, name, unit, slot, quantity } of sums) {
+    const key = `${itemId} ${unit}`;
+    if (!totals.has(key)) {
+      const sortKey = `${searchForm(name)}\0${key}`;
+      totals.set(key, { itemId, name, unit, quantity: 0, morning: 0, evening: 0, sortKey });
+    }
+    totals.get(key)[slot] += quantity;
+    totals.get(key).quantity += quantity;
+  }
+  return [...totals.values()].sort((one, other) => (one.sortKey < other.sortKey ? -1 : 1));
+}
+
+export async function readDashboard(context, distributorUid, date) {
+  const from = dateAfter(date, 1 - WEEK);
+  const [counts, sums, expected] = await Promise.all([
+    countByDateAndStatus(context.db, { distributorUid, from, to: date }),
+    sumQuantities(context.db, { distributorUid, date }),
+    expectedQuantities(context, distributorUid, date),
+  ]);
+  const countOf = (day, status) =>
+    counts.find((row) => row.deliveryDate === day && row.status === status)?.count ?? 0;
+
+  return {
+    date,
+    total: COUNTED_STATUSES.reduce((sum, status) => sum + countOf(date, status), 0),
+    ...Object.fromEntries(ORDER_STATUSES.map((status) => [status, countOf(date, status)])),
+    items: itemTotals(sums),
+    expected,
+    week: datesFrom(from, WEEK).map((day) => ({ date: day, delivered: countOf(day, 'delivered') })),
+  };
+}
+
+export async function readSummary(db, distributorUid) {
+  const [[connections], openDays] = await Promise.all([
+    countConnections(db, { distributorUid }),
+    countOpenOrders(db, { distributorUid }),
+  ]);
+  return { ...connections, openDays };
+}

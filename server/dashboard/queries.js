@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { COUNTED_STATUSES } from '../../rules/order-status.js';
+import { prepared } from '../db/prepared.js';
+import { elementsOf, fieldOf } from '../db/sets.js';
+import { isOpen } from '../orders/queries.js';
+
+const count = sql`count(*)`.as('count');
+
+const ordersOf = (db, distributorUid) => db.selectFrom('orders').where('distributorUid', '=', distributorUid);
+
+export const countByDateAndStatus = prepared((db, { distributorUid, from, to }) =>
+  ordersOf(db, distributorUid)
+    .select(['deliveryDate', 'status', count])
+    .where('deliveryDate', '>=', from)
+    .where('deliveryDate', '<=', to)
+    .groupBy(['deliveryDate', 'status']),
+);
+
+/** A date's quantities for each item, unit and slot. `name` is one that the orders gave the item. */
+export const sumQuantities = prepared((db, { distributorUid, date }) => {
+  const field = (name) => fieldOf('line', name);
+  return db
+    .selectFrom(['orders', elementsOf(db, 'orders.lines').as('line')])
+    .select([
+      field('itemId').as('itemId'),
+      field('unit').as('unit'),
+      'slot',
+      sql`max(${field('name')})`.as('name'),
+      sql`sum(cast(${field('quantity')} as integer))`.as('quantity'),
+    ])
+    .where('distributorUid', '=', distributorUid)
+    .where('deliveryDate', '=', date)
+    .where('status', 'in', COUNTED_STATUSES)
+    .groupBy([field('itemId'), field('unit'), 'slot']);
+});
+
+export const countOpenOrders = prepared((db, { distributorUid }) =>
+  ordersOf(db, distributorUid)
+    .select([
+      'deliveryDate as date',
+      'slot',
+      sql`count(*) filter (where "status" = 'pending')`.as('pending'),
+      sql`count(*) filter (where "status" = 'confirmed')`.as('confirmed'),
+    ])
+    .where(isOpen)
+    .groupBy(['deliveryDate', 'slot'])
+    .orderBy('deliveryDate')
+    // "morning" before "evening".
+    .orderBy('slot', 'desc'),
+);
+
+export const countConnections = prepared((db, { distributorUid }) =>
+  db
+    .selectFrom('connections')
+    .select([
+      sql`count(*) filter (where "status" = 'pending')`.as('requests'),
+      sql`count(*) filter (where "status" = 'accepted')`.as('connected'),
+    ])
+    .where('distributorUid', '=', distributorUid),
+);

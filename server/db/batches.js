@@ -1,0 +1,42 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+/**
+ * Returns `submit(job)`. Jobs that arrive while a batch runs share the next one, so the cost of a round
+ * trip or a commit is spread as load grows, and an idle server waits for nothing.
+ * `runBatch(jobs)` resolves to one outcome per job; an Error among them rejects only its own job.
+ * Jobs with the same `laneOf(job)` never share a batch, and keep their order.
+ */
+export function inBatches(runBatch, { most, laneOf = (job) => job }) {
+  let waiting = [];
+  let running = false;
+
+  function takeBatch() {
+    const lanes = new Map();
+    waiting = waiting.filter((entry) => {
+      if (lanes.size === most || lanes.has(entry.lane)) return true;
+      lanes.set(entry.lane, entry);
+      return false;
+    });
+    return [...lanes.values()];
+  }
+
+  async function drain() {
+    running = true;
+    while (waiting.length > 0) {
+      // Requests that have already reached the socket join in.
+      await nextTurn();
+      const batch = takeBatch();
+      const outcomes = await runBatch(batch.map(({ job }) => job)).catch((error) => batch.map(() => error));
+      batch.forEach(({ resolve, reject }, index) =>
+        (outcomes[index] instanceof Error ? reject : resolve)(outcomes[index]),
+      );
+    }
+    running = false;
+  }
+
+  return (job) =>
+    new Promise((resolve, reject) => {
+      waiting.push({ job, lane: laneOf(job), resolve, reject });
+      if (!running) drain();
+    });
+}

@@ -1,0 +1,3 @@
+import { PostgresAdapter } from 'kysely';
+
+export const onPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;

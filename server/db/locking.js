@@ -1,0 +1,10 @@
+import { onPostgres } from './dialect.js';
+
+const CLAUSES = { update: 'forUpdate', share: 'forShare', key: 'forKeyShare' };
+
+/**
+ * Keeps the rows that `query` reads as they are until the transaction ends; `table` narrows that to one
+ * of a join's. On SQLite writers take turns, so there is nothing to add.
+ */
+export const locking = (db, query, strength = 'update', table = undefined) =>
+  onPostgres(db) ? query[CLAUSES[strength]](table) : query;

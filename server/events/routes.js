@@ -1,0 +1,28 @@
+import { identify } from '../http/access.js';
+import { unavailable } from '../http/errors.js';
+import { string } from '../http/schemas.js';
+import { openStream } from './stream.js';
+
+export function eventRoutes(app, context) {
+  app.get('/events', {
+    exposeHeadRoute: false,
+    schema: {
+      summary: 'Follow what happens to your orders, connections, items and standing orders',
+      response: {
+        200: { description: 'Server-sent events', content: { 'text/event-stream': { schema: string } } },
+      },
+    },
+    async handler({ caller, headers: { authorization } }, reply) {
+      if (!context.events.complete) throw unavailable();
+      reply.hijack();
+      // A caller who has already left would never be seen to close.
+      if (reply.raw.destroyed) return;
+      openStream(context, {
+        uid: caller.uid,
+        isSignedIn: async () => (await identify(context, authorization)) !== null,
+        response: reply.raw,
+        headers: reply.getHeaders(),
+      });
+    },
+  });
+}

@@ -1,0 +1,62 @@
+import { existsSync, statSync } from 'node:fs';
+import { join, relative, resolve, sep } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import helmet from '@fastify/helmet';
+import fastifyStatic from '@fastify/static';
+import { Refusal, notFound } from './errors.js';
+
+export const PACKAGED_WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
+
+// Files here have their content's hash in their names.
+const HASHED = /^(assets|_expo)[/\\]/;
+
+const NOT_BUILT = 'The web app is not built here. In a checkout, "npm start" builds it';
+
+function holdsFile(root, path) {
+  const file = join(root, path);
+  return file.startsWith(root + sep) && existsSync(file) && statSync(file).isFile();
+}
+
+export const isWebAppBuilt = (webDir) => holdsFile(webDir, 'index.html');
+
+const protections = (https) => ({
+  contentSecurityPolicy: {
+    directives: {
+      scriptSrc: ["'self'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      fontSrc: ["'self'", 'data:'],
+      // These two would break plain HTTP on a local network.
+      upgradeInsecureRequests: https ? [] : null,
+    },
+  },
+  strictTransportSecurity: https,
+  // Google sign-in answers from a pop-up.
+  crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+});
+
+/** Serves the exported web app under /app/. Any address there that is not a file is one of its screens. */
+export async function webAppRoutes(app, { settings, webDir }) {
+  const root = resolve(webDir);
+  const route = { config: { access: 'public', rateLimit: false }, schema: { hide: true } };
+  await app.register(helmet, protections(settings.PUBLIC_URL.startsWith('https:')));
+  await app.register(fastifyStatic, {
+    root,
+    serve: false,
+    cacheControl: false,
+    setHeaders: (response, file) =>
+      response.setHeader(
+        'cache-control',
+        HASHED.test(relative(root, file)) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+
+  for (const path of ['/', '/app']) app.get(path, route, (request, reply) => reply.redirect('/app/'));
+
+  app.get('/app/*', route, (request, reply) => {
+    if (!isWebAppBuilt(root)) throw new Refusal(404, 'not_found', NOT_BUILT);
+    const path = request.params['*'];
+    if (holdsFile(root, path)) return reply.sendFile(path);
+    if (HASHED.test(path)) throw notFound('This file');
+    return reply.sendFile('index.html');
+  });
+}

@@ -1,0 +1,63 @@
+import { newId } from '../db/ids.js';
+import { notConnected, notFound } from '../http/errors.js';
+import { countStandingOrdersUsing, tellOfPriceChange } from '../standing-orders/item-use.js';
+import { connectedShops, connectionStatus, lockDistributor } from '../calendar/distributors.js';
+import { lockOwnItem, readItems, toItem, toItemRow } from './queries.js';
+
+async function announceItem(tx, { id, distributorUid }) {
+  tx.emit([distributorUid, ...(await connectedShops(tx.db, distributorUid))], 'item', { id, distributorUid });
+}
+
+/** A distributor's own items, or the active items of a shop's distributor. */
+export async function listItems(db, caller, { distributorUid = caller.uid, limit, cursor }) {
+  const own = caller.role === 'distributor' && distributorUid === caller.uid;
+  if (!own && (await connectionStatus(db, caller.uid, distributorUid)) !== 'accepted') throw notConnected();
+  return readItems(db, { distributorUid, activeOnly: !own, limit, cursor });
+}
+
+export async function addItem(tx, distributorUid, { name, unit, price, description, active = true }) {
+  await lockDistributor(tx, distributorUid, 'share');
+  const item = {
+    id: newId(),
+    distributorUid,
+    name,
+    unit,
+    price,
+    description: description || null,
+    active,
+    everOrdered: false,
+    updatedAt: tx.at,
+  };
+  await tx.db.insertInto('items').values(toItemRow(item)).execute();
+  await announceItem(tx, item);
+  return item;
+}
+
+async function lockItem(tx, distributorUid, id) {
+  const row = await lockOwnItem(tx, distributorUid, id);
+  if (!row) throw notFound('This item');
+  return toItem(row);
+}
+
+async function saveItem(tx, before, changes) {
+  const item = { ...before, ...changes, updatedAt: tx.at };
+  item.description ||= null;
+  await tx.db.updateTable('items').set(toItemRow(item)).where('id', '=', item.id).execute();
+  if (item.price !== before.price) await tellOfPriceChange(tx, item, before.price);
+  await announceItem(tx, item);
+  return item;
+}
+
+export const changeItem = async (tx, distributorUid, id, changes) =>
+  saveItem(tx, await lockItem(tx, distributorUid, id), changes);
+
+/** Removes an item that nothing refers to. Any other is made inactive, and returned. */
+export async function deleteItem(tx, distributorUid, id) {
+  const item = await lockItem(tx, distributorUid, id);
+  if (item.everOrdered || (await countStandingOrdersUsing(tx.db, item)) > 0) {
+    return saveItem(tx, item, { active: false });
+  }
+  await tx.db.deleteFrom('items').where('id', '=', id).execute();
+  await announceItem(tx, item);
+  return null;
+}

@@ -1,0 +1,100 @@
+import { inBatches } from '../db/batches.js';
+import { Refusal, conflict } from '../http/errors.js';
+import { onceEach } from '../idempotency/once.js';
+import { markOrdered } from '../items/queries.js';
+import { sendAll } from '../push/send.js';
+import { startRepeating } from '../standing-orders/create.js';
+import { MOST_ANNOUNCED_WHOLE, announceOrders } from './announce.js';
+import { reviseOrder } from './edit.js';
+import { newOrder, storeOrders } from './insert.js';
+import { placedPush } from './pushes.js';
+import { findOrder, isOpen, lockOrders } from './queries.js';
+import { lockTerms } from './terms.js';
+
+const withParties = (order, pair) => ({
+  ...order,
+  retailerName: pair.retailerName,
+  retailerArea: pair.retailerArea,
+  retailerPhone: pair.retailerPhone,
+  distributorName: pair.distributorName,
+  distributorPhone: pair.distributorPhone,
+});
+
+/** The wish as an order that is not stored yet, or a Refusal. */
+async function draft(tx, wish, { refusal, pair, lines }) {
+  if (refusal) return refusal;
+  const standingOrderId =
+    wish.repeat &&
+    (await startRepeating(tx, { ...wish, ...wish.repeat, lines, firstDate: wish.deliveryDate }));
+  return newOrder(tx, { ...wish, lines, currency: pair.currency, standingOrderId });
+}
+
+/** What comes of an order whose slot was taken. */
+async function meetExisting(tx, wish, terms, order) {
+  const { retailerUid, distributorUid, deliveryDate, slot } = order;
+  const [existing] = await lockOrders(tx, (query) =>
+    query.where((where) => where.and({ retailerUid, distributorUid, deliveryDate, slot })).where(isOpen),
+  );
+  // It has just been closed by someone else, so the slot is free after all.
+  if (!existing) return (await storeAll(tx, [{ wish, terms, order }]))[0];
+  if (wish.replacesRepetition && existing.standingOrderId && existing.status === 'pending') {
+    return reviseOrder(tx, existing, order);
+  }
+  return conflict('order_exists', 'You already have an order for this day and time', {
+    orderId: existing.id,
+  });
+}
+
+async function storeAll(tx, entries) {
+  const drafted = entries.map(({ order }) => order).filter((order) => !(order instanceof Refusal));
+  const stored = new Set(await storeOrders(tx, drafted));
+  const outcomes = [];
+  const placed = [];
+  const neverOrdered = [];
+  for (const { wish, terms, order } of entries) {
+    if (stored.has(order)) {
+      placed.push(withParties(order, terms.pair));
+      neverOrdered.push(...terms.neverOrdered);
+      outcomes.push(placed.at(-1));
+    } else {
+      outcomes.push(order instanceof Refusal ? order : await meetExisting(tx, wish, terms, order));
+    }
+  }
+  await markOrdered(tx, neverOrdered);
+  announceOrders(tx, placed);
+  await sendAll(tx, placed.map(placedPush));
+  return outcomes;
+}
+
+/** Places the wishes of different shops with the same few queries, however many there are. */
+async function placeAll(tx, wishes) {
+  const termsOf = await lockTerms(tx, wishes);
+  const entries = [];
+  for (const wish of wishes) {
+    const terms = termsOf(wish);
+    entries.push({ wish, terms, order: await draft(tx, wish, terms) });
+  }
+  return storeAll(tx, entries);
+}
+
+const placeOnce = (tx, wishes) =>
+  onceEach(tx, wishes, { perform: placeAll, replay: (_, id) => findOrder(tx.db, id) });
+
+/** An order and its standing order are made together or not at all, so a refusal rolls both back. */
+async function placeRepeating(tx, wish) {
+  const { retailerUid, distributorUid } = wish;
+  const pair = tx.db.selectFrom('connections').select('id');
+  await tx.locking(pair.where((where) => where.and({ retailerUid, distributorUid }))).execute();
+  const [outcome] = await placeOnce(tx, [wish]);
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+/** Returns `place(wish)`, where a wish is the body of POST /orders with an `id`, `retailerUid` and `claim`. */
+export function createOrderDesk({ write }) {
+  const placeInBatch = inBatches((wishes) => write((tx) => placeOnce(tx, wishes)), {
+    most: MOST_ANNOUNCED_WHOLE,
+    laneOf: (wish) => wish.retailerUid,
+  });
+  return (wish) => (wish.repeat ? write((tx) => placeRepeating(tx, wish)) : placeInBatch(wish));
+}

@@ -1,0 +1,54 @@
+import { dateLabel } from '../../rules/dates.js';
+import { linesSummary } from '../../rules/order-lines.js';
+
+const NAMED_LINES = 3;
+const NEEDS_ATTENTION = ['rejected', 'cancelled'];
+
+const when = (order) => `${dateLabel(order.deliveryDate)}, ${order.slot}`;
+
+const because = (order) => {
+  const reason = order.rejectReason ?? order.cancelReason;
+  return reason ? `: ${reason}` : '';
+};
+
+/** Who a push about this order goes to, and whom it names, when `byUid` acted. */
+function parties(order, byUid) {
+  return byUid === order.retailerUid
+    ? { uid: order.distributorUid, from: { uid: byUid, name: order.retailerName } }
+    : { uid: order.retailerUid, from: { uid: byUid, name: order.distributorName } };
+}
+
+function quantitiesPush(order, title, verb) {
+  const { uid, from } = parties(order, order.retailerUid);
+  const body = `${from.name} ${verb} for ${when(order)}: ${linesSummary(order.lines, NAMED_LINES)}`;
+  return { uid, from, title, body, target: { type: 'order', id: order.id }, quiet: true };
+}
+
+export const placedPush = (order) => quantitiesPush(order, 'New order', 'ordered');
+
+export const editedPush = (order) => quantitiesPush(order, 'Order changed', 'changed their order');
+
+function movedPush([order, ...others], byUid) {
+  const { uid, from } = parties(order, byUid);
+  const loud = NEEDS_ATTENTION.includes(order.status);
+  const push = { uid, from, quiet: !loud, stored: loud };
+  if (others.length === 0) {
+    const whose = uid === order.retailerUid ? 'your' : 'their';
+    const body = `${from.name} ${order.status} ${whose} order for ${when(order)}${because(order)}`;
+    return { ...push, title: `Order ${order.status}`, body, target: { type: 'order', id: order.id } };
+  }
+  const [firstDate] = [order, ...others].map((each) => each.deliveryDate).sort();
+  const orders = `${others.length + 1} orders`;
+  const body = `${from.name} ${order.status} ${orders}, starting ${dateLabel(firstDate)}${because(order)}`;
+  return { ...push, title: `${orders} ${order.status}`, body, target: { type: 'day', id: firstDate } };
+}
+
+/** A push for each order that `byUid` has just moved. */
+export const movedPushes = (orders, byUid) => orders.map((order) => movedPush([order], byUid));
+
+/** As `movedPushes`, but someone with several of the orders gets one push for them all. */
+export function movedSummaries(orders, byUid) {
+  const ordersOf = new Map(orders.map((order) => [parties(order, byUid).uid, []]));
+  for (const order of orders) ordersOf.get(parties(order, byUid).uid).push(order);
+  return [...ordersOf.values()].map((theirs) => movedPush(theirs, byUid));
+}
