@@ -1,4 +1,5 @@
-import { dateLabel, nearDayName, shortWeekdayName } from './dates.js';
+import { dateAfter, dateLabel, datesFrom, nearDayName, shortWeekdayName, weekdayOf } from './dates.js';
+import { isPausedOn, nextDelivery } from './schedule.js';
 import { listOf } from './text.js';
 
 /** Monday first, as weekdays are shown. */
@@ -51,4 +52,30 @@ export function repetitionReason({ state, dropped, order }) {
   }
   if (state === 'replaced') return 'Another order takes its place';
   return STOP_REASONS[state] ?? (dropped.length > 0 ? droppedReason(dropped) : null);
+}
+
+/** "Every day, in the morning" or "Mon and Wed, in the evening" */
+export const rhythmOf = ({ weekdays, slot }) => `${weekdaysLabel(weekdays)}, in the ${slot}`;
+
+/** What Repeat will do for an order placed for `date`. */
+export function repeatSentence({ weekdays, slot, date, today }) {
+  const next = datesFrom(dateAfter(date, 1), WEEK.length).find((day) => weekdays.includes(weekdayOf(day)));
+  return (
+    `${rhythmOf({ weekdays, slot })}. This order is for ${spokenDate(date, today)}. ` +
+    `It repeats from ${spokenDate(next, today)}, at each day's prices.`
+  );
+}
+
+/** "Paused" or "Paused until Mon 18 Jan" */
+export const pauseLabel = ({ resumeOn }) => (resumeOn ? `Paused until ${dateLabel(resumeOn)}` : 'Paused');
+
+/** "Next delivery tomorrow, Thu 7 Jan", or why there is none. */
+export function outlookOf(standingOrder, facts) {
+  const date = nextDelivery(standingOrder, facts);
+  const next = date && `Next delivery ${spokenDate(date, facts.calendar.today)}`;
+  if (!standingOrder.paused) return next ?? 'No delivery is coming';
+  // An order made before the pause still comes.
+  return date && isPausedOn(standingOrder, date)
+    ? `${pauseLabel(standingOrder)}. ${next}`
+    : pauseLabel(standingOrder);
 }

@@ -38,6 +38,22 @@ function overridesAsked(before, wanted, { today, itemsById }) {
     .sort((a, b) => a.date.localeCompare(b.date));
 }
 
+/** A request's `day` as whole lists. Made under the row's lock, so two phones never undo each other's days. */
+export function withDayInLists(before, { day, ...wish }) {
+  if (day?.skip !== undefined) {
+    const others = (wish.skipDates ?? before.skipDates).filter((date) => date !== day.date);
+    wish.skipDates = day.skip ? [...others, day.date] : others;
+  }
+  if (day?.lines !== undefined) {
+    const others = (wish.overrides ?? before.overrides).filter(({ date }) => date !== day.date);
+    wish.overrides = day.lines ? [...others, { date: day.date, lines: day.lines }] : others;
+  }
+  if (Math.max(wish.skipDates?.length ?? 0, wish.overrides?.length ?? 0) > LIMITS.listedDates) {
+    throw invalid('day', `At most ${LIMITS.listedDates} days can be skipped or changed`);
+  }
+  return wish;
+}
+
 /** Past dates in `skipDates` and `overrides` are dropped, since a client may send back a list from yesterday. */
 export function amend(before, wish, { today, itemsById, connected }) {
   if (!connected && (wish.lines || wish.overrides)) throw notConnected();

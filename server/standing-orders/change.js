@@ -1,6 +1,6 @@
 import { calendarOf } from '../calendar/calendar.js';
-import { lockOrders } from '../orders/queries.js';
-import { amend } from './amend.js';
+import { findOrders, lockOrders } from '../orders/queries.js';
+import { amend, withDayInLists } from './amend.js';
 import { refuseClash } from './create.js';
 import { followChange } from './follow.js';
 import { lockCatalogue } from './lines.js';
@@ -9,6 +9,7 @@ import {
   fromRow,
   itemIdsOf,
   lockConnection,
+  ofPair,
   readDistributor,
   selectStandingOrders,
   toRow,
@@ -24,9 +25,10 @@ async function lockOwn(tx, retailerUid, id) {
   return { before: fromRow(row), connected };
 }
 
-/** Changes a shop's standing order, with what follows for its orders. Returns warnings fit to show. */
-export async function changeStandingOrder(tx, retailerUid, id, wish) {
+/** Changes a shop's standing order, with what follows for its orders. Returns `{ orders, warnings }`. */
+export async function changeStandingOrder(tx, retailerUid, id, request) {
   const { before, connected } = await lockOwn(tx, retailerUid, id);
+  const wish = withDayInLists(before, request);
   const distributor = await readDistributor(tx.db, before.distributorUid);
   const calendar = calendarOf(distributor, tx.now);
   const itemIds = itemIdsOf([before, { lines: wish.lines ?? [], overrides: wish.overrides ?? [] }]);
@@ -36,18 +38,16 @@ export async function changeStandingOrder(tx, retailerUid, id, wish) {
   await refuseClash(tx, after);
 
   const isBehind = before.dueAt !== null && before.decidedThrough < calendar.today;
-  const orders = await lockOrders(tx, (query) =>
-    query
-      .where('orders.retailerUid', '=', retailerUid)
-      .where('orders.distributorUid', '=', distributor.uid)
-      .where('orders.deliveryDate', '>=', isBehind ? before.decidedThrough : calendar.today),
-  );
+  const theirsFrom = (date) => (query) =>
+    query.where(ofPair(before)).where('orders.deliveryDate', '>=', date);
+  const orders = await lockOrders(tx, theirsFrom(isBehind ? before.decidedThrough : calendar.today));
   const facts = { calendar, itemsById, orders, connected };
   const warnings = await followChange(tx, { before, after, distributor, facts });
 
   await tx.db.updateTable('standingOrders').set(toRow(after)).where('id', '=', id).execute();
   announceChange(tx, after);
-  return warnings;
+  const ordersNow = await findOrders(tx.db, theirsFrom(calendar.today));
+  return { orders: ordersNow.filter((order) => order.standingOrderId === id), warnings };
 }
 
 /** Orders that it has made stay. */

@@ -55,8 +55,8 @@ export function standingOrderRoutes(app, context) {
     },
     handler: ({ caller, params, body }) =>
       write(async (tx) => {
-        const warnings = await changeStandingOrder(tx, caller.uid, params.id, body);
-        return { ...(await findStandingOrder(tx.db, caller, params.id)), warnings };
+        const effects = await changeStandingOrder(tx, caller.uid, params.id, body);
+        return { ...(await findStandingOrder(tx.db, caller, params.id)), ...effects };
       }),
   });
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../rules/limits.js';
 import { arrayOf, boolean, date, id, integer, nullable, object, string } from '../http/schemas.js';
-import { slot, wantedLines } from '../orders/schemas.js';
+import { orderSchema, slot, wantedLines } from '../orders/schemas.js';
 
 export const weekdaysSchema = arrayOf(
   { type: 'integer', minimum: 0, maximum: 6 },
@@ -38,6 +38,7 @@ export const standingOrderSchema = object({
 
 export const changedSchema = object({
   ...standingOrderSchema.properties,
+  orders: arrayOf(orderSchema, { description: 'The orders that it has made, from today on' }),
   warnings: arrayOf(string, {
     description: 'Where an order did not follow the change, in words fit to show',
   }),
@@ -60,5 +61,9 @@ export const standingOrderChange = object(
     resumeOn: nullable(date),
     skipDates: arrayOf(date, { maxItems: LIMITS.listedDates }),
     overrides: arrayOf(object({ date, lines: wantedLines }), { maxItems: LIMITS.listedDates }),
+    day: {
+      ...object({ date }, { skip: boolean, lines: nullable(wantedLines) }),
+      description: 'Sets one date and leaves the other skips and overrides. Null lines undo a change',
+    },
   },
 );

@@ -1,0 +1,41 @@
+import { Fragment } from 'react';
+import { linesSummary } from '@rules/order-lines';
+import { weekdaysLabel } from '@rules/schedule-words';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { SLOT_LOOKS } from '@/constants/slotLooks';
+
+const NAMED_LINES = 3;
+
+/** With `onOpen` each row is a button and its lines are cut short. Without it, all of them show. */
+export function StandingOrderRows({ standingOrders, noteFor, onOpen }) {
+  return (
+    <Card rows>
+      {standingOrders.map((standingOrder, place) => {
+        const { id, slot, weekdays, lines, paused } = standingOrder;
+        const title = `${SLOT_LOOKS[slot].label} · ${weekdaysLabel(weekdays)}`;
+        const note = noteFor(standingOrder);
+        return (
+          <Fragment key={id}>
+            {place > 0 ? <Divider /> : null}
+            <ListRow
+              icon={paused ? 'pause' : 'repeat'}
+              tone={paused ? 'neutral' : undefined}
+              title={title}
+              subtitle={linesSummary(lines, onOpen && NAMED_LINES)}
+              {...(onOpen && { chevron: true, label: `${title}. ${note}`, onPress: () => onOpen(id) })}
+            >
+              {note ? (
+                <Text variant="meta" color="text">
+                  {note}
+                </Text>
+              ) : null}
+            </ListRow>
+          </Fragment>
+        );
+      })}
+    </Card>
+  );
+}

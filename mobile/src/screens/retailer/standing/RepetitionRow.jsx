@@ -1,0 +1,58 @@
+import { linesSummary } from '@rules/order-lines';
+import { isToBeOrdered } from '@rules/schedule';
+import { repetitionReason } from '@rules/schedule-words';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Row';
+import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import { useOpen } from '@/navigation/useOpen';
+import { money } from '@/services/deviceFormat';
+import { SLOT_LOOKS } from '@/constants/slotLooks';
+
+const NAMED_LINES = 2;
+
+const SCHEDULED = { label: 'Scheduled', icon: 'repeat', tone: 'neutral' };
+const NOT_COMING = { label: 'Not coming', icon: 'alert-circle-outline', tone: 'danger' };
+const CHIPS = {
+  scheduled: SCHEDULED,
+  changed: SCHEDULED,
+  ordered: { label: 'Smaller', icon: 'alert-circle-outline', tone: 'pending' },
+  skipped: { label: 'Skipped', icon: 'play-skip-forward-outline', tone: 'neutral' },
+  paused: { label: 'Paused', icon: 'pause', tone: 'neutral' },
+};
+
+/** On the Orders tab: a repetition that is still to be ordered, or was stopped or shrunk, with its reason. */
+export function RepetitionRow({ repetition }) {
+  const open = useOpen();
+  const { standingOrder, slot, state, lines, total } = repetition;
+  const chip = CHIPS[state] ?? NOT_COMING;
+  const reason = repetitionReason(repetition);
+  const warning = reason === chip.label ? null : reason;
+  const summary = isToBeOrdered(repetition)
+    ? `${linesSummary(lines, NAMED_LINES)} · ${money(total, standingOrder.currency)}`
+    : null;
+  return (
+    <ListRow
+      label={[`${SLOT_LOOKS[slot].label} standing order`, chip.label, summary, warning]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => open('StandingOrder', { standingOrderId: standingOrder.id })}
+      title={
+        <Row gap={4}>
+          <Icon name={SLOT_LOOKS[slot].icon} size={16} />
+          <Text variant="cardTitle">{SLOT_LOOKS[slot].label}</Text>
+          <Icon name="repeat" size={14} color="secondary" />
+        </Row>
+      }
+      subtitle={summary ?? (warning ? null : 'Standing order')}
+      right={<StatusChip {...chip} />}
+    >
+      {warning ? (
+        <Text variant="meta" color="notice">
+          {warning}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}

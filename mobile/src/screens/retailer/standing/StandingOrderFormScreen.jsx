@@ -1,0 +1,3 @@
+export function StandingOrderFormScreen() {
+  return null;
+}

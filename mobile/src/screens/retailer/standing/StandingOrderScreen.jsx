@@ -1,0 +1,3 @@
+export function StandingOrderScreen() {
+  return null;
+}
