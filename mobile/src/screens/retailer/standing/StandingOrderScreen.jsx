@@ -1,3 +1,92 @@
-export function StandingOrderScreen() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, useState } from 'react';
+import { repetitionsAhead } from '@rules/schedule';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
+import { Text } from '@/components/Text';
+import { DayRow } from './DayRow';
+import { GoneState } from './GoneState';
+import { PauseSheet } from './PauseSheet';
+import { TermsCard } from './TermsCard';
+import { useSchedule } from './useSchedules';
+import { useStandingActions } from './useStandingActions';
+
+function Details({ standingOrder, facts }) {
+  const navigation = useNavigation();
+  const actions = useStandingActions({ standingOrder, facts });
+  const [isPausing, setPausing] = useState(false);
+  const { today } = facts.calendar;
+  const days = repetitionsAhead(standingOrder, facts).filter(({ date }) => date > today);
+  const shared = { standingOrder, facts, actions };
+
+  function pauseUntil(date) {
+    setPausing(false);
+    actions.pause(date);
+  }
+
+  async function remove() {
+    if (await actions.remove()) navigation.goBack();
+  }
+
+  return (
+    <>
+      {facts.connected ? null : (
+        <Banner
+          text={`You are not connected to ${standingOrder.distributorName}. Connect again, then switch this on.`}
+        />
+      )}
+      <TermsCard {...shared} />
+      <SectionTitle title="Next 14 days" />
+      <Card rows={days.length > 0}>
+        {days.length === 0 ? <Text color="secondary">Nothing comes in the next 14 days.</Text> : null}
+        {days.map((repetition, place) => (
+          <Fragment key={repetition.date}>
+            {place > 0 ? <Divider /> : null}
+            <DayRow repetition={repetition} {...shared} />
+          </Fragment>
+        ))}
+      </Card>
+      <ButtonRow>
+        <Button
+          variant="outline"
+          icon="pause"
+          title="Pause until…"
+          disabled={!facts.connected}
+          onPress={() => setPausing(true)}
+        />
+        <Button
+          variant="neutral"
+          icon="trash-outline"
+          title="Delete"
+          busy={actions.busy === 'delete'}
+          onPress={remove}
+        />
+      </ButtonRow>
+      <PauseSheet
+        visible={isPausing}
+        onClose={() => setPausing(false)}
+        today={today}
+        resumeOn={standingOrder.resumeOn}
+        onPause={pauseUntil}
+      />
+    </>
+  );
+}
+
+export function StandingOrderScreen({ route }) {
+  const { standingOrderId } = route.params;
+  const query = useSchedule(standingOrderId);
+  return (
+    <Screen title="Standing order" back scroll onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {(schedule) => (schedule ? <Details key={standingOrderId} {...schedule} /> : <GoneState />)}
+      </QueryState>
+    </Screen>
+  );
 }

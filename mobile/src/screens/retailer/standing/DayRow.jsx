@@ -1,0 +1,94 @@
+import { StyleSheet, View } from 'react-native';
+import { dateLabel } from '@rules/dates';
+import { linesSummary } from '@rules/order-lines';
+import { bringsMilk, isOnSchedule, isToBeOrdered, overrideOn } from '@rules/schedule';
+import { repetitionReason } from '@rules/schedule-words';
+import { isSlotOpen } from '@rules/slots';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { space } from '@/constants/theme';
+import { useOpen } from '@/navigation/useOpen';
+
+const NAMED_LINES = 3;
+
+function summaryOf(repetition, isChanged) {
+  if (repetition.state === 'replaced' || !bringsMilk(repetition)) return null;
+  const lines = linesSummary(repetition.lines, NAMED_LINES);
+  if (repetition.order) return `Ordered: ${lines}`;
+  return isChanged ? `Changed for this day: ${lines}` : lines;
+}
+
+/** One of the next 14 days: what happens on it, and the one or two things that the shop can do about it. */
+export function DayRow({ repetition, standingOrder, facts, actions }) {
+  const open = useOpen();
+  const { date, slot, state, order } = repetition;
+  const day = dateLabel(date);
+  const isOpen = facts.connected && isSlotOpen(facts.calendar, date, slot);
+  const isChanged = Boolean(overrideOn(standingOrder, date));
+  const isPending = state === 'ordered' && order.status === 'pending' && isOnSchedule(standingOrder, date);
+  const isAhead = isToBeOrdered(repetition) || isPending;
+  const mayChange = isOpen && (isAhead || state === 'unavailable');
+
+  function mainAction() {
+    if (state === 'skipped')
+      return { title: 'Undo', label: `Undo skip of ${day}`, onPress: () => actions.undoSkip(date) };
+    if (isChanged && mayChange) {
+      return { title: 'Undo', label: `Undo change to ${day}`, onPress: () => actions.undoChange(date) };
+    }
+    if (isAhead) return { title: 'Skip', label: `Skip ${day}`, onPress: () => actions.skip(repetition) };
+    if (!isOpen || bringsMilk(repetition) || state === 'paused' || mayChange) return null;
+    const params = { distributorUid: standingOrder.distributorUid, date, slot };
+    return { title: 'Order', label: `Order for ${day}`, onPress: () => open('OrderForm', params) };
+  }
+
+  const action = mainAction();
+  const summary = summaryOf(repetition, isChanged);
+  const reason = repetitionReason(repetition);
+  const isOwnDoing = ['skipped', 'paused', 'replaced'].includes(state);
+  const Words = order ? Touchable : View;
+  return (
+    <Row gap={space.xs} style={styles.row}>
+      <Words
+        style={styles.words}
+        {...(order && { onPress: () => open('OrderDetail', { orderId: order.id }) })}
+      >
+        <Row wrap>
+          <Text
+            variant="cardTitle"
+            color={bringsMilk(repetition) ? 'text' : 'secondary'}
+            style={!bringsMilk(repetition) && styles.struck}
+          >
+            {day}
+          </Text>
+          {order ? <StatusChip status={order.status} /> : null}
+        </Row>
+        {summary ? <Text variant="meta">{summary}</Text> : null}
+        {reason ? (
+          <Text variant="meta" color={isOwnDoing ? 'secondary' : 'notice'}>
+            {reason}
+          </Text>
+        ) : null}
+      </Words>
+      {mayChange ? (
+        <IconButton
+          icon="create-outline"
+          label={`Change ${day}`}
+          color="secondary"
+          size={20}
+          onPress={() => open('StandingOrderForm', { standingOrderId: standingOrder.id, date })}
+        />
+      ) : null}
+      {action ? <Button variant="link" busy={actions.busy === date} {...action} /> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.sm },
+  words: { flex: 1, gap: 2 },
+  struck: { textDecorationLine: 'line-through' },
+});

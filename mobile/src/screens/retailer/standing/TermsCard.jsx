@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { linesSummary } from '@rules/order-lines';
+import { pricedOn } from '@rules/schedule';
+import { droppedReason, outlookOf } from '@rules/schedule-words';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { Toggle } from '@/components/Toggle';
+import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { space } from '@/constants/theme';
+import { useOpen } from '@/navigation/useOpen';
+import { money } from '@/services/deviceFormat';
+import { WeekdayChoice } from './WeekdayChoice';
+
+const NAMED_LINES = 6;
+
+/** A standing order's switch, weekdays and lines. */
+export function TermsCard({ standingOrder, facts, actions }) {
+  const open = useOpen();
+  // Weekdays wait for Save, so a stray tap changes nobody's milk.
+  const [chosen, setChosen] = useState(null);
+  const { id, distributorName, slot, weekdays, lines, paused, currency } = standingOrder;
+  const { total, dropped } = pricedOn({ lines, overrides: [] }, null, facts.itemsById);
+
+  async function saveDays() {
+    if (await actions.edit({ weekdays: chosen })) setChosen(null);
+  }
+
+  return (
+    <Card rows>
+      <Toggle
+        label="Standing order on"
+        title={`${distributorName} · ${SLOT_LOOKS[slot].label}`}
+        subtitle={outlookOf(standingOrder, facts)}
+        value={!paused}
+        disabled={!facts.connected || actions.busy === 'pause'}
+        onChange={(on) => (on ? actions.resume() : actions.pause())}
+      />
+      <View style={styles.days}>
+        <WeekdayChoice
+          value={chosen ?? weekdays}
+          onChange={(days) => setChosen(days.join() === weekdays.join() ? null : days)}
+        />
+        {chosen ? (
+          <ButtonRow>
+            <Button compact variant="neutral" title="Keep as before" onPress={() => setChosen(null)} />
+            <Button compact title="Save days" busy={actions.busy === 'edit'} onPress={saveDays} />
+          </ButtonRow>
+        ) : null}
+      </View>
+      <Divider />
+      <ListRow
+        title={linesSummary(lines, NAMED_LINES)}
+        subtitle={total > 0 ? `${money(total, currency)} at today's prices` : null}
+        right={
+          facts.connected ? (
+            <Button
+              compact
+              variant="outline"
+              title="Edit"
+              onPress={() => open('StandingOrderForm', { standingOrderId: id })}
+            />
+          ) : null
+        }
+      >
+        {facts.connected && dropped.length > 0 ? (
+          <Text variant="meta" color="notice">
+            {droppedReason(dropped)}
+          </Text>
+        ) : null}
+      </ListRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ days: { gap: space.md, paddingBottom: space.md } });
