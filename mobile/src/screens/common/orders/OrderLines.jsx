@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/Text';
+import { colors, space } from '@/constants/theme';
+import { money } from '@/services/deviceFormat';
+import { totalOf, unitLabel } from '@rules/order-lines';
+
+/** An order's lines at the prices that it was placed at, and their total. */
+export function OrderLines({ lines, currency }) {
+  return (
+    <View>
+      {lines.map(({ itemId, name, unit, unitPrice, quantity }) => (
+        <View key={itemId} style={[styles.row, styles.line]}>
+          <Text variant="large" style={styles.name}>
+            {name}
+          </Text>
+          <View style={styles.figures}>
+            <Text variant="meta">
+              <Text variant="strong">{`${quantity} ${unitLabel(unit)}`}</Text>
+              {` × ${money(unitPrice, currency)}`}
+            </Text>
+            <Text align="right" style={styles.amount}>
+              {money(unitPrice * quantity, currency)}
+            </Text>
+          </View>
+        </View>
+      ))}
+      <View style={styles.row}>
+        <Text variant="cardTitle" style={styles.name}>
+          Total
+        </Text>
+        <Text variant="section" color="accent">
+          {money(totalOf(lines), currency)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingVertical: 6,
+  },
+  line: { justifyContent: 'flex-end', borderBottomWidth: 1, borderBottomColor: colors.divider },
+  name: { flexGrow: 1, flexShrink: 1 },
+  figures: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  amount: { minWidth: 76 },
+});

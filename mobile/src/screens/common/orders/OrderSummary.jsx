@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Row';
+import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { OrderLines } from './OrderLines';
+import { deliveryLabel, otherParty } from './orderWords';
+
+/** All that an order says, for its sheet and its own screen. */
+export function OrderSummary({ order, role }) {
+  const { name, area } = otherParty(order, role);
+  const reason = order.rejectReason ?? order.cancelReason;
+  return (
+    <>
+      <ListRow
+        left={<Avatar name={name} />}
+        title={name}
+        subtitle={[area, deliveryLabel(order)].filter(Boolean).join(' · ')}
+        right={<StatusChip status={order.status} />}
+        style={styles.party}
+      >
+        {order.standingOrderId ? (
+          <Row gap={4}>
+            <Icon name="repeat" size={16} color="secondary" />
+            <Text variant="meta">From a standing order</Text>
+          </Row>
+        ) : null}
+      </ListRow>
+      {reason ? (
+        <Banner kind="error" icon={STATUS_LOOKS[order.status].icon} title="Reason" text={reason} />
+      ) : null}
+      <OrderLines lines={order.lines} currency={order.currency} />
+      {order.note ? <Banner icon="chatbox-ellipses-outline" text={order.note} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ party: { paddingVertical: 0 } });

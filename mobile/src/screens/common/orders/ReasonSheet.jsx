@@ -1,0 +1,82 @@
+import { Fragment, useState } from 'react';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { Field } from '@/components/Field';
+import { ListRow } from '@/components/ListRow';
+import { ModalFrame } from '@/components/ModalFrame';
+import { SheetPanel } from '@/components/SheetPanel';
+import { Text } from '@/components/Text';
+import { useConfirm } from '@/components/useConfirm';
+import { readText } from '@rules/text-fields';
+
+const DISCARD = {
+  title: 'Discard your reason?',
+  choices: [{ label: 'Discard', variant: 'danger' }],
+  cancelLabel: 'Keep typing',
+};
+
+/** A common reason takes one tap. The sheet stays, with what was typed, until `send` succeeds. */
+export function ReasonSheet({ title, message, verb, reasons, submitLabel, optional, send, onEnd }) {
+  const confirm = useConfirm();
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState(null);
+  const [failure, setFailure] = useState(null);
+  const [busy, setBusy] = useState(false);
+
+  async function submit(reason) {
+    setBusy(true);
+    const outcome = await send(reason);
+    setBusy(false);
+    if (outcome.error?.temporary) setFailure(outcome.error.message);
+    else onEnd(outcome);
+  }
+
+  function submitTyped() {
+    const { value, problem: why } = readText(optional ? 'note' : 'reason', typed);
+    setProblem(why);
+    if (!why) submit(value || undefined);
+  }
+
+  async function close() {
+    if (!busy && (!typed.trim() || (await confirm(DISCARD)))) onEnd(null);
+  }
+
+  return (
+    <ModalFrame label={title} onClose={close}>
+      <SheetPanel title={title} onClose={close}>
+        <Text color="secondary">{message}</Text>
+        <Card rows>
+          {reasons.map((reason, place) => (
+            <Fragment key={reason}>
+              {place > 0 ? <Divider /> : null}
+              <ListRow
+                label={`${verb}: ${reason}`}
+                title={<Text variant="large">{reason}</Text>}
+                right={
+                  <Text variant="strong" color="danger">
+                    {verb}
+                  </Text>
+                }
+                disabled={busy}
+                onPress={() => submit(reason)}
+              />
+            </Fragment>
+          ))}
+        </Card>
+        <Field
+          label={optional ? 'Another reason (optional)' : 'Another reason'}
+          value={typed}
+          error={problem}
+          onChangeText={(text) => {
+            setTyped(text);
+            setProblem(null);
+          }}
+        />
+        {failure ? <Banner kind="error" text={failure} /> : null}
+        <Button variant="danger" title={submitLabel} busy={busy} onPress={submitTyped} />
+      </SheetPanel>
+    </ModalFrame>
+  );
+}

@@ -1,0 +1,30 @@
+import { dateLabel } from '@rules/dates';
+
+export const SLOT_NAMES = { morning: 'Morning', evening: 'Evening' };
+
+/** "Thu 7 Jan, morning" */
+export const deliveryLabel = ({ deliveryDate, slot }) => `${dateLabel(deliveryDate)}, ${slot}`;
+
+/** The order's other side, as someone in this role sees it. */
+export const otherParty = (order, role) =>
+  role === 'retailer'
+    ? { name: order.distributorName, phone: order.distributorPhone }
+    : { name: order.retailerName, phone: order.retailerPhone, area: order.retailerArea };
+
+/** Each move's words, by the status that it leads to. A move with `reasons` asks for one. */
+export const MOVES = {
+  confirmed: { verb: 'Confirm', icon: 'checkmark', done: 'confirmed' },
+  delivered: { verb: 'Mark delivered', icon: 'checkmark-done', done: 'marked delivered' },
+  rejected: {
+    verb: 'Reject',
+    done: 'rejected',
+    reasons: ['Out of stock', 'No delivery that day', 'Order is too small', 'Payment is due'],
+  },
+  cancelled: {
+    verb: 'Cancel',
+    done: 'cancelled',
+    reasons: ['The shop asked to cancel', 'Out of stock', 'Vehicle problem', 'The shop was closed'],
+  },
+};
+
+export const NEEDS_CONNECTION = 'Changing an order’s status needs a connection.';

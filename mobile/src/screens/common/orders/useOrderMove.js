@@ -1,0 +1,69 @@
+import { showToast } from '@/components/toast';
+import { useConfirm } from '@/components/useConfirm';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useUser } from '@/hooks/useUser';
+import { useMoveOrder } from '@/store/api/orders';
+import { useStandingOrders } from '@/store/api/standingOrders';
+import { linesSummary } from '@rules/order-lines';
+import { isOnSchedule, isPausedOn } from '@rules/schedule';
+import { MOVES, NEEDS_CONNECTION, deliveryLabel, otherParty } from './orderWords';
+import { useReason } from './useReason';
+
+const ITEMS_NAMED = 3;
+
+function repetitionWarning(order, standingOrders = []) {
+  if (order.standingOrderId) {
+    return 'The standing order will not bring another for that slot. It goes on for other days.';
+  }
+  const takesItsPlace = standingOrders.some(
+    (standing) =>
+      standing.distributorUid === order.distributorUid &&
+      standing.slot === order.slot &&
+      isOnSchedule(standing, order.deliveryDate) &&
+      !isPausedOn(standing, order.deliveryDate),
+  );
+  return takesItsPlace
+    ? 'This order takes the place of your standing order, so nothing will come in that slot. Other days go on.'
+    : '';
+}
+
+/**
+ * Gives `{ move, moving }`. `move(order, status)` asks what must be asked, sends the version of the order
+ * that it was given, says how it went and resolves to whether the order moved. `moving` is the status on its way.
+ */
+export function useOrderMove() {
+  const { role } = useUser();
+  const isShop = role === 'retailer';
+  const offline = useIsOffline();
+  const confirm = useConfirm();
+  const withReason = useReason();
+  const { data: standingOrders } = useStandingOrders(undefined, { skip: !isShop });
+  const [moveOrder, { isLoading, originalArgs }] = useMoveOrder();
+
+  async function askAndSend(order, status) {
+    const send = (reason) => moveOrder({ id: order.id, status, reason, version: order.version });
+    if (!MOVES[status].reasons) return send();
+
+    const contents = linesSummary(order.lines, ITEMS_NAMED);
+    const about = `${otherParty(order, role).name}, ${deliveryLabel(order)}: ${contents}.`;
+    const message = [about, repetitionWarning(order, standingOrders)].filter(Boolean).join('\n\n');
+    if (!isShop) return withReason({ status, message, send });
+
+    const sure = await confirm({
+      title: 'Cancel this order?',
+      message,
+      choices: [{ label: 'Cancel order', variant: 'danger' }],
+      cancelLabel: 'Keep order',
+    });
+    return sure && send();
+  }
+
+  async function move(order, status) {
+    const outcome = offline ? { error: { message: NEEDS_CONNECTION } } : await askAndSend(order, status);
+    if (outcome?.error) showToast({ kind: 'error', text: outcome.error.message });
+    if (outcome?.data) showToast({ text: `Order ${MOVES[status].done}` });
+    return Boolean(outcome?.data);
+  }
+
+  return { move, moving: isLoading ? originalArgs.status : null };
+}
