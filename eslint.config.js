@@ -67,6 +67,7 @@ export default defineConfig([
 
   { files: ['mobile/src/**', 'mobile/index.js'], rules: forbid(HEAVY_BARRELS) },
   { files: ['mobile/*.js'], ignores: ['mobile/index.js'], languageOptions: { globals: globals.node } },
+  { files: ['mobile/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['mobile/test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 
   // Functions given to page.evaluate run in the browser.

@@ -39,6 +39,7 @@ export async function openPhone({ browser, url }, person, { path = '', ...contex
     isMobile: true,
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
+    serviceWorkers: 'block',
     storageState: person ? signedInAs(person, url) : undefined,
     ...contextOptions,
   });
