@@ -12,20 +12,19 @@ export const attemptEnded = createAction('queue/attemptEnded');
 
 const firstWaiting = (state) => selectQueue(state).find((entry) => entry.state === 'waiting');
 
-/** Resolves to whether nothing is left waiting. */
-const sendInOrder = () => async (dispatch, getState) => {
+const sendInOrder = (onProgress) => async (dispatch, getState) => {
   for (let next = firstWaiting(getState()); next; next = firstWaiting(getState())) {
     // An entry that was never tried can still be changed offline, so none is tried in vain.
-    if (!selectIsOnline(getState()) && (await dispatch(probeServer())).error) return false;
+    if (!selectIsOnline(getState()) && (await dispatch(probeServer())).error) return;
 
     const outcome = await dispatch(
       withEntry(next, (entry) => entry?.state === 'waiting' && dispatch(deliver(entry))),
     );
     if (!outcome) continue;
     dispatch(attemptEnded({ id: next.id, outcome }));
-    if (outcome.state === 'waiting') return false;
+    if (outcome.state === 'waiting') return;
+    onProgress();
   }
-  return true;
 };
 
 /** Sends what waits, one entry at a time, and keeps trying with backoff for as long as any is left. */
@@ -34,13 +33,13 @@ export const sendQueue =
   (dispatch, getState, { queueWork }) => {
     async function run() {
       clearTimeout(queueWork.retryTimer);
-      const emptied = await dispatch(sendInOrder()).catch(() => false);
+      await dispatch(sendInOrder(() => (queueWork.failures = 0))).catch(console.warn);
       queueWork.sending = null;
-      queueWork.failures = emptied ? 0 : queueWork.failures + 1;
       if (!firstWaiting(getState())) return;
 
       // The random part keeps a town's phones from returning to the server at one instant.
-      const wait = Math.min(FIRST_RETRY_MS * 2 ** (queueWork.failures - 1), LONGEST_RETRY_MS);
+      const wait = Math.min(FIRST_RETRY_MS * 2 ** queueWork.failures, LONGEST_RETRY_MS);
+      queueWork.failures += 1;
       queueWork.retryTimer = setTimeout(() => dispatch(sendQueue()), wait * (0.5 + Math.random() / 2));
     }
     queueWork.sending ??= run();

@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+import { answersWithinBudget } from '@/store/cache/budget';
+import { cacheReducer, ordersChanged, selectAnswer, selectKnownOrder } from '@/store/cache/slice';
+
+const DAY = '2027-01-07';
+const order = (id, version, deliveryDate = DAY) => ({ id, version, deliveryDate });
+const about = (endpointName, originalArgs) => ({ arg: { endpointName, originalArgs } });
+const fetchedDay = (orders) => ({
+  type: 'api/executeQuery/fulfilled',
+  meta: about('dayOrders', DAY),
+  payload: orders,
+});
+const failedDay = (temporary) => ({
+  type: 'api/executeQuery/rejected',
+  meta: about('dayOrders', DAY),
+  payload: { temporary },
+});
+const after = (...actions) => ({ cache: actions.reduce(cacheReducer, undefined) });
+const dayIn = (state) => selectAnswer(state, 'dayOrders', DAY);
+
+test('the newest version of each order shows, in whatever order answers and events arrive', () => {
+  const actions = [
+    fetchedDay([order('a', 1)]),
+    ordersChanged([order('a', 2)]),
+    ordersChanged([order('a', 3), order('b', 1)]),
+    ordersChanged([order('b', 2), order('c', 1, '2027-01-08')]),
+  ];
+  const shuffled = fc.shuffledSubarray(actions, { minLength: actions.length });
+  fc.assert(
+    fc.property(shuffled, (arrivals) =>
+      expect(dayIn(after(...arrivals))).toEqual([order('b', 2), order('a', 3)]),
+    ),
+    { seed: 11 },
+  );
+});
+
+test('an unchanged answer keeps its identity, so nothing is drawn again', () => {
+  const { cache } = after(fetchedDay([order('a', 1)]));
+  expect(dayIn({ cache: cacheReducer(cache, fetchedDay([order('a', 1)])) })).toBe(dayIn({ cache }));
+});
+
+test('a lost signal keeps an answer, and a refusal forgets it', () => {
+  expect(dayIn(after(fetchedDay([order('a', 1)]), failedDay(true)))).toEqual([order('a', 1)]);
+  expect(dayIn(after(fetchedDay([order('a', 1)]), failedDay(false)))).toBeUndefined();
+});
+
+test('an order seen in a list is known without being fetched', () => {
+  expect(selectKnownOrder(after(fetchedDay([order('a', 4)])), 'a')).toEqual(order('a', 4));
+});
+
+test('the newest answers that fit are stored, measured in bytes', () => {
+  const answer = (letter, length) => ({ data: letter.repeat(length) });
+  const answers = {
+    small: answer('a', 10),
+    old: answer('द', 300_000),
+    new: answer('द', 300_000),
+    huge: answer('a', 2e6),
+  };
+  expect(Object.keys(answersWithinBudget(answers))).toEqual(['small', 'new']);
+});

@@ -1,0 +1,99 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import { api } from '@/store/api/base';
+import '@/store/api/orders';
+import { selectAnswer } from '@/store/cache/slice';
+import { selectIsOffline } from '@/store/link';
+import { submit } from '@/store/queue/actions';
+import { runInForeground } from '@/store/runInForeground';
+import { valueSaved } from '@/store/saved';
+import { signOut } from '@/store/session/actions';
+import { ok } from '../../../server/test/support/client';
+import { setConnected } from '../setup/netInfo';
+import { launchStore, withRealServer } from '../support/device';
+import { startTrade } from '../support/trade';
+
+const network = withRealServer();
+let trade;
+let app;
+let stop;
+
+const totalsShown = () => selectAnswer(app.getState(), 'upcomingOrders')?.map((order) => order.total);
+const orderElsewhere = () => ok(trade.shop.post('/orders', trade.draft({ toned: 10 }).request.body));
+
+async function openApp() {
+  trade = await startTrade(network.server.url);
+  app = await launchStore(trade.shop);
+  stop = runInForeground(app);
+  await app.dispatch(api.endpoints.upcomingOrders.initiate());
+}
+
+function setSignal(present) {
+  network.proxy.faultFor = () => (present ? 'none' : 'requestLost');
+  setConnected(present);
+}
+
+afterEach(() => stop());
+
+test('a change comes by the stream alone', async () => {
+  await openApp();
+  network.proxy.faultFor = ({ url }) => (url.startsWith('/orders') ? 'replyNeverComes' : 'none');
+  const order = await orderElsewhere();
+  await waitFor(async () => {
+    const { version } = await ok(trade.shop.get(`/orders/${order.id}`));
+    await ok(
+      trade.shop.put(`/orders/${order.id}`, { version, lines: [{ itemId: trade.toned.id, quantity: 2 }] }),
+    );
+    expect(totalsShown()).toEqual([11200]);
+  });
+});
+
+test('a change comes by polling when the stream cannot open', async () => {
+  network.proxy.faultFor = ({ url }) => (url === '/events' ? 'badGateway' : 'none');
+  await openApp();
+  await orderElsewhere();
+  await waitFor(() => expect(totalsShown()).toEqual([56000]));
+});
+
+test('when the signal returns, the queue is sent and lists catch up', async () => {
+  await openApp();
+  setSignal(false);
+  await app.dispatch(submit(trade.draft({ curd: 1 }, { slot: 'evening' })));
+  await orderElsewhere();
+  expect(selectIsOffline(app.getState())).toBe(true);
+  setSignal(true);
+  await waitFor(() => expect(totalsShown()).toEqual([3500, 56000]));
+});
+
+test('lists open from the cache on a cold start, for their own account only', async () => {
+  await openApp();
+  await orderElsewhere();
+  await waitFor(() => expect(totalsShown()).toEqual([56000]));
+  await app.persistor.flush();
+  stop();
+  app.kill();
+
+  setSignal(false);
+  app = await launchStore();
+  expect(totalsShown()).toEqual([56000]);
+  app.kill();
+  app = await launchStore(trade.dairy);
+  expect(totalsShown()).toBeUndefined();
+});
+
+test('signing out offline leaves nothing on the phone, and ends the session once it can', async () => {
+  await openApp();
+  await orderElsewhere();
+  await waitFor(() => expect(totalsShown()).toEqual([56000]));
+  setSignal(false);
+  await app.dispatch(submit(trade.draft({ curd: 1 }, { slot: 'evening' })));
+  app.dispatch(valueSaved({ name: 'draft', value: 'Sahyadri' }));
+  await app.dispatch(signOut());
+  await app.persistor.flush();
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(stored)).not.toMatch(/Sahyadri|queue\//);
+
+  setSignal(true);
+  await waitFor(async () => expect((await trade.shop.get('/me')).status).toBe(401));
+  expect(await trade.ordersOnServer()).toHaveLength(1);
+});
