@@ -1,5 +1,9 @@
+import { useDispatch } from 'react-redux';
+import { callServer } from '../callServer';
 import { api, pagedList, wholeList } from './base';
 import { cachedPages, cachedQuery } from './cachedHooks';
+
+const oneConnection = (id) => ({ path: `/connections/${encodeURIComponent(id)}` });
 
 const { endpoints } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -12,7 +16,7 @@ const { endpoints } = api.injectEndpoints({
       providesTags: ['Connections', 'OrderViews'],
     }),
     connection: build.query({
-      query: (id) => ({ path: `/connections/${encodeURIComponent(id)}` }),
+      query: oneConnection,
       providesTags: ['Connections', 'OrderViews', 'StandingOrders'],
     }),
     // A mutation, because a search is rate-limited: it is neither cached nor refreshed unasked.
@@ -32,3 +36,9 @@ export const useConnectionPages = cachedPages(endpoints.connectionPages);
 export const useConnection = cachedQuery(endpoints.connection);
 export const useFindDistributor = endpoints.findDistributor.useMutation;
 export const useMoveConnection = endpoints.moveConnection.useMutation;
+
+/** `fetchConnection(id)` asks the server, never the cache, and resolves to `{ data }` or `{ error }`. */
+export function useFetchConnection() {
+  const dispatch = useDispatch();
+  return (id) => dispatch(callServer(oneConnection(id)));
+}

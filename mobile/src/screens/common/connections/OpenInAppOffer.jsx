@@ -1,0 +1,4 @@
+/** This is the installed app already. */
+export function OpenInAppOffer() {
+  return null;
+}

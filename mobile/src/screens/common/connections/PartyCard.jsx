@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { CallButton } from '@/components/connected/CallButton';
+import { ListRow } from '@/components/ListRow';
+import { areaAndContact } from './words';
+
+/** The head of a page about the other party: who they are, and a way to ring them. */
+export function PartyCard({ name, area, phone, children }) {
+  return (
+    <Card>
+      <ListRow
+        left={<Avatar name={name} size={48} />}
+        title={name}
+        subtitle={areaAndContact(area, phone)}
+        right={<CallButton name={name} phone={phone} />}
+        style={styles.heading}
+      />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingVertical: 0 } });

@@ -1,0 +1,104 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyState } from '@/components/EmptyState';
+import { FilterChip } from '@/components/FilterChip';
+import { List } from '@/components/List';
+import { QueryState } from '@/components/QueryState';
+import { SearchField } from '@/components/SearchField';
+import { space } from '@/constants/theme';
+import { useUser } from '@/hooks/useUser';
+import { useCalendar } from '@/store/api/calendar';
+import { useConnectionPages } from '@/store/api/connections';
+import { dateAfter } from '@rules/dates';
+import { LIMITS } from '@rules/limits';
+import { NoShops } from './NoShops';
+import { ShopRow } from './ShopRow';
+
+const TYPING_PAUSE_MS = 250;
+
+function NoneShown({ search, onlyMissing }) {
+  if (search) {
+    const among = onlyMissing
+      ? 'Shops that have ordered for tomorrow are left out.'
+      : 'Try its name, area or number.';
+    return <EmptyState icon="search" title="No shop matches" text={among} />;
+  }
+  if (onlyMissing)
+    return <EmptyState icon="checkmark-circle-outline" title="Every shop has ordered for tomorrow" />;
+  return <NoShops title="No shops yet" />;
+}
+
+function Shops({ search, onlyMissing, tomorrow }) {
+  const shops = useConnectionPages({
+    status: 'accepted',
+    search,
+    [onlyMissing ? 'notOrderedFor' : 'orderedFor']: tomorrow,
+  });
+  return (
+    <List
+      data={shops.data ?? []}
+      renderItem={({ item }) => <ShopRow connection={item} />}
+      empty={
+        <QueryState query={shops}>
+          <NoneShown search={search} onlyMissing={onlyMissing} />
+        </QueryState>
+      }
+      onRefresh={shops.refetch}
+      onEndReached={shops.loadMore}
+      loadingMore={shops.hasMore && !shops.error}
+    />
+  );
+}
+
+/** `searchable` is false while there is no shop to search for. */
+export function ConnectedList({ searchable }) {
+  const calendar = useCalendar(useUser().uid);
+  const [typed, setTyped] = useState('');
+  const [search, setSearch] = useState('');
+  const [onlyMissing, setOnlyMissing] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(setSearch, TYPING_PAUSE_MS, typed.trim());
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  return (
+    <>
+      {(searchable || typed !== '' || onlyMissing) && (
+        <View style={styles.filters}>
+          <SearchField
+            label="Search shops"
+            placeholder="Name, area or number"
+            maxLength={LIMITS.businessName}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          <ChipRow>
+            <FilterChip title="All" selected={!onlyMissing} onPress={() => setOnlyMissing(false)} />
+            <FilterChip
+              title="Not ordered for tomorrow"
+              selected={onlyMissing}
+              onPress={() => setOnlyMissing(true)}
+            />
+          </ChipRow>
+        </View>
+      )}
+      <QueryState query={calendar} inset>
+        {({ today }) => (
+          // Keyed, so that each new question is answered from the top.
+          <Shops
+            key={`${onlyMissing} ${search}`}
+            search={search}
+            onlyMissing={onlyMissing}
+            tomorrow={dateAfter(today, 1)}
+          />
+        )}
+      </QueryState>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: space.xs, paddingHorizontal: space.gutter, paddingTop: space.sm },
+});

@@ -1,0 +1,14 @@
+import { EmptyState } from '@/components/EmptyState';
+import { useOpen } from '@/navigation/useOpen';
+
+export function NoShops({ title }) {
+  const open = useOpen();
+  return (
+    <EmptyState
+      icon="storefront-outline"
+      title={title}
+      text="Send shops your link, or let them scan your code. Their requests come here."
+      action={{ label: 'Invite shops', icon: 'qr-code-outline', onPress: () => open('Invite') }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { Segments } from '@/components/Segments';
+import { useOpen } from '@/navigation/useOpen';
+import { useSummary } from '@/store/api/orders';
+import { ConnectedList } from './ConnectedList';
+import { RequestList } from './RequestList';
+import { useSegment } from './useSegment';
+
+export function RetailerListScreen({ route, navigation }) {
+  const open = useOpen();
+  const { data: summary } = useSummary();
+  const [segment, setSegment] = useSegment({ route, navigation }, summary);
+  const segments = [
+    { value: 'requests', label: 'Requests', badge: summary?.requests },
+    { value: 'connected', label: summary?.connected ? `Connected · ${summary.connected}` : 'Connected' },
+  ];
+
+  return (
+    <Screen
+      title="Retailers"
+      action={
+        <Button
+          variant="outline"
+          compact
+          icon="qr-code-outline"
+          title="Invite"
+          onPress={() => open('Invite')}
+        />
+      }
+      toolbar={<Segments label="Retailers" options={segments} value={segment} onChange={setSegment} />}
+    >
+      {segment === 'connected' ? <ConnectedList searchable={summary?.connected !== 0} /> : <RequestList />}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
+import { StatTile } from '@/components/StatTile';
+import { Text } from '@/components/Text';
+import { useOpen } from '@/navigation/useOpen';
+import { EndConnectionButton } from '@/screens/common/connections/EndConnectionButton';
+import { PartyCard } from '@/screens/common/connections/PartyCard';
+import { OrderCard } from '@/screens/common/orders/OrderCard';
+import { StandingOrderList } from '@/screens/common/standing/StandingOrderList';
+import { useConnection } from '@/store/api/connections';
+
+function Shop({ connection }) {
+  const { retailerUid, retailerName, orderCount, pendingOrders, lastOrder } = connection;
+  const open = useOpen();
+  const connected = connection.status === 'accepted';
+  const openHistory = () => open('History', { partyUid: retailerUid });
+
+  return (
+    <>
+      <PartyCard name={retailerName} area={connection.retailerArea} phone={connection.retailerPhone}>
+        {!connected && (
+          <Banner kind="neutral" title="Not connected" text="This shop cannot order from you now." />
+        )}
+      </PartyCard>
+      <ButtonRow>
+        <StatTile title="Orders" value={orderCount} icon="receipt" onPress={openHistory} />
+        <StatTile title="Pending" value={pendingOrders} icon="time" tone="pending" onPress={openHistory} />
+      </ButtonRow>
+
+      <SectionTitle
+        title="Last order"
+        action={lastOrder && <Button variant="link" title="Order history" onPress={openHistory} />}
+      />
+      {lastOrder ? (
+        <OrderCard
+          order={lastOrder}
+          role="distributor"
+          hideParty
+          onPress={() => open('OrderDetail', { orderId: lastOrder.id })}
+        />
+      ) : (
+        <Card>
+          <Text color="secondary">This shop has not ordered yet.</Text>
+        </Card>
+      )}
+
+      <StandingOrderList retailerUid={retailerUid} />
+      {connected && (
+        <EndConnectionButton
+          connection={connection}
+          title="Disconnect"
+          question={`Disconnect ${retailerName}?`}
+          message="Confirmed orders stay for you to finish. The shop is told, and must ask again to order."
+          confirmation={`${retailerName} is disconnected`}
+          onEnded={() => open('RetailerList', { segment: 'connected' })}
+        />
+      )}
+    </>
+  );
+}
+
+export function RetailerScreen({ route }) {
+  const connection = useConnection(route.params.connectionId);
+  return (
+    <Screen title="Retailer" back scroll onRefresh={connection.refetch}>
+      <QueryState query={connection}>{(data) => <Shop connection={data} />}</QueryState>
+    </Screen>
+  );
+}

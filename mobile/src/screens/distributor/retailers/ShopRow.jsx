@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { CallButton } from '@/components/connected/CallButton';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { useOpen } from '@/navigation/useOpen';
+
+export function ShopRow({ connection }) {
+  const { id, retailerName: name, retailerArea, retailerPhone, hasOrdered } = connection;
+  const open = useOpen();
+  const tomorrow = hasOrdered ? 'Ordered for tomorrow' : 'No order for tomorrow';
+  return (
+    <Card rows style={styles.card}>
+      <ListRow
+        left={<Avatar name={name} />}
+        title={name}
+        label={[name, retailerArea, tomorrow].filter(Boolean).join(', ')}
+        onPress={() => open('Retailer', { connectionId: id })}
+        style={styles.shop}
+      >
+        <Text variant="meta">
+          {retailerArea ? `${retailerArea} · ` : null}
+          <Text variant="meta" color={hasOrdered ? 'success' : 'pending'}>
+            {tomorrow}
+          </Text>
+        </Text>
+      </ListRow>
+      <CallButton name={name} phone={retailerPhone} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center' }, shop: { flex: 1 } });

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { StatusChip } from '@/components/StatusChip';
+import { useServerNow } from '@/hooks/useServerNow';
+import { useOpen } from '@/navigation/useOpen';
+import { areaAndContact } from '@/screens/common/connections/words';
+import { momentLabel } from '@/services/deviceFormat';
+import { useRecentOrders } from '@/store/api/orders';
+import { useStandingOrders } from '@/store/api/standingOrders';
+import { countOf } from '@rules/text';
+import { statusOf } from './relations';
+import { RequestActions } from './RequestActions';
+import { VerifiedLabel } from './VerifiedLabel';
+
+function progressOf(relation, standingOrders, now) {
+  const { distributor, connection } = relation;
+  const status = statusOf(relation);
+  if (status === 'pending') return `Requested ${momentLabel(connection.requestedAt, now)}`;
+  const standing = standingOrders.filter(({ distributorUid }) => distributorUid === distributor.uid);
+  return status === 'accepted' && standing.length > 0
+    ? countOf(standing.length, 'standing order')
+    : distributor.area;
+}
+
+/** A distributor with the action that fits: in the shop's list, or as the `match` of a search. */
+export function DistributorCard({ relation, match }) {
+  const { uid: distributorUid, businessName, area } = relation.distributor;
+  const open = useOpen();
+  const now = useServerNow();
+  const status = statusOf(relation);
+  const accepted = status === 'accepted';
+  const { data: standingOrders = [] } = useStandingOrders();
+  const neverOrdered = useRecentOrders(distributorUid, { skip: !accepted }).data?.length === 0;
+  const openPage = () => open('Distributor', { distributorUid });
+
+  return (
+    <Card highlighted={Boolean(match)} aria-live={match ? 'polite' : undefined}>
+      <ListRow
+        left={<Avatar name={businessName} />}
+        title={businessName}
+        subtitle={match ? areaAndContact(area, match.key) : progressOf(relation, standingOrders, now)}
+        right={status && <StatusChip status={status} />}
+        onPress={accepted || status === 'disconnected' ? openPage : undefined}
+        style={styles.heading}
+      />
+      {match && <VerifiedLabel match={match} />}
+      <RequestActions relation={relation} prominent={Boolean(match)} />
+      {neverOrdered && (
+        <Button title="Place first order" onPress={() => open('OrderForm', { distributorUid })} />
+      )}
+      {match && accepted && (
+        <Button title="Open" variant={neverOrdered ? 'outline' : 'primary'} onPress={openPage} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingVertical: 0 } });

@@ -1,0 +1,64 @@
+import { useRef } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
+import { useQueue } from '@/hooks/useQueue';
+import { OpenInAppOffer } from '@/screens/common/connections/OpenInAppOffer';
+import { useConnections } from '@/store/api/connections';
+import { DistributorCard } from './DistributorCard';
+import { relationWithMatch, relationsOf } from './relations';
+import { SearchBox } from './SearchBox';
+import { SearchMessage } from './SearchMessage';
+import { useDistributorSearch } from './useDistributorSearch';
+
+function Distributors({ invite }) {
+  const box = useRef(null);
+  const search = useDistributorSearch(invite);
+  const connections = useConnections();
+  const relations = relationsOf(connections.data ?? [], useQueue());
+  const match = search.state === 'found' ? search.match : undefined;
+  const others = relations.filter(({ distributor }) => distributor.uid !== match?.uid);
+
+  return (
+    <Screen
+      title="Distributors"
+      scroll
+      onRefresh={connections.refetch}
+      toolbar={
+        <SearchBox ref={box} text={search.text} onChange={search.setText} onSubmit={search.searchNow} />
+      }
+    >
+      <SearchMessage search={search} />
+      {match && (
+        <DistributorCard key={match.uid} relation={relationWithMatch(relations, match)} match={match} />
+      )}
+      {match && invite && !search.text && <OpenInAppOffer invite={invite} />}
+
+      {others.length > 0 && <SectionTitle title="Your distributors" />}
+      {others.map((relation) => (
+        <DistributorCard key={relation.distributor.uid} relation={relation} />
+      ))}
+      {relations.length === 0 && search.state === 'idle' && (
+        <QueryState query={connections} rows={2}>
+          <EmptyState
+            icon="business-outline"
+            title="Search for your distributor to start ordering"
+            text="Type or paste their mobile number, email or invite link."
+            action={
+              search.text
+                ? undefined
+                : { label: 'Search', icon: 'search', onPress: () => box.current.focus() }
+            }
+          />
+        </QueryState>
+      )}
+    </Screen>
+  );
+}
+
+// A new invite starts with an empty box, whatever was typed before it.
+export function DistributorListScreen({ route }) {
+  const invite = route.params?.invite;
+  return <Distributors key={invite} invite={invite} />;
+}

@@ -1,0 +1,51 @@
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { ListRow } from '@/components/ListRow';
+import { QueryState } from '@/components/QueryState';
+import { SectionTitle } from '@/components/SectionTitle';
+import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { dateLabel } from '@rules/dates';
+import { listOf } from '@rules/text';
+
+function SlotHours({ slot, hours }) {
+  const { daysBefore, time } = hours[slot];
+  const deadline = `${time === '24:00' ? 'midnight' : time} ${daysBefore ? 'the day before' : 'on the day'}`;
+  return (
+    <ListRow icon={SLOT_LOOKS[slot].icon} title={SLOT_LOOKS[slot].label} subtitle={`Order by ${deadline}`} />
+  );
+}
+
+function ClosedDates({ closedDates, today }) {
+  const ahead = closedDates.filter((date) => date >= today).sort();
+  if (ahead.length === 0) return null;
+  return (
+    <>
+      <Divider />
+      <ListRow
+        icon="calendar-outline"
+        tone="neutral"
+        title="Closed"
+        subtitle={listOf(ahead.map(dateLabel))}
+      />
+    </>
+  );
+}
+
+/** `query` is the distributor's calendar. */
+export function OrderingHours({ query }) {
+  return (
+    <>
+      <SectionTitle title="Ordering hours" />
+      <QueryState query={query} rows={1}>
+        {({ hours, closedDates, today }) => (
+          <Card rows>
+            <SlotHours slot="morning" hours={hours} />
+            <Divider />
+            <SlotHours slot="evening" hours={hours} />
+            <ClosedDates closedDates={closedDates} today={today} />
+          </Card>
+        )}
+      </QueryState>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { getStringAsync } from 'expo-clipboard';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Row';
+import { SearchField } from '@/components/SearchField';
+import { showToast } from '@/components/toast';
+import { radius } from '@/constants/theme';
+
+export function SearchBox({ ref, text, onChange, onSubmit }) {
+  async function paste() {
+    // Phones and browsers may refuse to hand over the clipboard.
+    const copied = await getStringAsync().catch(() => '');
+    if (copied.trim()) onChange(copied.replace(/[\r\n]+/g, ' '));
+    else
+      showToast({ kind: 'info', text: 'Nothing was pasted. Copy the number, then press and hold the box.' });
+  }
+
+  return (
+    <Row>
+      <SearchField
+        ref={ref}
+        label="Search by mobile number or email"
+        placeholder="Mobile number or email"
+        inputMode="email"
+        value={text}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        style={styles.field}
+      />
+      {text ? null : <Button variant="neutral" compact title="Paste" onPress={paste} style={styles.paste} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+  paste: { alignSelf: 'stretch', borderRadius: radius.round },
+});

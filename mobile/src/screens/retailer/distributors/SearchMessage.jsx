@@ -1,0 +1,91 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useAccent } from '@/components/Accent';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { useUser } from '@/hooks/useUser';
+import { shareText } from '@/screens/common/connections/sharing';
+import { serverAddress } from '@/services/serverAddress';
+import { formatPhone } from '@rules/contact';
+
+function Searching() {
+  const accent = useAccent();
+  return (
+    <Card rows role="status">
+      <ListRow left={<ActivityIndicator aria-hidden color={accent.color} />} subtitle="Searching…" />
+    </Card>
+  );
+}
+
+function NoMatch({ wanted: { key, kind } }) {
+  const shopName = useUser()?.businessName;
+  const isPhone = kind === 'phone';
+  const invitation =
+    `${shopName} would like to order from you on Milk Orders. ` +
+    `Sign up as a distributor with ${key}: ${serverAddress()}/app/`;
+
+  return (
+    <Card role="status">
+      <ListRow
+        icon="search"
+        tone="neutral"
+        title="No distributor found"
+        subtitle={isPhone ? formatPhone(key) : key}
+        style={styles.heading}
+      />
+      <Text color="secondary">
+        {isPhone
+          ? 'Check the number, or try their email.'
+          : 'Check the spelling, or try their mobile number.'}{' '}
+        If they are not on Milk Orders yet, invite them.
+      </Text>
+      <Button
+        variant="outline"
+        icon="share-social-outline"
+        title="Invite them"
+        onPress={() => shareText(invitation)}
+      />
+    </Card>
+  );
+}
+
+function Failure({ wanted, error, onRetry }) {
+  const retry = { label: 'Try again', onPress: onRetry };
+  if (error.status === 429) {
+    return <Banner title="Too many searches" text="Wait a minute, then try again." action={retry} />;
+  }
+  if (error.temporary)
+    return <Banner kind="error" title="Could not search" text={error.message} action={retry} />;
+  if (wanted.uid) {
+    const advice = 'Ask your distributor for a new link, or search for their number.';
+    return <Banner title="This invite link does not work" text={advice} />;
+  }
+  return error.status === 404 ? <NoMatch wanted={wanted} /> : <Banner kind="error" text={error.message} />;
+}
+
+/** Why a search shows no distributor. */
+export function SearchMessage({ search: { state, wanted, error, searchNow } }) {
+  switch (state) {
+    case 'problem':
+      return <Banner kind={wanted.incomplete ? 'info' : 'error'} text={wanted.problem} />;
+    case 'searching':
+      return <Searching />;
+    case 'offline':
+      return (
+        <Banner
+          kind="neutral"
+          icon="cloud-offline-outline"
+          title="Searching needs a signal"
+          text="We will search as soon as it is back."
+        />
+      );
+    case 'failed':
+      return <Failure wanted={wanted} error={error} onRetry={searchNow} />;
+    default:
+      return null;
+  }
+}
+
+const styles = StyleSheet.create({ heading: { paddingVertical: 0 } });

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+
+const WORDS = {
+  phone: {
+    verified: 'Number verified by SMS',
+    unverified: 'Unverified number. Check the name before you order.',
+  },
+  email: {
+    verified: 'Email verified by Google',
+    unverified: 'Unverified email. Check the name before you order.',
+  },
+};
+
+/** How far a match can be trusted: anyone can type a number, but only its owner can verify it. */
+export function VerifiedLabel({ match: { key, verified } }) {
+  const words = WORDS[key?.includes('@') ? 'email' : 'phone'];
+  const color = verified ? 'success' : 'pending';
+  return (
+    <Row gap={6}>
+      <Icon name={verified ? 'shield-checkmark' : 'alert-circle-outline'} size={16} color={color} />
+      <Text variant="meta" color={color} style={styles.words}>
+        {verified ? words.verified : words.unverified}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flexShrink: 1 } });

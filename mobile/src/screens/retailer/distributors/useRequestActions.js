@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { showToast } from '@/components/toast';
+import { useConfirm } from '@/components/useConfirm';
+import { useQueueActions } from '@/hooks/useQueue';
+import { useConnectionMove } from '@/screens/common/connections/useConnectionMove';
+import { connectionRequestEntry } from '@/store/queue/entries';
+
+/** Sending, withdrawing and discarding a relation's request. */
+export function useRequestActions({ distributor, connection, entry }) {
+  const queue = useQueueActions();
+  const confirm = useConfirm();
+  const [move, moving] = useConnectionMove();
+  const [queueing, setQueueing] = useState(false);
+
+  async function inQueue(work) {
+    setQueueing(true);
+    const { state, error } = await work;
+    setQueueing(false);
+    if (state === 'failed') showToast({ kind: 'error', text: error.message });
+    if (state === 'overtaken') showToast({ kind: 'info', text: 'This request has already been sent.' });
+  }
+
+  const send = () => inQueue(queue.submit(connectionRequestEntry(distributor)));
+  const discard = () => inQueue(queue.discard(entry.id));
+
+  async function withdraw() {
+    const agreed = await confirm({
+      title: 'Withdraw your request?',
+      message: `${distributor.businessName} will not be able to accept it. You can ask again later.`,
+      choices: [{ label: 'Withdraw', variant: 'danger' }],
+    });
+    if (!agreed) return;
+    if (connection?.status === 'pending') await move(connection, 'disconnected');
+    else await discard();
+  }
+
+  return { send, withdraw, discard, busy: queueing || moving };
+}
