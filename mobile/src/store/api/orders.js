@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { DAY_MS } from '@rules/dates';
+import { LIMITS } from '@rules/limits';
 import { ordersChanged, selectKnownOrder } from '../cache/slice';
 import { selectServerMinute } from '../clock';
 import { api, pagedList, whenAnswered, wholeList } from './base';
@@ -9,6 +10,29 @@ const RECENT_ORDERS = 60;
 
 // No zone's today is earlier than yesterday in UTC.
 const earliestToday = (state) => new Date(selectServerMinute(state) - DAY_MS).toISOString().slice(0, 10);
+
+async function moveInBatches({ orders, ...move }, _queryApi, _options, call) {
+  const outcome = { moved: [], skipped: [] };
+  for (let from = 0; from < orders.length; from += LIMITS.ordersPerMove) {
+    const batch = orders.slice(from, from + LIMITS.ordersPerMove).map(({ id, version }) => ({ id, version }));
+    const { data, error } = await call({
+      method: 'POST',
+      path: '/orders/status',
+      body: { ...move, orders: batch },
+    });
+    if (error) return { error };
+    outcome.moved.push(...data.moved);
+    outcome.skipped.push(...data.skipped);
+  }
+  return { data: outcome };
+}
+
+// The list changes at once, however slow the signal. Timelines and reasons follow with the refetch.
+function showAsMoved({ moved }, { status, orders }) {
+  const ids = new Set(moved);
+  const changed = orders.filter(({ id }) => ids.has(id));
+  return ordersChanged(changed.map((order) => ({ ...order, status, version: order.version + 1 })));
+}
 
 const { endpoints } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -45,7 +69,8 @@ const { endpoints } = api.injectEndpoints({
       invalidatesTags: (_, error) => (error ? ['Orders', 'OrderViews'] : ['OrderViews']),
     }),
     moveOrders: build.mutation({
-      query: (body) => ({ method: 'POST', path: '/orders/status', body }),
+      queryFn: moveInBatches,
+      onQueryStarted: whenAnswered(showAsMoved),
       invalidatesTags: ['Orders', 'OrderViews'],
     }),
   }),

@@ -1,7 +1,5 @@
 import { dateLabel } from '@rules/dates';
 
-export const SLOT_NAMES = { morning: 'Morning', evening: 'Evening' };
-
 /** "Thu 7 Jan, morning" */
 export const deliveryLabel = ({ deliveryDate, slot }) => `${dateLabel(deliveryDate)}, ${slot}`;
 

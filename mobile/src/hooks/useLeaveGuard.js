@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useConfirm } from '@/components/useConfirm';
+
+const QUESTION = {
+  title: 'Leave without saving?',
+  message: 'Your changes will be lost.',
+  choices: [{ label: 'Discard changes', variant: 'danger' }],
+  cancelLabel: 'Keep editing',
+};
+
+/** Asks before a form with unsaved changes is left. Gives `leave()`, which goes back without asking. */
+export function useLeaveGuard(hasChanges) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const finished = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (finished.current || (await confirm(QUESTION))) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    finished.current = true;
+    navigation.goBack();
+  };
+}

@@ -1,0 +1,97 @@
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { TotalBar } from '@/components/TotalBar';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { MOVES } from '@/screens/common/orders/orderWords';
+import { worthOf } from './bulkWords';
+import { withStatus } from './filters';
+import { movableTo } from './useBulkMove';
+
+const NO_SIGNAL = 'Needs a connection';
+const SELECTION_MOVES = ['rejected', 'confirmed', 'cancelled', 'delivered'];
+
+function useMoveButton({ moving, run }) {
+  const offline = useIsOffline();
+  const propsFor = (status, selected) => ({
+    busy: moving === status,
+    disabled: offline || Boolean(moving && moving !== status),
+    onPress: () => run(status, selected),
+  });
+  return { offline, propsFor };
+}
+
+/** The next step for all that the filters show. `isDue` says that the day of delivery has come. */
+export function BulkBar({ orders, isDue, bulk }) {
+  const { offline, propsFor } = useMoveButton(bulk);
+  const pending = withStatus(orders, 'pending');
+  const confirmed = withStatus(orders, 'confirmed');
+  const confirmAll = <Button title={`Confirm all ${pending.length}`} {...propsFor('confirmed')} />;
+  const deliverAll = (variant) => (
+    <Button variant={variant} title={`Deliver all ${confirmed.length}`} {...propsFor('delivered')} />
+  );
+
+  if (isDue && pending.length > 0 && confirmed.length > 0) {
+    return (
+      <>
+        <ButtonRow>
+          {deliverAll('outline')}
+          {confirmAll}
+        </ButtonRow>
+        {offline ? <NoSignal /> : null}
+      </>
+    );
+  }
+
+  const next = pending.length > 0 ? pending : confirmed;
+  return (
+    <TotalBar title={`${next.length} ${next[0].status}`} detail={offline ? NO_SIGNAL : worthOf(next)}>
+      {next === pending ? confirmAll : deliverAll(isDue ? 'primary' : 'outline')}
+    </TotalBar>
+  );
+}
+
+/** Every move that some of the ticked orders can make. */
+export function SelectionBar({ selection, bulk }) {
+  const { offline, propsFor } = useMoveButton(bulk);
+  const { orders, isWhole } = selection;
+  const moves = SELECTION_MOVES.map((status) => ({ status, count: movableTo(orders, status).length }));
+
+  return (
+    <>
+      <Row between wrap>
+        <Text variant="cardTitle" aria-live="polite">
+          {orders.length > 0 ? `${orders.length} selected` : 'Tap orders to select them'}
+        </Text>
+        <Button
+          variant="link"
+          title={isWhole ? 'Select none' : 'Select all'}
+          onPress={isWhole ? () => selection.start([]) : selection.tickAll}
+        />
+      </Row>
+      {orders.length > 0 ? (
+        <ButtonRow>
+          {moves
+            .filter(({ count }) => count > 0)
+            .map(({ status, count }) => (
+              <Button
+                key={status}
+                compact
+                variant={MOVES[status].reasons ? 'neutral' : 'primary'}
+                title={`${status === 'delivered' ? 'Deliver' : MOVES[status].verb} ${count}`}
+                {...propsFor(status, orders)}
+              />
+            ))}
+        </ButtonRow>
+      ) : null}
+      {offline ? <NoSignal /> : null}
+    </>
+  );
+}
+
+const NoSignal = () => (
+  <Text variant="meta" align="center">
+    {NO_SIGNAL}
+  </Text>
+);

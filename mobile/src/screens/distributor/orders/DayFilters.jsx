@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ChipRow } from '@/components/ChipRow';
+import { FilterChip } from '@/components/FilterChip';
+import { Row } from '@/components/Row';
+import { SearchField } from '@/components/SearchField';
+import { Segments } from '@/components/Segments';
+import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { space } from '@/constants/theme';
+import { OPEN_STATUSES, ORDER_STATUSES, isCountedOrder } from '@rules/order-status';
+import { SLOTS } from '@rules/slots';
+import { withStatus } from './filters';
+
+/** Slot, status and search. `orders` are the day's that the area and search leave, and give the counts. */
+export function DayFilters({ orders, slot, status, search, onShow, onSearch }) {
+  const [searching, setSearching] = useState(false);
+  const counted = status ? withStatus(orders, status) : orders.filter(isCountedOrder);
+  const segments = SLOTS.map((value) => ({
+    value,
+    label: `${SLOT_LOOKS[value].label} · ${counted.filter((order) => order.slot === value).length}`,
+  }));
+  const inSlot = orders.filter((order) => order.slot === slot);
+  const chips = ORDER_STATUSES.map((value) => ({ value, count: withStatus(inSlot, value).length })).filter(
+    ({ value, count }) => count > 0 || value === status || OPEN_STATUSES.includes(value),
+  );
+
+  function toggleSearch() {
+    onSearch('');
+    setSearching(!searching);
+  }
+
+  return (
+    <>
+      <Segments label="Slot" options={segments} value={slot} onChange={(value) => onShow({ slot: value })} />
+      <Row gap={space.xs}>
+        <ChipRow style={styles.chips}>
+          <FilterChip title="All" selected={!status} onPress={() => onShow({ status: undefined })} />
+          {chips.map(({ value, count }) => (
+            <FilterChip
+              key={value}
+              title={`${STATUS_LOOKS[value].label} ${count}`}
+              selected={value === status}
+              onPress={() => onShow({ status: value })}
+            />
+          ))}
+        </ChipRow>
+        <FilterChip icon="search" label="Search shops" selected={searching} onPress={toggleSearch} />
+      </Row>
+      {searching ? <SearchField label="Shop name" autoFocus value={search} onChangeText={onSearch} /> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { flexGrow: 1, flexShrink: 1, flexBasis: 0, marginRight: 0 } });

@@ -1,0 +1,105 @@
+import { Banner } from '@/components/Banner';
+import { DatePill } from '@/components/DatePill';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { QueryState } from '@/components/QueryState';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { useOpen } from '@/navigation/useOpen';
+import { deliveryLabel } from '@/screens/common/orders/orderWords';
+import { isOpenOrder } from '@rules/order-status';
+import { daysWaiting } from './attention';
+import { BulkBar, SelectionBar } from './BulkBar';
+import { DayFilters } from './DayFilters';
+import { DayList } from './DayList';
+import { DayTools } from './DayTools';
+import { OtherDays } from './OtherDays';
+import { useDayList } from './useDayList';
+import { useDayView } from './useDayView';
+
+export function DayOrdersScreen() {
+  const open = useOpen();
+  const day = useDayView();
+  const list = useDayList(day);
+  const { date, slot, status, calendar, openDays = [], show } = day;
+  const { matching, selection, bulk } = list;
+  const today = calendar?.today;
+  const elsewhere = selection.active || !today ? [] : daysWaiting(openDays, date, today);
+  const hasWork = matching.some(isOpenOrder);
+
+  const action = (
+    <Row gap={4}>
+      <DatePill value={date} today={today} onChange={(value) => show({ date: value, slot: undefined })} />
+      <IconButton icon="time-outline" label="History" size={22} onPress={() => open('History')} />
+    </Row>
+  );
+
+  const toolbar = (
+    <>
+      <DayFilters
+        orders={list.inReach}
+        slot={slot}
+        status={status}
+        search={list.search}
+        onShow={show}
+        onSearch={list.setSearch}
+      />
+      {list.all.length > 0 ? (
+        <DayTools
+          orders={matching}
+          about={[deliveryLabel({ deliveryDate: date, slot }), list.area?.label].filter(Boolean).join(' · ')}
+          areas={list.areas}
+          area={list.area}
+          onArea={list.setArea}
+          selection={selection}
+        />
+      ) : null}
+    </>
+  );
+
+  const footer = (elsewhere.length > 0 || bulk.report || selection.active || hasWork) && (
+    <>
+      {elsewhere.length > 0 ? <OtherDays days={elsewhere} onOpen={show} /> : null}
+      {bulk.report ? <Banner {...bulk.report} onDismiss={bulk.dismissReport} /> : null}
+      {selection.active ? <SelectionBar selection={selection} bulk={bulk} /> : null}
+      {!selection.active && hasWork ? <BulkBar orders={matching} isDue={date <= today} bulk={bulk} /> : null}
+    </>
+  );
+
+  return (
+    <Screen title="Orders" action={action} toolbar={toolbar} footer={footer}>
+      <DayList
+        list={list}
+        empty={
+          <QueryState query={day.query} rows={6}>
+            <NoOrders day={day} list={list} />
+          </QueryState>
+        }
+      />
+    </Screen>
+  );
+}
+
+function NoOrders({ day, list }) {
+  const open = useOpen();
+  const { slot, show } = day;
+
+  function clearFilters() {
+    list.setArea(null);
+    list.setSearch('');
+    show({ status: undefined });
+  }
+
+  if (list.all.length === 0) {
+    const action = { label: 'See past orders', onPress: () => open('History') };
+    const text = 'They appear here as soon as shops send them.';
+    return <EmptyState icon="receipt-outline" title="No orders for this day" text={text} action={action} />;
+  }
+  if (list.all.some((order) => order.slot === slot)) {
+    const action = { label: 'Clear filters', onPress: clearFilters };
+    return <EmptyState icon="search-outline" title="No orders match" action={action} />;
+  }
+  const other = list.all[0].slot;
+  const action = { label: `See the ${other} orders`, onPress: () => show({ slot: other }) };
+  return <EmptyState icon="receipt-outline" title={`No ${slot} orders`} action={action} />;
+}

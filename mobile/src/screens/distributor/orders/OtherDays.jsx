@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { colors, space } from '@/constants/theme';
+import { deliveryLabel } from '@/screens/common/orders/orderWords';
+import { dateLabel } from '@rules/dates';
+import { countOf } from '@rules/text';
+
+const sumOf = (days, count) => days.reduce((sum, day) => sum + count(day), 0);
+
+function headline(days) {
+  const ahead = days.filter((day) => !day.earlier);
+  const pending = sumOf(ahead, (day) => day.pending);
+  const leftOpen = sumOf(days, (day) => (day.earlier ? day.pending + day.confirmed : 0));
+  const where = new Set(ahead.map((day) => day.date)).size === 1 ? dateLabel(ahead[0].date) : 'other days';
+  return [
+    pending > 0 && `${pending} pending on ${where}`,
+    leftOpen > 0 && `${countOf(leftOpen, 'earlier order')} left open`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+const countsOf = ({ pending, confirmed }) =>
+  [pending > 0 && `${pending} pending`, confirmed > 0 && `${confirmed} confirmed`].filter(Boolean).join(', ');
+
+/** Points to the slots of `daysWaiting`: straight to the only one, or else through a list. */
+export function OtherDays({ days, onOpen }) {
+  const [listing, setListing] = useState(false);
+
+  function open({ date, slot }) {
+    setListing(false);
+    onOpen({ date, slot, status: undefined });
+  }
+
+  return (
+    <>
+      <Touchable
+        onPress={() => (days.length === 1 ? open(days[0]) : setListing(true))}
+        style={styles.pointer}
+      >
+        <Icon name="time-outline" size={16} color="pending" />
+        <Text variant="chip" color="pending" style={styles.words}>
+          {headline(days)}
+        </Text>
+        <Icon name="chevron-forward" size={16} color="pending" />
+      </Touchable>
+      <Sheet visible={listing} title="Other days" onClose={() => setListing(false)}>
+        {days.map((day) => (
+          <ListRow
+            key={day.date + day.slot}
+            icon={SLOT_LOOKS[day.slot].icon}
+            tone={day.earlier ? 'danger' : 'pending'}
+            title={deliveryLabel({ deliveryDate: day.date, slot: day.slot })}
+            subtitle={day.earlier ? `Left open: ${countsOf(day)}` : countsOf(day)}
+            chevron
+            onPress={() => open(day)}
+            style={styles.day}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pointer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: -space.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  words: { flex: 1 },
+  day: { paddingVertical: 0 },
+});

@@ -1,0 +1,34 @@
+import { dateAfter } from '@rules/dates';
+import { isOpenOrder } from '@rules/order-status';
+import { SLOTS, isSlotOpen } from '@rules/slots';
+
+const inDeliveryOrder = (a, b) =>
+  a.date.localeCompare(b.date) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
+
+/** The `{ date, slot }` to open on: what must be confirmed soon, then delivered, then the next morning. */
+export function slotNeedingAttention(openDays, calendar) {
+  const { today } = calendar;
+  const tomorrow = dateAfter(today, 1);
+  const ahead = openDays.filter(({ date }) => date >= today).sort(inDeliveryOrder);
+  const nextMorning = { date: isSlotOpen(calendar, today, 'morning') ? today : tomorrow, slot: 'morning' };
+  return ahead.find(({ date, pending }) => date <= tomorrow && pending > 0) ?? ahead[0] ?? nextMorning;
+}
+
+/** The slot of a day's orders to show first: one with that status, or else with most left to do. */
+export function slotToShow(orders, status) {
+  const wishes = status
+    ? [(order) => order.status === status]
+    : [(order) => order.status === 'pending', isOpenOrder, () => true];
+  for (const wished of wishes) {
+    const slot = SLOTS.find((name) => orders.some((order) => order.slot === name && wished(order)));
+    if (slot) return slot;
+  }
+  return SLOTS[0];
+}
+
+/** Slots of other dates that need the distributor: with pending orders, or past and still open. */
+export const daysWaiting = (openDays, shownDate, today) =>
+  openDays
+    .filter(({ date, pending }) => date !== shownDate && (date < today || pending > 0))
+    .map((day) => ({ ...day, earlier: day.date < today }))
+    .sort(inDeliveryOrder);

@@ -1,0 +1,15 @@
+import { isCountedOrder } from '@rules/order-status';
+import { searchForm } from '@rules/text';
+
+/** What these orders add up to, by item and unit, with a quantity for each status that counts. */
+export function loadOf(orders) {
+  const rows = new Map();
+  for (const { status, lines } of orders.filter(isCountedOrder)) {
+    for (const { itemId, name, unit, quantity } of lines) {
+      const key = `${itemId} ${unit}`;
+      if (!rows.has(key)) rows.set(key, { itemId, name, unit, pending: 0, confirmed: 0, delivered: 0 });
+      rows.get(key)[status] += quantity;
+    }
+  }
+  return [...rows.values()].sort((a, b) => (searchForm(a.name) < searchForm(b.name) ? -1 : 1));
+}

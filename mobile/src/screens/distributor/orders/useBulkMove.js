@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { showToast } from '@/components/toast';
+import { useConfirm } from '@/components/useConfirm';
+import { MOVES, deliveryLabel } from '@/screens/common/orders/orderWords';
+import { useReason } from '@/screens/common/orders/useReason';
+import { useMoveOrders } from '@/store/api/orders';
+import { mayMoveOrder } from '@rules/order-status';
+import { bulkQuestion, leftSentence, movedSentence, worthOf } from './bulkWords';
+
+export const movableTo = (orders, status) =>
+  orders.filter((order) => mayMoveOrder('distributor', order.status, status));
+
+// Counted from the live list, so that it takes in what arrived during the question, and shrinks as it is dealt with.
+function whatWasLeft({ status, moved, skipped, ofAll }, matching, newsOf) {
+  const stale = new Set(skipped.filter(({ code }) => code === 'stale').map(({ id }) => id));
+  const left = movableTo(matching, status).filter(({ id }) => stale.has(id) || (ofAll && !moved.has(id)));
+  const changed = left.filter((order) => stale.has(order.id) || newsOf(order) === 'Changed').length;
+  return leftSentence({ changed, arrived: left.length - changed, gone: skipped.length - stale.size });
+}
+
+/**
+ * Moves many orders in two taps, each at the version that was on show at the first.
+ * `report` is `{ title, text }` while orders that the last move left are still in this `view`.
+ */
+export function useBulkMove({ matching, newsOf, slotIsOpen, view, onMoved }) {
+  const confirm = useConfirm();
+  const withReason = useReason();
+  const [moveOrders, { isLoading, originalArgs }] = useMoveOrders();
+  const [last, setLast] = useState(null);
+
+  async function askAndSend(status, orders, news) {
+    const about = deliveryLabel(orders[0]);
+    if (MOVES[status].reasons) {
+      const message = `${about} · ${worthOf(orders)}. The shops will see your reason.`;
+      const send = (reason) => moveOrders({ status, reason, orders });
+      return withReason({ status, count: orders.length, message, send });
+    }
+    const chosen = await confirm(bulkQuestion({ status, orders, news, slotIsOpen, about }));
+    return chosen && moveOrders({ status, orders: chosen });
+  }
+
+  async function run(status, selected) {
+    const orders = movableTo(selected ?? matching, status);
+    const outcome = await askAndSend(status, orders, selected ? [] : orders.filter(newsOf));
+    if (outcome?.error) showToast({ kind: 'error', text: outcome.error.message });
+    if (!outcome?.data) return;
+
+    const { moved, skipped } = outcome.data;
+    if (moved.length > 0) showToast({ text: movedSentence(status, moved.length) });
+    setLast({ view, status, moved: new Set(moved), skipped, ofAll: !selected });
+    onMoved();
+  }
+
+  const text = last?.view === view && whatWasLeft(last, matching, newsOf);
+  return {
+    run,
+    moving: isLoading ? originalArgs.status : null,
+    report: text ? { title: movedSentence(last.status, last.moved.size), text } : null,
+    dismissReport: () => setLast(null),
+  };
+}

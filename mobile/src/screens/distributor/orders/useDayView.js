@@ -1,0 +1,54 @@
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useUser } from '@/hooks/useUser';
+import { useCalendar } from '@/store/api/calendar';
+import { useDayOrders, useSummary } from '@/store/api/orders';
+import { isDate } from '@rules/dates';
+import { ORDER_STATUSES } from '@rules/order-status';
+import { SLOTS } from '@rules/slots';
+import { slotNeedingAttention, slotToShow } from './attention';
+
+// They may come from an address bar.
+const readParams = ({ date, slot, status } = {}) => ({
+  date: isDate(date) ? date : undefined,
+  slot: SLOTS.find((known) => known === slot),
+  status: ORDER_STATUSES.find((known) => known === status),
+});
+
+/**
+ * The date, slot and status on show, with that date's orders. What the route leaves open is chosen
+ * by what needs attention, and held from the moment that it has orders to show.
+ */
+export function useDayView() {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const focused = useIsFocused();
+  const calendar = useCalendar(useUser().uid);
+  const summary = useSummary();
+  const [lastHeld, hold] = useState(null);
+
+  const today = calendar.data?.today;
+  const asked = readParams(params);
+  const stillHolds = lastHeld?.params === params && (focused || lastHeld?.today === today);
+  const held = stillHolds ? lastHeld : null;
+  const openDays = summary.data?.openDays ?? (summary.error && []);
+  const suggested = calendar.data && openDays && slotNeedingAttention(openDays, calendar.data);
+
+  const date = asked.date ?? held?.date ?? suggested?.date;
+  const orders = useDayOrders(date, { skip: !date });
+  const { status } = asked;
+  const openingSlot = asked.date ? slotToShow(orders.data ?? [], status) : (suggested?.slot ?? SLOTS[0]);
+  const slot = asked.slot ?? held?.slot ?? openingSlot;
+
+  if (!held && orders.data?.some((order) => order.slot === slot)) hold({ params, today, date, slot });
+
+  return {
+    date,
+    slot,
+    status,
+    calendar: calendar.data,
+    openDays,
+    query: date ? orders : { error: calendar.error, refetch: calendar.refetch },
+    show: (changes) => navigation.setParams({ date, slot, status, ...changes }),
+  };
+}

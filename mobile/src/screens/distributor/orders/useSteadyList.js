@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { byShopName } from './filters';
+
+/**
+ * The rows to draw for `matching`, which is a part of `all`. While `view` stays the same, no row moves:
+ * arrivals go to the end, and an order that stops matching keeps its place with its new status.
+ */
+export function useSteadyRows(all, matching, view) {
+  const [places, setPlaces] = useState({ view, ids: [] });
+  const byId = new Map(all.map((order) => [order.id, order]));
+  const kept = places.view === view ? places.ids.filter((id) => byId.has(id)) : [];
+  const placed = new Set(kept);
+  const arrivals = matching.filter((order) => !placed.has(order.id)).sort(byShopName);
+  const ids = [...kept, ...arrivals.map((order) => order.id)];
+
+  if (places.view !== view || arrivals.length > 0) setPlaces({ view, ids });
+  return ids.map((id) => byId.get(id));
+}
+
+/** Gives `newsOf(order)`: "New" or "Changed" for a pending order that is not as it was when `visit` began. */
+export function useNews(orders, visit) {
+  const [first, setFirst] = useState(null);
+  if (orders && first?.visit !== visit) {
+    setFirst({ visit, versions: new Map(orders.map(({ id, version }) => [id, version])) });
+  }
+
+  return ({ id, status, version }) => {
+    const shown = first?.versions.get(id);
+    if (status !== 'pending' || shown === version) return null;
+    return shown ? 'Changed' : 'New';
+  };
+}
