@@ -1,7 +1,7 @@
 // npm run phone [demo]: the server and Expo, both open to the local network.
 import { spawn } from 'node:child_process';
 import { runExpo } from './lib/expo.js';
-import { waitForOutput } from './lib/processes.js';
+import { SERVING, waitForOutput } from './lib/processes.js';
 import { inProject, main, say } from './lib/project.js';
 
 const { HOST = '0.0.0.0', PORT = '3000' } = process.env;
@@ -14,7 +14,7 @@ await main(async () => {
   });
   process.on('exit', () => server.kill());
   server.stdout.pipe(process.stdout);
-  await waitForOutput(server, /http:\/\//);
+  await waitForOutput(server, SERVING);
   server.stderr.pipe(process.stderr);
   say('Starting Expo. Scan its code with Expo Go, on a phone on the same network.');
   await runExpo(['start', '--lan'], { EXPO_PUBLIC_API_PORT: PORT });

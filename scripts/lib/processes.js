@@ -9,6 +9,9 @@ export async function freePort() {
   return port;
 }
 
+/** The line in which `serve` and `demo` give their address. */
+export const SERVING = / is (?:running )?at (?<url>http:\/\/[^/\s]+)[/\s]/;
+
 /** Resolves to the match once a child has printed `pattern`. Rejects with its output if it ends first. */
 export function waitForOutput(child, pattern) {
   return new Promise((resolve, reject) => {

@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { describe, test } from 'node:test';
+import pino from 'pino';
+import { ORDER_STATUSES } from '../../../rules/order-status.js';
+import { startDemo } from '../../demo/demo.js';
+import { clientFor, ok } from '../support/client.js';
+import { TODAY, TOMORROW, createClock } from '../support/clock.js';
+import { serveInChild } from './support/command.js';
+import { emptyDatabase } from './support/installation.js';
+
+describe('demo', () => {
+  for (const time of ['00:00', '23:59']) {
+    test(`has a month of history and work to do when started at ${time}`, async (t) => {
+      const clock = createClock(`${TODAY}T${time}+05:30`);
+      const { url, people, stop } = await startDemo({ PORT: 0 }, { clock, log: pino({ level: 'error' }) });
+      t.after(stop);
+      const dairy = clientFor(url, people.dairy.token);
+      const ordersOf = async (date) => (await ok(dairy.get(`/orders?date=${date}`))).data;
+      const statusesOf = async (date) => new Set((await ordersOf(date)).map((order) => order.status));
+
+      const { requests, connected, openDays } = await ok(dairy.get('/summary'));
+      assert.deepEqual([requests, connected, openDays[0].date], [3, 30, TODAY]);
+      assert.deepEqual(await statusesOf(TODAY), new Set(ORDER_STATUSES));
+      assert.deepEqual(
+        await statusesOf(TOMORROW),
+        new Set(['pending', 'confirmed', 'rejected', 'cancelled']),
+      );
+      assert.ok((await ordersOf('2026-12-07')).length > 20);
+
+      const tomorrow = await ordersOf(TOMORROW);
+      assert.ok(tomorrow.some((order) => order.standingOrderId));
+      assert.ok(tomorrow.every((order) => Date.parse(order.updatedAt) <= clock.now()));
+    });
+  }
+
+  test('prints sign-ins that work, leaves the real data alone, and removes its own', async (t) => {
+    const real = { ...(await emptyDatabase(t)), ...(await emptyDatabase(t, 'postgres')) };
+    const TMPDIR = (await emptyDatabase(t)).DATA_DIR;
+    const demo = await serveInChild({ ...real, TMPDIR }, { command: 'demo' });
+    t.after(() => demo.stop());
+
+    const [, password] = /password (\S+)/.exec(demo.output);
+    for (const email of demo.output.match(/\w+@example\.com/g)) {
+      await ok(clientFor(demo.url).post('/auth/login', { email, password }));
+    }
+    const [scratch] = readdirSync(TMPDIR);
+    assert.ok(readdirSync(`${TMPDIR}/${scratch}`).includes('milk-orders.sqlite'));
+
+    await demo.stop('SIGINT');
+    assert.deepEqual([readdirSync(TMPDIR), readdirSync(real.DATA_DIR)], [[], []]);
+  });
+});
