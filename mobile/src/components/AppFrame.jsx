@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { colors, size } from '@/constants/theme';
 import { AccentProvider } from './Accent';
+import { GestureRoot } from './GestureRoot';
 import { LayerHost } from './Layers';
 import { ToastHost } from './ToastHost';
 import { useAppFonts } from './useAppFonts';
@@ -12,7 +12,7 @@ import { useAppFonts } from './useAppFonts';
 export function AppFrame({ role, children }) {
   const ready = useAppFonts();
   return (
-    <GestureHandlerRootView style={styles.desk}>
+    <GestureRoot style={styles.desk}>
       <StatusBar style="dark" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AccentProvider role={role}>
@@ -22,7 +22,7 @@ export function AppFrame({ role, children }) {
           </View>
         </AccentProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

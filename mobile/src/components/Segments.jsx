@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '@/constants/theme';
 import { useAccent } from './Accent';
+import { CountBadge, nameWithCount } from './CountBadge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -14,15 +15,22 @@ export function Segments({ label, options, value, onChange, style }) {
           <Touchable
             key={option.value}
             role="tab"
+            label={nameWithCount(option.label, option.badge)}
             aria-selected={selected}
             haptic
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
             <View style={[styles.fill, selected && { backgroundColor: accent.color }]}>
-              <Text variant="label" color={selected ? 'onAccent' : 'secondary'} align="center">
+              <Text
+                variant="label"
+                color={selected ? 'onAccent' : 'secondary'}
+                align="center"
+                style={styles.word}
+              >
                 {option.label}
               </Text>
+              <CountBadge count={option.badge} />
             </View>
           </Touchable>
         );
@@ -40,5 +48,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   segment: { flex: 1, padding: space.xs, borderRadius: radius.button },
-  fill: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.control },
+  word: { flexShrink: 1 },
+  fill: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.control,
+  },
 });

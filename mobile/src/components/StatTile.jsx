@@ -18,8 +18,8 @@ export function StatTile({ title, value, icon, tone, onPress, style, ...rest }) 
         <Icon name={icon} color="onAccent" />
       </View>
       <View style={styles.words}>
-        <Text variant="total">{value}</Text>
         <Text variant="meta">{title}</Text>
+        <Text variant="total">{value}</Text>
       </View>
     </Card>
   );
@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
-  words: { flex: 1, marginRight: -space.sm },
+  words: { flex: 1, flexDirection: 'column-reverse', marginRight: -space.sm },
 });

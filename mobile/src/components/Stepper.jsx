@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '@rules/limits';
 import { readQuantity } from '@rules/order-lines';
-import { colors, fonts, radius, space, type } from '@/constants/theme';
+import { colors, fonts, radius, size, space, type } from '@/constants/theme';
 import { useAccent } from './Accent';
 import { FieldError } from './FieldError';
 import { Input } from './Input';
@@ -17,7 +17,7 @@ import { useTextScale } from './useTextScale';
  */
 export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   const accent = useAccent();
-  const width = 96 + 40 * useTextScale();
+  const width = 98 + 40 * useTextScale();
   // Both carry the name, because a long list reuses one stepper for many items.
   const [typed, setTyped] = useState(null);
   const [typingIn, setTypingIn] = useState(null);
@@ -44,7 +44,7 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
 
   function startTyping() {
     setTypingIn(name);
-    onActivate?.();
+    onActivate?.('typing');
   }
 
   function stopTyping() {
@@ -102,10 +102,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.control,
-    borderWidth: 1.5,
+    borderWidth: 2,
     backgroundColor: colors.card,
   },
-  add: { minHeight: 47 },
+  add: { minHeight: size.control },
   number: { flex: 1, flexDirection: 'row' },
   input: { ...fonts.bold, fontSize: type.section.fontSize, textAlign: 'center' },
   underline: {

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, size, space } from '@/constants/theme';
+import { radius, size } from '@/constants/theme';
 import { useAccent } from './Accent';
+import { CountBadge, nameWithCount } from './CountBadge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const LARGEST_BADGE = 99;
 
 export function TabButton({ title, icon, badge, selected, boxed, onPress }) {
   const accent = useAccent();
@@ -14,10 +13,10 @@ export function TabButton({ title, icon, badge, selected, boxed, onPress }) {
   return (
     <Touchable
       role="tab"
-      label={badge ? `${title}, ${badge} waiting` : title}
+      label={nameWithCount(title, badge)}
       aria-selected={selected}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, boxed && styles.even]}
     >
       <View style={[styles.icon, boxed && styles.box, filled && { backgroundColor: accent.color }]}>
         <Icon
@@ -25,17 +24,11 @@ export function TabButton({ title, icon, badge, selected, boxed, onPress }) {
           size={boxed ? 22 : 24}
           color={filled ? 'onAccent' : ink}
         />
-        {badge ? (
-          <View style={styles.badge}>
-            <Text variant="tag" color="onAccent" allowFontScaling={false} numberOfLines={1}>
-              {badge > LARGEST_BADGE ? `${LARGEST_BADGE}+` : badge}
-            </Text>
-          </View>
-        ) : null}
       </View>
       <Text variant="tag" color={ink} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
+      <CountBadge count={badge} style={styles.badge} />
     </Touchable>
   );
 }
@@ -43,17 +36,8 @@ export function TabButton({ title, icon, badge, selected, boxed, onPress }) {
 const styles = StyleSheet.create({
   // Sized from their labels, so that "Dashboard" fits beside four others at 320 points.
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: 6, paddingHorizontal: 2 },
+  even: { flexBasis: 0 },
   icon: { width: size.touch, height: 32, alignItems: 'center', justifyContent: 'center' },
   box: { height: size.touch, borderRadius: radius.button },
-  badge: {
-    position: 'absolute',
-    top: -2,
-    right: -space.xs,
-    minWidth: 20,
-    alignItems: 'center',
-    paddingHorizontal: 5,
-    paddingVertical: 1,
-    borderRadius: radius.round,
-    backgroundColor: colors.danger,
-  },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 2 },
 });

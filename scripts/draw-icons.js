@@ -1,0 +1,40 @@
+// Draws the app's icons into mobile/assets from the logo's paths. Run it after changing the logo.
+import { readFileSync } from 'node:fs';
+import { launchChromium } from './lib/chromium.js';
+import { inProject } from './lib/project.js';
+
+const logo = JSON.parse(readFileSync(inProject('mobile/src/constants/logo.json'), 'utf8'));
+const { expo } = JSON.parse(readFileSync(inProject('mobile/app.json'), 'utf8'));
+
+const BLUE = expo.android.adaptiveIcon.backgroundColor;
+const WHITE = '#FFFFFF';
+
+// `share` is the part of the picture's side that the logo takes. Android crops an adaptive icon to about 0.6.
+const ICONS = [
+  { file: 'icon.png', side: 1024, share: 0.66, ink: WHITE, ground: BLUE },
+  { file: 'adaptive-icon.png', side: 1024, share: 0.46, ink: WHITE },
+  { file: 'splash.png', side: 512, share: 0.66, ink: BLUE },
+  { file: 'favicon.png', side: 64, share: 1, ink: BLUE },
+  { file: 'notification-icon.png', side: 96, share: 1, ink: WHITE },
+];
+
+// The shine is cut out, because Android keeps only the outline of notification and themed icons.
+const pageFor = ({ side, share, ink, ground = 'transparent' }) => `
+  <body style="margin: 0; height: ${side}px; display: grid; place-items: center; background: ${ground}">
+    <svg width="${side * share}" height="${side * share}" viewBox="${logo.viewBox}">
+      <mask id="drop">
+        <path d="${logo.drop}" fill="white" />
+        <path d="${logo.shine}" fill="none" stroke="black" stroke-width="3.5" stroke-linecap="round" />
+      </mask>
+      <rect width="100%" height="100%" fill="${ink}" mask="url(#drop)" />
+    </svg>
+  </body>`;
+
+const browser = await launchChromium();
+const page = await browser.newPage();
+for (const icon of ICONS) {
+  await page.setViewportSize({ width: icon.side, height: icon.side });
+  await page.setContent(pageFor(icon));
+  await page.screenshot({ path: inProject('mobile/assets', icon.file), omitBackground: !icon.ground });
+}
+await browser.close();
