@@ -79,6 +79,7 @@ const { endpoints } = api.injectEndpoints({
 export const useUpcomingOrders = cachedQuery(endpoints.upcomingOrders);
 export const useRecentOrders = cachedQuery(endpoints.recentOrders);
 export const useDayOrders = cachedQuery(endpoints.dayOrders);
+export const useFetchDayOrders = endpoints.dayOrders.useLazyQuery;
 export const useHistory = cachedPages(endpoints.history);
 export const useDashboard = cachedQuery(endpoints.dashboard);
 export const useSummary = cachedQuery(endpoints.summary);

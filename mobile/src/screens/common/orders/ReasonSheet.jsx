@@ -18,7 +18,17 @@ const DISCARD = {
 };
 
 /** A common reason takes one tap. The sheet stays, with what was typed, until `send` succeeds. */
-export function ReasonSheet({ title, message, verb, reasons, submitLabel, optional, send, onEnd }) {
+export function ReasonSheet({
+  title,
+  message,
+  verb,
+  reasons,
+  submitLabel,
+  keepLabel,
+  optional,
+  send,
+  onEnd,
+}) {
   const confirm = useConfirm();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState(null);
@@ -76,6 +86,7 @@ export function ReasonSheet({ title, message, verb, reasons, submitLabel, option
         />
         {failure ? <Banner kind="error" text={failure} /> : null}
         <Button variant="danger" title={submitLabel} busy={busy} onPress={submitTyped} />
+        {keepLabel ? <Button variant="neutral" title={keepLabel} onPress={close} /> : null}
       </SheetPanel>
     </ModalFrame>
   );

@@ -11,9 +11,9 @@ const LAYER = 'reason';
  */
 export function useReason() {
   const { show, hide } = useLayers();
-  return ({ status, count = 1, reasons = MOVES[status].reasons, ...question }) =>
+  return ({ status, count = 1, ...question }) =>
     new Promise((resolve) => {
-      const { verb } = MOVES[status];
+      const { verb, reasons } = MOVES[status];
       const submitLabel = `${verb} ${count === 1 ? 'order' : countOf(count, 'order')}`;
       function end(outcome) {
         hide(LAYER);

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { QueryState } from '@/components/QueryState';
+import { SearchField } from '@/components/SearchField';
+import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import { useConnectionPages } from '@/store/api/connections';
+
+const MOST_WITHOUT_SEARCH = 6;
+
+/** Everyone the account has had a connection with, ended and deleted ones too, to pick by name. */
+export function PartyChoices({ party, onPick }) {
+  const [search, setSearch] = useState('');
+  const query = useConnectionPages({ search: search.trim() });
+  const connections = query.data ?? [];
+
+  return (
+    <>
+      {connections.length > MOST_WITHOUT_SEARCH || search !== '' ? (
+        <SearchField label={`Search ${party.many}`} value={search} onChangeText={setSearch} />
+      ) : null}
+      <ListRow icon="people-outline" title={`All ${party.many}`} onPress={() => onPick(null)} />
+      <QueryState query={query} rows={3}>
+        {connections.map((connection) => {
+          const [uid, name, area] = ['Uid', 'Name', 'Area'].map((field) => connection[party.role + field]);
+          return (
+            <ListRow
+              key={connection.id}
+              left={<Avatar name={name} />}
+              title={name}
+              subtitle={area}
+              right={connection.status === 'accepted' ? null : <StatusChip status={connection.status} />}
+              onPress={() => onPick({ uid, name })}
+            />
+          );
+        })}
+        {connections.length === 0 && search !== '' ? (
+          <Text color="secondary">No match for that name.</Text>
+        ) : null}
+        {query.hasMore ? <Button variant="link" title="Show more" onPress={query.loadMore} /> : null}
+      </QueryState>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import { OrderLines } from '../orders/OrderLines';
+
+/** The shop's change to an order, while the distributor does not have it. */
+export function QueuedEdit({ entry }) {
+  const refused = entry.state === 'refused';
+  const { lines, currency, note } = entry.order;
+  return (
+    <Card highlighted>
+      <Row between wrap>
+        <Text variant="cardTitle" role="heading" aria-level={2}>
+          Your change
+        </Text>
+        <StatusChip status={refused ? 'notSent' : 'waiting'} />
+      </Row>
+      <Text color={refused ? 'danger' : 'secondary'}>
+        {refused ? entry.refusal.message : 'Until it is sent, the distributor sees the order below.'}
+      </Text>
+      <OrderLines lines={lines} currency={currency} />
+      {note ? <Text color="notice">{note}</Text> : null}
+    </Card>
+  );
+}

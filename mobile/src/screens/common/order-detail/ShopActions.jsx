@@ -1,0 +1,51 @@
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { CallButton } from '@/components/connected/CallButton';
+import { Text } from '@/components/Text';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOpen } from '@/navigation/useOpen';
+import { useCalendar } from '@/store/api/calendar';
+import { isSlotOpen } from '@rules/slots';
+import { useOrderMove } from '../orders/useOrderMove';
+
+/** What a shop may do with an open order. `queuedEdit` is its unsent change, if it has one. */
+export function ShopActions({ order, queuedEdit }) {
+  const open = useOpen();
+  const offline = useIsOffline();
+  const { move, moving } = useOrderMove();
+  const { data: calendar } = useCalendar(order.distributorUid);
+
+  if (order.status === 'confirmed') {
+    return (
+      <>
+        <Note>A confirmed order cannot be changed here. Call if you need a change.</Note>
+        <CallButton title={`Call ${order.distributorName}`} phone={order.distributorPhone} />
+      </>
+    );
+  }
+
+  const editable = !calendar || isSlotOpen(calendar, order.deliveryDate, order.slot);
+  const edit = () => open('OrderForm', queuedEdit ? { entryKey: queuedEdit.id } : { editOrderId: order.id });
+  return (
+    <>
+      {editable ? null : <Note>This slot has closed, so the order can no longer be edited.</Note>}
+      <ButtonRow>
+        <Button
+          variant="dangerOutline"
+          title="Cancel order"
+          busy={Boolean(moving)}
+          disabled={offline}
+          onPress={() => move(order, 'cancelled')}
+        />
+        {editable ? <Button icon="create-outline" title="Edit" onPress={edit} /> : null}
+      </ButtonRow>
+      {offline ? <Note>Cancelling needs a connection.</Note> : null}
+    </>
+  );
+}
+
+const Note = ({ children }) => (
+  <Text variant="meta" align="center">
+    {children}
+  </Text>
+);

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { colors, radius, space, tones } from '@/constants/theme';
+import { useServerNow } from '@/hooks/useServerNow';
+import { momentLabel } from '@/services/deviceFormat';
+
+const DOT = 28;
+const STILL_TO_COME = { pending: ['confirmed', 'delivered'], confirmed: ['delivered'] };
+const AWAITED = { confirmed: 'Confirmation', delivered: 'Delivery' };
+
+function author(order, { status, byUid }, viewerUid) {
+  if (status === 'pending' && order.standingOrderId) return 'placed as a standing order';
+  const name = byUid === order.retailerUid ? order.retailerName : order.distributorName;
+  return `${status === 'pending' ? 'placed by' : 'by'} ${byUid === viewerUid ? 'you' : name}`;
+}
+
+/** What has happened to an order, and in grey what is still to come. */
+export function Timeline({ order, viewerUid }) {
+  const now = useServerNow();
+  const steps = [
+    ...order.history.map((entry) => ({
+      ...STATUS_LOOKS[entry.status],
+      detail: `${momentLabel(entry.at, now)} · ${author(order, entry, viewerUid)}`,
+    })),
+    ...(STILL_TO_COME[order.status] ?? []).map((status) => ({ label: AWAITED[status] })),
+  ];
+
+  return (
+    <View role="list">
+      {steps.map(({ label, icon, tone, detail }, place) => {
+        const isLast = place === steps.length - 1;
+        return (
+          <View key={place} role="listitem" style={styles.step}>
+            <View style={styles.track}>
+              <View style={[styles.dot, tone ? { backgroundColor: tones[tone].color } : styles.awaited]}>
+                {icon ? <Icon name={icon} size={16} color="onAccent" /> : null}
+              </View>
+              {isLast ? null : <View style={styles.line} />}
+            </View>
+            <View style={[styles.words, !isLast && styles.spaced]}>
+              <Text variant="label" color={tone ? 'text' : 'secondary'}>
+                {label}
+              </Text>
+              <Text variant="meta">{detail ?? 'still to come'}</Text>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: space.md },
+  track: { alignItems: 'center' },
+  dot: {
+    width: DOT,
+    height: DOT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+  awaited: { borderWidth: 2, borderColor: colors.strongBorder },
+  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  words: { flex: 1 },
+  spaced: { paddingBottom: space.lg },
+});

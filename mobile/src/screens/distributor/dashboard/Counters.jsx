@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { ButtonRow } from '@/components/ButtonRow';
+import { StatTile } from '@/components/StatTile';
+import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { space } from '@/constants/theme';
+import { useOpen } from '@/navigation/useOpen';
+
+/** A date's five counters. Each opens the orders that it counts. */
+export function Counters({ date, counts }) {
+  const open = useOpen();
+  const tile = (status, icon) => (
+    <StatTile
+      title={STATUS_LOOKS[status].label}
+      value={counts[status]}
+      icon={icon}
+      tone={STATUS_LOOKS[status].tone}
+      onPress={() => open('Orders', { date, status })}
+    />
+  );
+
+  return (
+    <View style={styles.tiles}>
+      <StatTile
+        title="Total orders"
+        value={counts.total}
+        icon="receipt"
+        onPress={() => open('Orders', { date })}
+      />
+      <ButtonRow>
+        {tile('pending', 'time')}
+        {tile('confirmed', 'checkmark')}
+      </ButtonRow>
+      <ButtonRow>
+        {tile('delivered', 'checkmark-done')}
+        {tile('cancelled', 'close')}
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tiles: { gap: space.md } });

@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { FieldError } from '@/components/FieldError';
+import { ListRow } from '@/components/ListRow';
+import { Select } from '@/components/Select';
+import { TimePicker } from '@/components/TimePicker';
+import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { DEFAULT_HOURS, closingProblem } from '@rules/slots';
+
+const END_OF_DAY = '24:00';
+
+// No time picker can show 24:00, so the end of the day is a choice of its own.
+const CHOICES = [
+  { value: 'dayBefore', label: 'Day before', closing: () => ({ daysBefore: 1, time: '22:00' }) },
+  {
+    value: 'sameDay',
+    label: 'Same day',
+    closing: (slot) => (slot === 'morning' ? DEFAULT_HOURS.morning : { daysBefore: 0, time: '14:00' }),
+  },
+  { value: 'endOfDay', label: 'End of the day', closing: () => DEFAULT_HOURS.evening },
+];
+
+function choiceOf({ daysBefore, time }) {
+  if (daysBefore === 1) return 'dayBefore';
+  return time === END_OF_DAY ? 'endOfDay' : 'sameDay';
+}
+
+/** When one slot stops taking orders. */
+export function ClosingTime({ slot, value, onChange }) {
+  const { label, icon } = SLOT_LOOKS[slot];
+  const closing =
+    value.daysBefore === 1 && value.time === END_OF_DAY ? { daysBefore: 0, time: '00:00' } : value;
+  const choice = choiceOf(closing);
+  const options = CHOICES.filter((option) => option.value !== 'endOfDay' || slot === 'evening');
+  const until = choice === 'endOfDay' ? 'the end of' : `${closing.time} on`;
+
+  return (
+    <Card>
+      <ListRow
+        icon={icon}
+        title={label}
+        subtitle={`For Friday ${slot}, shops can order until ${until} ${closing.daysBefore ? 'Thursday' : 'Friday'}.`}
+        style={styles.heading}
+      />
+      <ButtonRow>
+        <Select
+          label={`${label} closes`}
+          options={options}
+          value={choice}
+          onChange={(picked) => onChange(options.find((option) => option.value === picked).closing(slot))}
+        />
+        {choice === 'endOfDay' ? null : (
+          <TimePicker
+            label={`${label} time`}
+            value={closing.time}
+            onChange={(time) => onChange({ ...closing, time })}
+          />
+        )}
+      </ButtonRow>
+      <FieldError>{closingProblem(slot, closing)}</FieldError>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingVertical: 0 } });

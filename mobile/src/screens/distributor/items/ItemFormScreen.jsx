@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { useUser } from '@/hooks/useUser';
+import { useItem, useItems } from '@/store/api/items';
+import { ItemForm } from './ItemForm';
+
+export function ItemFormScreen({ route }) {
+  const itemId = route.params?.itemId;
+  const { data: items } = useItems(useUser().uid);
+  const query = useItem(itemId, { skip: !itemId });
+
+  // The list's copy opens the form at once; the last known one keeps it open if the item goes meanwhile.
+  const known = query.data ?? items?.find(({ id }) => id === itemId);
+  const [item, setItem] = useState(known);
+  if (known && known !== item) setItem(known);
+
+  return itemId && !item ? (
+    <Screen title="Edit item" back scroll>
+      <QueryState query={query} />
+    </Screen>
+  ) : (
+    <ItemForm item={item} />
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { FloatingButton } from '@/components/FloatingButton';
+import { List } from '@/components/List';
+import { ListRow } from '@/components/ListRow';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { StatusChip } from '@/components/StatusChip';
+import { Text } from '@/components/Text';
+import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { useUser } from '@/hooks/useUser';
+import { useOpen } from '@/navigation/useOpen';
+import { money } from '@/services/deviceFormat';
+import { useItems } from '@/store/api/items';
+import { unitLabel } from '@rules/order-lines';
+import { searchForm } from '@rules/text';
+
+const MOST_WITHOUT_SEARCH = 8;
+
+export function ItemsScreen() {
+  const open = useOpen();
+  const { uid, currency } = useUser();
+  const query = useItems(uid);
+  const [search, setSearch] = useState('');
+  const items = query.data ?? [];
+  const sought = searchForm(search);
+  const found = items.filter((item) => searchForm(item.name).includes(sought));
+  const add = () => open('ItemForm');
+
+  const empty =
+    items.length > 0 ? (
+      <EmptyState icon="search-outline" title="No item has that name" />
+    ) : (
+      <EmptyState
+        icon="cube-outline"
+        title="Add your first product"
+        text="Your shops can order it as soon as it is saved."
+        action={{ label: 'Add item', icon: 'add', onPress: add }}
+      />
+    );
+
+  return (
+    <Screen
+      title="Items"
+      toolbar={
+        (items.length > MOST_WITHOUT_SEARCH || search !== '') && (
+          <SearchField label="Search items" value={search} onChangeText={setSearch} />
+        )
+      }
+      floating={items.length > 0 && <FloatingButton title="Add item" onPress={add} />}
+    >
+      <List
+        data={[...found.filter((item) => item.active), ...found.filter((item) => !item.active)]}
+        renderItem={({ item }) => (
+          <ItemCard item={item} currency={currency} onPress={() => open('ItemForm', { itemId: item.id })} />
+        )}
+        empty={<QueryState query={query}>{empty}</QueryState>}
+        onRefresh={query.refetch}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Screen>
+  );
+}
+
+function ItemCard({ item, currency, onPress }) {
+  const status = item.active ? 'active' : 'inactive';
+  const price = `${money(item.price, currency)} / ${unitLabel(item.unit)}`;
+  return (
+    <Card rows label={`${item.name}, ${price}, ${STATUS_LOOKS[status].label}`} onPress={onPress}>
+      <ListRow title={item.name} right={<StatusChip status={status} />} chevron>
+        <Text>{price}</Text>
+        {item.description ? (
+          <Text variant="meta" numberOfLines={1}>
+            {item.description}
+          </Text>
+        ) : null}
+      </ListRow>
+    </Card>
+  );
+}
