@@ -1,9 +1,9 @@
 // What a standing order does on a date. The job, the preview and the dashboard all ask here.
 import { DAY_MS, dateAfter, datesFrom, weekdayOf } from './dates.js';
 import { LIMITS } from './limits.js';
-import { priceLines } from './order-lines.js';
 import { isCountedOrder } from './order-status.js';
 import { dayOf } from './slots.js';
+import { repriced } from './usual-lines.js';
 
 const DAYS_SEARCHED_PAST_CALENDAR = 62;
 
@@ -17,12 +17,9 @@ export const overrideOn = ({ overrides }, date) => overrides.find((override) => 
 /** The day's wanted lines at today's prices. Each dropped line says why: "inactive" or "unit". */
 export function pricedOn(standingOrder, date, itemsById) {
   const wanted = (overrideOn(standingOrder, date) ?? standingOrder).lines;
-  const { lines, unavailable, total } = priceLines(wanted, itemsById);
-  const dropped = unavailable.map((line) => {
-    const item = itemsById.get(line.itemId);
-    return { ...line, name: item?.name ?? line.name, why: item?.active ? 'unit' : 'inactive' };
-  });
-  return { lines, dropped, total };
+  const priced = repriced(wanted, itemsById);
+  const named = (line) => ({ ...line, name: itemsById.get(line.itemId)?.name ?? line.name });
+  return { ...priced, dropped: priced.dropped.map(named) };
 }
 
 function madeOrder(order, outcome) {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { linesSummary } from '@rules/order-lines';
-import { pricedOn } from '@rules/schedule';
 import { droppedReason, outlookOf } from '@rules/schedule-words';
+import { repriced } from '@rules/usual-lines';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
@@ -24,7 +24,7 @@ export function TermsCard({ standingOrder, facts, actions }) {
   // Weekdays wait for Save, so a stray tap changes nobody's milk.
   const [chosen, setChosen] = useState(null);
   const { id, distributorName, slot, weekdays, lines, paused, currency } = standingOrder;
-  const { total, dropped } = pricedOn({ lines, overrides: [] }, null, facts.itemsById);
+  const { total, dropped } = repriced(lines, facts.itemsById);
 
   async function saveDays() {
     if (await actions.edit({ weekdays: chosen })) setChosen(null);
