@@ -1,1 +1,72 @@
-export function pushRoutes() {}
+import { readPage } from '../db/paging.js';
+import { notFound } from '../http/errors.js';
+import { idParams, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
+import { registerDevice, removeDevice } from './devices.js';
+import { wordsOf } from './outbox.js';
+
+const noticeSchema = object({
+  id: string,
+  title: string,
+  body: string,
+  target: object({ type: string, id: string }),
+  createdAt: string,
+});
+
+const deviceSchema = object({
+  platform: { ...string, pattern: '^[\\w-]{1,32}$' },
+  token: { ...string, pattern: '^[ -~]{1,2048}$' },
+});
+
+const signedIn = (summary, schema) => ({ config: { access: 'signed-in' }, schema: { summary, ...schema } });
+
+export function pushRoutes(app, { db, write }) {
+  app.put(
+    '/devices',
+    signedIn("Send pushes to this session's device", { body: deviceSchema, response: { 204: noContent } }),
+    async ({ caller, body }, reply) => {
+      await write((tx) => registerDevice(tx, caller, body));
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/devices',
+    signedIn("Stop pushes to this session's device", { response: { 204: noContent } }),
+    async ({ caller }, reply) => {
+      await write((tx) => removeDevice(tx, caller));
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/notices',
+    {
+      schema: {
+        summary: 'List your notices, newest first',
+        querystring: pageQuery(),
+        response: { 200: pageOf(noticeSchema) },
+      },
+    },
+    async ({ caller, query: { limit, cursor } }) => {
+      const notices = db.selectFrom('notices').selectAll().where('uid', '=', caller.uid);
+      const { data, next } = await readPage(notices, { by: ['id'], direction: 'desc', limit, cursor });
+      return { data: data.map((row) => ({ id: row.id, createdAt: row.createdAt, ...wordsOf(row) })), next };
+    },
+  );
+
+  app.delete(
+    '/notices/:id',
+    { schema: { summary: 'Dismiss a notice', params: idParams, response: { 204: noContent } } },
+    async ({ caller, params }, reply) => {
+      const { numDeletedRows } = await write((tx) =>
+        tx.db
+          .deleteFrom('notices')
+          .where('id', '=', params.id)
+          .where('uid', '=', caller.uid)
+          .executeTakeFirst(),
+      );
+      if (Number(numDeletedRows) === 0) throw notFound('This notice');
+      return reply.code(204).send();
+    },
+  );
+}

@@ -9,4 +9,9 @@ export async function up(db, { text }) {
     .addColumn('decidedAt', text)
     .addUniqueConstraint('oneConnectionPerPair', ['retailerUid', 'distributorUid'])
     .execute();
+  await db.schema
+    .createIndex('connectionsByDistributor')
+    .on('connections')
+    .columns(['distributorUid', 'status', 'requestedAt', 'id'])
+    .execute();
 }

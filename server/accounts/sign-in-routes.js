@@ -1,0 +1,87 @@
+import { readEmail, readPhone } from '../../rules/contact.js';
+import { readNewPassword } from '../../rules/text-fields.js';
+import { accepted } from '../http/errors.js';
+import { boolean, noContent, object, string } from '../http/schemas.js';
+import { createGoogleVerifier, signInByGoogle } from './google.js';
+import { register, signInByPassword } from './passwords.js';
+import { signInByCode } from './phone-sign-in.js';
+import { signedInByCodeSchema, signedInSchema, typed } from './schemas.js';
+import { endSessions } from './sessions.js';
+import { sendCode } from './sms-codes.js';
+
+const open = (summary, schema) => ({ config: { access: 'public' }, schema: { summary, ...schema } });
+
+const credentials = object({ email: typed, password: typed });
+
+export function signInRoutes(app, context) {
+  const { PHONE_REGION } = context.settings;
+  const google = createGoogleVerifier(context);
+  const emailIn = (body) => accepted('email', readEmail(body.email));
+  const phoneIn = (body) => accepted('phone', readPhone(body.phone, PHONE_REGION));
+
+  app.get(
+    '/auth/options',
+    open('What the sign-in screen can offer', {
+      response: { 200: object({ google: boolean, phoneRegion: string }) },
+    }),
+    () => ({ google: google.configured, phoneRegion: PHONE_REGION }),
+  );
+
+  app.post(
+    '/auth/register',
+    open('Create an account with an email', { body: credentials, response: { 201: signedInSchema } }),
+    async ({ body }, reply) => {
+      const email = emailIn(body);
+      const password = accepted('password', readNewPassword(body.password));
+      reply.code(201);
+      return register(context, { email, password });
+    },
+  );
+
+  app.post(
+    '/auth/login',
+    open('Sign in with an email', { body: credentials, response: { 200: signedInSchema } }),
+    ({ body, ip }) =>
+      signInByPassword(context, { email: emailIn(body), password: body.password, address: ip }),
+  );
+
+  app.post(
+    '/auth/sms/request',
+    open('Send a code by SMS', { body: object({ phone: typed }), response: { 204: noContent } }),
+    async ({ body, ip }, reply) => {
+      await sendCode(context, { phone: phoneIn(body), address: ip });
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/sms/verify',
+    open('Sign in with an SMS code', {
+      body: object({ phone: typed, code: typed }),
+      response: { 200: signedInByCodeSchema },
+    }),
+    ({ body }) => signInByCode(context, { phone: phoneIn(body), code: body.code }),
+  );
+
+  app.post(
+    '/auth/google',
+    open('Sign in with a Google ID token', {
+      body: object({ idToken: { ...string, maxLength: 8192 } }),
+      response: { 200: signedInSchema },
+    }),
+    async ({ body }) => signInByGoogle(context, await google.identify(body.idToken)),
+  );
+
+  app.post(
+    '/auth/logout',
+    {
+      config: { access: 'signed-in' },
+      schema: { summary: 'End this session', response: { 204: noContent } },
+    },
+    async ({ caller }, reply) => {
+      const thisSession = (sessions) => sessions.where('id', '=', caller.sessionId);
+      await context.write((tx) => endSessions(tx, caller.uid, thisSession));
+      return reply.code(204).send();
+    },
+  );
+}

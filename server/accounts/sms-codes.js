@@ -1,0 +1,69 @@
+import { randomInt } from 'node:crypto';
+import { HOUR_MS, MINUTE_MS } from '../../rules/dates.js';
+import { LIMITS } from '../../rules/limits.js';
+import { searchForm } from '../../rules/text.js';
+import { Refusal } from '../http/errors.js';
+import { digestOf } from './digest.js';
+import { useQuota } from './quotas.js';
+
+const LIFETIME_MINUTES = 5;
+const MOST_WRONG_TRIES = 5;
+
+function codeQuotas(phone, address) {
+  const shared = { windowMs: HOUR_MS, message: 'Too many codes were asked for. Please try again later' };
+  return [
+    { ...shared, of: ['sms', phone], max: 5 },
+    // Every message costs the operator money, whoever's number it goes to.
+    { ...shared, of: ['sms', address], max: 300 },
+  ];
+}
+
+/** Sends a new code, which replaces the number's last one. */
+export async function sendCode({ write, sms, log }, { phone, address }) {
+  const code = String(randomInt(10 ** LIMITS.smsCodeDigits)).padStart(LIMITS.smsCodeDigits, '0');
+  await write(async (tx) => {
+    for (const quota of codeQuotas(phone, address)) await useQuota(tx, quota);
+    const expiresAt = new Date(tx.now + LIFETIME_MINUTES * MINUTE_MS).toISOString();
+    const fresh = { codeHash: digestOf(phone, code), wrongTries: 0, expiresAt };
+    await tx.db
+      .insertInto('smsCodes')
+      .values({ key: digestOf(phone), ...fresh })
+      .onConflict((clash) => clash.column('key').doUpdateSet(fresh))
+      .execute();
+  });
+  const text = `${code} is your Milk Orders code. It works for ${LIFETIME_MINUTES} minutes. Do not share it.`;
+  try {
+    await sms.send({ to: phone, code, text });
+  } catch (error) {
+    log.warn({ reason: error.message }, 'The SMS relay did not take a code');
+    throw new Refusal(503, 'unavailable', 'We could not send the code. Please try again');
+  }
+}
+
+/** Spends the number's code. Returns null, or a problem fit to show. */
+async function spendCode(tx, phone, typed) {
+  const key = digestOf(phone);
+  const stored = await tx
+    .locking(tx.db.selectFrom('smsCodes').selectAll().where('key', '=', key))
+    .executeTakeFirst();
+  if (!stored || stored.expiresAt <= tx.at || stored.wrongTries >= MOST_WRONG_TRIES) {
+    return 'This code no longer works. Ask for a new one';
+  }
+  if (stored.codeHash === digestOf(phone, searchForm(typed).replace(/[\s-]/g, ''))) {
+    await tx.db.deleteFrom('smsCodes').where('key', '=', key).execute();
+    return null;
+  }
+  const wrongTries = stored.wrongTries + 1;
+  await tx.db.updateTable('smsCodes').set({ wrongTries }).where('key', '=', key).execute();
+  return wrongTries < MOST_WRONG_TRIES ? 'Wrong code. Please check it' : 'Wrong code. Ask for a new one';
+}
+
+/** Runs `work(tx)` if the code is right. If not, throws `refusal(problem)`, after the wrong try is committed. */
+export async function writeWithCode({ write }, { phone, code }, refusal, work) {
+  const { problem, result } = await write(async (tx) => {
+    const problem = await spendCode(tx, phone, code);
+    return problem ? { problem } : { result: await work(tx) };
+  });
+  if (problem) throw refusal(problem);
+  return result;
+}

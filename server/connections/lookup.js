@@ -1,0 +1,42 @@
+import { readSearchKey } from '../../rules/contact.js';
+import { MINUTE_MS } from '../../rules/dates.js';
+import { useQuota } from '../accounts/quotas.js';
+import { findUser, isPhoneVerified, phoneRegionOf } from '../accounts/users.js';
+import { Refusal, accepted, notFound } from '../http/errors.js';
+import { findConnection } from './queries.js';
+
+const KEY_COLUMNS = { email: 'email', phone: 'searchPhone' };
+
+const searchQuota = ({ uid }) => ({
+  of: ['search', uid],
+  max: 30,
+  windowMs: MINUTE_MS,
+  message: 'Too many searches. Please wait a minute',
+});
+
+async function findDistributor({ db, write }, caller, column, value) {
+  await write((tx) => useQuota(tx, searchQuota(caller)));
+  const user = await findUser(db, column, value);
+  if (user?.role !== 'distributor') return null;
+  const connection = await findConnection(db, { retailerUid: caller.uid, distributorUid: user.uid });
+  const { uid, businessName, area } = user;
+  return column === 'email'
+    ? { uid, businessName, area, connection, key: user.email, verified: user.googleSub !== null }
+    : { uid, businessName, area, connection, key: user.phone, verified: isPhoneVerified(user) };
+}
+
+/** The one distributor with that email or phone, read in the region of the searcher's own phone. */
+export async function lookUp(context, caller, text) {
+  const region = phoneRegionOf(await findUser(context.db, 'uid', caller.uid), context.settings);
+  const reading = readSearchKey(text, region);
+  const key = accepted('key', reading);
+  const match = await findDistributor(context, caller, KEY_COLUMNS[reading.kind], key);
+  if (!match) throw new Refusal(404, 'not_found', `No distributor was found for ${key}`);
+  return match;
+}
+
+export async function lookUpInvite(context, caller, uid) {
+  const match = await findDistributor(context, caller, 'uid', uid);
+  if (!match) throw notFound('This distributor');
+  return match;
+}

@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { after, it } from 'node:test';
+import { SignJWT, UnsecuredJWT, exportJWK, generateKeyPair } from 'jose';
+import { clientFor, ok, refused } from '../support/client.js';
+import { START } from '../support/clock.js';
+import { PASSWORD, signUp } from '../support/people.js';
+import { onBothDatabases, startTestServer } from '../support/server.js';
+
+const NOW_SECONDS = Date.parse(START) / 1000;
+
+const [googleKeys, otherKeys] = await Promise.all([generateKeyPair('RS256'), generateKeyPair('RS256')]);
+const keySet = JSON.stringify({ keys: [{ ...(await exportJWK(googleKeys.publicKey)), kid: 'one' }] });
+const keyServer = createServer(({ url }, response) =>
+  response.writeHead(url === '/keys' ? 200 : 500).end(keySet),
+);
+await once(keyServer.listen(0, '127.0.0.1').unref(), 'listening');
+after(() => keyServer.closeAllConnections());
+const keysAt = (path) => `http://127.0.0.1:${keyServer.address().port}${path}`;
+const settings = { GOOGLE_CLIENT_IDS: 'web-app, phone-app', GOOGLE_JWKS_URL: keysAt('/keys') };
+
+const claimsOf = (sub, changes) => ({
+  iss: 'https://accounts.google.com',
+  aud: 'phone-app',
+  exp: NOW_SECONDS + 3600,
+  sub,
+  email: `${sub}@Example.com`,
+  email_verified: true,
+  ...changes,
+});
+
+const tokenOf = (sub, changes, { key = googleKeys.privateKey, ...header } = {}) =>
+  new SignJWT(claimsOf(sub, changes)).setProtectedHeader({ alg: 'RS256', kid: 'one', ...header }).sign(key);
+
+const signIn = async ({ url }, idToken) => clientFor(url).post('/auth/google', { idToken: await idToken });
+
+onBothDatabases(
+  'Google sign-in',
+  (server) => {
+    it('keys the account on sub, and labels its email verified', async () => {
+      assert.deepEqual(await ok(clientFor(server.url).get('/auth/options')), {
+        google: true,
+        phoneRegion: 'IN',
+      });
+      const [first] = await Promise.all([1, 2, 3].map(() => ok(signIn(server, tokenOf('gokul')))));
+      assert.equal(first.user, null);
+      const profile = { role: 'distributor', businessName: 'Gokul', phone: '9820012345' };
+      const { uid } = await ok(clientFor(server.url, first.token).put('/me', profile));
+      const later = tokenOf('gokul', { email: 'renamed@example.com', iss: 'accounts.google.com' });
+      assert.equal((await ok(signIn(server, later))).user.uid, uid);
+
+      const shop = await signUp(server.url, 'retailer');
+      assert.equal((await ok(shop.get('/lookup?key=gokul@example.com'))).verified, true);
+      const byPassword = { email: 'gokul@example.com', password: PASSWORD };
+      await refused(clientFor(server.url).post('/auth/login', byPassword), 401, 'unauthorized');
+    });
+
+    it('never opens a password account by its email', async () => {
+      const { email } = await signUp(server.url, 'retailer');
+      await refused(signIn(server, tokenOf('someone', { email })), 409, 'email_taken');
+    });
+
+    it('refuses a token with anything wrong', async () => {
+      const tokens = [
+        tokenOf('a', { iss: 'https://example.com' }),
+        tokenOf('a', { aud: 'another-app' }),
+        tokenOf('a', { exp: NOW_SECONDS - 1 }),
+        tokenOf('a', { exp: undefined }),
+        tokenOf('a', { email_verified: false }),
+        tokenOf('a', { email_verified: undefined }),
+        tokenOf('a', { email: undefined }),
+        tokenOf('a', { sub: undefined }),
+        tokenOf('a', {}, { key: otherKeys.privateKey }),
+        tokenOf('a', {}, { kid: 'unknown' }),
+        tokenOf('a', {}, { alg: 'HS256', key: Buffer.from(keySet) }),
+        new UnsecuredJWT(claimsOf('a')).encode(),
+        'not a token',
+      ];
+      for (const token of tokens) await refused(signIn(server, token), 401, 'unauthorized');
+      await ok(signIn(server, tokenOf('a')));
+    });
+  },
+  { settings },
+);
+
+it('says when Google sign-in is not set up', async (t) => {
+  const server = await startTestServer({ settings: { ...settings, GOOGLE_CLIENT_IDS: '' } });
+  t.after(server.stop);
+  assert.equal((await ok(clientFor(server.url).get('/auth/options'))).google, false);
+  await refused(signIn(server, tokenOf('a')), 503, 'not_configured');
+});
+
+it("does not blame the user when Google's keys cannot be fetched", async (t) => {
+  const server = await startTestServer({ settings: { ...settings, GOOGLE_JWKS_URL: keysAt('/broken') } });
+  t.after(server.stop);
+  await refused(signIn(server, tokenOf('a')), 503, 'unavailable');
+});
