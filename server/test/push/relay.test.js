@@ -162,15 +162,15 @@ for (const dialect of DIALECTS) {
       assert.deepEqual(titlesTo(relay.taken, stuck), numbers(3));
       assert.deepEqual(titlesTo(relay.taken, leaving), ['0']);
     });
-
-    it('gets each push once and in order from several servers', async (t) => {
-      const { relay, serve } = await installation(t, dialect);
-      const servers = [await serve(), await serve(), await serve()];
-      const shops = await shopsWithDevices(servers[0], 4);
-      const titles = numbers(120);
-      for (const title of titles) await tell(servers[title % 3], shops, [title]);
-      await drained(servers[0]);
-      for (const shop of shops) assert.deepEqual(titlesTo(relay.tried, shop), titles);
-    });
   });
 }
+
+it('relays each push once and in order from several servers on one PostgreSQL', async (t) => {
+  const { relay, serve } = await installation(t, 'postgres');
+  const servers = [await serve(), await serve(), await serve()];
+  const shops = await shopsWithDevices(servers[0], 4);
+  const titles = numbers(120);
+  for (const title of titles) await tell(servers[title % 3], shops, [title]);
+  await drained(servers[0]);
+  for (const shop of shops) assert.deepEqual(titlesTo(relay.tried, shop), titles);
+});
