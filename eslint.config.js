@@ -60,6 +60,7 @@ export default defineConfig([
       'prefer-const': ['error', { destructuring: 'all' }],
       'import/named': 'error',
       'import/no-duplicates': 'error',
+      'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'error',
       'import/no-restricted-paths': ['error', { basePath: inProject('.'), zones: ZONES }],
     },
