@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, mkdtempSync, renameSync, statSync } from 'node:fs';
+import { chownSync, existsSync, mkdirSync, mkdtempSync, renameSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { migrate } from '../db/migrate.js';
 import { openSqlite, sqliteFileIn } from '../db/sqlite.js';
@@ -27,6 +27,12 @@ async function stage(backup, folder, onProgress) {
   await syncToDisk(sqliteFileIn(folder));
 }
 
+// Restored by root, the file would be one that the server's own user cannot write.
+function handOver(file, dataDir) {
+  const { uid, gid } = statSync(dataDir);
+  if (process.getuid?.() === 0) chownSync(file, uid, gid);
+}
+
 // The log goes with its database: left behind, it would be replayed into the restored one.
 function setAside(file, dataDir) {
   const parts = [`${file}-wal`, `${file}-shm`, file].filter((part) => existsSync(part));
@@ -46,6 +52,7 @@ export async function restore(settings, backup, onProgress) {
   const scratch = createScratchFolder(join(settings.DATA_DIR, '.unfinished-restore-'));
   try {
     await stage(backup, scratch.path, onProgress);
+    handOver(sqliteFileIn(scratch.path), settings.DATA_DIR);
     refuseWhileInUse(file);
     const keptIn = setAside(file, settings.DATA_DIR);
     renameSync(sqliteFileIn(scratch.path), file);
