@@ -1,12 +1,13 @@
 import { dateLabel, dayAndMonth, nearDayName } from '@rules/dates';
+import { radius } from '@/constants/theme';
 import { DatePicker } from './DatePicker';
 import { Pill } from './Pill';
 
-export function DatePill({ label = 'Date', value, today, placeholder = label, selected, ...rest }) {
+export function DatePill({ label = 'Date', value, today, placeholder = label, selected, style, ...rest }) {
   const nearDay = value && nearDayName(value, today);
   const title = nearDay ? `${nearDay}, ${dayAndMonth(value)}` : value && dateLabel(value);
   return (
-    <DatePicker label={label} value={value} {...rest}>
+    <DatePicker label={label} value={value} style={[{ borderRadius: radius.round }, style]} {...rest}>
       <Pill icon="calendar-outline" title={title || placeholder} selected={selected} chevron />
     </DatePicker>
   );

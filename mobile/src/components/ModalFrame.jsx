@@ -15,7 +15,6 @@ export function ModalFrame({ label, onClose, style, children }) {
       {...keys}
     >
       <Pressable
-        testID="backdrop"
         aria-hidden
         tabIndex={-1}
         onPress={() => onClose()}

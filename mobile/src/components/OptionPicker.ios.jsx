@@ -8,11 +8,7 @@ export function OptionPicker({ options, value, ...rest }) {
       value={value ?? options[0].value}
       spokenValue={options.find((option) => option.value === value)?.label}
       renderWheel={(draft, setDraft) => (
-        <Picker
-          testID="option-wheel"
-          selectedValue={draft}
-          onValueChange={(_, index) => setDraft(options[index].value)}
-        >
+        <Picker selectedValue={draft} onValueChange={(_, index) => setDraft(options[index].value)}>
           {options.map((option) => (
             <Picker.Item key={option.value} label={option.label} value={option.value} color={colors.text} />
           ))}

@@ -8,7 +8,7 @@ export function OptionPicker({ label, options, value, onChange, disabled, style,
       style={style}
       renderControl={(control) => (
         <Picker
-          aria-label={label}
+          accessibilityLabel={label}
           prompt={label}
           enabled={!disabled}
           selectedValue={value}

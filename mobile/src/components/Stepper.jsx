@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '@rules/limits';
 import { readQuantity } from '@rules/order-lines';
@@ -18,11 +18,14 @@ import { useTextScale } from './useTextScale';
 export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   const accent = useAccent();
   const width = 98 + 40 * useTextScale();
+  const input = useRef(null);
   // Both carry the name, because a long list reuses one stepper for many items.
   const [typed, setTyped] = useState(null);
   const [typingIn, setTypingIn] = useState(null);
   const draft = typed?.name === name && typed.value === value ? typed : null;
   const typing = typingIn === name;
+  if (typingIn !== null && !typing) setTypingIn(null);
+  const shown = draft?.text ?? String(value);
   const frame = [styles.frame, { width, borderColor: draft?.problem ? colors.danger : accent.color }];
 
   function set(quantity) {
@@ -43,6 +46,8 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   }
 
   function startTyping() {
+    // iOS ignores selectTextOnFocus on autoFocus, and 24 would become 124. Browsers have no setSelection.
+    input.current?.setSelection?.(0, shown.length);
     setTypingIn(name);
     onActivate?.('typing');
   }
@@ -69,9 +74,10 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
         <View style={styles.number}>
           <Input
             key={name}
+            ref={input}
             aria-label={`Quantity of ${name}`}
             aria-invalid={Boolean(draft?.problem)}
-            value={draft?.text ?? String(value)}
+            value={shown}
             onChangeText={type}
             onFocus={startTyping}
             onBlur={stopTyping}

@@ -15,7 +15,7 @@ export function UnseenControl({ renderControl, style, children }) {
   );
 }
 
-// A plain object, since a browser's own elements take it too.
+// A plain object, since a browser's own elements take it too. TalkBack skips what is fully transparent.
 const COVER = {
   position: 'absolute',
   top: 0,
@@ -23,7 +23,7 @@ const COVER = {
   width: '100%',
   height: '100%',
   boxSizing: 'border-box',
-  opacity: 0,
+  opacity: 0.01,
   cursor: 'pointer',
 };
 

@@ -5,11 +5,11 @@ import { Touchable } from './Touchable';
 
 /** iOS pickers have no dialog of their own: `children` open this one, and Done makes the choice. */
 export function WheelSheet({ label, value, spokenValue, onChange, renderWheel, disabled, style, children }) {
-  const [choice, setChoice] = useState(null);
+  const [draft, setDraft] = useState(null);
 
   function finish() {
-    setChoice(null);
-    onChange(choice.draft);
+    setDraft(null);
+    onChange(draft);
   }
 
   return (
@@ -18,13 +18,13 @@ export function WheelSheet({ label, value, spokenValue, onChange, renderWheel, d
         label={label}
         aria-valuetext={spokenValue}
         disabled={disabled}
-        onPress={() => setChoice({ draft: value })}
+        onPress={() => setDraft(value)}
         style={style}
       >
         {children}
       </Touchable>
-      <Sheet visible={choice !== null} title={label} draggable={false} onClose={() => setChoice(null)}>
-        {choice ? renderWheel(choice.draft, (draft) => setChoice({ draft })) : null}
+      <Sheet visible={draft !== null} title={label} draggable={false} onClose={() => setDraft(null)}>
+        {draft === null ? null : renderWheel(draft, setDraft)}
         <Button title="Done" onPress={finish} />
       </Sheet>
     </>

@@ -1,0 +1,51 @@
+const { join } = require('node:path');
+
+// Packages that publish code which Node cannot run as it is.
+const UNCOMPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'uuid',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/test/**/*.test.js?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/.expo'],
+  testEnvironment: '<rootDir>/test/setup/environment.js',
+  resolver: '<rootDir>/test/setup/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/standIns.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/patience.js'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: join(__dirname, 'babel.config.js'),
+        caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@rules/(.*)$': '<rootDir>/../rules/$1',
+    // The real sheet, because the library's mock shows its content even when closed.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+  },
+});
+
+module.exports = { projects: [project('ios'), project('android')] };

@@ -1,0 +1,84 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { Screen } from '@/components/Screen';
+import { Sheet } from '@/components/Sheet';
+import { showToast } from '@/components/toast';
+import { useConfirm } from '@/components/useConfirm';
+import { renderInFrame } from './renderInFrame';
+
+const button = (name) => screen.queryByRole('button', { name });
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+const backListeners = [];
+jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+  backListeners.push(listener);
+  return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
+});
+const pressBack = () => act(async () => backListeners.at(-1)());
+
+function Orders({ onAnswer }) {
+  const [open, setOpen] = useState(false);
+  const [reason, setReason] = useState('');
+  const confirm = useConfirm();
+  const ask = async () =>
+    onAnswer(await confirm({ title: 'Reject it?', choices: [{ label: 'Yes', value: reason }] }));
+  return (
+    <Screen title="Orders">
+      <Button title="Asha" onPress={() => setOpen(true)} />
+      <Sheet visible={open} title="Order" onClose={() => setOpen(false)}>
+        <Field label="Reason" value={reason} onChangeText={setReason} />
+        <Button title="Reject" onPress={ask} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+function openSheet() {
+  const onAnswer = jest.fn();
+  renderInFrame(<Orders onAnswer={onAnswer} />);
+  expect(button('Reject')).not.toBeOnTheScreen();
+  press('Asha');
+  return onAnswer;
+}
+
+test('a sheet hides the screen from screen readers until it is closed', () => {
+  openSheet();
+  expect(button('Asha')).not.toBeOnTheScreen();
+  press('Close');
+  expect(button('Reject')).not.toBeOnTheScreen();
+  expect(button('Asha')).toBeOnTheScreen();
+});
+
+test('a dialog over a sheet resolves to the choice, once after a double tap', async () => {
+  const onAnswer = openSheet();
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'No stock');
+  const reject = button('Reject');
+  fireEvent.press(reject);
+  fireEvent.press(reject);
+  press('Yes');
+  await waitFor(() => expect(onAnswer.mock.calls).toEqual([['No stock']]));
+  expect(button('Yes')).not.toBeOnTheScreen();
+});
+
+test('the back button closes the dialog with no choice, and then the sheet', async () => {
+  const onAnswer = openSheet();
+  press('Reject');
+  await pressBack();
+  expect(onAnswer.mock.calls).toEqual([[null]]);
+  expect(button('Reject')).toBeOnTheScreen();
+  await pressBack();
+  expect(button('Reject')).not.toBeOnTheScreen();
+  expect(backListeners).toEqual([]);
+});
+
+test("a toast's action can be taken once", () => {
+  const onPress = jest.fn();
+  renderInFrame(null);
+  act(() => showToast({ text: 'Order placed', action: { label: 'Undo', onPress } }));
+  press('Undo');
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(button('Undo')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,6 @@
+import { render } from '@testing-library/react-native';
+import { AppFrame } from '@/components/AppFrame';
+
+const Frame = ({ children }) => <AppFrame role="retailer">{children}</AppFrame>;
+
+export const renderInFrame = (element) => render(element, { wrapper: Frame });

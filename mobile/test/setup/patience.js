@@ -1,0 +1,5 @@
+import { configure } from '@testing-library/react-native';
+
+// The first render compiles much of React Native, which is slow on a busy machine.
+jest.setTimeout(180_000);
+configure({ asyncUtilTimeout: 20_000 });
