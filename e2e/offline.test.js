@@ -1,0 +1,170 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { runStandingOrders } from '../server/standing-orders/job.js';
+import { ok } from '../server/test/support/client.js';
+import { TODAY, TOMORROW } from '../server/test/support/clock.js';
+import { tradingPair } from '../server/test/support/people.js';
+import {
+  EVERY_DAY,
+  enterQuantities,
+  orderElsewhere,
+  ordersOn,
+  placeOrder,
+  waitUntilStored,
+} from './support/order-form.js';
+import { inBrowser } from './support/suite.js';
+
+const CACHED = ['connections', 'upcomingOrders', 'standingOrders', 'calendar', 'items', 'recentOrders'];
+
+inBrowser('Ordering offline', (server) => {
+  /** A phone that has shown the Orders tab and nothing else, and then lost its signal. */
+  async function phoneWithoutSignal(shop, options) {
+    const phone = await server.openPhone(shop, options);
+    await waitUntilStored(phone, ...CACHED.map((query) => `"${query} `));
+    if (options?.serviceWorkers) await phone.page.evaluate(() => navigator.serviceWorker.ready);
+    await phone.goOffline();
+    await phone.waitForText('Offline');
+    return phone;
+  }
+
+  test('an order placed on a cold start with no network waits, survives a restart, and arrives', async () => {
+    const { shop, dairy } = await tradingPair(server.url);
+    const phone = await phoneWithoutSignal(shop, { serviceWorkers: 'allow' });
+    await phone.page.reload();
+    await placeOrder(phone, { 'Toned milk': 10 });
+    await phone.waitForText('Waiting to sync');
+    await phone.page.reload();
+    await phone.waitForText('Waiting to sync');
+    await phone.assertAccessible();
+    assert.deepEqual(await ordersOn(dairy, TOMORROW), []);
+
+    await phone.goOnline();
+    await phone.waitForText('Pending');
+    await phone.waitForNoText('Waiting to sync');
+    assert.deepEqual(await ordersOn(dairy, TOMORROW), ['morning pending: 10 Toned milk']);
+  });
+
+  test('a one-tap order is undone without a signal, and a second order edits the one that waits', async () => {
+    const pair = await tradingPair(server.url);
+    await orderElsewhere(pair, TODAY, [[pair.toned, 10]], { slot: 'evening' });
+    const phone = await phoneWithoutSignal(pair.shop);
+    await phone.tap('Order Thu · ₹560.00');
+    await phone.waitForText('Waiting to sync');
+    await phone.tap('Undo');
+    await phone.waitForNoText('Waiting to sync');
+
+    await phone.tap('Order Thu · ₹560.00');
+    await phone.waitForText('Waiting to sync');
+    await placeOrder(phone, { 'Curd 400 g': 6 });
+    await phone.tap('Edit existing order');
+    await phone.tap('Save changes');
+    await phone.waitForText('2 items · ₹770.00');
+    await phone.goOnline();
+    await phone.waitForNoText('Waiting to sync');
+    assert.deepEqual(await ordersOn(pair.dairy, TOMORROW), ['evening pending: 10 Toned milk, 6 Curd 400 g']);
+  });
+
+  test('a second edit takes the place of the first in the queue', async () => {
+    const pair = await tradingPair(server.url);
+    const { id } = await orderElsewhere(pair, TOMORROW, [[pair.toned, 10]]);
+    const phone = await phoneWithoutSignal(pair.shop);
+    await placeOrder(phone, { 'Toned milk': 12 });
+    await phone.tap('Replace it with the new one');
+    await phone.tap('Edit');
+    await phone.tap('More Toned milk');
+    await phone.tap('Save changes');
+    await phone.waitForText('13 Toned milk · ₹728.00');
+
+    await phone.goOnline();
+    await phone.waitForText('Pending');
+    const { version, total } = await ok(pair.dairy.get(`/orders/${id}`));
+    assert.deepEqual({ version, total }, { version: 2, total: 72800 });
+  });
+
+  test('an order that missed its cut-off is "Not sent" until it is fixed, and blocks nothing behind it', async () => {
+    const { shop, dairy } = await tradingPair(server.url);
+    const phone = await phoneWithoutSignal(shop);
+    await placeOrder(phone, { 'Toned milk': 10 });
+    await phone.waitForText('Waiting to sync');
+    await phone.tap('New order');
+    await phone.tap('Sat 9 Jan');
+    await enterQuantities(phone, { 'Curd 400 g': 6 });
+    await phone.tap('Place order');
+    await phone.waitForText('Sat 9 Jan, morning');
+
+    server.clock.set('2027-01-07T01:00:00.000Z');
+    await phone.goOnline();
+    await phone.waitForText('Not sent');
+    await phone.waitForText('Ordering has closed for Thu 7 Jan, morning');
+    await phone.waitForText('Pending');
+    await phone.assertAccessible();
+
+    await phone.tap('Fix');
+    await phone.tap('Move to Thu evening');
+    await phone.tap('Place order');
+    await phone.waitForText('10 Toned milk · ₹560.00');
+    await phone.waitForNoText('Not sent');
+    await phone.waitForNoText('Waiting to sync');
+    assert.deepEqual(await ordersOn(dairy, TOMORROW), ['evening pending: 10 Toned milk']);
+  });
+
+  test('an order with no line left says so, and can be discarded', async () => {
+    const { shop, dairy, toned } = await tradingPair(server.url);
+    const phone = await phoneWithoutSignal(shop);
+    await placeOrder(phone, { 'Toned milk': 10 });
+    await phone.waitForText('Waiting to sync');
+    await ok(dairy.patch(`/items/${toned.id}`, { active: false }));
+    await phone.goOnline();
+    await phone.waitForText('Toned milk cannot be ordered now');
+    await phone.tap('Discard');
+    await phone.waitForText('Discard this order?');
+    await phone.tap('Discard');
+    await phone.waitForText('No orders for this day');
+    await phone.waitForNoText('Not sent');
+    assert.deepEqual(await ordersOn(dairy, TOMORROW), []);
+  });
+
+  test('a changed total shows both totals and what was dropped, with Edit and Cancel', async () => {
+    const { shop, dairy, toned, curd } = await tradingPair(server.url);
+    const phone = await phoneWithoutSignal(shop);
+    await placeOrder(phone, { 'Toned milk': 10, 'Curd 400 g': 6 });
+    await phone.waitForText('Waiting to sync');
+    await ok(dairy.patch(`/items/${toned.id}`, { price: 6000 }));
+    await ok(dairy.patch(`/items/${curd.id}`, { active: false }));
+    await phone.goOnline();
+    await phone.waitForText(/left out: 6 Curd 400 g\. You saw ₹770\.00\. The total is ₹600\.00\./);
+    await phone.control('button', 'Edit').waitFor();
+    assert.deepEqual(await ordersOn(dairy, TOMORROW), ['morning pending: 10 Toned milk']);
+
+    await phone.tap('Cancel');
+    await phone.tap('Cancel order');
+    await phone.waitForText('Cancelled');
+    await phone.waitForNoText(/You saw/);
+  });
+
+  test('a queued order takes the place of a repetition that was made meanwhile', async () => {
+    const { shop, dairy, toned } = await tradingPair(server.url);
+    const lines = [{ itemId: toned.id, quantity: 5 }];
+    await ok(
+      shop.post('/standing-orders', {
+        distributorUid: dairy.uid,
+        weekdays: EVERY_DAY,
+        slot: 'morning',
+        lines,
+      }),
+    );
+    const phone = await phoneWithoutSignal(shop);
+    await phone.tap('New order');
+    await phone.tap('Fri 8 Jan');
+    await enterQuantities(phone, { 'Toned milk': 8 });
+    await phone.tap('Place order');
+    await phone.waitForText('Waiting to sync');
+
+    server.clock.set('2027-01-06T19:00:00.000Z');
+    await runStandingOrders(server.context);
+    assert.deepEqual(await ordersOn(dairy, '2027-01-08'), ['morning pending: 5 Toned milk']);
+    await phone.goOnline();
+    await phone.waitForNoText('Waiting to sync');
+    assert.deepEqual(await ordersOn(dairy, '2027-01-08'), ['morning pending: 8 Toned milk']);
+  });
+});

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Select } from '@/components/Select';
+
+/** The distributor that the order goes to. It is a picker when `supplies` holds another to go to. */
+export function DistributorChoice({ supply, supplies, subtitle = supply.area, onChange }) {
+  const others = supplies.filter((each) => each.connected && each.uid !== supply.uid);
+  const face = (
+    <Card rows style={styles.card}>
+      <ListRow
+        left={<Avatar name={supply.name} />}
+        title={supply.name}
+        subtitle={subtitle}
+        right={others.length > 0 ? <Icon name="chevron-down" /> : null}
+      />
+    </Card>
+  );
+  if (others.length === 0) return face;
+
+  const choices = [supply, ...others].sort((a, b) => a.name.localeCompare(b.name));
+  return (
+    <Select
+      label="Distributor"
+      options={choices.map(({ uid, name }) => ({ value: uid, label: name }))}
+      value={supply.uid}
+      onChange={(uid) => uid !== supply.uid && onChange(choices.find((each) => each.uid === uid))}
+    >
+      {face}
+    </Select>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

@@ -1,0 +1,36 @@
+import { droppedReason } from '@rules/schedule-words';
+import { countOf } from '@rules/text';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import { TotalBar } from '@/components/TotalBar';
+import { useOpen } from '@/navigation/useOpen';
+import { money } from '@/services/deviceFormat';
+import { weekdayLabel } from '../slotWords';
+
+function Obstacle({ obstacle, onEdit }) {
+  const open = useOpen();
+  const actions = obstacle.ways.map(({ label, change, orderId }) => ({
+    label,
+    onPress: () => (change ? onEdit((draft) => ({ ...draft, ...change })) : open('OrderDetail', { orderId })),
+  }));
+  return <Banner kind="error" text={obstacle.text} actions={actions} />;
+}
+
+/** The total and the main button, under whatever the shop must see however far it has scrolled. */
+export function FormFooter({ date, slot, priced, currency, obstacle, error, button, onEdit }) {
+  const { lines, dropped, total } = priced;
+  return (
+    <>
+      {obstacle ? <Obstacle obstacle={obstacle} onEdit={onEdit} /> : null}
+      {dropped.length > 0 && !obstacle ? <Banner text={`Left out: ${droppedReason(dropped)}`} /> : null}
+      {obstacle ? null : <FieldError>{error}</FieldError>}
+      <TotalBar
+        caption={`${countOf(lines.length, 'item')} · ${weekdayLabel(date)} ${slot}`}
+        total={money(total, currency)}
+      >
+        <Button {...button} />
+      </TotalBar>
+    </>
+  );
+}

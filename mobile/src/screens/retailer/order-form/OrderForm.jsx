@@ -1,0 +1,152 @@
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { readText } from '@rules/text-fields';
+import { usualLines } from '@rules/usual';
+import { chosenLinesProblem, mergedLines, repriced } from '@rules/usual-lines';
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { Field } from '@/components/Field';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { supplyFor, useSupplyQueries } from '@/store/api/supplies';
+import { RepeatCard } from '../standing/RepeatCard';
+import { DeliveryChoice } from './DeliveryChoice';
+import { editedOrder, hasContent, holderOf, ownEntries } from './draft';
+import { FormFooter } from './FormFooter';
+import { LastQuantities } from './LastQuantities';
+import { obstacleOf } from './obstacles';
+import { QuantityList } from './QuantityList';
+import { SlotRemark } from './SlotRemark';
+import { usePlacing } from './usePlacing';
+import { keepDraft } from './useSavedDrafts';
+
+const NOTE = 'Note for the distributor';
+
+/** The form itself, from its `first` draft on. `onStartAgain` is given when that draft was a saved one. */
+export function OrderForm({ params, supplies, first, onStartAgain }) {
+  const dispatch = useDispatch();
+  const [draft, setDraft] = useState(first);
+  const [tried, setTried] = useState(false);
+  const [failure, setFailure] = useState(null);
+  const { party, date, slot, lines, note, repeat, editOrderId } = draft;
+  const supply = supplyFor(supplies, party);
+  const query = useSupplyQueries(supply);
+  const { place, sending } = usePlacing({ params, supply, setDraft, onFailure: setFailure });
+
+  useEffect(() => {
+    if (draft.touched) dispatch(keepDraft(params, hasContent(draft) ? draft : undefined));
+  }, [dispatch, params, draft]);
+
+  function edit(update) {
+    setFailure(null);
+    setDraft((before) => ({ ...update(before), touched: true }));
+  }
+  const editLines = (update) => edit((before) => ({ ...before, lines: update(before.lines) }));
+
+  const isChange =
+    Boolean(editOrderId) || ownEntries(draft, supply.entries).some(({ state }) => state === 'waiting');
+  const obstacle = obstacleOf(draft, supply);
+  const noteProblem = readText('note', note).problem;
+  const problem = chosenLinesProblem(lines, supply.itemsById) ?? (noteProblem && `Note: ${noteProblem}`);
+
+  function submit() {
+    setTried(Boolean(problem));
+    if (!problem) place(draft);
+  }
+
+  return (
+    <Screen
+      title={isChange ? 'Edit order' : 'New order'}
+      back
+      footer={
+        <FormFooter
+          date={date}
+          slot={slot}
+          priced={repriced(supply.items ? lines : [], supply.itemsById)}
+          currency={supply.currency}
+          obstacle={obstacle}
+          error={failure ?? (tried ? problem : null)}
+          onEdit={edit}
+          button={{
+            title: isChange ? 'Save changes' : 'Place order',
+            busy: sending,
+            disabled: Boolean(obstacle) || !supply.calendar || !supply.items,
+            onPress: submit,
+          }}
+        />
+      }
+    >
+      <QuantityList
+        key={supply.uid}
+        items={supply.items}
+        lines={lines}
+        onChange={editLines}
+        currency={supply.currency}
+        earlier={editedOrder(draft, supply)?.lines ?? usualLines(supply.orders, slot)}
+        earlierLabel={editOrderId ? 'ordered' : 'last time'}
+        header={
+          <>
+            {onStartAgain ? (
+              <Banner
+                kind="neutral"
+                text="Your draft is back."
+                action={{ label: 'Start again', onPress: onStartAgain }}
+              />
+            ) : null}
+            <DeliveryChoice
+              supply={supply}
+              supplies={supplies}
+              date={date}
+              slot={slot}
+              fixed={isChange}
+              onEdit={edit}
+            />
+            {sending ? null : (
+              <SlotRemark supply={supply} date={date} slot={slot} holder={holderOf(draft, supply)} />
+            )}
+            {isChange ? null : (
+              <LastQuantities
+                supply={supply}
+                slot={slot}
+                onUse={(last) => editLines((before) => mergedLines(before, last))}
+              />
+            )}
+          </>
+        }
+        empty={
+          supply.connected ? (
+            <QueryState query={query}>
+              <EmptyState
+                icon="cube-outline"
+                title={`${supply.name} has no items yet`}
+                text="Ask them to add their products."
+              />
+            </QueryState>
+          ) : null
+        }
+        footer={
+          <>
+            {editOrderId || !supply.calendar ? null : (
+              <RepeatCard
+                value={repeat}
+                onChange={(next) => edit((before) => ({ ...before, repeat: next }))}
+                date={date}
+                slot={slot}
+                today={supply.calendar.today}
+              />
+            )}
+            <Field
+              label={NOTE}
+              hideLabel
+              placeholder={NOTE}
+              value={note}
+              onChangeText={(next) => edit((before) => ({ ...before, note: next }))}
+              error={noteProblem}
+              enterKeyHint="done"
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { searchForm } from '@rules/text';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
+import { SearchField } from '@/components/SearchField';
+import { QuantityRow } from './QuantityRow';
+
+const MOST_WITHOUT_SEARCH = 8;
+// A long catalogue starts folded, so that what follows the list stays within reach.
+const SHOWN_WHEN_FOLDED = 20;
+const NONE = [];
+// Left on, the list would scroll the search box away to follow a row that the search has moved.
+const STAY_PUT = { disabled: true };
+
+const idsOf = (lines) => lines.map((line) => line.itemId);
+const byItem = (lines) => new Map(lines.map((line) => [line.itemId, line]));
+
+function withFirst(items, ids) {
+  const places = new Map([...new Set(ids)].map((id, place) => [id, place]));
+  const placeOf = (item) => places.get(item.id) ?? places.size;
+  return [...items].sort((a, b) => placeOf(a) - placeOf(b));
+}
+
+function matching(items, search) {
+  const words = searchForm(search).split(' ');
+  return items.filter((item) => {
+    const name = searchForm(item.name);
+    return words.every((word) => name.includes(word));
+  });
+}
+
+function shownItems(items, leadingIds, search, unfolded) {
+  const ordered = withFirst(items, leadingIds);
+  if (search) return matching(ordered, search);
+  return unfolded ? ordered : ordered.slice(0, Math.max(SHOWN_WHEN_FOLDED, new Set(leadingIds).size));
+}
+
+/**
+ * A catalogue with a stepper for each item. `onChange` is given an updater of `lines`, as a state setter is.
+ * `earlier` are lines to list first: each shows its quantity after `earlierLabel`, and ADD starts from it.
+ */
+export function QuantityList({
+  items = NONE,
+  lines,
+  onChange,
+  currency,
+  earlier = NONE,
+  earlierLabel = 'last time',
+  header,
+  footer,
+  empty,
+}) {
+  const [search, setSearch] = useState('');
+  const [unfolded, setUnfolded] = useState(false);
+  // Chosen items move up only when the search changes, never under the thumb.
+  const [chosenIds, setChosenIds] = useState(() => idsOf(lines));
+  const [activeIds, setActiveIds] = useState(NONE);
+
+  const shown = shownItems(items, [...idsOf(earlier), ...chosenIds], search, unfolded);
+  const earlierOf = byItem(earlier);
+  const lineOf = byItem(lines);
+
+  function changeSearch(text) {
+    setSearch(text);
+    setChosenIds(idsOf(lines));
+  }
+
+  // Closing a row above would slide "+10" under a thumb that is tapping "+", so only typing closes those.
+  function activate(id, how) {
+    const placeOf = (itemId) => shown.findIndex((item) => item.id === itemId);
+    const staysOpen = (other) => how !== 'typing' && placeOf(other) < placeOf(id);
+    setActiveIds((ids) => [...ids.filter(staysOpen), id]);
+  }
+
+  return (
+    <List
+      joined
+      data={shown}
+      maintainVisibleContentPosition={STAY_PUT}
+      automaticallyAdjustKeyboardInsets
+      renderItem={({ item, index }) => (
+        <QuantityRow
+          item={item}
+          line={lineOf.get(item.id)}
+          earlier={earlierOf.get(item.id)}
+          earlierLabel={earlierLabel}
+          currency={currency}
+          isFirst={index === 0}
+          isLast={index === shown.length - 1}
+          showsQuickAdd={activeIds.includes(item.id)}
+          onChange={onChange}
+          onActivate={activate}
+        />
+      )}
+      header={
+        <>
+          {header}
+          {items.length > MOST_WITHOUT_SEARCH || search ? (
+            <SearchField label="Search items" value={search} onChangeText={changeSearch} />
+          ) : null}
+        </>
+      }
+      empty={search ? <EmptyState icon="search-outline" title="No item has that name" /> : empty}
+      footer={
+        <>
+          {!search && shown.length < items.length ? (
+            <Button
+              variant="outline"
+              title={`Show all ${items.length} items`}
+              onPress={() => setUnfolded(true)}
+            />
+          ) : null}
+          {footer}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { linesSummary } from '@rules/order-lines';
+import { isSlotOpen } from '@rules/slots';
+import { Banner } from '@/components/Banner';
+import { useQueueActions } from '@/hooks/useQueue';
+import { useOpen } from '@/navigation/useOpen';
+import { useCancelOrder } from '@/screens/common/orders/useCancelOrder';
+import { money } from '@/services/deviceFormat';
+import { slotLabel } from '../slotWords';
+
+/** An order that was accepted, but at another total than the shop saw, or without some of its lines. */
+export function ChangedNotice({ supply, entry }) {
+  const open = useOpen();
+  const cancel = useCancelOrder();
+  const { discard } = useQueueActions();
+  const { order: shown, accepted, dropped } = entry;
+  const order = supply.orders.find(({ id }) => id === accepted.id);
+  const isPending = order?.status === 'pending';
+  const isEditable =
+    isPending && supply.calendar && isSlotOpen(supply.calendar, order.deliveryDate, order.slot);
+
+  const sentences = [
+    `${supply.name}, ${slotLabel(shown.deliveryDate, shown.slot)}.`,
+    dropped.length > 0 && `Not available, so left out: ${linesSummary(dropped)}.`,
+    `You saw ${money(shown.total, shown.currency)}. The total is ${money(accepted.total, shown.currency)}.`,
+  ];
+  const actions = [
+    isEditable && { label: 'Edit', onPress: () => open('OrderForm', { editOrderId: order.id }) },
+    isPending && { label: 'Cancel', onPress: async () => (await cancel(order)) && discard(entry.id) },
+    !isPending && { label: 'Open', onPress: () => open('OrderDetail', { orderId: accepted.id }) },
+  ];
+  return (
+    <Banner
+      title={dropped.length > 0 ? 'Sent without some items' : 'Sent at new prices'}
+      text={sentences.filter(Boolean).join(' ')}
+      actions={actions.filter(Boolean)}
+      onDismiss={() => discard(entry.id)}
+    />
+  );
+}

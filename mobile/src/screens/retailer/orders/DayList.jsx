@@ -1,0 +1,58 @@
+import { Fragment } from 'react';
+import { dateLabel, fromLocalTime } from '@rules/dates';
+import { Card } from '@/components/Card';
+import { SectionTitle } from '@/components/SectionTitle';
+import { Text } from '@/components/Text';
+import { useServerNow } from '@/hooks/useServerNow';
+import { NoDistributor } from '../NoDistributor';
+import { arrangeDays } from './days';
+import { DraftList } from './DraftList';
+import { SupplyCard } from './SupplyCard';
+import { TroubledEntry } from './TroubledEntry';
+import { useOneTap } from './useOneTap';
+
+export function DayList({ supplies }) {
+  const oneTap = useOneTap();
+  const { troubled, days, later } = arrangeDays(supplies, oneTap.justOrdered, fromLocalTime(useServerNow()));
+  const canOrder = supplies.some((supply) => supply.connected);
+  const cards = days.flatMap((day) => day.cards);
+  const firstOfferOf = (supply) =>
+    cards.find((card) => card.supply === supply && card.offers.length > 0)?.offers[0].offer;
+
+  return (
+    <>
+      {troubled.map(({ supply, entry }) => (
+        <TroubledEntry key={entry.id} supply={supply} entry={entry} />
+      ))}
+      <DraftList supplies={supplies} />
+      {days
+        .filter((day) => canOrder || day.cards.length > 0)
+        .map((day) => (
+          <Fragment key={day.title}>
+            <SectionTitle title={day.title} detail={day.date && dateLabel(day.date)} />
+            {day.cards.map((card) => (
+              <SupplyCard
+                key={card.supply.uid}
+                card={card}
+                showsDate={!day.date}
+                mainOffer={firstOfferOf(card.supply)}
+                oneTap={oneTap}
+              />
+            ))}
+            {day.cards.length === 0 ? (
+              <Card>
+                <Text color="secondary" align="center">
+                  No orders for this day
+                </Text>
+              </Card>
+            ) : null}
+          </Fragment>
+        ))}
+      {later.length > 0 ? <SectionTitle title="Later" /> : null}
+      {later.map((card) => (
+        <SupplyCard key={card.supply.uid} card={card} />
+      ))}
+      {canOrder ? null : <NoDistributor />}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+/** A browser cannot raise a reminder once its page is closed. */
+export const ReminderToggle = () => null;

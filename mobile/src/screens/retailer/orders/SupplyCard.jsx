@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { dateLabel } from '@rules/dates';
+import { dayOf } from '@rules/slots';
+import { countOf } from '@rules/text';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { ListRow } from '@/components/ListRow';
+import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { space } from '@/constants/theme';
+import { useOpen } from '@/navigation/useOpen';
+import { closesInFull } from '../slotWords';
+import { RepetitionRow } from '../standing/RepetitionRow';
+import { OfferBox } from './OfferBox';
+import { OrderRow } from './OrderRow';
+import { WaitingRow } from './WaitingRow';
+
+const NONE = [];
+
+function summaryOf({ supply: { connected, calendar }, date, offers, rows }) {
+  if (!connected) return 'No longer connected';
+  const slot = offers[0]?.offer.slot;
+  if (slot && dayOf(calendar, date)) return `${SLOT_LOOKS[slot].label} ${closesInFull(calendar, date, slot)}`;
+  return rows.length > 0 ? countOf(rows.length, 'order') : 'Standing order';
+}
+
+/** One distributor on one date or, with no `date`, on several. `showsDate` is for when the heading cannot. */
+export function SupplyCard({ card, showsDate, mainOffer, oneTap }) {
+  const open = useOpen();
+  const { supply, date, offers = NONE, rows, repetitions = NONE } = card;
+  const summary = summaryOf({ ...card, offers });
+  return (
+    <Card rows role="group" aria-label={`${supply.name}, ${date ? dateLabel(date) : 'later'}`}>
+      <ListRow
+        left={<Avatar name={supply.name} />}
+        title={supply.name}
+        subtitle={showsDate ? `${dateLabel(date)} · ${summary}` : summary}
+      />
+      {offers.map(({ offer, taking }) => (
+        <View key={offer.slot} style={styles.offer}>
+          <OfferBox
+            supply={supply}
+            offer={offer}
+            taking={taking}
+            isMain={offer === mainOffer}
+            onOrder={oneTap.order}
+            onUndo={oneTap.undo}
+          />
+        </View>
+      ))}
+      {rows.length + repetitions.length > 0 ? <Divider /> : null}
+      {rows.map(({ key, order, entry }) =>
+        entry ? (
+          <WaitingRow key={key} entry={entry} dated={!date} />
+        ) : (
+          <OrderRow
+            key={key}
+            order={order}
+            status={order.status}
+            dated={!date}
+            warning={order.rejectReason ?? order.cancelReason}
+            onPress={() => open('OrderDetail', { orderId: order.id })}
+          />
+        ),
+      )}
+      {repetitions.map((repetition) => (
+        <RepetitionRow key={repetition.standingOrder.id} repetition={repetition} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ offer: { paddingBottom: space.md } });

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { FieldError } from '@/components/FieldError';
+import { ListRow } from '@/components/ListRow';
+import { space } from '@/constants/theme';
+import { useOpen } from '@/navigation/useOpen';
+import { ChangedNotice } from './ChangedNotice';
+import { OrderRow } from './OrderRow';
+import { useDiscard } from './useDiscard';
+import { WaitingRow } from './WaitingRow';
+
+function Refused({ entry }) {
+  const open = useOpen();
+  const discardEntry = useDiscard();
+  return (
+    <>
+      <OrderRow order={entry.order} status="notSent" dated />
+      <FieldError>{entry.refusal.message}</FieldError>
+      <ButtonRow style={styles.buttons}>
+        <Button compact title="Fix" onPress={() => open('OrderForm', { entryKey: entry.id })} />
+        <Button compact variant="neutral" title="Discard" onPress={() => discardEntry(entry)} />
+      </ButtonRow>
+    </>
+  );
+}
+
+/** A queue entry that was refused, was accepted with a difference, or still waits though its day is over. */
+export function TroubledEntry({ supply, entry }) {
+  if (entry.state === 'changed') return <ChangedNotice supply={supply} entry={entry} />;
+  return (
+    <Card rows highlighted>
+      <ListRow
+        left={<Avatar name={supply.name} />}
+        title={supply.name}
+        subtitle={entry.kind === 'edit' ? 'A change to your order' : 'Your order'}
+      />
+      <Divider />
+      {entry.state === 'refused' ? <Refused entry={entry} /> : <WaitingRow entry={entry} dated />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { paddingVertical: space.md } });

@@ -1,0 +1,79 @@
+// Sorts a shop's supplies into what the Orders tab shows.
+import { dateAfter } from '@rules/dates';
+import { isCountedOrder } from '@rules/order-status';
+import { SLOTS } from '@rules/slots';
+import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
+
+const inDeliveryOrder = (a, b) =>
+  a.deliveryDate.localeCompare(b.deliveryDate) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
+
+/** An order speaks for itself, unless it is smaller than its standing order. */
+const needsRow = ({ order, dropped }) => !order || dropped.length > 0;
+
+/** Orders and waiting entries on those dates, as `{ order, entry }`. A waiting edit stands in for its order. */
+function rowsOf(supply, isShown) {
+  const waiting = supply.entries.filter((entry) => entry.state === 'waiting');
+  const isBeingEdited = (order) => waiting.some((entry) => entry.order.id === order.id);
+  const orders = supply.orders
+    .filter((order) => !isBeingEdited(order))
+    .sort((a, b) => isCountedOrder(b) - isCountedOrder(a));
+  return [
+    ...waiting.map((entry) => ({ key: entry.id, order: entry.order, entry })),
+    ...orders.map((order) => ({ key: order.id, order })),
+  ]
+    .filter(({ order }) => isShown(order.deliveryDate))
+    .sort((a, b) => inDeliveryOrder(a.order, b.order));
+}
+
+function dayCard(supply, date, justOrdered) {
+  const inForce = [...supply.unsent, ...supply.orders.filter(isCountedOrder)];
+  const taken = justOrdered
+    .filter(({ uid, offer }) => uid === supply.uid && offer.deliveryDate === date)
+    .filter(({ offer, entryId }) => !entryId || inForce.some(isFor(date, offer.slot)));
+  const fresh = supply.complete ? offersOn(supply, date) : [];
+  // An offer that was just taken keeps its place, so that a second tap cannot land on the next one.
+  const offers = SLOTS.flatMap((slot) => {
+    const taking = taken.find(({ offer }) => offer.slot === slot);
+    const offer = taking?.offer ?? fresh.find((each) => each.slot === slot);
+    return offer ? [{ offer, taking }] : [];
+  });
+  return {
+    supply,
+    date,
+    offers,
+    rows: rowsOf(supply, (shown) => shown === date),
+    repetitions: supply.complete ? repetitionsOn(supply, date).filter(needsRow) : [],
+  };
+}
+
+const hasContent = ({ offers, rows, repetitions }) => offers.length + rows.length + repetitions.length > 0;
+
+/**
+ * `{ troubled, days, later }`: the entries that need the shop's attention, tomorrow and today with a card for
+ * each distributor, and the orders after them. Each distributor has its own today; `ownToday` is for one
+ * whose calendar is not known.
+ */
+export function arrangeDays(supplies, justOrdered, ownToday) {
+  const todayOf = (supply) => supply.calendar?.today ?? ownToday;
+
+  function day(title, offset) {
+    const all = supplies.map((supply) => dayCard(supply, dateAfter(todayOf(supply), offset), justOrdered));
+    const cards = all.filter(hasContent);
+    const dates = new Set((cards.length > 0 ? cards : all).map((card) => card.date));
+    return { title, date: dates.size === 1 ? [...dates][0] : null, cards };
+  }
+
+  const [today, tomorrow] = [day('Today', 0), day('Tomorrow', 1)];
+  const isTodayDue = today.cards.some((card) => card.offers.length > 0);
+  return {
+    troubled: supplies.flatMap((supply) =>
+      supply.entries
+        .filter((entry) => entry.state !== 'waiting' || entry.order.deliveryDate < todayOf(supply))
+        .map((entry) => ({ supply, entry })),
+    ),
+    days: isTodayDue ? [today, tomorrow] : [tomorrow, today],
+    later: supplies
+      .map((supply) => ({ supply, rows: rowsOf(supply, (date) => date > dateAfter(todayOf(supply), 1)) }))
+      .filter(({ rows }) => rows.length > 0),
+  };
+}

@@ -1,0 +1,42 @@
+// The lines of a form that is being filled in: `{ itemId, name, unit, unitPrice, quantity, problem }`.
+import { linesProblem, priceLines } from './order-lines.js';
+
+/** The lines with that item's quantity set. A line keeps the price at which it was first chosen. */
+export function withQuantity(lines, item, quantity, problem) {
+  const known = lines.find((line) => line.itemId === item.id);
+  const unitPrice = known?.unit === item.unit ? known.unitPrice : item.price;
+  const line = { itemId: item.id, name: item.name, unit: item.unit, unitPrice, quantity, problem };
+  return known ? lines.map((other) => (other === known ? line : other)) : [...lines, line];
+}
+
+/** The lines at today's prices. Each dropped line says why: "inactive" or "unit". */
+export function repriced(wanted, itemsById) {
+  const { lines, unavailable, total } = priceLines(wanted, itemsById);
+  const why = (line) => (itemsById.get(line.itemId)?.active ? 'unit' : 'inactive');
+  return { lines, total, dropped: unavailable.map((line) => ({ ...line, why: why(line) })) };
+}
+
+/** Why these lines cannot be sent, or null when they can. */
+export function chosenLinesProblem(lines, itemsById) {
+  const mistyped = lines.find((line) => line.problem && itemsById.get(line.itemId)?.unit === line.unit);
+  if (mistyped) return `${mistyped.name}: ${mistyped.problem}`;
+  return linesProblem(priceLines(lines, itemsById).lines);
+}
+
+/** The first lines, with the quantities and the items of the second laid over them. */
+export function mergedLines(first, second) {
+  const lines = [...first, ...second.filter((line) => line.quantity > 0)];
+  return [...new Map(lines.map((line) => [line.itemId, line])).values()];
+}
+
+/** Two sets of lines side by side: `{ key, name, unit, before, after }`. Different units never share a row. */
+export function comparedLines(before, after) {
+  const rows = new Map();
+  for (const [side, lines] of Object.entries({ before, after })) {
+    for (const { itemId, name, unit, quantity } of lines) {
+      const key = `${itemId} ${unit}`;
+      rows.set(key, { before: 0, after: 0, ...rows.get(key), key, name, unit, [side]: quantity });
+    }
+  }
+  return [...rows.values()];
+}

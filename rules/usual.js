@@ -1,0 +1,62 @@
+// What a shop usually orders from one distributor, read from its orders with them.
+import { isCountedOrder } from './order-status.js';
+import { SLOTS } from './slots.js';
+
+const DAYS_OF_HABIT = 10;
+const USUAL_SHARE = 1 / 3;
+const FAR_ABOVE = { timesUsual: 3, unitsOverUsual: 10, timesMost: 1.5 };
+
+const latestFirst = (a, b) => b.deliveryDate.localeCompare(a.deliveryDate) || a.slot.localeCompare(b.slot);
+
+/** The orders that stood on the last few days with any, latest first. */
+function habitOf(orders) {
+  const counted = orders.filter(isCountedOrder).sort(latestFirst);
+  const dates = [...new Set(counted.map((order) => order.deliveryDate))].slice(0, DAYS_OF_HABIT);
+  return counted.filter((order) => dates.includes(order.deliveryDate));
+}
+
+/** The slots that the shop takes on more than a third of its days, the commonest first. */
+export function usualSlots(orders) {
+  const habit = habitOf(orders);
+  const daysWith = (some) => new Set(some.map((order) => order.deliveryDate)).size;
+  const daysIn = (slot) => daysWith(habit.filter((order) => order.slot === slot));
+  return SLOTS.filter((slot) => daysIn(slot) > daysWith(habit) * USUAL_SHARE).sort(
+    (a, b) => daysIn(b) - daysIn(a),
+  );
+}
+
+/** The latest order in that slot, or else in the other. */
+export function lastOrder(orders, slot) {
+  const habit = habitOf(orders);
+  return habit.find((order) => order.slot === slot) ?? habit[0];
+}
+
+/** Each recently ordered item's last line: those of that slot first, and the latest first. */
+export function usualLines(orders, slot) {
+  const inSlotFirst = (a, b) => (b.slot === slot) - (a.slot === slot);
+  const lines = new Map();
+  for (const line of habitOf(orders)
+    .sort(inSlotFirst)
+    .flatMap((order) => order.lines)) {
+    if (!lines.has(line.itemId)) lines.set(line.itemId, line);
+  }
+  return [...lines.values()];
+}
+
+/** The lines that look like a slip of the thumb, such as 100 for 10, each with its `usual` quantity. */
+export function farAboveUsual(lines, orders) {
+  const earlier = habitOf(orders).flatMap((order) => order.lines);
+  return lines.flatMap((line) => {
+    const quantities = earlier
+      .filter(({ itemId, unit }) => itemId === line.itemId && unit === line.unit)
+      .map(({ quantity }) => quantity)
+      .sort((a, b) => a - b);
+    if (quantities.length === 0) return [];
+    const usual = quantities[Math.floor((quantities.length - 1) / 2)];
+    const isFarAbove =
+      line.quantity >= usual * FAR_ABOVE.timesUsual &&
+      line.quantity >= usual + FAR_ABOVE.unitsOverUsual &&
+      line.quantity > quantities.at(-1) * FAR_ABOVE.timesMost;
+    return isFarAbove ? [{ ...line, usual }] : [];
+  });
+}
