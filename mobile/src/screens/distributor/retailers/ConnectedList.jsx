@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
@@ -7,6 +7,7 @@ import { List } from '@/components/List';
 import { QueryState } from '@/components/QueryState';
 import { SearchField } from '@/components/SearchField';
 import { space } from '@/constants/theme';
+import { useSettledText } from '@/hooks/useSettledText';
 import { useUser } from '@/hooks/useUser';
 import { useCalendar } from '@/store/api/calendar';
 import { useConnectionPages } from '@/store/api/connections';
@@ -14,8 +15,6 @@ import { dateAfter } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
 import { NoShops } from './NoShops';
 import { ShopRow } from './ShopRow';
-
-const TYPING_PAUSE_MS = 250;
 
 function NoneShown({ search, onlyMissing }) {
   if (search) {
@@ -55,13 +54,8 @@ function Shops({ search, onlyMissing, tomorrow }) {
 export function ConnectedList({ searchable }) {
   const calendar = useCalendar(useUser().uid);
   const [typed, setTyped] = useState('');
-  const [search, setSearch] = useState('');
+  const search = useSettledText(typed);
   const [onlyMissing, setOnlyMissing] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(setSearch, TYPING_PAUSE_MS, typed.trim());
-    return () => clearTimeout(timer);
-  }, [typed]);
 
   return (
     <>

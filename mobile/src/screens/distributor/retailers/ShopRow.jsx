@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { CallButton } from '@/components/connected/CallButton';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
 import { useOpen } from '@/navigation/useOpen';
 
 export function ShopRow({ connection }) {
@@ -15,15 +16,12 @@ export function ShopRow({ connection }) {
       <ListRow
         left={<Avatar name={name} />}
         title={name}
-        label={[name, retailerArea, tomorrow].filter(Boolean).join(', ')}
+        subtitle={retailerArea}
         onPress={() => open('Retailer', { connectionId: id })}
         style={styles.shop}
       >
-        <Text variant="meta">
-          {retailerArea ? `${retailerArea} · ` : null}
-          <Text variant="meta" color={hasOrdered ? 'success' : 'pending'}>
-            {tomorrow}
-          </Text>
+        <Text variant="meta" color={hasOrdered ? 'success' : 'pending'}>
+          {tomorrow}
         </Text>
       </ListRow>
       <CallButton name={name} phone={retailerPhone} />
@@ -31,4 +29,7 @@ export function ShopRow({ connection }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center' }, shop: { flex: 1 } });
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  shop: { flex: 1, paddingVertical: space.xs },
+});

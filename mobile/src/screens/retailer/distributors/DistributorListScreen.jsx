@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -12,13 +12,19 @@ import { SearchBox } from './SearchBox';
 import { SearchMessage } from './SearchMessage';
 import { useDistributorSearch } from './useDistributorSearch';
 
-function Distributors({ invite }) {
+function Distributors({ invite, navigation }) {
   const box = useRef(null);
   const search = useDistributorSearch(invite);
   const connections = useConnections();
   const relations = relationsOf(connections.data ?? [], useQueue());
   const match = search.state === 'found' ? search.match : undefined;
   const others = relations.filter(({ distributor }) => distributor.uid !== match?.uid);
+
+  // An invite that was taken up gives way to the plain list once the shop has moved on.
+  const takenUp = relations.some(({ distributor }) => distributor.uid === invite);
+  useEffect(() => {
+    if (takenUp) return navigation.addListener('blur', () => navigation.setParams({ invite: undefined }));
+  }, [takenUp, navigation]);
 
   return (
     <Screen
@@ -33,7 +39,7 @@ function Distributors({ invite }) {
       {match && (
         <DistributorCard key={match.uid} relation={relationWithMatch(relations, match)} match={match} />
       )}
-      {match && invite && !search.text && <OpenInAppOffer invite={invite} />}
+      {match && invite && !search.text && !takenUp && <OpenInAppOffer invite={invite} />}
 
       {others.length > 0 && <SectionTitle title="Your distributors" />}
       {others.map((relation) => (
@@ -58,7 +64,7 @@ function Distributors({ invite }) {
 }
 
 // A new invite starts with an empty box, whatever was typed before it.
-export function DistributorListScreen({ route }) {
+export function DistributorListScreen({ route, navigation }) {
   const invite = route.params?.invite;
-  return <Distributors key={invite} invite={invite} />;
+  return <Distributors key={invite} invite={invite} navigation={navigation} />;
 }
