@@ -23,6 +23,8 @@ function plainSpelling(text) {
  * `decimalMark` is the device's, and decides only what the spelling alone cannot.
  */
 export function readPrice(text, decimalMark = '.') {
+  // Made plain, 5² would read as 52.
+  if (/\p{No}/u.test(text)) return NOT_A_PRICE;
   const spelling = plainSpelling(text);
   const parts = spelling.length <= LONGEST_SPELLING && /\d/.test(spelling) && AMOUNT.exec(spelling);
   if (!parts) return NOT_A_PRICE;
