@@ -1,11 +1,12 @@
 import pino from 'pino';
+import { startPruning } from './accounts/pruning.js';
 import { buildApp } from './app.js';
 import { openContext } from './context.js';
 import { startForgettingKeys } from './idempotency/keys.js';
 import { startPushDelivery } from './push/delivery.js';
 import { startStandingOrderJob } from './standing-orders/job.js';
 
-const BACKGROUND_WORK = [startPushDelivery, startStandingOrderJob, startForgettingKeys];
+const BACKGROUND_WORK = [startPushDelivery, startStandingOrderJob, startForgettingKeys, startPruning];
 
 /** Migrates, listens and starts the background work. Returns `{ url, app, context, stop }`. */
 export async function startServer({ settings, clock, webDir, log = pino() }) {
