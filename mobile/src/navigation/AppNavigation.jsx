@@ -12,6 +12,7 @@ import { NO_HEADER, Stack } from './navigators';
 import { RetailerNavigator } from './RetailerNavigator';
 import { useInviteLinks } from './useInviteLinks';
 import { useNoticeToasts } from './useNoticeToasts';
+import { usePhoneToLink } from './usePhoneToLink';
 import { usePushes } from './usePushes';
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
@@ -38,6 +39,7 @@ function AccountListeners() {
   useFreshProfile();
   useNoticeToasts();
   usePushes();
+  usePhoneToLink();
   return null;
 }
 

@@ -55,7 +55,7 @@ const SCREENS = {
 
 /** The addresses of a role's screens, in the browser and under the app's own scheme. */
 export const linkingFor = (role) => ({
-  prefixes: [createURL('/')],
+  prefixes: [createURL('/', { scheme: 'milkorders' })],
   config: role
     ? { path: 'app', initialRouteName: 'Tabs', screens: SCREENS[role] }
     : { path: 'app', screens: { SignIn: 'sign-in', RoleSetup: 'setup' } },

@@ -2,6 +2,7 @@ import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
 import { showToast } from '@/components/toast';
 import { invitedBy, keepInvite, takeInvite } from '@/services/invites';
+import { launchLink } from '@/services/launchLink';
 import { pathTo } from './routes';
 
 async function keepIfInvite(link) {
@@ -9,8 +10,7 @@ async function keepIfInvite(link) {
   if (distributorUid) await keepInvite(distributorUid);
 }
 
-// Read as the bundle loads, before navigation rewrites the browser's address.
-const launchLinkKept = Linking.getInitialURL().then(keepIfInvite);
+const launchLinkKept = launchLink.then(keepIfInvite);
 
 /** Keeps an opened invite link through sign-up and Role setup, then shows its distributor. */
 export function useInviteLinks(navigation, role) {

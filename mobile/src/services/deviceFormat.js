@@ -1,9 +1,16 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { dateLabel, fromLocalTime, nearDayName } from '@rules/dates';
 import { formatMoney } from '@rules/money';
 
 const [locale] = getLocales();
+
+export const deviceRegion = locale.regionCode;
+
+/** Browsers do not tell it. */
+export const deviceCurrency = locale.currencyCode;
+
+export const deviceTimeZone = getCalendars()[0].timeZone;
 
 export const decimalMark = locale.decimalSeparator ?? '.';
 

@@ -1,6 +1,6 @@
 import { serverAddress } from './serverAddress';
 
-const TIMEOUT_MS = 10_000;
+export const TIMEOUT_MS = 10_000;
 
 const UNREACHABLE = {
   code: 'unreachable',

@@ -12,8 +12,10 @@ export const invitedBy = (link) => INVITE_PATH.exec(link ?? '')?.[1] ?? null;
 // On disk, because a phone may close the app while its owner reads the SMS code.
 export const keepInvite = (distributorUid) => AsyncStorage.setItem(KEY, distributorUid);
 
+export const keptInvite = () => AsyncStorage.getItem(KEY);
+
 export async function takeInvite() {
-  const distributorUid = await AsyncStorage.getItem(KEY);
+  const distributorUid = await keptInvite();
   if (distributorUid) await AsyncStorage.removeItem(KEY);
   return distributorUid;
 }

@@ -1,22 +1,15 @@
 import * as Notifications from 'expo-notifications';
 
-const CHANNEL = 'reminders';
-
 async function replaceGroup(group, alerts) {
   const prefix = `${group}/`;
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
     if (identifier.startsWith(prefix)) await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  if (alerts.length === 0) return;
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Reminders',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
   for (const { id, at, title, body, data } of alerts) {
     await Notifications.scheduleNotificationAsync({
       identifier: prefix + id,
       content: { title, body, data, sound: true },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: 'reminders' },
     });
   }
 }

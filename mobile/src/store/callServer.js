@@ -9,28 +9,25 @@ const OTHER_ACCOUNT = { code: 'signed_out', message: 'You have been signed out.'
 /**
  * Every call to the API goes through here, so that each one also tells whether we are online,
  * what time it is and whether the session still holds. Resolves to `{ data }` or `{ error }`.
- * `checksSecret` marks a call whose 401 can mean a wrong password or code.
  */
-export const callServer =
-  ({ checksSecret, ...call }) =>
-  async (dispatch, getState) => {
-    const token = selectToken(getState());
-    const { data, error, clockOffset } = await request({ ...call, token });
+export const callServer = (call) => async (dispatch, getState) => {
+  const token = selectToken(getState());
+  const { data, error, clockOffset } = await request({ ...call, token });
 
-    if (clockOffset === undefined) {
-      dispatch(serverSilent());
-    } else {
-      dispatch(noteClockOffset(clockOffset));
-      if (!selectIsOnline(getState())) dispatch(serverAnswered());
-    }
+  if (clockOffset === undefined) {
+    dispatch(serverSilent());
+  } else {
+    dispatch(noteClockOffset(clockOffset));
+    if (!selectIsOnline(getState())) dispatch(serverAnswered());
+  }
 
-    if (token !== selectToken(getState())) return { error: OTHER_ACCOUNT };
-    if (token && error?.status === 401 && !checksSecret) {
-      dispatch(sessionClosed('expired'));
-      await removeSecret(SESSION_SECRET);
-      return { error: OTHER_ACCOUNT };
-    }
-    return error ? { error } : { data };
-  };
+  if (token !== selectToken(getState())) return { error: OTHER_ACCOUNT };
+  if (token && error?.status === 401) {
+    dispatch(sessionClosed('expired'));
+    await removeSecret(SESSION_SECRET);
+    return { error: OTHER_ACCOUNT };
+  }
+  return error ? { error } : { data };
+};
 
 export const probeServer = () => callServer({ path: '/health' });

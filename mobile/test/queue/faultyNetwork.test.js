@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { serverSilent } from '@/store/link';
 import { submit } from '@/store/queue/actions';
 import { sendQueue } from '@/store/queue/sender';

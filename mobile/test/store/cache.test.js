@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { answersWithinBudget } from '@/store/cache/budget';
 import { cacheReducer, ordersChanged, selectAnswer, selectKnownOrder } from '@/store/cache/slice';
 

@@ -2,6 +2,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { MINUTE_MS } from '@rules/dates';
+import { withConnectionChange } from './connections';
 import { findOrder, withOrderChanges } from './orders';
 
 const MOST_ANSWERS = 80;
@@ -9,6 +10,8 @@ const MOST_ANSWERS = 80;
 export const ordersChanged = createAction('cache/ordersChanged', (orders) => ({
   payload: { orders, at: Date.now() },
 }));
+
+export const connectionChanged = createAction('cache/connectionChanged');
 
 const keyOf = (endpointName, arg) => `${endpointName} ${JSON.stringify(arg ?? null)}`;
 
@@ -26,18 +29,25 @@ function withAnswer(cache, { endpointName, originalArgs: arg }, fetched) {
   return { ...cache, answers: { ...kept, [key]: { endpointName, arg, data } } };
 }
 
-function withChange(cache, change) {
+function withEachAnswer(cache, dataFor) {
   const answers = Object.entries(cache.answers).map(([key, answer]) => {
-    const data = withOrderChanges(answer, change.orders);
+    const data = dataFor(answer);
     return [key, data === answer.data ? answer : { ...answer, data }];
   });
+  return { ...cache, answers: Object.fromEntries(answers) };
+}
+
+function withOrders(cache, change) {
   const lateChanges = [...cache.lateChanges.filter(({ at }) => at > change.at - MINUTE_MS), change];
-  return { ...cache, answers: Object.fromEntries(answers), lateChanges };
+  return withEachAnswer({ ...cache, lateChanges }, (answer) => withOrderChanges(answer, change.orders));
 }
 
 // A plain reducer: drafting thousands of orders through Immer would cost more than all the rest.
 export function cacheReducer(cache = { answers: {}, lateChanges: [] }, action) {
-  if (ordersChanged.match(action)) return withChange(cache, action.payload);
+  if (ordersChanged.match(action)) return withOrders(cache, action.payload);
+  if (connectionChanged.match(action)) {
+    return withEachAnswer(cache, (answer) => withConnectionChange(answer, action.payload));
+  }
   if (action.type === 'api/executeQuery/fulfilled') return withAnswer(cache, action.meta.arg, action.payload);
   if (action.type === 'api/executeQuery/rejected' && action.payload?.temporary === false) {
     return withAnswer(cache, action.meta.arg, undefined);

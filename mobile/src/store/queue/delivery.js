@@ -2,7 +2,7 @@
 // `{ state: 'sent', result }`, `{ state: 'refused', error }` or `{ state: 'waiting', error }`.
 import { v4 as newKey } from 'uuid';
 import { api } from '../api/base';
-import { ordersChanged } from '../cache/slice';
+import { connectionChanged, ordersChanged } from '../cache/slice';
 import { callServer } from '../callServer';
 import { selectUid } from '../session/slice';
 import { withoutItems } from './entries';
@@ -14,7 +14,7 @@ const callAsOwner = (entry, call) => (dispatch, getState) =>
     : { error: { code: 'signed_out', message: 'Sign in to send this.', temporary: true } };
 
 const finish = (entry, result) => async (dispatch) => {
-  if (entry.order) dispatch(ordersChanged([result]));
+  dispatch(entry.order ? ordersChanged([result]) : connectionChanged(result));
   dispatch(api.util.invalidateTags(entry.order ? ['OrderViews', 'StandingOrders'] : ['Connections']));
 
   const surprising = entry.order && (result.total !== entry.order.total || entry.dropped.length > 0);
@@ -42,7 +42,9 @@ export const deliver = (entry) => async (dispatch) => {
   await dispatch(storeEntry({ ...entry, doubtful: true }));
   const { data, error } = await dispatch(callAsOwner(entry, { ...entry.request, idempotencyKey: entry.key }));
   if (!error) return dispatch(finish(entry, data));
-  if (error.temporary) return { state: 'waiting', error };
+  // The limit on requests to a distributor lasts a day, and orders must not wait behind it.
+  const overDailyLimit = entry.kind === 'request' && error.status === 429;
+  if (error.temporary && !overDailyLimit) return { state: 'waiting', error };
 
   // The key is spent: by an earlier form of this entry, or by a settling whose answer was lost.
   if (error.code === 'key_reused') {

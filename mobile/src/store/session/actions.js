@@ -2,7 +2,7 @@ import { request } from '@/services/http';
 import { removeEntries } from '@/services/queueStorage';
 import { readSecret, removeSecret, writeSecret } from '@/services/secrets';
 import { loadQueue } from '../queue/stored';
-import { SESSION_SECRET, selectSession, selectToken, sessionClosed, sessionOpened } from './slice';
+import { SESSION_SECRET, selectSession, sessionClosed, sessionOpened } from './slice';
 
 const LEFT_SESSIONS_SECRET = 'left-sessions';
 
@@ -14,12 +14,12 @@ export const restoreSession = () => async (dispatch) => {
   await dispatch(loadQueue());
 };
 
-/** Takes a sign-in's answer, `{ token, user }`. */
+/** Takes a sign-in's answer, `{ token, user }`, with the `phone` if it was by SMS. */
 export const openSession =
-  ({ token, user }) =>
+  ({ token, user, phone }) =>
   async (dispatch) => {
-    await writeSecret(SESSION_SECRET, { token, user });
-    dispatch(sessionOpened({ token, user }));
+    await writeSecret(SESSION_SECRET, { token, user, phone });
+    dispatch(sessionOpened({ token, user, phone }));
     await dispatch(loadQueue());
   };
 
@@ -31,11 +31,19 @@ export const updateUser = (user) => async (dispatch, getState) => {
 };
 
 /** Forgets the account on this device: its session, queue, cache and drafts. */
-export const forgetAccount = () => async (dispatch, getState) => {
-  const { user } = selectSession(getState());
+const forgetAccount = (user) => async (dispatch) => {
   dispatch(sessionClosed('left'));
   await removeSecret(SESSION_SECRET);
   if (user) await removeEntries(user.uid);
+};
+
+/** Resolves to the error, if it failed. */
+export const deleteAccount = () => async (dispatch, getState) => {
+  // Not through callServer: the stream may report the session's end before this answer comes.
+  const { token, user } = selectSession(getState());
+  const { error } = await request({ method: 'DELETE', path: '/account', token });
+  if (!error) await dispatch(forgetAccount(user));
+  return error;
 };
 
 const readLeftSessions = async () => (await readSecret(LEFT_SESSIONS_SECRET).catch(() => null)) ?? [];
@@ -52,7 +60,8 @@ export async function endLeftSessions() {
 
 /** Works without a signal too: the server hears of it as soon as it can be reached. */
 export const signOut = () => async (dispatch, getState) => {
-  await writeSecret(LEFT_SESSIONS_SECRET, [...(await readLeftSessions()), selectToken(getState())]);
-  await dispatch(forgetAccount());
+  const { token, user } = selectSession(getState());
+  await writeSecret(LEFT_SESSIONS_SECRET, [...(await readLeftSessions()), token]);
+  await dispatch(forgetAccount(user));
   await endLeftSessions();
 };

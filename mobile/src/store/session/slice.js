@@ -4,7 +4,8 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: { token: null, user: null, expired: false },
   reducers: {
-    sessionOpened: (_, { payload: { token, user } }) => ({ token, user, expired: false }),
+    /** `phone` is the number that a new account has just signed in with. */
+    sessionOpened: (_, { payload: { token, user, phone } }) => ({ token, user, phone, expired: false }),
     /** Why: "left" by its user, "expired" on the server, or "absent" from this device. */
     sessionClosed: (_, { payload: why }) => ({ token: null, user: null, expired: why === 'expired' }),
   },

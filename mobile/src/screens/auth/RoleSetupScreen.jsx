@@ -1,0 +1,83 @@
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button } from '@/components/Button';
+import { ChoiceCard } from '@/components/ChoiceCard';
+import { FieldError } from '@/components/FieldError';
+import { Screen } from '@/components/Screen';
+import { SectionTitle } from '@/components/SectionTitle';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/theme';
+import { deviceCurrency, deviceTimeZone } from '@/services/deviceFormat';
+import { keptInvite } from '@/services/invites';
+import { signOut } from '@/store/session/actions';
+import { selectSession } from '@/store/session/slice';
+import { BusinessFields } from '../common/account/BusinessFields';
+import { useBusinessForm } from '../common/account/useBusinessForm';
+
+const ROLE_CARDS = [
+  {
+    value: 'retailer',
+    title: 'Retailer',
+    subtitle: 'I run a shop and order milk',
+    icon: 'storefront-outline',
+  },
+  {
+    value: 'distributor',
+    title: 'Distributor',
+    subtitle: 'I supply milk to shops',
+    icon: 'business-outline',
+  },
+];
+
+export function RoleSetupScreen() {
+  const dispatch = useDispatch();
+  const { phone } = useSelector(selectSession);
+  const form = useBusinessForm({
+    phone,
+    timeZone: deviceTimeZone ?? 'Asia/Kolkata',
+    currency: deviceCurrency ?? 'INR',
+  });
+
+  // Only shops are sent invites.
+  const chooseRetailer = useEffectEvent(() => form.values.role || form.set('role', 'retailer'));
+  useEffect(() => {
+    keptInvite().then((invite) => invite && chooseRetailer());
+  }, []);
+
+  const footer = (
+    <>
+      <FieldError>{form.errors.form}</FieldError>
+      <Button title="Continue" busy={form.saving} onPress={form.save} />
+    </>
+  );
+
+  return (
+    <Screen
+      scroll
+      title="Your business"
+      footer={footer}
+      action={<Button variant="link" title="Sign out" onPress={() => dispatch(signOut())} />}
+    >
+      <SectionTitle title="What do you do?" />
+      <View role="radiogroup" aria-label="Role" style={styles.roles}>
+        {ROLE_CARDS.map(({ value, ...card }) => (
+          <ChoiceCard
+            key={value}
+            {...card}
+            selected={form.values.role === value}
+            onPress={() => form.set('role', value)}
+          />
+        ))}
+      </View>
+      {form.errors.role ? (
+        <FieldError>{form.errors.role}</FieldError>
+      ) : (
+        <Text variant="meta">This cannot be changed later.</Text>
+      )}
+      <BusinessFields form={form} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ roles: { gap: space.sm } });

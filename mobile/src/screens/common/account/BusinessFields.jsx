@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Field } from '@/components/Field';
+import { Select } from '@/components/Select';
+import { Sheet } from '@/components/Sheet';
+import { showToast } from '@/components/toast';
+import { useSignInOptions } from '@/store/api/auth';
+import { formatPhone } from '@rules/contact';
+import { PhoneField } from './PhoneField';
+import { PhoneVerification } from './PhoneVerification';
+
+// Runtimes still list India's zone under its old name.
+const labelOf = (name) => name.replace('Calcutta', 'Kolkata').replaceAll('_', ' ');
+
+function optionsWith(chosen, known = []) {
+  const others = known.filter((name) => labelOf(name) !== labelOf(chosen));
+  const options = [chosen, ...others].map((value) => ({ value, label: labelOf(value) }));
+  return options.sort((a, b) => (a.label < b.label ? -1 : 1));
+}
+
+function ZoneAndCurrency({ form }) {
+  const { data: known } = useSignInOptions();
+  const select = (name, names) => ({
+    value: form.values[name],
+    options: optionsWith(form.values[name], names),
+    error: form.errors[name],
+    onChange: (value) => form.set(name, value),
+  });
+  return (
+    <Card>
+      <Select
+        label="Time zone"
+        hint="Ordering closes by this clock."
+        {...select('timeZone', known?.timeZones)}
+      />
+      <Select
+        label="Currency"
+        hint="It cannot change after your first order."
+        {...select('currency', known?.currencies)}
+      />
+    </Card>
+  );
+}
+
+/** The fields of `useBusinessForm`. */
+export function BusinessFields({ form }) {
+  const [verifying, setVerifying] = useState(false);
+  const isDistributor = form.values.role === 'distributor';
+
+  function takeVerified(phone) {
+    setVerifying(false);
+    form.set('phone', formatPhone(phone));
+    showToast({ text: 'This number is now yours' });
+  }
+
+  return (
+    <>
+      <Card>
+        <Field
+          label="Business name"
+          autoCapitalize="words"
+          autoComplete="organization"
+          {...form.field('businessName')}
+        />
+        <PhoneField
+          label="Contact phone"
+          hint={isDistributor ? 'Shops find you by this number.' : 'Your distributors call this number.'}
+          region={form.region}
+          onChangeRegion={(region) => form.set('region', region)}
+          {...form.field('phone')}
+        />
+        {form.takenPhone && form.errors.phone ? (
+          <Button variant="outline" compact title="Verify by SMS" onPress={() => setVerifying(true)} />
+        ) : null}
+        <Field label="Area (optional)" autoCapitalize="words" {...form.field('area')} />
+      </Card>
+      {isDistributor && <ZoneAndCurrency form={form} />}
+      <Sheet visible={verifying} onClose={() => setVerifying(false)} title="Verify your number">
+        <PhoneVerification initialPhone={form.takenPhone} onVerified={takeVerified} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/toast';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useUser } from '@/hooks/useUser';
+import { BusinessFields } from '../account/BusinessFields';
+import { useBusinessForm } from '../account/useBusinessForm';
+
+export function BusinessDetailsScreen() {
+  const form = useBusinessForm(useUser());
+  const leave = useLeaveGuard(form.hasChanges);
+
+  async function save() {
+    if (!(await form.save())) return;
+    showToast({ text: 'Details saved' });
+    leave();
+  }
+
+  const footer = (
+    <>
+      <FieldError>{form.errors.form}</FieldError>
+      <Button title="Save" busy={form.saving} onPress={save} />
+    </>
+  );
+
+  return (
+    <Screen scroll back title="Business details" footer={footer}>
+      <BusinessFields form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import { useConfirm } from '@/components/useConfirm';
+import { useQueue } from '@/hooks/useQueue';
+import { useUser } from '@/hooks/useUser';
+import { isUnsent } from '@/store/queue/entries';
+import { deleteAccount, signOut } from '@/store/session/actions';
+import { countOf } from '@rules/text';
+
+const DELETION_EFFECTS = {
+  retailer:
+    'Your profile, connections and standing orders are removed, and your pending orders are cancelled.',
+  distributor:
+    'Your profile, items, connections and shops’ standing orders are removed, and your open orders are cancelled.',
+};
+
+const unsentQuestion = (count) => ({
+  title: 'Sign out without sending?',
+  message: `${countOf(count, 'order or request has', 'orders or requests have')} not reached the distributor, and will be deleted from this phone.`,
+  choices: [{ label: 'Delete and sign out', variant: 'danger' }],
+  cancelLabel: 'Stay signed in',
+});
+
+const deletionQuestion = (role) => ({
+  title: 'Delete your account?',
+  message: `${DELETION_EFFECTS[role]} Others keep their past orders, under “Deleted account”. This cannot be undone.`,
+  choices: [{ label: 'Delete for good', variant: 'danger' }],
+  cancelLabel: 'Keep my account',
+});
+
+export function LeaveButtons() {
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const { role } = useUser();
+  const unsent = useQueue().filter(isUnsent).length;
+  const [deleting, setDeleting] = useState(false);
+  const [problem, setProblem] = useState();
+
+  async function leave() {
+    if (unsent === 0 || (await confirm(unsentQuestion(unsent)))) dispatch(signOut());
+  }
+
+  async function remove() {
+    if (!(await confirm(deletionQuestion(role)))) return;
+    setDeleting(true);
+    setProblem((await dispatch(deleteAccount()))?.message);
+    setDeleting(false);
+  }
+
+  return (
+    <>
+      <Button variant="outline" icon="log-out-outline" title="Sign out" onPress={leave} />
+      <Button variant="dangerLink" title="Delete account" busy={deleting} onPress={remove} />
+      <FieldError>{problem}</FieldError>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { Linking } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { IconCircle } from '@/components/IconCircle';
+import { showToast } from '@/components/toast';
+import { Toggle } from '@/components/Toggle';
+import { useMayAlert } from '@/hooks/useMayAlert';
+import { useUser } from '@/hooks/useUser';
+import { ReminderToggle } from '@/screens/retailer/orders/ReminderToggle';
+import { useSaveProfile } from '@/store/api/profile';
+
+export function NotificationSettings() {
+  const { role, businessName, phone, notificationsOn } = useUser();
+  const [saveProfile, { isLoading, originalArgs }] = useSaveProfile();
+  const mayAlert = useMayAlert();
+
+  async function change(on) {
+    const { error } = await saveProfile({ role, businessName, phone, notificationsOn: on });
+    if (error) showToast({ kind: 'error', text: error.message });
+  }
+
+  return (
+    <>
+      <Card rows>
+        <Toggle
+          left={<IconCircle icon="notifications-outline" tone="info" />}
+          title="Notifications"
+          subtitle={
+            role === 'retailer' ? 'Confirmations, deliveries and changes' : 'New orders, changes and requests'
+          }
+          value={isLoading ? originalArgs.notificationsOn : notificationsOn}
+          onChange={change}
+        />
+        {role === 'retailer' && <ReminderToggle />}
+      </Card>
+      {mayAlert === false && (
+        <Banner
+          title="This phone blocks notifications"
+          text="Open Settings, choose Notifications and allow them for Milk Orders."
+          action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { Fragment } from 'react';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useUser } from '@/hooks/useUser';
+import { useOpen } from '@/navigation/useOpen';
+import { formatPhone } from '@rules/contact';
+import { LeaveButtons } from './LeaveButtons';
+import { NotificationSettings } from './NotificationSettings';
+
+const ROLE_NAMES = { retailer: 'Retailer', distributor: 'Distributor' };
+
+const DISTRIBUTOR_ROWS = [
+  {
+    screen: 'OrderingHours',
+    title: 'Ordering hours',
+    subtitle: 'Closing times and closed dates',
+    icon: 'time-outline',
+    tone: 'pending',
+  },
+  { screen: 'History', title: 'Order history', icon: 'receipt-outline', tone: 'info' },
+];
+
+function rowsFor({ role, phone, phoneVerified, email, hasPassword }) {
+  const phoneRow = phoneVerified
+    ? { title: 'Number verified', icon: 'shield-checkmark-outline', tone: 'success' }
+    : { title: 'Verify your number', icon: 'shield-outline', tone: 'pending' };
+  return [
+    { screen: 'BusinessDetails', title: 'Business details', icon: 'create-outline' },
+    ...(role === 'distributor' ? DISTRIBUTOR_ROWS : []),
+    { screen: 'VerifyPhone', subtitle: formatPhone(phone), ...phoneRow },
+    email && {
+      screen: 'ChangePassword',
+      title: hasPassword ? 'Change password' : 'Set a password',
+      icon: 'key-outline',
+      tone: 'neutral',
+    },
+  ].filter(Boolean);
+}
+
+export function ProfileScreen() {
+  const user = useUser();
+  const open = useOpen();
+
+  return (
+    <Screen scroll title="Profile">
+      <Card rows>
+        <ListRow
+          left={<Avatar name={user.businessName} size={56} />}
+          title={<Text variant="section">{user.businessName}</Text>}
+          subtitle={[ROLE_NAMES[user.role], user.area].filter(Boolean).join(' · ')}
+        >
+          {user.email ? <Text variant="meta">{user.email}</Text> : null}
+        </ListRow>
+      </Card>
+      {user.role === 'distributor' && !user.foundByPhone && (
+        <Banner text="Shops cannot find you by phone: another distributor verified your number. Change it, or verify it yourself." />
+      )}
+      <Card rows>
+        {rowsFor(user).map(({ screen, ...row }, place) => (
+          <Fragment key={screen}>
+            {place > 0 && <Divider />}
+            <ListRow chevron onPress={() => open(screen)} {...row} />
+          </Fragment>
+        ))}
+      </Card>
+      <NotificationSettings />
+      <LeaveButtons />
+    </Screen>
+  );
+}

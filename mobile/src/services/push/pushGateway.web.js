@@ -1,0 +1,1 @@
+export { createLocalPushGateway as createPushGateway } from './localPushGateway';
