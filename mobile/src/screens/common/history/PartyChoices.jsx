@@ -6,21 +6,24 @@ import { QueryState } from '@/components/QueryState';
 import { SearchField } from '@/components/SearchField';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
+import { useSettledText } from '@/hooks/useSettledText';
 import { useConnectionPages } from '@/store/api/connections';
-
-const MOST_WITHOUT_SEARCH = 6;
+import { LIMITS } from '@rules/limits';
 
 /** Everyone the account has had a connection with, ended and deleted ones too, to pick by name. */
 export function PartyChoices({ party, onPick }) {
   const [search, setSearch] = useState('');
-  const query = useConnectionPages({ search: search.trim() });
+  const query = useConnectionPages({ search: useSettledText(search) });
   const connections = query.data ?? [];
 
   return (
     <>
-      {connections.length > MOST_WITHOUT_SEARCH || search !== '' ? (
-        <SearchField label={`Search ${party.many}`} value={search} onChangeText={setSearch} />
-      ) : null}
+      <SearchField
+        label={`Search ${party.many}`}
+        maxLength={LIMITS.businessName}
+        value={search}
+        onChangeText={setSearch}
+      />
       <ListRow icon="people-outline" title={`All ${party.many}`} onPress={() => onPick(null)} />
       <QueryState query={query} rows={3}>
         {connections.map((connection) => {

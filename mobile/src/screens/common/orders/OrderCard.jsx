@@ -14,6 +14,8 @@ import { deliveryLabel, otherParty } from './orderWords';
 
 const ITEMS_NAMED = 2;
 const NARROWEST_WORDS = 110;
+// Room for any status, so that a move never rewraps the name and shifts the rows beneath.
+const WIDEST_CHIP = 104;
 
 /**
  * One order in a list, under the name of the party that `role` trades with.
@@ -26,8 +28,8 @@ export function OrderCard({ order, role, dated, hideParty, tag, checked, action,
   const delivery = dated && !hideParty ? deliveryLabel(order) : null;
   const contents = linesSummary(order.lines, ITEMS_NAMED);
   const total = money(order.total, order.currency);
-  const marks = [order.standingOrderId && 'standing order', order.note && 'has a note', tag];
-  const spoken = [title, delivery, STATUS_LOOKS[order.status].label, contents, total, ...marks];
+  const marks = [order.standingOrderId && 'standing order', order.note && 'has a note'];
+  const spoken = [title, delivery, tag, contents, STATUS_LOOKS[order.status].label, total, ...marks];
   const selectable = checked !== undefined;
 
   return (
@@ -61,7 +63,7 @@ export function OrderCard({ order, role, dated, hideParty, tag, checked, action,
             {contents}
           </Text>
         </View>
-        <View style={styles.figures}>
+        <View style={[styles.figures, { minWidth: WIDEST_CHIP * scale }]}>
           <StatusChip status={order.status} />
           <Text variant="strong">{total}</Text>
         </View>

@@ -3,6 +3,12 @@ import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
 import { totalOf, unitLabel } from '@rules/order-lines';
+import { countOf } from '@rules/text';
+
+const MEASURES = ['L', 'kg'];
+
+const amountOf = (quantity, unit) =>
+  MEASURES.includes(unit) ? `${quantity} ${unit}` : countOf(quantity, unitLabel(unit));
 
 /** An order's lines at the prices that it was placed at, and their total. */
 export function OrderLines({ lines, currency }) {
@@ -15,7 +21,7 @@ export function OrderLines({ lines, currency }) {
           </Text>
           <View style={styles.figures}>
             <Text variant="meta">
-              <Text variant="strong">{`${quantity} ${unitLabel(unit)}`}</Text>
+              <Text variant="strong">{amountOf(quantity, unit)}</Text>
               {` × ${money(unitPrice, currency)}`}
             </Text>
             <Text align="right" style={styles.amount}>

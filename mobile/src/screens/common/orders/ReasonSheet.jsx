@@ -5,8 +5,7 @@ import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { Field } from '@/components/Field';
 import { ListRow } from '@/components/ListRow';
-import { ModalFrame } from '@/components/ModalFrame';
-import { SheetPanel } from '@/components/SheetPanel';
+import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useConfirm } from '@/components/useConfirm';
 import { readText } from '@rules/text-fields';
@@ -54,40 +53,37 @@ export function ReasonSheet({
   }
 
   return (
-    <ModalFrame label={title} onClose={close}>
-      <SheetPanel title={title} onClose={close}>
-        <Text color="secondary">{message}</Text>
-        <Card rows>
-          {reasons.map((reason, place) => (
-            <Fragment key={reason}>
-              {place > 0 ? <Divider /> : null}
-              <ListRow
-                label={`${verb}: ${reason}`}
-                title={<Text variant="large">{reason}</Text>}
-                right={
-                  <Text variant="strong" color="danger">
-                    {verb}
-                  </Text>
-                }
-                disabled={busy}
-                onPress={() => submit(reason)}
-              />
-            </Fragment>
-          ))}
-        </Card>
-        <Field
-          label={optional ? 'Another reason (optional)' : 'Another reason'}
-          value={typed}
-          error={problem}
-          onChangeText={(text) => {
-            setTyped(text);
-            setProblem(null);
-          }}
-        />
-        {failure ? <Banner kind="error" text={failure} /> : null}
-        <Button variant="danger" title={submitLabel} busy={busy} onPress={submitTyped} />
-        {keepLabel ? <Button variant="neutral" title={keepLabel} onPress={close} /> : null}
-      </SheetPanel>
-    </ModalFrame>
+    <Sheet visible title={title} onClose={close}>
+      <Text color="secondary">{message}</Text>
+      <Card rows>
+        {reasons.map((reason, place) => (
+          <Fragment key={reason}>
+            {place > 0 ? <Divider /> : null}
+            <ListRow
+              title={<Text variant="large">{reason}</Text>}
+              right={
+                <Text variant="strong" color="danger">
+                  {verb}
+                </Text>
+              }
+              disabled={busy}
+              onPress={() => submit(reason)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      <Field
+        label={optional ? 'Another reason (optional)' : 'Another reason'}
+        value={typed}
+        error={problem}
+        onChangeText={(text) => {
+          setTyped(text);
+          setProblem(null);
+        }}
+      />
+      {failure ? <Banner kind="error" text={failure} /> : null}
+      <Button variant="danger" title={submitLabel} busy={busy} onPress={submitTyped} />
+      {keepLabel ? <Button variant="neutral" title={keepLabel} onPress={close} /> : null}
+    </Sheet>
   );
 }

@@ -23,7 +23,7 @@ export function useReason() {
         LAYER,
         <ReasonSheet
           title={`${submitLabel}?`}
-          verb={verb}
+          verb={`${verb} ${count === 1 ? 'order' : 'all'}`}
           reasons={reasons}
           submitLabel={submitLabel}
           optional={status === 'cancelled'}

@@ -41,7 +41,7 @@ export function ClosedDates({ ordering, today }) {
           label="Date to close"
           value={picked}
           min={today}
-          hint="Shops cannot order for it, and standing orders skip it."
+          hint="No new orders, and no standing orders."
           onChange={setPicked}
         />
         {picked ? <Button title={`Close ${dateLabel(picked)}`} busy={isLoading} onPress={close} /> : null}

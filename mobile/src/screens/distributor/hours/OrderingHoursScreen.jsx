@@ -20,6 +20,7 @@ export function OrderingHoursScreen() {
   const [edits, setEdits] = useState({});
   const hasChanges = Object.keys(edits).length > 0;
   const leave = useLeaveGuard(hasChanges);
+  const today = calendar.data?.today;
   const draft = { ...ordering.data, ...edits };
 
   async function save() {
@@ -43,7 +44,7 @@ export function OrderingHoursScreen() {
 
   return (
     <Screen title="Ordering hours" back scroll footer={footer}>
-      <QueryState query={calendar.data ? ordering : calendar}>
+      <QueryState query={today ? ordering : calendar}>
         {(saved) => (
           <>
             <Text variant="meta">{`Times are in your zone, ${timeZone}. Orders already placed stay as they are.`}</Text>
@@ -55,7 +56,7 @@ export function OrderingHoursScreen() {
                 onChange={(closing) => setEdits({ ...edits, [slot]: closing })}
               />
             ))}
-            <ClosedDates ordering={saved} today={calendar.data.today} />
+            <ClosedDates ordering={saved} today={today} />
           </>
         )}
       </QueryState>

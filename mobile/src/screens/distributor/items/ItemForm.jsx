@@ -59,6 +59,7 @@ export function ItemForm({ item }) {
   const inactiveNote = item?.active && !draft.active && inactiveWarning(item);
   const footer = (
     <>
+      {inactiveNote ? <Banner text={inactiveNote} /> : null}
       {problems.form ? <Banner kind="error" text={problems.form} /> : null}
       <Button title="Save item" busy={saving.isLoading} disabled={deleting.isLoading} onPress={save} />
     </>
@@ -90,7 +91,6 @@ export function ItemForm({ item }) {
           onChange={edit('active')}
         />
       </Card>
-      {inactiveNote ? <Banner text={inactiveNote} /> : null}
       {item ? (
         <Button
           variant="dangerOutline"

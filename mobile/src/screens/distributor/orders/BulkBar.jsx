@@ -5,12 +5,12 @@ import { Text } from '@/components/Text';
 import { TotalBar } from '@/components/TotalBar';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { MOVES } from '@/screens/common/orders/orderWords';
+import { OPEN_STATUSES, orderMovesFor } from '@rules/order-status';
 import { worthOf } from './bulkWords';
 import { withStatus } from './filters';
-import { movableTo } from './useBulkMove';
 
 const NO_SIGNAL = 'Needs a connection';
-const SELECTION_MOVES = ['rejected', 'confirmed', 'cancelled', 'delivered'];
+const SHORT_VERBS = { confirmed: 'Confirm', delivered: 'Deliver' };
 
 function useMoveButton({ moving, run }) {
   const offline = useIsOffline();
@@ -56,7 +56,6 @@ export function BulkBar({ orders, isDue, bulk }) {
 export function SelectionBar({ selection, bulk }) {
   const { offline, propsFor } = useMoveButton(bulk);
   const { orders, isWhole } = selection;
-  const moves = SELECTION_MOVES.map((status) => ({ status, count: movableTo(orders, status).length }));
 
   return (
     <>
@@ -70,21 +69,21 @@ export function SelectionBar({ selection, bulk }) {
           onPress={isWhole ? () => selection.start([]) : selection.tickAll}
         />
       </Row>
-      {orders.length > 0 ? (
-        <ButtonRow>
-          {moves
-            .filter(({ count }) => count > 0)
-            .map(({ status, count }) => (
-              <Button
-                key={status}
-                compact
-                variant={MOVES[status].reasons ? 'neutral' : 'primary'}
-                title={`${status === 'delivered' ? 'Deliver' : MOVES[status].verb} ${count}`}
-                {...propsFor(status, orders)}
-              />
-            ))}
-        </ButtonRow>
-      ) : null}
+      {OPEN_STATUSES.map((from) => {
+        const count = withStatus(orders, from).length;
+        const [onward, ending] = orderMovesFor('distributor', from);
+        return count > 0 ? (
+          <ButtonRow key={from}>
+            <Button
+              compact
+              variant="neutral"
+              title={`${MOVES[ending].verb} ${count}`}
+              {...propsFor(ending, orders)}
+            />
+            <Button compact title={`${SHORT_VERBS[onward]} ${count}`} {...propsFor(onward, orders)} />
+          </ButtonRow>
+        ) : null;
+      })}
       {offline ? <NoSignal /> : null}
     </>
   );

@@ -24,7 +24,7 @@ export function DayOrdersScreen() {
   const { date, slot, status, calendar, openDays = [], show } = day;
   const { matching, selection, bulk } = list;
   const today = calendar?.today;
-  const elsewhere = selection.active || !today ? [] : daysWaiting(openDays, date, today);
+  const elsewhere = selection.active || bulk.report || !today ? [] : daysWaiting(openDays, date, today);
   const hasWork = matching.some(isOpenOrder);
 
   const action = (

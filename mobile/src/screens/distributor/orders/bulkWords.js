@@ -30,10 +30,7 @@ export function bulkQuestion({ status, orders, news, slotIsOpen, about }) {
   const everything = { label: actOn(status, orders.length), value: orders };
   const choices =
     seen.length > 0 && news.length > 0
-      ? [
-          { label: `${actOn(status, seen.length)}, leave ${news.length}`, value: seen },
-          { ...everything, label: `${everything.label}, with the ${news.length} listed` },
-        ]
+      ? [{ label: `${actOn(status, seen.length)}, leave ${news.length}`, value: seen }, everything]
       : [everything];
   const warning =
     status === 'confirmed'

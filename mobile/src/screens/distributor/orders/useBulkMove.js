@@ -7,7 +7,7 @@ import { useMoveOrders } from '@/store/api/orders';
 import { mayMoveOrder } from '@rules/order-status';
 import { bulkQuestion, leftSentence, movedSentence, worthOf } from './bulkWords';
 
-export const movableTo = (orders, status) =>
+const movableTo = (orders, status) =>
   orders.filter((order) => mayMoveOrder('distributor', order.status, status));
 
 // Counted from the live list, so that it takes in what arrived during the question, and shrinks as it is dealt with.

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ok } from '../server/test/support/client.js';
+import { TODAY, TOMORROW } from '../server/test/support/clock.js';
+import { openDairy } from './support/dairy.js';
+import { inBrowser } from './support/suite.js';
+
+const counter = (phone, name) => phone.control('button', name);
+
+inBrowser('The dashboard and ordering hours', (server) => {
+  test('counters, quantities and the chart are live, and a counter opens its orders', async () => {
+    const trade = await openDairy(server.url);
+    const phone = await server.openPhone(trade.dairy);
+    await counter(phone, 'Total orders: 0').waitFor();
+
+    const tonight = { deliveryDate: TODAY, slot: 'evening' };
+    await trade.move(await trade.place(trade.shop, tonight), 'confirmed', 'delivered');
+    await trade.addOrder('Balaji Kirana', { ...tonight, quantity: 5 });
+    const { order } = await trade.addOrder('Daily Needs', { ...tonight, quantity: 100 });
+    await trade.move(order, 'confirmed', 'cancelled');
+
+    for (const name of ['Cancelled: 1', 'Total orders: 2', 'Pending: 1', 'Confirmed: 0', 'Delivered: 1']) {
+      await counter(phone, name).waitFor();
+    }
+    await phone.control('row', 'Toned milk, L 0 15 15').waitFor();
+    await phone.control('img', /Tue 5 Jan: 0, Wed 6 Jan: 1$/).waitFor();
+    await phone.assertAccessible();
+
+    await counter(phone, 'Cancelled: 1').tap();
+    await phone.waitForText('Daily Needs');
+    assert.equal(await phone.text('Balaji Kirana').count(), 0);
+    await phone.openTab('Dashboard');
+    await counter(phone, 'Total orders: 2').tap();
+    await phone.waitForText('Balaji Kirana');
+  });
+
+  test('a future date shows what standing orders will bring, apart from what is ordered', async () => {
+    const trade = await openDairy(server.url);
+    await trade.place(trade.shop, { quantity: 12, repeat: { weekdays: [6] } });
+    await trade.addOrder('Balaji Kirana', { deliveryDate: '2027-01-09', quantity: 5 });
+    const phone = await server.openPhone(trade.dairy);
+
+    await phone.waitForText('Today, 6 Jan');
+    await phone.field('Date').fill('2027-01-09');
+    const row = (table, name) => phone.control('table', table).getByRole('row', { name });
+    await row('Expected quantities', 'Toned milk, L 12 0 12').waitFor();
+    await row('Quantities', 'Toned milk, L 5 0 5').waitFor();
+  });
+
+  test('ordering hours are offered once, checked and saved', async () => {
+    const { dairy } = await openDairy(server.url);
+    const phone = await server.openPhone(dairy);
+
+    await phone.tap('Set ordering hours');
+    await phone.field('Morning time').fill('07:00');
+    await phone.waitForText('The morning slot closes by 06:00 at the latest');
+    await phone.page.getByLabel('Morning closes').selectOption({ label: 'Day before' });
+    await phone.field('Morning time').fill('21:30');
+    await phone.assertAccessible();
+    await phone.tap('Save hours');
+
+    await counter(phone, 'Total orders: 0').waitFor();
+    assert.equal(await phone.text('Set ordering hours').count(), 0);
+    const { morning, evening } = await ok(dairy.get('/me/ordering'));
+    assert.deepEqual(morning, { daysBefore: 1, time: '21:30' });
+    assert.deepEqual(evening, { daysBefore: 0, time: '24:00' });
+  });
+
+  test('closing a date offers to reject and cancel its orders, or to keep them', async () => {
+    const trade = await openDairy(server.url);
+    const [pending, confirmed] = (await trade.addOrders(2)).map(({ order }) => order);
+    await trade.move(confirmed, 'confirmed');
+    const closedDates = async () => (await ok(trade.dairy.get('/me/ordering'))).closedDates;
+    const phone = await server.openPhone(trade.dairy, { path: 'profile/hours' });
+
+    await phone.field('Date to close').fill(TOMORROW);
+    await phone.tap('Close Thu 7 Jan');
+    await phone.waitForText('Thu 7 Jan has 2 open orders');
+    await phone.tap('Keep the orders');
+    assert.deepEqual(await closedDates(), [TOMORROW]);
+    assert.equal((await trade.read(pending)).status, 'pending');
+
+    await phone.tap('Reject or cancel');
+    await phone.tap(/^Closed for a holiday/);
+    await phone.waitForText('The shops have been told');
+    assert.equal((await trade.read(pending)).rejectReason, 'Closed for a holiday');
+    assert.equal((await trade.read(confirmed)).cancelReason, 'Closed for a holiday');
+
+    await phone.tap('Reopen Thu 7 Jan');
+    await phone.waitForNoText('Reopen');
+    assert.deepEqual(await closedDates(), []);
+  });
+});
