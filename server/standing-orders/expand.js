@@ -29,23 +29,14 @@ const PROGRESS = [
   'overrides',
 ];
 
-// Held so that a disconnect comes wholly before or after the orders are made.
-const lockConnections = prepared((db, { ids }) => {
-  const query = joinConnection(db.selectFrom('standingOrders'))
-    .select(['standingOrders.id', 'connections.status'])
+// A disconnect pauses these rows before it cancels orders, so their locks put it wholly before or after.
+const lockStandingOrders = prepared((db, { ids }) => {
+  const query = joinConnection(selectStandingOrders(db))
+    .select('connections.status as connectionStatus')
     .where(isAnyOf(db, 'standingOrders.id', ids))
-    .orderBy('connections.id');
-  return locking(db, query, 'share', 'connections');
+    .orderBy('standingOrders.id');
+  return locking(db, query, 'update', 'standingOrders');
 });
-
-const lockStandingOrders = prepared((db, { ids }) =>
-  locking(
-    db,
-    selectStandingOrders(db)
-      .where(isAnyOf(db, 'id', ids))
-      .orderBy('id'),
-  ),
-);
 
 const storeProgress = prepared((db, { rows }) =>
   db
@@ -55,7 +46,7 @@ const storeProgress = prepared((db, { rows }) =>
     .whereRef('standingOrders.id', '=', 'progress.id'),
 );
 
-async function plan(tx, standingOrders, connectedIds) {
+async function plan(tx, standingOrders) {
   const uids = [...new Set(standingOrders.map((standingOrder) => standingOrder.distributorUid))];
   const distributors = new Map((await readDistributors(tx.db, { uids })).map((row) => [row.uid, row]));
   const itemsById = indexItems(await readItems(tx.db, { ids: itemIdsOf(standingOrders) }));
@@ -75,7 +66,7 @@ async function plan(tx, standingOrders, connectedIds) {
   const ordersOf = await readOrdersBetween(tx.db, standingOrders, everyDate[0] ?? '', everyDate.at(-1) ?? '');
   return due.map((each) => {
     const { standingOrder, calendar, dates } = each;
-    const connected = connectedIds.has(standingOrder.id);
+    const connected = standingOrder.connectionStatus === 'accepted';
     const facts = { calendar, itemsById, orders: ordersOf(standingOrder), connected };
     const repetitions = dates.map((date) => repetitionOn(standingOrder, date, facts)).filter(Boolean);
     return { ...each, repetitions };
@@ -103,14 +94,12 @@ const isNews = ({ standingOrder, repetitions }) =>
 
 /** Decides every date up to tomorrow for those of `ids` that are still due. Returns how many orders it made. */
 export async function expand(tx, ids) {
-  const connections = await lockConnections(tx.db, { ids });
   const rows = await lockStandingOrders(tx.db, { ids });
   // Another run, or a pause, may have got here first.
   const standingOrders = rows.filter(({ dueAt }) => dueAt !== null && dueAt <= tx.at).map(fromRow);
   if (standingOrders.length === 0) return 0;
 
-  const connectedIds = new Set(connections.filter((row) => row.status === 'accepted').map((row) => row.id));
-  const plans = await plan(tx, standingOrders, connectedIds);
+  const plans = await plan(tx, standingOrders);
   const made = await carryOut(tx, plans);
   await storeProgress(tx.db, { rows: JSON.stringify(plans.map(progressOf)) });
   await noteForSummary(tx, made);

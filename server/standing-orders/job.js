@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Cron } from 'croner';
 import { sql } from 'kysely';
 import { prepared } from '../db/prepared.js';
@@ -6,7 +6,11 @@ import { expand } from './expand.js';
 import { sendSummaries } from './summary.js';
 
 // Small enough that requests waiting behind a chunk hardly notice.
-const CHUNK = 250;
+const CHUNK = 200;
+// One chunk is planned while PostgreSQL works on the other. On SQLite they share a commit.
+const CHUNKS_AT_ONCE = 2;
+// On SQLite, other writers get their turn only between two transactions.
+const REST_MS = 2;
 
 const BEFORE_ALL = { dueAt: '', distributorUid: '', id: '' };
 
@@ -19,13 +23,14 @@ const readDue = prepared((db, { now, dueAt, distributorUid, id }) =>
     .orderBy('dueAt')
     .orderBy('distributorUid')
     .orderBy('id')
-    .limit(sql.lit(CHUNK)),
+    .limit(sql.lit(CHUNK * CHUNKS_AT_ONCE)),
 );
 
 /** Halves a chunk that fails until the bad rows stand alone. They stay due, and the rest go through. */
 async function expandApart(context, ids, tally) {
   try {
-    tally.made += await context.write((tx) => expand(tx, ids));
+    const made = await context.write((tx) => expand(tx, ids));
+    tally.made += made;
   } catch (error) {
     // If even an empty transaction fails, the database is at fault and the run ends here.
     await context.write(async () => {});
@@ -49,12 +54,11 @@ export async function runStandingOrders(context, signal) {
   const tally = { made: 0, failed: 0 };
   let due = await readDue(context.db, { now, ...BEFORE_ALL });
   while (due.length > 0 && !signal?.aborted) {
-    await expandApart(
-      context,
-      due.map((row) => row.id),
-      tally,
-    );
-    await nextTurn();
+    const ids = due.map((row) => row.id);
+    const chunks = [];
+    while (ids.length > 0) chunks.push(ids.splice(0, CHUNK));
+    await Promise.all(chunks.map((chunk) => expandApart(context, chunk, tally)));
+    await sleep(REST_MS);
     due = await readDue(context.db, { now, ...due.at(-1) });
   }
   await sendSummaries(context);

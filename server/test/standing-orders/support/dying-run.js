@@ -1,4 +1,4 @@
-// A run of the job that is killed with its second chunk written but not committed.
+// A run of the job that is killed with its fourth chunk written but not committed.
 import pino from 'pino';
 import { openContext } from '../../../context.js';
 import { readSettings } from '../../../settings.js';
@@ -11,7 +11,7 @@ const write = (work) =>
   context.write(async (tx) => {
     const result = await work(tx);
     writes += 1;
-    if (writes === 2) process.kill(process.pid, 'SIGKILL');
+    if (writes === 4) process.kill(process.pid, 'SIGKILL');
     return result;
   });
 

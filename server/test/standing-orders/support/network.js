@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { dateAfter } from '../../../../rules/dates.js';
 import { todayIn } from '../../../../rules/zoned-calendar.js';
 import { newId } from '../../../db/ids.js';
@@ -10,7 +9,7 @@ const ITEM_NAMES = ['Toned milk', 'Full cream', 'Curd 400 g'];
 const SHOPS_AT_ONCE = 2000;
 
 const account = (tx, role, businessName) => ({
-  uid: randomUUID(),
+  uid: newId(),
   role,
   businessName,
   timeZone: TIME_ZONE,

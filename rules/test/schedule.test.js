@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { dateAfter } from '../dates.js';
+import { indexItems } from '../order-lines.js';
+import { bringsMilk, isToBeOrdered, nextDelivery, repetitionOn, repetitionsAhead } from '../schedule.js';
+import { outlookOf, repeatSentence, repetitionReason, weekdaysLabel } from '../schedule-words.js';
+import { DEFAULT_HOURS } from '../slots.js';
+import { calendarFor } from '../zoned-calendar.js';
+
+const TODAY = '2027-01-06';
+const day = (ahead) => dateAfter(TODAY, ahead);
+
+const MILK = { id: 'milk', name: 'Toned milk', unit: 'L', price: 5600, active: true };
+const CALENDAR = calendarFor(
+  { timeZone: 'Asia/Kolkata', hours: DEFAULT_HOURS, closedDates: [day(9)] },
+  Date.parse('2027-01-06T04:30:00Z'),
+);
+
+const litres = (quantity) => [{ itemId: 'milk', quantity, unit: 'L', name: 'Toned milk' }];
+
+const standing = (fields) => ({
+  ...{ id: 'mine', weekdays: [0, 1, 2, 3, 4, 5, 6], slot: 'morning', lines: litres(12) },
+  ...{ paused: false, resumeOn: null, skipDates: [], overrides: [], outcomes: [] },
+  ...{ startsOn: day(1), decidedThrough: TODAY, ...fields },
+});
+
+const facts = (fields) => ({
+  calendar: CALENDAR,
+  itemsById: indexItems([MILK]),
+  orders: [],
+  connected: true,
+  ...fields,
+});
+
+const order = (ahead, status, standingOrderId = null) => ({
+  ...{ id: `${ahead} ${status}`, deliveryDate: day(ahead), slot: 'morning' },
+  ...{ status, standingOrderId, lines: litres(3), total: 16800 },
+});
+
+test('each day ahead has its state, total and reason', () => {
+  const standingOrder = standing({ skipDates: [day(4)], overrides: [{ date: day(5), lines: litres(20) }] });
+  const orders = [order(1, 'pending', 'mine'), order(2, 'confirmed'), order(3, 'cancelled')];
+  const days = repetitionsAhead(standingOrder, facts({ orders }));
+  assert.equal(days.length, 14);
+  assert.deepEqual(
+    [...days.slice(0, 6), days[8]].map((each) => [each.state, each.total, repetitionReason(each)]),
+    [
+      ['ordered', 16800, null],
+      ['replaced', 0, 'Another order takes its place'],
+      ['replaced', 0, 'Another order for this day was cancelled'],
+      ['skipped', 0, 'Skipped'],
+      ['changed', 112000, null],
+      ['scheduled', 67200, null],
+      ['closed', 0, 'The distributor is closed'],
+    ],
+  );
+});
+
+test('a date that the job has decided stays so when the item comes back', () => {
+  const dropped = [{ ...litres(12)[0], why: 'inactive' }];
+  const told = standing({
+    decidedThrough: day(1),
+    outcomes: [{ date: day(1), state: 'unavailable', dropped }],
+  });
+  assert.equal(repetitionReason(repetitionOn(told, day(1), facts())), 'Toned milk is not available');
+  assert.equal(nextDelivery(told, facts()), day(2));
+});
+
+test('the next delivery looks past skips, pauses and the calendar', () => {
+  const mondays = standing({ weekdays: [1], skipDates: [day(5), day(12)] });
+  assert.equal(outlookOf(mondays, facts()), 'Next delivery Mon 25 Jan');
+  assert.equal(nextDelivery({ ...mondays, paused: true, resumeOn: '2027-06-01' }, facts()), '2027-06-07');
+  assert.equal(outlookOf(standing({ paused: true }), facts()), 'Paused');
+  assert.equal(
+    outlookOf(standing({ paused: true }), facts({ orders: [order(1, 'confirmed', 'mine')] })),
+    'Paused. Next delivery tomorrow, Thu 7 Jan',
+  );
+  assert.equal(outlookOf(standing(), facts({ itemsById: indexItems([]) })), 'No delivery is coming');
+});
+
+test('weekdays and Repeat read as a person says them', () => {
+  assert.deepEqual([[5, 1, 3], [0, 6], [1, 2, 3, 4, 5, 6], [0, 1, 2, 3, 4, 5, 6], [2]].map(weekdaysLabel), [
+    'Mon, Wed and Fri',
+    'Sat and Sun',
+    'Mon to Sat',
+    'Every day',
+    'Tue',
+  ]);
+  assert.equal(
+    repeatSentence({ weekdays: [4], slot: 'evening', date: day(1), today: TODAY }),
+    "Thu, in the evening. This order is for tomorrow, Thu 7 Jan. It repeats from Thu 14 Jan, at each day's prices.",
+  );
+});
+
+test('nothing is ordered on a day that anything stands against, and every empty day has a reason', () => {
+  const date = fc.integer({ min: -2, max: 12 }).map(day);
+  const statuses = fc.constantFrom('pending', 'confirmed', 'delivered', 'rejected', 'cancelled');
+  const cases = fc.record({
+    date,
+    terms: fc.record({
+      paused: fc.boolean(),
+      resumeOn: fc.option(date),
+      skipDates: fc.array(date, { maxLength: 3 }),
+    }),
+    item: fc.record({ active: fc.boolean(), unit: fc.constantFrom('L', 'crate') }),
+    orders: fc.array(fc.tuple(fc.nat(12), statuses, fc.constantFrom('mine', null)), { maxLength: 4 }),
+    connected: fc.boolean(),
+  });
+  const holds = ({ date: asked, terms, item, orders: tuples, connected }) => {
+    const orders = tuples.map((tuple) => order(...tuple));
+    const itemsById = indexItems([{ ...MILK, ...item }]);
+    const repetition = repetitionOn(standing(terms), asked, facts({ orders, itemsById, connected }));
+    const obstacles = [
+      asked <= TODAY || asked === day(9),
+      !connected || !item.active || item.unit !== 'L',
+      terms.skipDates.includes(asked),
+      terms.paused && (terms.resumeOn === null || asked < terms.resumeOn),
+      orders.some((each) => each.deliveryDate === asked),
+    ];
+    assert.equal(Boolean(repetition && isToBeOrdered(repetition)), !obstacles.includes(true));
+    if (repetition && !bringsMilk(repetition)) assert.ok(repetitionReason(repetition));
+  };
+  fc.assert(fc.property(cases, holds), { seed: 4, numRuns: 2000 });
+});
