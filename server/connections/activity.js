@@ -1,10 +1,11 @@
 import { findOrders } from '../orders/queries.js';
 import { countRunningStandingOrders } from '../standing-orders/upkeep.js';
+import { unindexedDistributor } from './queries.js';
 
 /** What a pair has ordered, and what a disconnect would cancel and pause. */
 export async function activityOf(db, { retailerUid, distributorUid }) {
   const ofPair = (orders) =>
-    orders.where('orders.retailerUid', '=', retailerUid).where('orders.distributorUid', '=', distributorUid);
+    orders.where('orders.retailerUid', '=', retailerUid).where(unindexedDistributor, '=', distributorUid);
   const [counts, [lastOrder = null], runningStandingOrders] = await Promise.all([
     ofPair(db.selectFrom('orders'))
       .select(({ fn }) => [

@@ -66,13 +66,16 @@ const partyMatches = (party, search) => (where) => {
   return where.or([byWords, byPhone]);
 };
 
+/** The order's distributor, hidden from the planner: one shop's orders are few, but one dairy's are many. */
+export const unindexedDistributor = sql`"orders"."distributorUid" || ''`;
+
 const hasOrderOn = (date) => (where) =>
   where.exists(
     where
       .selectFrom('orders')
       .select('orders.id')
       .whereRef('orders.retailerUid', '=', 'connections.retailerUid')
-      .whereRef('orders.distributorUid', '=', 'connections.distributorUid')
+      .whereRef(unindexedDistributor, '=', 'connections.distributorUid')
       .where('orders.deliveryDate', '=', date)
       .where('orders.status', 'in', COUNTED_STATUSES),
   );

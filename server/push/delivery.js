@@ -1,5 +1,6 @@
+import { inBatches } from '../db/batches.js';
 import { sortNewPushes } from './outbox.js';
-import { claimQueues, takeTurnAt, wakeQueues } from './relay-queues.js';
+import { claimQueues, endTurns, takeTurnAt, wakeQueues } from './relay-queues.js';
 
 const LOOK_EVERY_MS = 250;
 const WARN_EVERY_MS = 10_000;
@@ -10,7 +11,6 @@ const TURNS_AT_ONCE = 32;
 export function startPushDelivery(context) {
   const { clock, log, push, write } = context;
   const lanes = [false, true].map((failing) => ({ failing, turns: new Set() }));
-  const requests = new Set();
   let stopped = false;
   let wake = () => {};
   let warnedAt = -Infinity;
@@ -18,19 +18,19 @@ export function startPushDelivery(context) {
   function warn(error) {
     if (stopped || Math.abs(clock.now() - warnedAt) < WARN_EVERY_MS) return;
     warnedAt = clock.now();
-    log.warn({ reason: (error.cause ?? error).message }, 'Pushes could not be sent, and will be tried again');
+    log.warn({ reason: error.message || error.code }, 'Pushes could not be sent, and will be tried again');
   }
 
-  async function send(message) {
-    if (stopped) throw new Error('The server is stopping');
-    const request = new AbortController();
-    requests.add(request);
-    await push.send(message, request).finally(() => requests.delete(request));
-  }
+  const relay = {
+    send: (message) => (stopped ? Promise.reject(new Error('The server is stopping')) : push.send(message)),
+    endTurn: inBatches((turns) => write((tx) => endTurns(tx, turns)).then(() => turns), {
+      most: 2 * TURNS_AT_ONCE,
+    }),
+  };
 
   async function startTurns({ failing, turns }) {
     for (const queue of await claimQueues(context, { failing, count: TURNS_AT_ONCE - turns.size })) {
-      const turn = takeTurnAt(context, queue, send)
+      const turn = takeTurnAt(context, queue, relay)
         .then((failure) => failure && warn(failure), warn)
         .finally(() => {
           turns.delete(turn);
@@ -61,7 +61,7 @@ export function startPushDelivery(context) {
     stopped = true;
     wake();
     await running;
-    for (const request of requests) request.abort();
+    if (push.isRelay) push.hangUp();
     await Promise.all(lanes.flatMap(({ turns }) => [...turns]));
   };
 }

@@ -1,4 +1,6 @@
 import { SESSION_LIFETIME_MS } from '../accounts/sessions.js';
+import { prepared } from '../db/prepared.js';
+import { isAnyOf } from '../db/sets.js';
 
 export const removeDevice = (tx, { sessionId }) =>
   tx.db.deleteFrom('devices').where('sessionId', '=', sessionId).execute();
@@ -14,11 +16,17 @@ export async function registerDevice(tx, caller, { platform, token }) {
     .execute();
 }
 
-/** The devices that are signed in at `now`, of accounts with notifications on. Narrow it by `users.uid`. */
-export const reachableDevices = (db, now) =>
+const selectReachable = prepared((db, { uids, usedSince }) =>
   db
     .selectFrom('users')
     .innerJoin('sessions', 'sessions.uid', 'users.uid')
     .innerJoin('devices', 'devices.sessionId', 'sessions.id')
+    .select(['users.uid', 'devices.platform', 'devices.token'])
+    .where(isAnyOf(db, 'users.uid', uids))
     .where('users.notificationsOn', '=', 1)
-    .where('sessions.usedAt', '>=', new Date(now - SESSION_LIFETIME_MS).toISOString());
+    .where('sessions.usedAt', '>=', usedSince),
+);
+
+/** The `{ uid, platform, token }` of devices signed in at `now` to those of `uids` with notifications on. */
+export const reachableDevices = (db, uids, now) =>
+  selectReachable(db, { uids, usedSince: new Date(now - SESSION_LIFETIME_MS).toISOString() });

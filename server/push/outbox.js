@@ -35,14 +35,14 @@ async function queueForRelay(tx, rows) {
 }
 
 async function thoseWanted(tx, rows, forRelay) {
-  const accounts = forRelay
-    ? reachableDevices(tx.db, tx.now)
-    : tx.db.selectFrom('users').where('notificationsOn', '=', 1);
   const uids = [...new Set(rows.map((row) => row.uid))];
-  const listening = await accounts
-    .select('users.uid')
-    .where(isAnyOf(tx.db, 'users.uid', uids))
-    .execute();
+  const accounts = tx.db
+    .selectFrom('users')
+    .select('uid')
+    .where(isAnyOf(tx.db, 'uid', uids));
+  const listening = await (forRelay
+    ? reachableDevices(tx.db, uids, tx.now)
+    : accounts.where('notificationsOn', '=', 1).execute());
   const listeners = new Set(listening.map((account) => account.uid));
   return new Set(rows.filter((row) => listeners.has(row.uid)));
 }

@@ -1,7 +1,9 @@
 // Each account with pushes for the relay has a queue. A process claims a queue for one turn by moving its
 // due time on, so a process that dies merely delays it. A turn always starts from the oldest push, so even
 // two turns at once can only repeat a push, never let a later one arrive first.
-import { isAnyOf } from '../db/sets.js';
+import { sql } from 'kysely';
+import { prepared } from '../db/prepared.js';
+import { isAnyOf, rowsOf } from '../db/sets.js';
 import { reachableDevices } from './devices.js';
 import { isQueued, removePushes, wordsOf } from './outbox.js';
 
@@ -12,9 +14,13 @@ const LONGEST_WAIT_MS = 30_000;
 
 const instant = (milliseconds) => new Date(milliseconds).toISOString();
 
-const waitAfter = (failures) => Math.min(1000 * 2 ** (failures - 1), LONGEST_WAIT_MS);
+const waitAfter = (failures) => (failures === 0 ? 0 : Math.min(1000 * 2 ** (failures - 1), LONGEST_WAIT_MS));
 
-const queuedFor = (db, uid) => db.selectFrom('outbox').where(isQueued).where('uid', '=', uid);
+const queuedIn = (db) => db.selectFrom('outbox').select(['position', 'id', 'message']).where(isQueued);
+
+const oldestPushes = prepared((db, { uid }) =>
+  queuedIn(db).where('uid', '=', uid).orderBy('position').limit(sql.lit(PUSHES_PER_TURN)),
+);
 
 /** Makes every queue due, whatever it was waiting for. */
 export const wakeQueues = (tx) => tx.db.updateTable('pushQueues').set({ dueAt: tx.at }).execute();
@@ -43,25 +49,46 @@ export async function claimQueues({ db, write, clock }, { failing, count }) {
   );
 }
 
-async function endTurn(tx, uid, done, failures) {
-  const ofAccount = (query) => query.where('uid', '=', uid);
-  const dueAt = instant(failures === 0 ? tx.now : tx.now + waitAfter(failures));
-  await ofAccount(tx.db.updateTable('pushQueues')).set({ dueAt, failures }).execute();
-  await removePushes(tx.db, done);
-  const waiting = await queuedFor(tx.db, uid).select('position').limit(1).executeTakeFirst();
-  if (!waiting) await ofAccount(tx.db.deleteFrom('pushQueues')).execute();
+/** Stores what came of each `{ uid, done, failures }`, and removes the queues that are now empty. */
+export async function endTurns(tx, turns) {
+  const queues = turns.map(({ uid, failures }) => ({
+    uid,
+    failures,
+    dueAt: instant(tx.now + waitAfter(failures)),
+  }));
+  const uids = turns.map((turn) => turn.uid);
+  const ofTurns = isAnyOf(tx.db, 'pushQueues.uid', uids);
+  // Locked in the order in which sorting locks them.
+  await tx.locking(tx.db.selectFrom('pushQueues').select('uid').where(ofTurns).orderBy('uid')).execute();
+  await removePushes(
+    tx.db,
+    turns.flatMap((turn) => turn.done),
+  );
+  const waiting = queuedIn(tx.db).whereRef('outbox.uid', '=', 'pushQueues.uid').limit(1);
+  await tx.db
+    .deleteFrom('pushQueues')
+    .where(ofTurns)
+    .where(({ not, exists }) => not(exists(waiting)))
+    .execute();
+  await tx.db
+    .updateTable('pushQueues')
+    .from(rowsOf(tx.db, 'pushQueues', ['uid', 'failures', 'dueAt'], JSON.stringify(queues)).as('ended'))
+    .set(({ ref }) => ({ failures: ref('ended.failures'), dueAt: ref('ended.dueAt') }))
+    .where(ofTurns)
+    .whereRef('pushQueues.uid', '=', 'ended.uid')
+    .execute();
 }
 
-/** Sends a claimed queue's oldest pushes, one by one, through `send`. Returns the failure that stopped it, if any. */
-export async function takeTurnAt({ db, write, clock }, { uid, failures }, send) {
+/** Sends a claimed queue's oldest pushes one by one, and returns the failure that stopped it, if any. */
+export async function takeTurnAt({ db, clock }, { uid, failures }, { send, endTurn }) {
   const startedAt = clock.now();
-  const [rows, devices] = await Promise.all([
-    queuedFor(db, uid).selectAll().orderBy('position').limit(PUSHES_PER_TURN).execute(),
-    reachableDevices(db, startedAt).select(['platform', 'token']).where('users.uid', '=', uid).execute(),
-  ]);
   const done = [];
   let failure;
   try {
+    const rows = await oldestPushes(db, { uid });
+    // Read after the pushes, so that none made since a sign-out goes to that phone.
+    const reachable = await reachableDevices(db, [uid], startedAt);
+    const devices = reachable.map(({ platform, token }) => ({ platform, token }));
     for (const row of rows) {
       if (devices.length > 0) await send({ id: row.id, uid, devices, ...wordsOf(row) });
       done.push(row);
@@ -70,6 +97,6 @@ export async function takeTurnAt({ db, write, clock }, { uid, failures }, send) 
   } catch (error) {
     failure = error;
   }
-  await write((tx) => endTurn(tx, uid, done, failure ? failures + 1 : 0));
+  await endTurn({ uid, done, failures: failure ? failures + 1 : 0 });
   return failure;
 }
