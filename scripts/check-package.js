@@ -34,6 +34,12 @@ async function takeOrderToDelivery(url, browser) {
   for (const status of ['confirmed', 'delivered']) await ok(dairy.patch(`/orders/${id}/status`, { status }));
   await phone.waitForText('Delivered');
   if (phone.errors.length > 0) throw phone.errors[0];
+
+  const loaded = await phone.page.evaluate(() =>
+    performance.getEntriesByType('resource').map((r) => r.toJSON()),
+  );
+  const missing = loaded.find(({ name, responseStatus }) => name.includes('/app/') && responseStatus >= 400);
+  if (missing) throw new Error(`The package lacks ${missing.name}`);
 }
 
 async function runMainJob(folder) {
