@@ -26,6 +26,8 @@ const project = (platform) => ({
   resolver: '<rootDir>/test/setup/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/standIns.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/patience.js'],
+  // The status bar would pass a fake immediate to Node's real clearImmediate, after which Node runs none.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
