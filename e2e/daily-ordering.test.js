@@ -235,7 +235,7 @@ inBrowser('Daily ordering', (server) => {
     assert.ok(await phone.control('button', 'Place order').isDisabled());
     await phone.assertAccessible();
 
-    await phone.tap('Move to Thu morning');
+    await phone.tap('Use Thu morning');
     await phone.tap('Place order');
     await phone.waitForText('Pending');
     assert.deepEqual(await ordersOn(pair.dairy, TOMORROW), ['morning pending: 10 Toned milk']);

@@ -100,7 +100,7 @@ inBrowser('Ordering offline', (server) => {
     await phone.assertAccessible();
 
     await phone.tap('Fix');
-    await phone.tap('Move to Thu evening');
+    await phone.tap('Use Thu evening');
     await phone.tap('Place order');
     await phone.waitForText('10 Toned milk · ₹560.00');
     await phone.waitForNoText('Not sent');

@@ -6,14 +6,14 @@ import { ListRow } from '@/components/ListRow';
 import { Select } from '@/components/Select';
 
 /** The distributor that the order goes to. It is a picker when `supplies` holds another to go to. */
-export function DistributorChoice({ supply, supplies, subtitle = supply.area, onChange }) {
+export function DistributorChoice({ supply, supplies, subtitle, onChange }) {
   const others = supplies.filter((each) => each.connected && each.uid !== supply.uid);
   const face = (
     <Card rows style={styles.card}>
       <ListRow
         left={<Avatar name={supply.name} />}
         title={supply.name}
-        subtitle={subtitle}
+        subtitle={subtitle ?? supply.area}
         right={others.length > 0 ? <Icon name="chevron-down" /> : null}
       />
     </Card>

@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { supplyFor, useSupplyQueries } from '@/store/api/supplies';
 import { RepeatCard } from '../standing/RepeatCard';
 import { DeliveryChoice } from './DeliveryChoice';
-import { editedOrder, hasContent, holderOf, ownEntries } from './draft';
+import { contentsOf, editedOrder, hasContent, holderOf, ownEntries } from './draft';
 import { FormFooter } from './FormFooter';
 import { LastQuantities } from './LastQuantities';
 import { obstacleOf } from './obstacles';
@@ -46,6 +46,9 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
   const isChange =
     Boolean(editOrderId) || ownEntries(draft, supply.entries).some(({ state }) => state === 'waiting');
   const obstacle = obstacleOf(draft, supply);
+  const holder = holderOf(draft, supply);
+  const heldLines = holder && contentsOf(holder).lines;
+  const showsRemark = !sending && !obstacle;
   const noteProblem = readText('note', note).problem;
   const problem = chosenLinesProblem(lines, supply.itemsById) ?? (noteProblem && `Note: ${noteProblem}`);
 
@@ -77,12 +80,12 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
       }
     >
       <QuantityList
-        key={supply.uid}
+        key={`${supply.uid} ${isChange}`}
         items={supply.items}
         lines={lines}
         onChange={editLines}
         currency={supply.currency}
-        earlier={editedOrder(draft, supply)?.lines ?? usualLines(supply.orders, slot)}
+        earlier={editedOrder({ editOrderId }, supply)?.lines ?? usualLines(supply.orders, slot)}
         earlierLabel={editOrderId ? 'ordered' : 'last time'}
         header={
           <>
@@ -101,9 +104,9 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
               fixed={isChange}
               onEdit={edit}
             />
-            {sending ? null : (
-              <SlotRemark supply={supply} date={date} slot={slot} holder={holderOf(draft, supply)} />
-            )}
+            {showsRemark ? (
+              <SlotRemark supply={supply} date={date} slot={slot} heldLines={heldLines} />
+            ) : null}
             {isChange ? null : (
               <LastQuantities
                 supply={supply}

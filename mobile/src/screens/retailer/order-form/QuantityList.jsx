@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, use, useState } from 'react';
 import { searchForm } from '@rules/text';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -15,6 +15,13 @@ const STAY_PUT = { disabled: true };
 
 const idsOf = (lines) => lines.map((line) => line.itemId);
 const byItem = (lines) => new Map(lines.map((line) => [line.itemId, line]));
+
+// Lines reach the rows past the list, so that a step redraws one row and has nothing measured again.
+const LinesContext = createContext(null);
+
+function ItemRow(props) {
+  return <QuantityRow {...props} line={use(LinesContext).get(props.item.id)} />;
+}
 
 function withFirst(items, ids) {
   const places = new Map([...new Set(ids)].map((id, place) => [id, place]));
@@ -54,66 +61,65 @@ export function QuantityList({
   const [search, setSearch] = useState('');
   const [unfolded, setUnfolded] = useState(false);
   // Chosen items move up only when the search changes, never under the thumb.
-  const [chosenIds, setChosenIds] = useState(() => idsOf(lines));
+  const [chosen, setChosen] = useState({ search, ids: idsOf(lines) });
+  if (chosen.search !== search) setChosen({ search, ids: idsOf(lines) });
   const [activeIds, setActiveIds] = useState(NONE);
 
-  const shown = shownItems(items, [...idsOf(earlier), ...chosenIds], search, unfolded);
+  const shown = shownItems(items, [...idsOf(earlier), ...chosen.ids], search, unfolded);
   const earlierOf = byItem(earlier);
-  const lineOf = byItem(lines);
-
-  function changeSearch(text) {
-    setSearch(text);
-    setChosenIds(idsOf(lines));
-  }
 
   // Closing a row above would slide "+10" under a thumb that is tapping "+", so only typing closes those.
   function activate(id, how) {
     const placeOf = (itemId) => shown.findIndex((item) => item.id === itemId);
     const staysOpen = (other) => how !== 'typing' && placeOf(other) < placeOf(id);
-    setActiveIds((ids) => [...ids.filter(staysOpen), id]);
+    setActiveIds((ids) => {
+      const next = [...ids.filter(staysOpen), id];
+      return next.join() === ids.join() ? ids : next;
+    });
   }
 
   return (
-    <List
-      joined
-      data={shown}
-      maintainVisibleContentPosition={STAY_PUT}
-      automaticallyAdjustKeyboardInsets
-      renderItem={({ item, index }) => (
-        <QuantityRow
-          item={item}
-          line={lineOf.get(item.id)}
-          earlier={earlierOf.get(item.id)}
-          earlierLabel={earlierLabel}
-          currency={currency}
-          isFirst={index === 0}
-          isLast={index === shown.length - 1}
-          showsQuickAdd={activeIds.includes(item.id)}
-          onChange={onChange}
-          onActivate={activate}
-        />
-      )}
-      header={
-        <>
-          {header}
-          {items.length > MOST_WITHOUT_SEARCH || search ? (
-            <SearchField label="Search items" value={search} onChangeText={changeSearch} />
-          ) : null}
-        </>
-      }
-      empty={search ? <EmptyState icon="search-outline" title="No item has that name" /> : empty}
-      footer={
-        <>
-          {!search && shown.length < items.length ? (
-            <Button
-              variant="outline"
-              title={`Show all ${items.length} items`}
-              onPress={() => setUnfolded(true)}
-            />
-          ) : null}
-          {footer}
-        </>
-      }
-    />
+    <LinesContext value={byItem(lines)}>
+      <List
+        joined
+        data={shown}
+        maintainVisibleContentPosition={STAY_PUT}
+        automaticallyAdjustKeyboardInsets
+        renderItem={({ item, index }) => (
+          <ItemRow
+            item={item}
+            earlier={earlierOf.get(item.id)}
+            earlierLabel={earlierLabel}
+            currency={currency}
+            isFirst={index === 0}
+            isLast={index === shown.length - 1}
+            showsQuickAdd={activeIds.includes(item.id)}
+            onChange={onChange}
+            onActivate={activate}
+          />
+        )}
+        header={
+          <>
+            {header}
+            {items.length > MOST_WITHOUT_SEARCH || search ? (
+              <SearchField label="Search items" value={search} onChangeText={setSearch} />
+            ) : null}
+          </>
+        }
+        empty={search ? <EmptyState icon="search-outline" title="No item has that name" /> : empty}
+        footer={
+          <>
+            {!search && shown.length < items.length ? (
+              <Button
+                variant="outline"
+                title={`Show all ${items.length} items`}
+                onPress={() => setUnfolded(true)}
+              />
+            ) : null}
+            {footer}
+          </>
+        }
+      />
+    </LinesContext>
   );
 }

@@ -27,7 +27,7 @@ export const QuantityRow = memo(function QuantityRow({
   onActivate,
 }) {
   const flexBasis = NARROWEST_WORDS * useTextScale();
-  const { quantity = 0, unitPrice = item.price } = inUnitOf(item, line) ?? {};
+  const { quantity, unitPrice } = inUnitOf(item, line) ?? { quantity: 0, unitPrice: item.price };
   const earlierQuantity = inUnitOf(item, earlier)?.quantity;
   const price = `${money(item.price, currency)} / ${unitLabel(item.unit)}`;
   const set = (next, problem) => onChange((lines) => withQuantity(lines, item, next, problem));

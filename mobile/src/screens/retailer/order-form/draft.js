@@ -69,7 +69,7 @@ export const withSupply = (draft, supply) => ({
 export const ownEntries = (draft, entries) =>
   entries.filter((entry) => isUnsent(entry) && draft.entryIds.includes(entry.id));
 
-export const editedOrder = (draft, supply) => supply.orders.find(({ id }) => id === draft.editOrderId);
+export const editedOrder = ({ editOrderId }, supply) => supply.orders.find(({ id }) => id === editOrderId);
 
 /** Whatever else holds the slot of a new order, if anything does. */
 export function holderOf(draft, supply) {

@@ -11,7 +11,7 @@ function waysOn(calendar, { date, slot }) {
   return [
     ...sameDay.map((other) => ({ date, slot: other })),
     ...(later ? [{ date: later.date, slot }] : []),
-  ].map((change) => ({ label: `Move to ${weekdayLabel(change.date)} ${change.slot}`, change }));
+  ].map((change) => ({ label: `Use ${weekdayLabel(change.date)} ${change.slot}`, change }));
 }
 
 function closedReason({ calendar, name }, { date, slot }) {

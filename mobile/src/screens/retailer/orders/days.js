@@ -1,6 +1,7 @@
 // Sorts a shop's supplies into what the Orders tab shows.
 import { dateAfter } from '@rules/dates';
 import { isCountedOrder } from '@rules/order-status';
+import { isWithdrawn } from '@rules/schedule';
 import { SLOTS } from '@rules/slots';
 import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
 
@@ -10,12 +11,16 @@ const inDeliveryOrder = (a, b) =>
 /** An order speaks for itself, unless it is smaller than its standing order. */
 const needsRow = ({ order, dropped }) => !order || dropped.length > 0;
 
+const inForce = ({ unsent, orders }) => [...unsent, ...orders.filter(isCountedOrder)];
+
 /** Orders and waiting entries on those dates, as `{ order, entry }`. A waiting edit stands in for its order. */
 function rowsOf(supply, isShown) {
   const waiting = supply.entries.filter((entry) => entry.state === 'waiting');
   const isBeingEdited = (order) => waiting.some((entry) => entry.order.id === order.id);
+  const isOrderedAgain = (order) =>
+    isWithdrawn(order) && inForce(supply).some(isFor(order.deliveryDate, order.slot));
   const orders = supply.orders
-    .filter((order) => !isBeingEdited(order))
+    .filter((order) => !isBeingEdited(order) && !isOrderedAgain(order))
     .sort((a, b) => isCountedOrder(b) - isCountedOrder(a));
   return [
     ...waiting.map((entry) => ({ key: entry.id, order: entry.order, entry })),
@@ -26,10 +31,9 @@ function rowsOf(supply, isShown) {
 }
 
 function dayCard(supply, date, justOrdered) {
-  const inForce = [...supply.unsent, ...supply.orders.filter(isCountedOrder)];
   const taken = justOrdered
     .filter(({ uid, offer }) => uid === supply.uid && offer.deliveryDate === date)
-    .filter(({ offer, entryId }) => !entryId || inForce.some(isFor(date, offer.slot)));
+    .filter(({ offer, entryId }) => !entryId || inForce(supply).some(isFor(date, offer.slot)));
   const fresh = supply.complete ? offersOn(supply, date) : [];
   // An offer that was just taken keeps its place, so that a second tap cannot land on the next one.
   const offers = SLOTS.flatMap((slot) => {
