@@ -54,8 +54,9 @@ export function repetitionReason({ state, dropped, order }) {
   return STOP_REASONS[state] ?? (dropped.length > 0 ? droppedReason(dropped) : null);
 }
 
-/** "Every day, in the morning" or "Mon and Wed, in the evening" */
-export const rhythmOf = ({ weekdays, slot }) => `${weekdaysLabel(weekdays)}, in the ${slot}`;
+/** "Every day, in the morning" or "Every Mon and Wed, in the evening" */
+export const rhythmOf = ({ weekdays, slot }) =>
+  `Every ${weekdays.length === WEEK.length ? 'day' : weekdaysLabel(weekdays)}, in the ${slot}`;
 
 /** What Repeat will do for an order placed for `date`. */
 export function repeatSentence({ weekdays, slot, date, today }) {

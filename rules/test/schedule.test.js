@@ -89,7 +89,7 @@ test('weekdays and Repeat read as a person says them', () => {
   ]);
   assert.equal(
     repeatSentence({ weekdays: [4], slot: 'evening', date: day(1), today: TODAY }),
-    "Thu, in the evening. This order is for tomorrow, Thu 7 Jan. It repeats from Thu 14 Jan, at each day's prices.",
+    "Every Thu, in the evening. This order is for tomorrow, Thu 7 Jan. It repeats from Thu 14 Jan, at each day's prices.",
   );
 });
 

@@ -42,7 +42,9 @@ export async function changeStandingOrder(tx, retailerUid, id, request) {
     query.where(ofPair(before)).where('orders.deliveryDate', '>=', date);
   const orders = await lockOrders(tx, theirsFrom(isBehind ? before.decidedThrough : calendar.today));
   const facts = { calendar, itemsById, orders, connected };
-  const warnings = await followChange(tx, { before, after, distributor, facts });
+  // Asked for by name, a day's lines also replace what the shop has edited into its order.
+  const dayAsked = request.day?.lines ? request.day.date : null;
+  const warnings = await followChange(tx, { before, after, distributor, facts, dayAsked });
 
   await tx.db.updateTable('standingOrders').set(toRow(after)).where('id', '=', id).execute();
   announceChange(tx, after);

@@ -64,7 +64,8 @@ function followOn(tx, date, change) {
     (order) => order.standingOrderId === after.id && order.deliveryDate === date,
   );
   const [wasSkipped, isSkipped] = [before, after].map(({ skipDates }) => skipDates.includes(date));
-  const linesChanged = !isDeepStrictEqual(overrideOn(before, date), overrideOn(after, date));
+  const linesChanged =
+    date === change.dayAsked || !isDeepStrictEqual(overrideOn(before, date), overrideOn(after, date));
 
   const standing = own.find(isCountedOrder);
   if (standing && isSkipped && !wasSkipped) return cancelSkipped(tx, standing);
@@ -94,7 +95,7 @@ async function tellOfDatesPassedOver(tx, { before, after, distributor, facts }) 
 }
 
 /**
- * Cancels, edits and places orders to match `{ before, after, distributor, facts }`, and notes the
+ * Cancels, edits and places orders to match `{ before, after, distributor, facts, dayAsked }`, and notes the
  * outcomes on `after`. Returns warnings fit to show.
  */
 export async function followChange(tx, change) {

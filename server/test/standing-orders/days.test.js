@@ -68,6 +68,17 @@ withJobOnBothDatabases('Skipping, changing and pausing', (server) => {
     assert.deepEqual(await ledger(), [PENDING]);
   });
 
+  test('setting a day again replaces what the shop has edited into its order', async () => {
+    const { change, shop, made, toned, ledger } = await running();
+    const tomorrow = { day: { date: day(1), lines: [line(toned, 20)] } };
+    const [{ version }] = (await change(tomorrow)).orders;
+    await ok(shop.put(`/orders/${made.id}`, { version, lines: [line(toned, 7)] }));
+    await change({ skipDates: [day(5)] });
+    assert.deepEqual(await ledger(), ['01-07 pending 7 Toned milk']);
+    await change(tomorrow);
+    assert.deepEqual(await ledger(), ['01-07 pending 20 Toned milk']);
+  });
+
   test('later days are skipped and changed when they come, also when set at the same moment', async () => {
     const { change, toned, ledger } = await running();
     await Promise.all([

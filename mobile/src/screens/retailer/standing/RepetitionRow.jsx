@@ -17,15 +17,33 @@ const NOT_COMING = { label: 'Not coming', icon: 'alert-circle-outline', tone: 'd
 const CHIPS = {
   scheduled: SCHEDULED,
   changed: SCHEDULED,
-  ordered: { label: 'Smaller', icon: 'alert-circle-outline', tone: 'pending' },
   skipped: { label: 'Skipped', icon: 'play-skip-forward-outline', tone: 'neutral' },
   paused: { label: 'Paused', icon: 'pause', tone: 'neutral' },
 };
+
+// The order has a row of its own, and a second one would look like a second order.
+function ShortfallNote({ repetition, onPress }) {
+  return (
+    <ListRow
+      onPress={onPress}
+      chevron
+      left={<Icon name="alert-circle-outline" size={18} color="notice" />}
+      title={
+        <Text variant="meta" color="notice">
+          {`Smaller ${repetition.slot} order: ${repetitionReason(repetition)}`}
+        </Text>
+      }
+    />
+  );
+}
 
 /** On the Orders tab: a repetition that is still to be ordered, or was stopped or shrunk, with its reason. */
 export function RepetitionRow({ repetition }) {
   const open = useOpen();
   const { standingOrder, slot, state, lines, total } = repetition;
+  const show = () => open('StandingOrder', { standingOrderId: standingOrder.id });
+  if (state === 'ordered') return <ShortfallNote repetition={repetition} onPress={show} />;
+
   const chip = CHIPS[state] ?? NOT_COMING;
   const reason = repetitionReason(repetition);
   const warning = reason === chip.label ? null : reason;
@@ -37,7 +55,7 @@ export function RepetitionRow({ repetition }) {
       label={[`${SLOT_LOOKS[slot].label} standing order`, chip.label, summary, warning]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => open('StandingOrder', { standingOrderId: standingOrder.id })}
+      onPress={show}
       title={
         <Row gap={4}>
           <Icon name={SLOT_LOOKS[slot].icon} size={16} />

@@ -79,7 +79,7 @@ function Form({ standingOrder, facts, date }) {
     >
       <QuantityList
         items={[...facts.itemsById.values()]}
-        lines={lines}
+        lines={lines.map((line) => ({ ...line, unitPrice: facts.itemsById.get(line.itemId)?.price }))}
         onChange={setLines}
         currency={currency}
         earlier={standingOrder.lines}

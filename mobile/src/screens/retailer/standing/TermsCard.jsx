@@ -47,7 +47,7 @@ export function TermsCard({ standingOrder, facts, actions }) {
         />
         {chosen ? (
           <ButtonRow>
-            <Button compact variant="neutral" title="Keep as before" onPress={() => setChosen(null)} />
+            <Button compact variant="neutral" title="Cancel" onPress={() => setChosen(null)} />
             <Button compact title="Save days" busy={actions.busy === 'edit'} onPress={saveDays} />
           </ButtonRow>
         ) : null}
