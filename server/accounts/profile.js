@@ -1,31 +1,11 @@
 import { readPhone } from '../../rules/contact.js';
-import { accepted, conflict, invalid } from '../http/errors.js';
+import { accepted, conflict } from '../http/errors.js';
 import { rescheduleStandingOrders } from '../standing-orders/upkeep.js';
 import { claimSearchPhone } from './search-phone.js';
 import { listingColumns, lockCaller, phoneRegionOf, profileOf, updateUser } from './users.js';
+import { readCurrency, readTimeZone } from './zones-and-currencies.js';
 
 const AT_FIRST = { timeZone: 'Asia/Kolkata', currency: 'INR' };
-const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
-// Newer runtimes also take an offset such as "+05:30", which knows nothing of summer time.
-const ZONE_NAME = /^[a-z][\w+/-]*$/i;
-
-function readTimeZone(text) {
-  const name = text.trim();
-  try {
-    const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-    // The runtime corrects the case, but it also swaps today's names for old ones (Asia/Calcutta).
-    if (ZONE_NAME.test(name)) return known.toLowerCase() === name.toLowerCase() ? known : name;
-  } catch {
-    // Refused below.
-  }
-  throw invalid('timeZone', 'Choose a time zone such as Asia/Kolkata');
-}
-
-function readCurrency(text) {
-  const code = text.trim().toUpperCase();
-  if (!CURRENCIES.has(code)) throw invalid('currency', 'Choose a currency such as INR');
-  return code;
-}
 
 function changesTo(user, body, settings) {
   const { role, businessName, area = user.area, notificationsOn = user.notificationsOn } = body;

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '../../rules/dates.js';
-import { prepared } from '../db/prepared.js';
+import { sharedLookup } from '../db/lookups.js';
 import { isAnyOf } from '../db/sets.js';
 import { digestOf } from './digest.js';
 
@@ -29,17 +29,17 @@ export async function endSessions(tx, uid, narrow = (query) => query) {
   tx.emit([uid], 'sessions-ended', {});
 }
 
-const readCaller = prepared((db, { id }) =>
+const findCaller = sharedLookup('sessionId', (db, { keys }) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.uid', 'sessions.uid')
     .select(['sessions.id as sessionId', 'sessions.usedAt', 'users.uid', 'users.role'])
-    .where('sessions.id', '=', id),
+    .where(isAnyOf(db, 'sessions.id', keys)),
 );
 
 /** Who holds this token: `{ sessionId, uid, role }`, with no role before Role setup. Null for nobody. */
 export async function callerWith({ db, write, clock }, token) {
-  const [caller] = await readCaller(db, { id: digestOf(token) });
+  const caller = await findCaller(db, digestOf(token));
   if (!caller) return null;
 
   const idleMs = clock.now() - Date.parse(caller.usedAt);

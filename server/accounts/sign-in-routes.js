@@ -1,13 +1,14 @@
 import { readEmail, readPhone } from '../../rules/contact.js';
 import { readNewPassword } from '../../rules/text-fields.js';
 import { accepted } from '../http/errors.js';
-import { boolean, noContent, object, string } from '../http/schemas.js';
+import { arrayOf, boolean, noContent, object, string } from '../http/schemas.js';
 import { createGoogleVerifier, signInByGoogle } from './google.js';
 import { register, signInByPassword } from './passwords.js';
 import { signInByCode } from './phone-sign-in.js';
 import { signedInByCodeSchema, signedInSchema, typed } from './schemas.js';
 import { endSessions } from './sessions.js';
 import { sendCode } from './sms-codes.js';
+import { CURRENCIES, TIME_ZONES } from './zones-and-currencies.js';
 
 const open = (summary, schema) => ({ config: { access: 'public' }, schema: { summary, ...schema } });
 
@@ -21,10 +22,22 @@ export function signInRoutes(app, context) {
 
   app.get(
     '/auth/options',
-    open('What the sign-in screen can offer', {
-      response: { 200: object({ google: boolean, phoneRegion: string }) },
+    open('What sign-in and Role setup can offer', {
+      response: {
+        200: object({
+          google: boolean,
+          phoneRegion: string,
+          timeZones: arrayOf(string),
+          currencies: arrayOf(string),
+        }),
+      },
     }),
-    () => ({ google: google.configured, phoneRegion: PHONE_REGION }),
+    () => ({
+      google: google.configured,
+      phoneRegion: PHONE_REGION,
+      timeZones: TIME_ZONES,
+      currencies: CURRENCIES,
+    }),
   );
 
   app.post(

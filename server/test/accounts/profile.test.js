@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { ok, refused } from '../support/client.js';
+import { readTimeZone } from '../../accounts/zones-and-currencies.js';
+import { clientFor, ok, refused } from '../support/client.js';
 import { START, TOMORROW } from '../support/clock.js';
 import { signUp, tradingPair } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';
@@ -65,6 +66,13 @@ onBothDatabases('Profiles', (server) => {
     }
     await refused(save(dairy, { role: 'retailer' }), 409, 'role_fixed');
     assert.deepEqual(await ok(dairy.get('/me')), before);
+  });
+
+  it("offers Role setup the server's region, and zones by today's names", async () => {
+    const { phoneRegion, timeZones, currencies } = await ok(clientFor(server.url).get('/auth/options'));
+    assert.equal(phoneRegion, 'IN');
+    assert.ok(timeZones.includes('Asia/Kolkata') && currencies.includes('INR'));
+    assert.deepEqual(timeZones.map(readTimeZone), timeZones);
   });
 
   it('fixes the currency at the first order', async () => {
