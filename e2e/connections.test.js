@@ -194,6 +194,8 @@ inBrowser('Connected shops and distributors', (server) => {
     await phone.type('Search shops', ' ZAIKA ');
     await phone.waitForText('Zaika Sweets');
     assert.equal(await phone.text(/^Kirana|^Asha Stores$/).count(), 0);
+    await phone.tap(/^Zaika Sweets/);
+    await phone.waitForText('This shop has not ordered yet.');
   });
 
   test('a shop’s page shows its activity, and Disconnect first says what it will do', async () => {

@@ -1,6 +1,7 @@
 import { useDispatch } from 'react-redux';
+import { connectionChanged } from '../cache/slice';
 import { callServer } from '../callServer';
-import { api, pagedList, wholeList } from './base';
+import { api, pagedList, whenAnswered, wholeList } from './base';
 import { cachedPages, cachedQuery } from './cachedHooks';
 
 const oneConnection = (id) => ({ path: `/connections/${encodeURIComponent(id)}` });
@@ -26,6 +27,7 @@ const { endpoints } = api.injectEndpoints({
     }),
     moveConnection: build.mutation({
       query: ({ id, status }) => ({ method: 'PATCH', path: `/connections/${id}`, body: { status } }),
+      onQueryStarted: whenAnswered((connection) => connectionChanged(connection)),
       invalidatesTags: ['Connections', 'Items', 'Orders', 'OrderViews', 'StandingOrders'],
     }),
   }),
