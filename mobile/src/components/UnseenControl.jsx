@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { radius, size } from '@/constants/theme';
 import { useAccent } from './Accent';
 import { useFocus } from './useFocus';
@@ -23,7 +23,7 @@ const COVER = {
   width: '100%',
   height: '100%',
   boxSizing: 'border-box',
-  opacity: 0.01,
+  opacity: Platform.select({ web: 0, default: 0.01 }),
   cursor: 'pointer',
 };
 
