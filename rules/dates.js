@@ -1,6 +1,5 @@
 // A date is a "YYYY-MM-DD" string, so dates compare and sort as text and carry no zone.
 import { addDays } from 'date-fns/addDays';
-import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -16,7 +15,8 @@ export const toLocalNoon = (date) => parseISO(`${date}T12:00`);
 
 export const fromLocalTime = (time) => lightFormat(time, 'yyyy-MM-dd');
 
-export const isDate = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && isValid(toLocalNoon(text));
+export const isDate = (text) =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 
 export const dateAfter = (date, days) => fromLocalTime(addDays(toLocalNoon(date), days));
 

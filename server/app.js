@@ -11,7 +11,7 @@ import { eventRoutes } from './events/routes.js';
 import { enforceAccess, identifyCaller } from './http/access.js';
 import { closeGracefully } from './http/closing.js';
 import { collectDocs } from './http/docs.js';
-import { answerError, notFound, rateLimited } from './http/errors.js';
+import { answerBrokenHttp, answerError, notFound, rateLimited } from './http/errors.js';
 import { serviceRoutes } from './http/routes.js';
 import { acceptJson, compileValidator, describeInvalid, screenInput } from './http/validation.js';
 import { PACKAGED_WEB_DIR, webAppRoutes } from './http/web-app.js';
@@ -53,6 +53,7 @@ export async function buildApp(context, { webDir = PACKAGED_WEB_DIR } = {}) {
     requestTimeout: 60_000,
     trustProxy: settings.TRUST_PROXY || false,
     schemaErrorFormatter: describeInvalid,
+    clientErrorHandler: answerBrokenHttp,
     frameworkErrors: answerError,
     forceCloseConnections: true,
     return503OnClosing: false,

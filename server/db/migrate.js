@@ -21,8 +21,9 @@ async function migrationsFor(dialect) {
 const FROM_NEWER_RELEASE = /previously executed migration .* is missing/;
 
 /** Brings the database up to date, all or nothing, however many processes start at once. */
-export function migrate({ writer, dialect, exclusively }) {
-  const migrator = new Migrator({ db: writer, provider: { getMigrations: () => migrationsFor(dialect) } });
+export async function migrate({ writer, dialect, exclusively }) {
+  const migrations = await migrationsFor(dialect);
+  const migrator = new Migrator({ db: writer, provider: { getMigrations: () => migrations } });
   return exclusively(async () => {
     const { error } = await migrator.migrateToLatest();
     if (FROM_NEWER_RELEASE.test(error?.message)) {

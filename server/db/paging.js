@@ -16,7 +16,7 @@ function readCursor(cursor, length) {
  * One page of `query`, as `{ data, next }`. `by` names selected text columns that together are unique;
  * paging by key neither repeats nor drops rows while others write.
  */
-export async function readPage(query, { by, direction = 'asc', limit, cursor }) {
+export async function readPage(query, { by, direction = 'asc', limit, cursor, fieldsOf = (row) => row }) {
   if (cursor !== undefined) {
     const after = sql.raw(direction === 'asc' ? '>' : '<');
     const keys = readCursor(cursor, by.length);
@@ -26,6 +26,16 @@ export async function readPage(query, { by, direction = 'asc', limit, cursor }) 
   const rows = await sorted.limit(limit + 1).execute();
   if (rows.length <= limit) return { data: rows, next: null };
 
-  const lastKeys = by.map((column) => rows[limit - 1][column.split('.').at(-1)]);
+  const last = fieldsOf(rows[limit - 1]);
+  const lastKeys = by.map((column) => last[column.split('.').at(-1)]);
   return { data: rows.slice(0, limit), next: Buffer.from(JSON.stringify(lastKeys)).toString('base64url') };
+}
+
+/** A page whose rows each hold their own `json`, as the bytes of a reply. No long string is made on the way. */
+export function pageBytes({ data, next }) {
+  const rows = data.flatMap(({ json }, index) => (index === 0 ? json : [',', json]));
+  const parts = ['{"data":[', ...rows, `],"next":${JSON.stringify(next)}}`];
+  const bytes = Buffer.allocUnsafe(parts.reduce((length, part) => length + Buffer.byteLength(part), 0));
+  parts.reduce((offset, part) => offset + bytes.write(part, offset), 0);
+  return bytes;
 }

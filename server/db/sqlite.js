@@ -15,6 +15,10 @@ function connect(file) {
   const connection = new Database(file, { timeout: 10_000 });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
+  // Savepoints would otherwise spill to temporary files.
+  connection.pragma('temp_store = MEMORY');
+  // A longer log lets a checkpoint write a busy page once instead of many times.
+  connection.pragma('wal_autocheckpoint = 8000');
   return connection;
 }
 

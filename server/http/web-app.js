@@ -1,5 +1,5 @@
 import { existsSync, statSync } from 'node:fs';
-import { join, relative, resolve, sep } from 'node:path';
+import { join, resolve, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
@@ -8,7 +8,7 @@ import { Refusal, notFound } from './errors.js';
 export const PACKAGED_WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
 
 // Files here have their content's hash in their names.
-const HASHED = /^(assets|_expo)[/\\]/;
+const HASHED = /^(assets|_expo)\//;
 
 const NOT_BUILT = 'The web app is not built here. In a checkout, "npm start" builds it';
 
@@ -39,24 +39,17 @@ export async function webAppRoutes(app, { settings, webDir }) {
   const root = resolve(webDir);
   const route = { config: { access: 'public', rateLimit: false }, schema: { hide: true } };
   await app.register(helmet, protections(settings.PUBLIC_URL.startsWith('https:')));
-  await app.register(fastifyStatic, {
-    root,
-    serve: false,
-    cacheControl: false,
-    setHeaders: (response, file) =>
-      response.setHeader(
-        'cache-control',
-        HASHED.test(relative(root, file)) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
-  });
+  await app.register(fastifyStatic, { root, serve: false, cacheControl: false });
 
   for (const path of ['/', '/app']) app.get(path, route, (request, reply) => reply.redirect('/app/'));
 
   app.get('/app/*', route, (request, reply) => {
     if (!isWebAppBuilt(root)) throw new Refusal(404, 'not_found', NOT_BUILT);
     const path = request.params['*'];
-    if (holdsFile(root, path)) return reply.sendFile(path);
-    if (HASHED.test(path)) throw notFound('This file');
-    return reply.sendFile('index.html');
+    const found = holdsFile(root, path);
+    const hashed = HASHED.test(path);
+    if (hashed && !found) throw notFound('This file');
+    reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    return reply.sendFile(found ? path : 'index.html');
   });
 }

@@ -1,35 +1,39 @@
 import { sql } from 'kysely';
 import { OPEN_STATUSES } from '../../rules/order-status.js';
-import { readPage } from '../db/paging.js';
-import { prepared } from '../db/prepared.js';
+import { escaped, jsonText, plain, verbatim } from '../db/json-text.js';
+import { pageBytes, readPage } from '../db/paging.js';
+import { builtOnce, prepared } from '../db/prepared.js';
 
 export const DELETED_NAME = 'Deleted account';
 
 /** Written out, not bound, so that both planners can use the index of open orders. */
 export const isOpen = sql`"orders"."status" in (${sql.join(OPEN_STATUSES.map(sql.lit))})`;
 
+const ownColumns = (kind, names) => Object.fromEntries(names.map((name) => [name, kind(`orders.${name}`)]));
+
 // Names are joined at each read, so those of a deleted account remain nowhere.
+const orderJson = builtOnce((db) =>
+  jsonText(db, {
+    ...ownColumns(plain, ['id', 'retailerUid', 'distributorUid', 'deliveryDate', 'slot', 'status']),
+    ...ownColumns(verbatim, ['lines', 'total', 'version', 'history']),
+    ...ownColumns(escaped, ['note', 'rejectReason', 'cancelReason', 'standingOrderId']),
+    ...ownColumns(plain, ['currency', 'createdAt', 'updatedAt']),
+    retailerName: escaped('retailer.businessName', DELETED_NAME),
+    retailerArea: escaped('retailer.area'),
+    retailerPhone: escaped('retailer.phone'),
+    distributorName: escaped('distributor.businessName', DELETED_NAME),
+    distributorPhone: escaped('distributor.phone'),
+  }).as('json'),
+);
+
 const selectOrders = (db) =>
   db
     .selectFrom('orders')
     .innerJoin('users as retailer', 'retailer.uid', 'orders.retailerUid')
     .innerJoin('users as distributor', 'distributor.uid', 'orders.distributorUid')
-    .selectAll('orders')
-    .select([
-      'retailer.businessName as retailerName',
-      'retailer.area as retailerArea',
-      'retailer.phone as retailerPhone',
-      'distributor.businessName as distributorName',
-      'distributor.phone as distributorPhone',
-    ]);
+    .select(orderJson(db));
 
-const toOrder = (row) => ({
-  ...row,
-  lines: JSON.parse(row.lines),
-  history: JSON.parse(row.history),
-  retailerName: row.retailerName ?? DELETED_NAME,
-  distributorName: row.distributorName ?? DELETED_NAME,
-});
+const toOrder = (row) => JSON.parse(row.json);
 
 const selectOrder = prepared((db, { id }) => selectOrders(db).where('orders.id', '=', id));
 
@@ -54,13 +58,12 @@ const FILTERS = {
   retailerUid: ['orders.retailerUid', '='],
 };
 
-/** A page of the caller's orders, latest delivery date first. */
+/** The JSON of a page of the caller's orders, latest delivery date first. */
 export async function readOrders(db, caller, { limit, cursor, ...filters }) {
   let query = selectOrders(db).where(`orders.${caller.role}Uid`, '=', caller.uid);
   for (const [name, comparison] of Object.entries(FILTERS)) {
     if (filters[name] !== undefined) query = query.where(...comparison, filters[name]);
   }
   const by = ['orders.deliveryDate', 'orders.id'];
-  const { data, next } = await readPage(query, { by, direction: 'desc', limit, cursor });
-  return { data: data.map(toOrder), next };
+  return pageBytes(await readPage(query, { by, direction: 'desc', limit, cursor, fieldsOf: toOrder }));
 }

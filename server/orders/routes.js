@@ -45,7 +45,7 @@ export function orderRoutes(app, context) {
     async handler(request, reply) {
       checkLines(request.body.lines);
       const id = newId();
-      const wish = { ...request.body, id, retailerUid: request.caller.uid, claim: claimOf(request, id) };
+      const wish = { id, retailerUid: request.caller.uid, claim: claimOf(request, id), ...request.body };
       return reply.code(201).send(await place(wish));
     },
   });
@@ -120,6 +120,9 @@ export function orderRoutes(app, context) {
       }),
       response: { 200: pageOf(orderSchema) },
     },
-    handler: ({ caller, query }) => readOrders(db, caller, query),
+    handler: ({ caller, query }, reply) => {
+      reply.type('application/json; charset=utf-8');
+      return readOrders(db, caller, query);
+    },
   });
 }
