@@ -32,7 +32,10 @@ export function HistoryScreen({ navigation, route }) {
   const partyUid = route.params?.partyUid;
   const [picked, setPicked] = useState(null);
   const [range, setRange] = useState({});
-  const query = useHistory({ [`${party.role}Uid`]: partyUid, ...range });
+  const query = useHistory({
+    ...(isShop ? { distributorUid: partyUid } : { retailerUid: partyUid }),
+    ...range,
+  });
   const { data: connections = [] } = useConnections(undefined, { skip: !isShop });
   const orders = query.data ?? [];
 

@@ -51,7 +51,7 @@ export function OrderCard({ order, role, dated, hideParty, tag, checked, action,
         ) : null}
         <View style={[styles.words, { flexBasis: NARROWEST_WORDS * scale }]}>
           <View style={styles.heading}>
-            <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
+            <Text variant="cardTitle" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
             {order.standingOrderId ? <Icon name="repeat" size={16} color="secondary" /> : null}

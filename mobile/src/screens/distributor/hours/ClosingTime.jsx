@@ -1,14 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { FieldError } from '@/components/FieldError';
 import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Row';
 import { Select } from '@/components/Select';
 import { TimePicker } from '@/components/TimePicker';
+import { useTextScale } from '@/components/useTextScale';
 import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { space } from '@/constants/theme';
 import { DEFAULT_HOURS, closingProblem } from '@rules/slots';
 
 const END_OF_DAY = '24:00';
+const NARROWEST_FIELD = 140;
 
 // No time picker can show 24:00, so the end of the day is a choice of its own.
 const CHOICES = [
@@ -31,6 +34,7 @@ export function ClosingTime({ slot, value, onChange }) {
   const { label, icon } = SLOT_LOOKS[slot];
   const closing =
     value.daysBefore === 1 && value.time === END_OF_DAY ? { daysBefore: 0, time: '00:00' } : value;
+  const field = { flexGrow: 1, flexBasis: NARROWEST_FIELD * useTextScale() };
   const choice = choiceOf(closing);
   const options = CHOICES.filter((option) => option.value !== 'endOfDay' || slot === 'evening');
   const until = choice === 'endOfDay' ? 'the end of' : `${closing.time} on`;
@@ -43,8 +47,9 @@ export function ClosingTime({ slot, value, onChange }) {
         subtitle={`For Friday ${slot}, shops can order until ${until} ${closing.daysBefore ? 'Thursday' : 'Friday'}.`}
         style={styles.heading}
       />
-      <ButtonRow>
+      <Row wrap gap={space.md}>
         <Select
+          style={field}
           label={`${label} closes`}
           options={options}
           value={choice}
@@ -52,12 +57,13 @@ export function ClosingTime({ slot, value, onChange }) {
         />
         {choice === 'endOfDay' ? null : (
           <TimePicker
+            style={field}
             label={`${label} time`}
             value={closing.time}
             onChange={(time) => onChange({ ...closing, time })}
           />
         )}
-      </ButtonRow>
+      </Row>
       <FieldError>{closingProblem(slot, closing)}</FieldError>
     </Card>
   );

@@ -8,12 +8,13 @@ import { Select } from '@/components/Select';
 import { showToast } from '@/components/toast';
 import { Toggle } from '@/components/Toggle';
 import { useConfirm } from '@/components/useConfirm';
+import { useForm } from '@/hooks/useForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useUser } from '@/hooks/useUser';
 import { money } from '@/services/deviceFormat';
 import { useDeleteItem, useSaveItem } from '@/store/api/items';
 import { UNITS, unitLabel } from '@rules/order-lines';
-import { draftOf, readDraft } from './itemDraft';
+import { READERS, draftOf } from './itemDraft';
 import { UNIT_NAMES, deleteQuestion, inactiveWarning, unitWarning } from './itemWords';
 
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: UNIT_NAMES[value] }));
@@ -24,29 +25,22 @@ export function ItemForm({ item }) {
   const confirm = useConfirm();
   const [saveItem, saving] = useSaveItem();
   const [deleteItem, deleting] = useDeleteItem();
-  const [edits, setEdits] = useState({});
-  const [problems, setProblems] = useState({});
-  const saved = draftOf(item);
-  const draft = { ...saved, ...edits };
-  const leave = useLeaveGuard(Object.keys(edits).some((name) => edits[name] !== saved[name]));
-
-  const edit = (name) => (value) => {
-    setEdits((others) => ({ ...others, [name]: value }));
-    setProblems(({ [name]: _put, ...others }) => others);
-  };
-  const typed = (name) => ({ value: draft[name], error: problems[name], onChangeText: edit(name) });
+  const [initial] = useState(() => draftOf(item));
+  const form = useForm(initial, READERS);
+  const { values: draft, errors } = form;
+  const leave = useLeaveGuard(form.hasChanges);
 
   function finish({ error }, text) {
-    if (error) return setProblems({ [error.field in draft ? error.field : 'form']: error.message });
+    if (error) return form.refuse(error);
     showToast({ text });
     leave();
   }
 
   async function save() {
-    const read = readDraft(item ? edits : draft);
-    setProblems(read.problems);
-    if (Object.keys(read.problems).length > 0) return;
-    finish(await saveItem({ id: item?.id, ...read.values }), 'Item saved');
+    const values = form.read();
+    if (!values) return;
+    const touched = Object.entries(values).filter(([name]) => !item || draft[name] !== initial[name]);
+    finish(await saveItem({ id: item?.id, ...Object.fromEntries(touched) }), 'Item saved');
   }
 
   async function remove() {
@@ -55,12 +49,12 @@ export function ItemForm({ item }) {
     finish(outcome, outcome.data ? 'Item made inactive' : 'Item deleted');
   }
 
-  const { price } = readDraft({ price: draft.price }).values;
+  const { value: price } = READERS.price(draft.price);
   const inactiveNote = item?.active && !draft.active && inactiveWarning(item);
   const footer = (
     <>
       {inactiveNote ? <Banner text={inactiveNote} /> : null}
-      {problems.form ? <Banner kind="error" text={problems.form} /> : null}
+      {errors.form ? <Banner kind="error" text={errors.form} /> : null}
       <Button title="Save item" busy={saving.isLoading} disabled={deleting.isLoading} onPress={save} />
     </>
   );
@@ -68,8 +62,13 @@ export function ItemForm({ item }) {
   return (
     <Screen title={item ? 'Edit item' : 'New item'} back scroll footer={footer}>
       <Card>
-        <Field label="Name" placeholder="Toned milk" autoCapitalize="sentences" {...typed('name')} />
-        <Select label="Unit" options={UNIT_OPTIONS} value={draft.unit} onChange={edit('unit')} />
+        <Field label="Name" placeholder="Toned milk" autoCapitalize="sentences" {...form.field('name')} />
+        <Select
+          label="Unit"
+          options={UNIT_OPTIONS}
+          value={draft.unit}
+          onChange={(unit) => form.set('unit', unit)}
+        />
         {item && draft.unit !== item.unit ? <Banner text={unitWarning(item)} /> : null}
         <Field
           label="Price"
@@ -79,16 +78,16 @@ export function ItemForm({ item }) {
               ? `In ${currency}, for one ${unitLabel(draft.unit)}`
               : `Shops will see ${money(price, currency)} / ${unitLabel(draft.unit)}`
           }
-          {...typed('price')}
+          {...form.field('price')}
         />
-        <Field label="Description (optional)" multiline {...typed('description')} />
+        <Field label="Description (optional)" multiline {...form.field('description')} />
       </Card>
       <Card rows>
         <Toggle
           title="Active"
           subtitle={draft.active ? 'Shops can order it' : 'Hidden from shops'}
           value={draft.active}
-          onChange={edit('active')}
+          onChange={(active) => form.set('active', active)}
         />
       </Card>
       {item ? (

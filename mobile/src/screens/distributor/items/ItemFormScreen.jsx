@@ -10,8 +10,8 @@ export function ItemFormScreen({ route }) {
   const { data: items } = useItems(useUser().uid);
   const query = useItem(itemId, { skip: !itemId });
 
-  // The list's copy opens the form at once; the last known one keeps it open if the item goes meanwhile.
-  const known = query.data ?? items?.find(({ id }) => id === itemId);
+  // The list's copy is live already. The last known one keeps the form open if the item goes meanwhile.
+  const known = items?.find(({ id }) => id === itemId) ?? query.data;
   const [item, setItem] = useState(known);
   if (known && known !== item) setItem(known);
 
@@ -20,6 +20,6 @@ export function ItemFormScreen({ route }) {
       <QueryState query={query} />
     </Screen>
   ) : (
-    <ItemForm item={item} />
+    <ItemForm item={item && { ...item, standingOrders: query.data?.standingOrders }} />
   );
 }

@@ -11,20 +11,8 @@ export const draftOf = (item) => ({
   active: item?.active ?? true,
 });
 
-const READERS = {
+export const READERS = {
   name: (text) => readText('itemName', text),
   price: (text) => readPrice(text, decimalMark),
   description: (text) => readText('description', text),
 };
-
-/** Reads typed fields into `{ values, problems }`, each by the field's name. */
-export function readDraft(fields) {
-  const values = {};
-  const problems = {};
-  for (const [name, typed] of Object.entries(fields)) {
-    const { value, problem } = READERS[name]?.(typed) ?? { value: typed };
-    if (problem) problems[name] = problem;
-    else values[name] = value;
-  }
-  return { values, problems };
-}

@@ -16,11 +16,14 @@ import { DayTools } from './DayTools';
 import { OtherDays } from './OtherDays';
 import { useDayList } from './useDayList';
 import { useDayView } from './useDayView';
+import { useKeyboardShown } from './useKeyboardShown';
 
 export function DayOrdersScreen() {
   const open = useOpen();
   const day = useDayView();
   const list = useDayList(day);
+  // On a small phone, the bar and the keyboard together would leave no room for the search's results.
+  const typing = useKeyboardShown() && list.search !== '';
   const { date, slot, status, calendar, openDays = [], show } = day;
   const { matching, selection, bulk } = list;
   const today = calendar?.today;
@@ -67,7 +70,7 @@ export function DayOrdersScreen() {
   );
 
   return (
-    <Screen title="Orders" action={action} toolbar={toolbar} footer={footer}>
+    <Screen title="Orders" action={action} toolbar={toolbar} footer={!typing && footer}>
       <DayList
         list={list}
         empty={

@@ -27,7 +27,7 @@ export function DayTools({ orders, about, areas, area, onArea, selection }) {
           value={area?.value ?? ''}
           onChange={(value) => onArea(value ? options.find((option) => option.value === value) : null)}
         >
-          <Pill icon="location-outline" title={(area ?? EVERY_AREA).label} selected={Boolean(area)} chevron />
+          <Pill title={(area ?? EVERY_AREA).label} selected={Boolean(area)} chevron />
         </Select>
         <Button
           variant="link"
@@ -52,4 +52,4 @@ export function DayTools({ orders, about, areas, area, onArea, selection }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { marginTop: -space.xs }, tool: { marginLeft: space.md } });
+const styles = StyleSheet.create({ row: { marginTop: -space.xs }, tool: { marginLeft: space.sm } });
