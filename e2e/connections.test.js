@@ -46,7 +46,7 @@ inBrowser('Connection requests', (server) => {
 
     await shopPhone.tap('Send request');
     await shopPhone.waitForText('Pending');
-    await dairyPhone.waitForText(/^Kothrud · \+91 98100 \d{5}$/);
+    await dairyPhone.waitForText(/^Kothrud · \+91\s98100\s\d{5}$/);
     await dairyPhone.waitForText('Asked just now');
     await dairyPhone.control('tab', 'Requests, 1 waiting').waitFor();
     await dairyPhone.assertAccessible();

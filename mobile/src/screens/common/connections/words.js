@@ -5,9 +5,11 @@ import { formatPhone } from '@rules/contact';
 import { MINUTE_MS } from '@rules/dates';
 import { countOf } from '@rules/text';
 
+const unbrokenPhone = (phone) => formatPhone(phone).replaceAll(' ', '\u00a0');
+
 /** "Baner · +91 98200 12345", with whichever of the two is known. `contact` is a phone or an email. */
 export const areaAndContact = (area, contact) =>
-  [area, contact?.startsWith('+') ? formatPhone(contact) : contact].filter(Boolean).join(' · ');
+  [area, contact?.startsWith('+') ? unbrokenPhone(contact) : contact].filter(Boolean).join(' · ');
 
 export function waitingLabel({ requestedAt }, now) {
   if (now - Date.parse(requestedAt) < MINUTE_MS) return 'Asked just now';

@@ -23,7 +23,6 @@ function HistoryButton({ distributorUid }) {
   return (
     <Button
       variant="neutral"
-      icon="time-outline"
       title="History"
       label="Order history"
       onPress={() => open('History', { partyUid: distributorUid })}
@@ -43,7 +42,7 @@ function Connected({ connection, items, calendar }) {
     <>
       <PartyCard name={distributorName} area={connection.distributorArea} phone={connection.distributorPhone}>
         <ButtonRow>
-          <Button icon="add" title="New order" onPress={() => open('OrderForm', { distributorUid })} />
+          <Button title="New order" onPress={() => open('OrderForm', { distributorUid })} />
           <HistoryButton distributorUid={distributorUid} />
         </ButtonRow>
       </PartyCard>

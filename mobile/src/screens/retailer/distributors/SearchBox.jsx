@@ -20,7 +20,7 @@ export function SearchBox({ ref, text, onChange, onSubmit }) {
       <SearchField
         ref={ref}
         label="Search by mobile number or email"
-        placeholder="Mobile number or email"
+        placeholder="Mobile or email"
         inputMode="email"
         value={text}
         onChangeText={onChange}

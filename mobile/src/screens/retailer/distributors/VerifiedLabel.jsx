@@ -6,11 +6,11 @@ import { Text } from '@/components/Text';
 const WORDS = {
   phone: {
     verified: 'Number verified by SMS',
-    unverified: 'Unverified number. Call them to make sure.',
+    unverified: 'Unverified number. Call to make sure.',
   },
   email: {
     verified: 'Email verified by Google',
-    unverified: 'Unverified email. Ask them to make sure.',
+    unverified: 'Unverified email. Ask to make sure.',
   },
 };
 
