@@ -23,10 +23,10 @@ const ZONE_NAME = /^[a-z][\w+/-]*$/i;
 
 export function readTimeZone(text) {
   const name = text.trim();
+  const isSame = (other) => other.toLowerCase() === name.toLowerCase();
   try {
     const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-    // The runtime corrects the case, but it also swaps today's names for old ones (Asia/Calcutta).
-    if (ZONE_NAME.test(name)) return known.toLowerCase() === name.toLowerCase() ? known : name;
+    if (ZONE_NAME.test(name)) return [known, ...TIME_ZONES].find(isSame) ?? name;
   } catch {
     // Refused below.
   }

@@ -44,7 +44,7 @@ onBothDatabases('Profiles', (server) => {
       ['Leeds', false, 'Europe/London', 'GBP', '+447400123457'],
     );
     for (const empty of [' ', null]) assert.equal((await ok(save(dairy, { area: empty }))).area, null);
-    assert.equal((await ok(save(dairy, { timeZone: 'Asia/Kolkata' }))).timeZone, 'Asia/Kolkata');
+    assert.equal((await ok(save(dairy, { timeZone: 'asia/kolkata' }))).timeZone, 'Asia/Kolkata');
   });
 
   it('refuses an unfit field by name, and saves nothing', async () => {
