@@ -24,11 +24,11 @@ const schema = {
   },
 };
 
-const isWebAddress = (value) => /^https?:\/\//.test(value) && URL.canParse(value);
+const isWebAddress = (value) => /^https?:\/\/[^/@]+([/?]|$)/.test(value) && URL.canParse(value);
 const isProxy = (entry) =>
   isIP(entry.replace(/\/\d+$/, '')) || /^(loopback|linklocal|uniquelocal)$/.test(entry);
 
-const WEB_ADDRESS = [isWebAddress, 'an address that starts with https:// or http://'];
+const WEB_ADDRESS = [isWebAddress, 'an https:// or http:// address, with no password in it'];
 
 const FORMS = {
   DATABASE_URL: [(value) => /^postgres(ql)?:\/\//.test(value), 'like postgres://user:password@host/database'],

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { readSettings } from '../settings.js';
 
 /** Resolves at the first SIGINT or SIGTERM. A second one ends the process at once. */
-export async function stopRequested() {
+async function stopRequested() {
   const heard = new AbortController();
   await Promise.race(['SIGINT', 'SIGTERM'].map((name) => once(process, name, { signal: heard.signal })));
   heard.abort();

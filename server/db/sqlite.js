@@ -11,9 +11,19 @@ const WRITES_PER_COMMIT = 64;
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'milk-orders.sqlite');
 
+// Of two processes that switch a new file at the same moment, one is refused instead of being made to wait.
+function useWriteAheadLog(connection, triesLeft = 3) {
+  try {
+    connection.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (error.code !== 'SQLITE_BUSY' || triesLeft === 0) throw error;
+    useWriteAheadLog(connection, triesLeft - 1);
+  }
+}
+
 function connect(file) {
   const connection = new Database(file, { timeout: 10_000 });
-  connection.pragma('journal_mode = WAL');
+  useWriteAheadLog(connection);
   connection.pragma('synchronous = FULL');
   // Savepoints would otherwise spill to temporary files.
   connection.pragma('temp_store = MEMORY');

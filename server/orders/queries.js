@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
 import { OPEN_STATUSES } from '../../rules/order-status.js';
 import { escaped, jsonText, plain, verbatim } from '../db/json-text.js';
-import { pageBytes, readPage } from '../db/paging.js';
 import { builtOnce, prepared } from '../db/prepared.js';
 
 export const DELETED_NAME = 'Deleted account';
@@ -26,14 +25,14 @@ const orderJson = builtOnce((db) =>
   }).as('json'),
 );
 
-const selectOrders = (db) =>
+export const selectOrders = (db) =>
   db
     .selectFrom('orders')
     .innerJoin('users as retailer', 'retailer.uid', 'orders.retailerUid')
     .innerJoin('users as distributor', 'distributor.uid', 'orders.distributorUid')
     .select(orderJson(db));
 
-const toOrder = (row) => JSON.parse(row.json);
+export const toOrder = (row) => JSON.parse(row.json);
 
 const selectOrder = prepared((db, { id }) => selectOrders(db).where('orders.id', '=', id));
 
@@ -47,23 +46,3 @@ export const lockOrders = (tx, narrow) =>
   findOrders(tx.db, (query) => tx.locking(narrow(query).orderBy('orders.id'), 'update', 'orders'));
 
 export const isPartyTo = (order, { role, uid }) => order?.[`${role}Uid`] === uid;
-
-const FILTERS = {
-  date: ['orders.deliveryDate', '='],
-  from: ['orders.deliveryDate', '>='],
-  to: ['orders.deliveryDate', '<='],
-  slot: ['orders.slot', '='],
-  status: ['orders.status', '='],
-  distributorUid: ['orders.distributorUid', '='],
-  retailerUid: ['orders.retailerUid', '='],
-};
-
-/** The JSON of a page of the caller's orders, latest delivery date first. */
-export async function readOrders(db, caller, { limit, cursor, ...filters }) {
-  let query = selectOrders(db).where(`orders.${caller.role}Uid`, '=', caller.uid);
-  for (const [name, comparison] of Object.entries(FILTERS)) {
-    if (filters[name] !== undefined) query = query.where(...comparison, filters[name]);
-  }
-  const by = ['orders.deliveryDate', 'orders.id'];
-  return pageBytes(await readPage(query, { by, direction: 'desc', limit, cursor, fieldsOf: toOrder }));
-}

@@ -17,9 +17,10 @@ import {
 import { claimOf, idempotencyHeaders, writeOnce } from '../idempotency/once.js';
 import { weekdaysSchema } from '../standing-orders/schemas.js';
 import { editOrder } from './edit.js';
+import { readOrders } from './lists.js';
 import { moveOrder, moveOrders } from './moves.js';
 import { createOrderDesk } from './place.js';
-import { findOrder, isPartyTo, readOrders } from './queries.js';
+import { findOrder, isPartyTo } from './queries.js';
 import { orderSchema, slot, status, version, wantedLines } from './schemas.js';
 import { checkLines } from './terms.js';
 

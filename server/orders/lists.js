@@ -1,0 +1,39 @@
+import { OPEN_STATUSES } from '../../rules/order-status.js';
+import { unindexedDistributor } from '../connections/queries.js';
+import { pageBytes, readPage } from '../db/paging.js';
+import { isOpen, selectOrders, toOrder } from './queries.js';
+
+const BY = ['orders.deliveryDate', 'orders.id'];
+
+const FILTERS = {
+  date: ['orders.deliveryDate', '='],
+  from: ['orders.deliveryDate', '>='],
+  to: ['orders.deliveryDate', '<='],
+  slot: ['orders.slot', '='],
+  status: ['orders.status', '='],
+  retailerUid: ['orders.retailerUid', '='],
+};
+
+/** Narrows to a distributor's orders by the index that leaves the fewest to read. */
+function ofDistributor(query, uid, { retailerUid, date, status }) {
+  if (retailerUid) return query.where(unindexedDistributor, '=', uid);
+  const own = query.where('orders.distributorUid', '=', uid);
+  if (date || !OPEN_STATUSES.includes(status)) return own;
+  return own.where('orders.deliveryDate', 'in', ({ selectFrom }) =>
+    selectFrom('orders').select('deliveryDate').where('distributorUid', '=', uid).where(isOpen),
+  );
+}
+
+/** The JSON of a page of the caller's orders, latest delivery date first. */
+export async function readOrders(db, caller, { limit, cursor, ...asked }) {
+  const own = `${caller.role}Uid`;
+  if ((asked[own] ?? caller.uid) !== caller.uid) return pageBytes({ data: [], next: null });
+  const filters = { ...asked, [own]: caller.uid };
+
+  let query = selectOrders(db);
+  if (filters.distributorUid) query = ofDistributor(query, filters.distributorUid, filters);
+  for (const [name, comparison] of Object.entries(FILTERS)) {
+    if (filters[name] !== undefined) query = query.where(...comparison, filters[name]);
+  }
+  return pageBytes(await readPage(query, { by: BY, direction: 'desc', limit, cursor, fieldsOf: toOrder }));
+}
