@@ -44,7 +44,7 @@ inBrowser('Standing orders', (server) => {
 
     await phone.openTab('Distributors');
     await phone.tap(/^Sahyadri Dairy/);
-    await phone.tap('Morning · Every day. Next delivery tomorrow, Thu 7 Jan');
+    await phone.tap(/^Morning · Every day.* Next delivery tomorrow, Thu 7 Jan/);
     await phone.waitForText('Next 14 days');
   });
 
@@ -168,9 +168,10 @@ inBrowser('Standing orders', (server) => {
     server.clock.advance(3 * DAY_MS);
     await runStandingOrders(server.context);
     const phone = await server.openPhone(shop);
-    const row = (words) => phone.control('button', `Morning standing order, Not coming, ${words}`);
+    const row = (words) => phone.control('button', new RegExp(`^Morning .*${words} Not coming`));
     await row('Ordering closed before it could be placed').waitFor();
     await row('The distributor is closed').waitFor();
+    await phone.assertAccessible();
 
     await ok(dairy.patch(`/connections/${connection.id}`, { status: 'disconnected' }));
     await row('You are not connected to this distributor').first().tap();

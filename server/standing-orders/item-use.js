@@ -1,5 +1,5 @@
 import { sendAll } from '../push/send.js';
-import { priceNotice } from './notices.js';
+import { priceNotices } from './notices.js';
 import { joinConnection, readDistributor } from './queries.js';
 
 // An item's id is a UUID of the server's making: it holds no wildcard, and appears in lines only as an id.
@@ -27,8 +27,5 @@ export async function tellOfPriceChange(tx, item, oldPrice) {
   if (shops.length === 0) return;
 
   const distributor = await readDistributor(tx.db, item.distributorUid);
-  await sendAll(
-    tx,
-    shops.map((standingOrder) => priceNotice(standingOrder, distributor, item, oldPrice)),
-  );
+  await sendAll(tx, priceNotices(shops, distributor, item, oldPrice));
 }

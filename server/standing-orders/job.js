@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Cron } from 'croner';
 import { sql } from 'kysely';
 import { prepared } from '../db/prepared.js';
+import { isUnavailable } from '../db/unavailable.js';
 import { expand } from './expand.js';
 import { sendSummaries } from './summary.js';
 
@@ -32,8 +33,7 @@ async function expandApart(context, ids, tally) {
     const made = await context.write((tx) => expand(tx, ids));
     tally.made += made;
   } catch (error) {
-    // If even an empty transaction fails, the database is at fault and the run ends here.
-    await context.write(async () => {});
+    if (isUnavailable(error)) throw error;
     if (ids.length === 1) {
       tally.failed += 1;
       context.log.error({ err: error, standingOrderId: ids[0] }, 'A standing order could not be run');

@@ -40,12 +40,12 @@ export function missedNotice(standingOrder, distributor, dates) {
   return toShop(standingOrder, distributor, 'Standing order missed', body);
 }
 
-export function priceNotice(standingOrder, distributor, item, oldPrice) {
+export function priceNotices(standingOrders, distributor, item, oldPrice) {
   const money = (amount) => formatMoney(amount, distributor.currency, 'en');
   const body =
     `${distributor.businessName} now charges ${money(item.price)} / ${unitLabel(item.unit)}. ` +
     `It was ${money(oldPrice)}. Your standing order will use the new price.`;
-  return toShop(standingOrder, distributor, `New price for ${item.name}`, body);
+  return standingOrders.map((each) => toShop(each, distributor, `New price for ${item.name}`, body));
 }
 
 /** `days` is `[{ deliveryDate, count }]`, earliest first. */

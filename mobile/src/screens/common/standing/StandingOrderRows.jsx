@@ -15,7 +15,6 @@ export function StandingOrderRows({ standingOrders, noteFor, onOpen }) {
     <Card rows>
       {standingOrders.map((standingOrder, place) => {
         const { id, slot, weekdays, lines, paused } = standingOrder;
-        const title = `${SLOT_LOOKS[slot].label} · ${weekdaysLabel(weekdays)}`;
         const note = noteFor(standingOrder);
         return (
           <Fragment key={id}>
@@ -23,9 +22,9 @@ export function StandingOrderRows({ standingOrders, noteFor, onOpen }) {
             <ListRow
               icon={paused ? 'pause' : 'repeat'}
               tone={paused ? 'neutral' : undefined}
-              title={title}
+              title={`${SLOT_LOOKS[slot].label} · ${weekdaysLabel(weekdays)}`}
               subtitle={linesSummary(lines, onOpen && NAMED_LINES)}
-              {...(onOpen && { chevron: true, label: `${title}. ${note}`, onPress: () => onOpen(id) })}
+              {...(onOpen && { chevron: true, onPress: () => onOpen(id) })}
             >
               {note ? (
                 <Text variant="meta" color="text">

@@ -52,15 +52,12 @@ export function RepetitionRow({ repetition }) {
     : null;
   return (
     <ListRow
-      label={[`${SLOT_LOOKS[slot].label} standing order`, chip.label, summary, warning]
-        .filter(Boolean)
-        .join(', ')}
       onPress={show}
       title={
         <Row gap={4}>
           <Icon name={SLOT_LOOKS[slot].icon} size={16} />
           <Text variant="cardTitle">{SLOT_LOOKS[slot].label}</Text>
-          <Icon name="repeat" size={14} color="secondary" />
+          <Icon name="repeat" label="Repeats" size={14} color="secondary" />
         </Row>
       }
       subtitle={summary ?? (warning ? null : 'Standing order')}

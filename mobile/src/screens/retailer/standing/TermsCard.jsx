@@ -32,13 +32,17 @@ export function TermsCard({ standingOrder, facts, actions }) {
 
   return (
     <Card rows>
-      <Toggle
-        label="Standing order on"
+      <ListRow
         title={`${distributorName} · ${SLOT_LOOKS[slot].label}`}
         subtitle={outlookOf(standingOrder, facts)}
-        value={!paused}
-        disabled={!facts.connected || actions.busy === 'pause'}
-        onChange={(on) => (on ? actions.resume() : actions.pause())}
+        right={
+          <Toggle
+            label="Standing order on"
+            value={!paused}
+            disabled={!facts.connected || actions.busy === 'pause'}
+            onChange={(on) => (on ? actions.resume() : actions.pause())}
+          />
+        }
       />
       <View style={styles.days}>
         <WeekdayChoice

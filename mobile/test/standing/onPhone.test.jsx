@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+import { dateLabel } from '@rules/dates';
+import { WEEK } from '@rules/schedule-words';
+import { ok } from '../../../server/test/support/client';
+import { withRealServer } from '../support/device';
+import { renderApp, tap } from '../support/renderApp';
+import { startTrade } from '../support/trade';
+
+const network = withRealServer();
+
+test('a shop skips one day and changes another', async () => {
+  const { shop, dairy, toned, calendar } = await startTrade(network.server.url);
+  const terms = { distributorUid: dairy.uid, slot: 'morning', weekdays: WEEK };
+  const { id } = await ok(
+    shop.post('/standing-orders', { ...terms, lines: [{ itemId: toned.id, quantity: 12 }] }),
+  );
+  const [skipped, changed] = [2, 3].map((ahead) => calendar.days[ahead].date);
+
+  await renderApp(shop);
+  await tap('Distributors', 'tab');
+  await tap(/Sahyadri Dairy/);
+  await tap(/Morning · Every day/);
+  await tap(`Skip ${dateLabel(skipped)}`);
+  await screen.findByText('Skipped');
+  await tap(`Change ${dateLabel(changed)}`);
+  await tap('More Toned milk');
+  await tap('Save');
+  await screen.findByText('Changed for this day: 13 Toned milk');
+
+  expect(await ok(shop.get(`/standing-orders/${id}`))).toMatchObject({
+    skipDates: [skipped],
+    overrides: [{ date: changed, lines: [{ quantity: 13 }] }],
+  });
+  screen.unmount();
+});
