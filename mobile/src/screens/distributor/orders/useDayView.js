@@ -40,7 +40,8 @@ export function useDayView() {
   const openingSlot = asked.date ? slotToShow(orders.data ?? [], status) : (suggested?.slot ?? SLOTS[0]);
   const slot = asked.slot ?? held?.slot ?? openingSlot;
 
-  if (!held && orders.data?.some((order) => order.slot === slot)) hold({ params, today, date, slot });
+  const isOnShow = (order) => order.slot === slot && (!status || order.status === status);
+  if (!held && orders.data?.some(isOnShow)) hold({ params, today, date, slot });
 
   return {
     date,

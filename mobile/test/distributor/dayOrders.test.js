@@ -1,0 +1,57 @@
+import { daysWaiting, slotNeedingAttention } from '@/screens/distributor/orders/attention';
+import { loadOf } from '@/screens/distributor/orders/load';
+
+const [YESTERDAY, TODAY, TOMORROW, LATER] = ['2027-01-05', '2027-01-06', '2027-01-07', '2027-01-09'];
+
+const day = (date, slot, pending, confirmed = 0) => ({ date, slot, pending, confirmed });
+const calendar = (open) => ({ today: TODAY, days: [{ date: TODAY, morning: { open } }] });
+
+test.each([
+  ['morning before evening', [day(TOMORROW, 'evening', 1), day(TOMORROW, 'morning', 1)], TOMORROW, 'morning'],
+  [
+    'confirming before delivering',
+    [day(TODAY, 'evening', 0, 3), day(TOMORROW, 'evening', 1)],
+    TOMORROW,
+    'evening',
+  ],
+  [
+    "today's van before a later order",
+    [day(TODAY, 'evening', 0, 3), day(LATER, 'morning', 1)],
+    TODAY,
+    'evening',
+  ],
+  ['never a past day', [day(YESTERDAY, 'evening', 2)], TOMORROW, 'morning'],
+])('Orders opens on %s', (_, openDays, date, slot) => {
+  expect(slotNeedingAttention(openDays, calendar(false))).toMatchObject({ date, slot });
+});
+
+test('with nothing open, Orders opens on this morning while that takes orders', () => {
+  expect(slotNeedingAttention([], calendar(true))).toEqual({ date: TODAY, slot: 'morning' });
+});
+
+test('other days are pointed to when they are past or have pending orders', () => {
+  const openDays = [
+    day(YESTERDAY, 'morning', 0, 1),
+    day(TODAY, 'morning', 5),
+    day(TOMORROW, 'morning', 0, 2),
+    day(LATER, 'evening', 1),
+  ];
+  expect(daysWaiting(openDays, TODAY, TODAY).map(({ date }) => date)).toEqual([YESTERDAY, LATER]);
+});
+
+test('a load keeps units and statuses apart, and leaves out what will not be delivered', () => {
+  const order = (status, unit, quantity) => ({
+    status,
+    lines: [{ itemId: 'milk', name: 'Milk', unit, quantity }],
+  });
+  const load = loadOf([
+    order('confirmed', 'L', 10),
+    order('confirmed', 'L', 5),
+    order('pending', 'L', 7),
+    order('pending', 'crate', 2),
+    order('cancelled', 'L', 100),
+  ]);
+  expect(load).toHaveLength(2);
+  expect(load.find(({ unit }) => unit === 'L')).toMatchObject({ confirmed: 15, pending: 7, delivered: 0 });
+  expect(load.find(({ unit }) => unit === 'crate')).toMatchObject({ confirmed: 0, pending: 2 });
+});
