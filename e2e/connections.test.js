@@ -198,6 +198,18 @@ inBrowser('Connected shops and distributors', (server) => {
     await phone.waitForText('This shop has not ordered yet.');
   });
 
+  test('a link to a connection opens the segment that holds it, and the tab follows its badge', async () => {
+    const { dairy, connection } = await tradingPair(server.url);
+    const request = await ask(await signUp(server.url, 'retailer', { businessName: 'Fresh Point' }), dairy);
+    const phone = await server.openPhone(dairy, { path: `retailers?connectionId=${request.id}` });
+    await phone.control('button', 'Accept Fresh Point').waitFor();
+    await phone.goTo(`retailers?connectionId=${connection.id}`);
+    await phone.waitForText('Asha Stores');
+    await phone.openTab('Items');
+    await phone.openTab('Retailers');
+    await phone.control('button', 'Accept Fresh Point').waitFor();
+  });
+
   test('a shop’s page shows its activity, and Disconnect first says what it will do', async () => {
     const pair = await tradingPair(server.url);
     const confirmed = await orderTomorrow(pair, { slot: 'evening' });
@@ -212,6 +224,10 @@ inBrowser('Connected shops and distributors', (server) => {
     }
     await phone.waitForText('Morning · Mon and Wed');
     await phone.assertAccessible();
+
+    await phone.tap('Order history');
+    await phone.control('button', /Thu 7 Jan, evening/).waitFor();
+    await phone.tap('Back');
 
     await phone.tap('Disconnect');
     await phone.waitForText('1 pending order will be cancelled.');
