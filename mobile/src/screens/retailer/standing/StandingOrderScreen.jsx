@@ -22,7 +22,9 @@ function Details({ standingOrder, facts }) {
   const actions = useStandingActions({ standingOrder, facts });
   const [isPausing, setPausing] = useState(false);
   const { today } = facts.calendar;
-  const days = repetitionsAhead(standingOrder, facts).filter(({ date }) => date > today);
+  const ahead = repetitionsAhead(standingOrder, facts).filter(({ date }) => date > today);
+  // One sentence says more than a row for each day that is stopped for the same reason.
+  const days = ahead.every(({ state }) => state === 'paused' || state === 'disconnected') ? [] : ahead;
   const shared = { standingOrder, facts, actions };
 
   function pauseUntil(date) {
