@@ -1,19 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { readText } from '@rules/text-fields';
 import { usualLines } from '@rules/usual';
 import { chosenLinesProblem, mergedLines, repriced } from '@rules/usual-lines';
 import { Banner } from '@/components/Banner';
-import { EmptyState } from '@/components/EmptyState';
 import { Field } from '@/components/Field';
-import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { supplyFor, useSupplyQueries } from '@/store/api/supplies';
+import { supplyFor } from '@/store/api/supplies';
 import { RepeatCard } from '../standing/RepeatCard';
 import { DeliveryChoice } from './DeliveryChoice';
 import { contentsOf, editedOrder, hasContent, holderOf, ownEntries } from './draft';
 import { FormFooter } from './FormFooter';
 import { LastQuantities } from './LastQuantities';
+import { NoItems } from './NoItems';
 import { obstacleOf } from './obstacles';
 import { QuantityList } from './QuantityList';
 import { SlotRemark } from './SlotRemark';
@@ -30,7 +29,8 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
   const [failure, setFailure] = useState(null);
   const { party, date, slot, lines, note, repeat, editOrderId } = draft;
   const supply = supplyFor(supplies, party);
-  const query = useSupplyQueries(supply);
+  // Nothing can be ordered without a calendar, so the items wait for it.
+  const items = supply.calendar && supply.items;
   const { place, sending } = usePlacing({ params, supply, setDraft, onFailure: setFailure });
 
   useEffect(() => {
@@ -45,6 +45,11 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
 
   const isChange =
     Boolean(editOrderId) || ownEntries(draft, supply.entries).some(({ state }) => state === 'waiting');
+  // Left to the compiler, this is made anew at each step, and every row with it.
+  const earlier = useMemo(
+    () => editedOrder({ editOrderId }, supply)?.lines ?? usualLines(supply.orders, slot),
+    [editOrderId, supply, slot],
+  );
   const obstacle = obstacleOf(draft, supply);
   const holder = holderOf(draft, supply);
   const heldLines = holder && contentsOf(holder).lines;
@@ -65,7 +70,7 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
         <FormFooter
           date={date}
           slot={slot}
-          priced={repriced(supply.items ? lines : [], supply.itemsById)}
+          priced={repriced(items ? lines : [], supply.itemsById)}
           currency={supply.currency}
           obstacle={obstacle}
           error={failure ?? (tried ? problem : null)}
@@ -73,7 +78,7 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
           button={{
             title: isChange ? 'Save changes' : 'Place order',
             busy: sending,
-            disabled: Boolean(obstacle) || !supply.calendar || !supply.items,
+            disabled: Boolean(obstacle) || !items,
             onPress: submit,
           }}
         />
@@ -81,11 +86,11 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
     >
       <QuantityList
         key={`${supply.uid} ${isChange}`}
-        items={supply.items}
+        items={items}
         lines={lines}
         onChange={editLines}
         currency={supply.currency}
-        earlier={editedOrder({ editOrderId }, supply)?.lines ?? usualLines(supply.orders, slot)}
+        earlier={earlier}
         earlierLabel={editOrderId ? 'ordered' : 'last time'}
         header={
           <>
@@ -116,17 +121,7 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
             )}
           </>
         }
-        empty={
-          supply.connected ? (
-            <QueryState query={query}>
-              <EmptyState
-                icon="cube-outline"
-                title={`${supply.name} has no items yet`}
-                text="Ask them to add their products."
-              />
-            </QueryState>
-          ) : null
-        }
+        empty={supply.connected ? <NoItems supply={supply} /> : null}
         footer={
           <>
             {editOrderId || !supply.calendar ? null : (

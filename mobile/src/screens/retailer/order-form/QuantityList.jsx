@@ -1,4 +1,4 @@
-import { createContext, use, useState } from 'react';
+import { createContext, startTransition, use, useState } from 'react';
 import { searchForm } from '@rules/text';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -72,10 +72,12 @@ export function QuantityList({
   function activate(id, how) {
     const placeOf = (itemId) => shown.findIndex((item) => item.id === itemId);
     const staysOpen = (other) => how !== 'typing' && placeOf(other) < placeOf(id);
-    setActiveIds((ids) => {
+    const withThisRow = (ids) => {
       const next = [...ids.filter(staysOpen), id];
       return next.join() === ids.join() ? ids : next;
-    });
+    };
+    // The number is drawn first, and the rows make room a moment later.
+    startTransition(() => setActiveIds(withThisRow));
   }
 
   return (
