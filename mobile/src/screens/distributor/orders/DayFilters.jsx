@@ -13,12 +13,14 @@ import { SLOTS } from '@rules/slots';
 import { withStatus } from './filters';
 
 /** Slot, status and search. `orders` are the day's that the area and search leave, and give the counts. */
-export function DayFilters({ orders, slot, status, search, onShow, onSearch }) {
+export function DayFilters({ orders, loaded, slot, status, search, onShow, onSearch }) {
   const [searching, setSearching] = useState(false);
+  // A zero would say that nobody has ordered.
+  const withCount = (label, joint, count) => (loaded ? label + joint + count : label);
   const counted = status ? withStatus(orders, status) : orders.filter(isCountedOrder);
   const segments = SLOTS.map((value) => ({
     value,
-    label: `${SLOT_LOOKS[value].label} · ${counted.filter((order) => order.slot === value).length}`,
+    label: withCount(SLOT_LOOKS[value].label, ' · ', counted.filter((order) => order.slot === value).length),
   }));
   const inSlot = orders.filter((order) => order.slot === slot);
   const chips = ORDER_STATUSES.map((value) => ({ value, count: withStatus(inSlot, value).length })).filter(
@@ -39,7 +41,7 @@ export function DayFilters({ orders, slot, status, search, onShow, onSearch }) {
           {chips.map(({ value, count }) => (
             <FilterChip
               key={value}
-              title={`${STATUS_LOOKS[value].label} ${count}`}
+              title={withCount(STATUS_LOOKS[value].label, ' ', count)}
               selected={value === status}
               onPress={() => onShow({ status: value })}
             />

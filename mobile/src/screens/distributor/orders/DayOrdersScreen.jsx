@@ -41,6 +41,7 @@ export function DayOrdersScreen() {
     <>
       <DayFilters
         orders={list.inReach}
+        loaded={Boolean(day.query.data)}
         slot={slot}
         status={status}
         search={list.search}
