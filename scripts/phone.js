@@ -17,6 +17,6 @@ await main(async () => {
   await waitForOutput(server, SERVING);
   server.stderr.pipe(process.stderr);
   say('Starting Expo. Scan its code with Expo Go, on a phone on the same network.');
-  await runExpo(['start', '--lan'], { EXPO_PUBLIC_API_PORT: PORT });
+  await runExpo(['start', '--lan'], { env: { EXPO_PUBLIC_API_PORT: PORT } });
   server.kill();
 });

@@ -10,17 +10,22 @@ const STAMP = inProject('web/.built-from');
 /** The path of a file in one of the app's packages. */
 export const inAppPackage = (file) => createRequire(inProject('mobile/package.json')).resolve(file);
 
-export const runExpo = (args, env) =>
+export const runExpo = (args, { env, ...options }) =>
   runNode([inAppPackage('expo/bin/cli'), ...args], {
     cwd: inProject('mobile'),
     env: { EXPO_NO_TELEMETRY: '1', ...env },
+    ...options,
   });
 
 /** Exports the app for those platforms, and returns the folder that holds it. */
 export async function exportApp(platforms, flags = []) {
   const folder = inProject('mobile/.expo', `export-${platforms.join('-')}`);
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
-  await runExpo(['export', ...platformFlags, '--output-dir', folder, ...flags], { EXPO_OFFLINE: '1' });
+  await runExpo(['export', ...platformFlags, '--output-dir', folder, ...flags], {
+    env: { EXPO_OFFLINE: '1' },
+    // "npm pack" gives its tarball's name on standard output, so nothing else may go there.
+    stdio: ['ignore', process.stderr, process.stderr],
+  });
   return folder;
 }
 
