@@ -12,6 +12,7 @@ const CHUNK = 200;
 const CHUNKS_AT_ONCE = 2;
 // On SQLite, other writers get their turn only between two transactions.
 const REST_MS = 2;
+const LONGEST_REST_MS = 50;
 
 const BEFORE_ALL = { dueAt: '', distributorUid: '', id: '' };
 
@@ -26,6 +27,17 @@ const readDue = prepared((db, { now, dueAt, distributorUid, id }) =>
     .orderBy('id')
     .limit(sql.lit(CHUNK * CHUNKS_AT_ONCE)),
 );
+
+/** Rests until the requests that piled up behind a chunk have been answered. */
+async function giveWay() {
+  const until = performance.now() + LONGEST_REST_MS;
+  let isBusy;
+  do {
+    const before = performance.eventLoopUtilization();
+    await sleep(REST_MS);
+    isBusy = performance.eventLoopUtilization(before).utilization > 0.5;
+  } while (isBusy && performance.now() < until);
+}
 
 /** Halves a chunk that fails until the bad rows stand alone. They stay due, and the rest go through. */
 async function expandApart(context, ids, tally) {
@@ -58,7 +70,7 @@ export async function runStandingOrders(context, signal) {
     const chunks = [];
     while (ids.length > 0) chunks.push(ids.splice(0, CHUNK));
     await Promise.all(chunks.map((chunk) => expandApart(context, chunk, tally)));
-    await sleep(REST_MS);
+    await giveWay();
     due = await readDue(context.db, { now, ...due.at(-1) });
   }
   await sendSummaries(context);
