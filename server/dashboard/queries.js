@@ -2,15 +2,13 @@ import { sql } from 'kysely';
 import { COUNTED_STATUSES } from '../../rules/order-status.js';
 import { prepared } from '../db/prepared.js';
 import { elementsOf, fieldOf } from '../db/sets.js';
-import { isOpen } from '../orders/queries.js';
-
-const count = sql`count(*)`.as('count');
-
-const ordersOf = (db, distributorUid) => db.selectFrom('orders').where('distributorUid', '=', distributorUid);
+import { openSlotsOf } from '../orders/queries.js';
 
 export const countByDateAndStatus = prepared((db, { distributorUid, from, to }) =>
-  ordersOf(db, distributorUid)
-    .select(['deliveryDate', 'status', count])
+  db
+    .selectFrom('orders')
+    .select(['deliveryDate', 'status', sql`count(*)`.as('count')])
+    .where('distributorUid', '=', distributorUid)
     .where('deliveryDate', '>=', from)
     .where('deliveryDate', '<=', to)
     .groupBy(['deliveryDate', 'status']),
@@ -35,15 +33,13 @@ export const sumQuantities = prepared((db, { distributorUid, date }) => {
 });
 
 export const countOpenOrders = prepared((db, { distributorUid }) =>
-  ordersOf(db, distributorUid)
+  openSlotsOf(db, distributorUid)
     .select([
       'deliveryDate as date',
       'slot',
       sql`count(*) filter (where "status" = 'pending')`.as('pending'),
       sql`count(*) filter (where "status" = 'confirmed')`.as('confirmed'),
     ])
-    .where(isOpen)
-    .groupBy(['deliveryDate', 'slot'])
     .orderBy('deliveryDate')
     // "morning" before "evening".
     .orderBy('slot', 'desc'),

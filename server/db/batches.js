@@ -20,11 +20,19 @@ export function inBatches(runBatch, { most, laneOf = (job) => job }) {
     return [...lanes.values()];
   }
 
+  // Requests that have already reached the server join in. No timer is waited for.
+  async function gather() {
+    let before;
+    do {
+      before = waiting.length;
+      await nextTurn();
+    } while (waiting.length > before && waiting.length < most);
+  }
+
   async function drain() {
     running = true;
     while (waiting.length > 0) {
-      // Requests that have already reached the socket join in.
-      await nextTurn();
+      await gather();
       const batch = takeBatch();
       const outcomes = await runBatch(batch.map(({ job }) => job)).catch((error) => batch.map(() => error));
       batch.forEach(({ resolve, reject }, index) =>

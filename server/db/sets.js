@@ -15,7 +15,7 @@ export function rowsOf(db, table, columns, json) {
     return sql`(select ${names} from json_populate_recordset(null::${sql.table(table)}, ${json}))`;
   }
   const fields = columns.map((column) => sql`value ->> ${sql.lit(column)} as ${sql.ref(column)}`);
-  return sql`(select ${sql.join(fields)} from json_each(${json}))`;
+  return sql`(select ${sql.join(fields)} from jsonb_each(${json}))`;
 }
 
 /** An insert of the rows in `json` (see `rowsOf`), to which `onConflict` and `returning` can be added. */
@@ -33,6 +33,6 @@ export async function insertRows(db, table, rows) {
 
 /** A table expression with a row for each element of a JSON array column; read it with `fieldOf`. */
 export const elementsOf = (db, column) =>
-  onPostgres(db) ? sql`jsonb_array_elements(${sql.ref(column)}::jsonb)` : sql`json_each(${sql.ref(column)})`;
+  onPostgres(db) ? sql`jsonb_array_elements(${sql.ref(column)}::jsonb)` : sql`jsonb_each(${sql.ref(column)})`;
 
 export const fieldOf = (element, name) => sql`(${sql.table(element)}.value ->> ${sql.lit(name)})`;

@@ -34,7 +34,7 @@ const insertKeys = prepared((db, { rows, oldest }) =>
  */
 export async function claimKeys(tx, claims) {
   if (claims.length === 0) return new Set();
-  const rows = JSON.stringify(claims.map((claim) => ({ ...claim, createdAt: tx.at })));
+  const rows = JSON.stringify(claims.map((claim) => ({ createdAt: tx.at, ...claim })));
   return new Set((await insertKeys(tx.db, { rows, oldest: oldestKept(tx) })).map((row) => row.uid));
 }
 

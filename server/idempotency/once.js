@@ -7,24 +7,17 @@ export const idempotencyHeaders = object({}, { 'idempotency-key': uuid });
 
 // The order of an object's fields does not make it another body.
 function canonical(value) {
-  if (typeof value !== 'object' || value === null) return value;
-  if (Array.isArray(value)) return value.map(canonical);
-  return {
-    fields: Object.keys(value)
-      .sort()
-      .map((name) => [name, canonical(value[name])]),
-  };
+  if (typeof value !== 'object' || value === null) return JSON.stringify(value);
+  if (Array.isArray(value)) return `[${value.map(canonical)}]`;
+  const names = Object.keys(value).sort();
+  return `{${names.map((name) => `${name}:${canonical(value[name])}`)}}`;
 }
 
 /** The request's hold on its Idempotency-Key, or null without one. `resultId` may be known ahead. */
 export function claimOf({ headers, caller, routeOptions, params, body }, resultId = null) {
   const key = headers['idempotency-key']?.toLowerCase();
   if (!key) return null;
-  const fingerprint = hash(
-    'sha256',
-    JSON.stringify([routeOptions.url, params, canonical(body)]),
-    'base64url',
-  );
+  const fingerprint = hash('sha256', canonical([routeOptions.url, params, body]), 'base64url');
   return { uid: caller.uid, key, fingerprint, resultId };
 }
 

@@ -1,7 +1,7 @@
 import { OPEN_STATUSES } from '../../rules/order-status.js';
 import { unindexedDistributor } from '../connections/queries.js';
 import { pageBytes, readPage } from '../db/paging.js';
-import { isOpen, selectOrders, toOrder } from './queries.js';
+import { openSlotsOf, selectOrders, toOrder } from './queries.js';
 
 const BY = ['orders.deliveryDate', 'orders.id'];
 
@@ -19,9 +19,7 @@ function ofDistributor(query, uid, { retailerUid, date, status }) {
   if (retailerUid) return query.where(unindexedDistributor, '=', uid);
   const own = query.where('orders.distributorUid', '=', uid);
   if (date || !OPEN_STATUSES.includes(status)) return own;
-  return own.where('orders.deliveryDate', 'in', ({ selectFrom }) =>
-    selectFrom('orders').select('deliveryDate').where('distributorUid', '=', uid).where(isOpen),
-  );
+  return own.where('orders.deliveryDate', 'in', (within) => openSlotsOf(within, uid).select('deliveryDate'));
 }
 
 /** The JSON of a page of the caller's orders, latest delivery date first. */

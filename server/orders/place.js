@@ -11,14 +11,10 @@ import { placedPush } from './pushes.js';
 import { findOrder, isOpen, lockOrders } from './queries.js';
 import { lockTerms } from './terms.js';
 
-const withParties = (order, pair) => ({
-  ...order,
-  retailerName: pair.retailerName,
-  retailerArea: pair.retailerArea,
-  retailerPhone: pair.retailerPhone,
-  distributorName: pair.distributorName,
-  distributorPhone: pair.distributorPhone,
-});
+const withParties = (
+  order,
+  { retailerName, retailerArea, retailerPhone, distributorName, distributorPhone },
+) => Object.assign(order, { retailerName, retailerArea, retailerPhone, distributorName, distributorPhone });
 
 /** The wish as an order that is not stored yet, or a Refusal. */
 async function draft(tx, wish, { refusal, pair, lines }) {

@@ -46,3 +46,11 @@ export const lockOrders = (tx, narrow) =>
   findOrders(tx.db, (query) => tx.locking(narrow(query).orderBy('orders.id'), 'update', 'orders'));
 
 export const isPartyTo = (order, { role, uid }) => order?.[`${role}Uid`] === uid;
+
+/** A group for each date and slot with open orders. Grouped so, it is read from the index of those alone. */
+export const openSlotsOf = (db, distributorUid) =>
+  db
+    .selectFrom('orders')
+    .where('distributorUid', '=', distributorUid)
+    .where(isOpen)
+    .groupBy(['deliveryDate', 'slot']);

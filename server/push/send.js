@@ -33,18 +33,18 @@ export const send = (tx, uid, push) => sendAll(tx, [{ uid, ...push }]);
 
 /** Takes a deleted account's name, as it was at the time, out of every stored push and notice. */
 export async function forgetSender(tx, uid) {
-  for (const table of ['outbox', 'notices']) {
-    const rows = await tx.db.selectFrom(table).select(['id', 'message']).where('fromUid', '=', uid).execute();
-    const changes = rows.map(({ id, message }) => {
-      const { fromName, title, body, ...rest } = JSON.parse(message);
+  for (const [table, key] of Object.entries({ outbox: 'position', notices: 'id' })) {
+    const rows = await tx.db.selectFrom(table).select([key, 'message']).where('fromUid', '=', uid).execute();
+    const changes = rows.map((row) => {
+      const { fromName, title, body, ...rest } = JSON.parse(row.message);
       const nameless = (text) => text.replaceAll(fromName, DELETED_NAME);
-      return { id, message: { ...rest, title: nameless(title), body: nameless(body) } };
+      return { [key]: row[key], message: { ...rest, title: nameless(title), body: nameless(body) } };
     });
     await tx.db
       .updateTable(table)
-      .from(rowsOf(tx.db, table, ['id', 'message'], JSON.stringify(changes)).as('changed'))
+      .from(rowsOf(tx.db, table, [key, 'message'], JSON.stringify(changes)).as('changed'))
       .set(({ ref }) => ({ message: ref('changed.message'), fromUid: null }))
-      .whereRef(`${table}.id`, '=', 'changed.id')
+      .whereRef(`${table}.${key}`, '=', `changed.${key}`)
       .execute();
   }
 }
