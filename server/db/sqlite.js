@@ -1,5 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -8,6 +9,7 @@ import { inBatches } from './batches.js';
 export const IN_MEMORY = ':memory:';
 
 const WRITES_PER_COMMIT = 64;
+const PATIENCE_MS = 10_000;
 
 export const sqliteFileIn = (dataDir) => join(dataDir, 'milk-orders.sqlite');
 
@@ -22,7 +24,7 @@ function useWriteAheadLog(connection, triesLeft = 3) {
 }
 
 function connect(file) {
-  const connection = new Database(file, { timeout: 10_000 });
+  const connection = new Database(file, { timeout: PATIENCE_MS });
   useWriteAheadLog(connection);
   connection.pragma('synchronous = FULL');
   // Savepoints would otherwise spill to temporary files.
@@ -59,9 +61,21 @@ function kyselyOver(connection) {
   return new Kysely({ dialect: new SqliteDialect({ database }) });
 }
 
+// SQLite's own wait for another process would stop the event loop, and looks too seldom to get a turn.
+async function takeWriteLock(connection) {
+  const giveUpAt = performance.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      return connection.exec('BEGIN IMMEDIATE');
+    } catch (error) {
+      if (!error.code?.startsWith('SQLITE_BUSY') || performance.now() > giveUpAt) throw error;
+    }
+    await sleep(1);
+  }
+}
+
 async function inTransaction(connection, work) {
-  // A plain BEGIN fails, instead of waiting, when another process writes first.
-  connection.exec('BEGIN IMMEDIATE');
+  await takeWriteLock(connection);
   try {
     const result = await work();
     connection.exec('COMMIT');
@@ -104,6 +118,7 @@ export function openSqlite(dataDir) {
   if (!inMemory) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const file = inMemory ? IN_MEMORY : sqliteFileIn(dataDir);
   const connection = connect(file);
+  connection.pragma('busy_timeout = 0');
   const writer = kyselyOver(connection);
   const readConnection = inMemory ? connection : connect(file);
   const reader = inMemory ? writer : kyselyOver(readConnection);

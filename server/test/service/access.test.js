@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { subscribe } from 'node:diagnostics_channel';
 import { test } from 'node:test';
+import { runStandingOrders } from '../../standing-orders/job.js';
 import { clientFor, ok } from '../support/client.js';
 import { PASSWORD, signUp, tradingPair } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';
@@ -77,6 +78,8 @@ const needingProfile = routesWhere((access) => access !== 'anyone' && access !==
 onBothDatabases('access to every route', (server) => {
   /** Walks `routes` as `person`, and checks that the pair's things are as they were afterwards. */
   async function walk(world, person, routes, check) {
+    // Left to its timer, the job could change a standing order midway.
+    await runStandingOrders(server.context);
     const before = await world.everything();
     for (const route of routes) check(await call(server.url, person, world.requestFor(route)), route);
     assert.deepEqual(await world.everything(), before);

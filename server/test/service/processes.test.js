@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { describe, test } from 'node:test';
+import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import pino from 'pino';
 import { openContext } from '../../context.js';
 import { openPostgres } from '../../db/postgres.js';
-import { openSqlite } from '../../db/sqlite.js';
+import { openSqlite, sqliteFileIn } from '../../db/sqlite.js';
 import { startServer } from '../../server.js';
 import { readSettings } from '../../settings.js';
 import { runCommand, serveInChild } from '../operations/support/command.js';
@@ -90,6 +91,18 @@ describe('servers that share a PostgreSQL database', () => {
     );
     assert.equal(firstLocks, 3);
   });
+});
+
+test('while another process holds the SQLite write lock, reads go on and writes wait', async (t) => {
+  const { settings, start } = await installation(t, 'sqlite');
+  const { place, orders } = await trade((await start()).url);
+  const other = new Database(sqliteFileIn(settings.DATA_DIR));
+  other.exec('BEGIN IMMEDIATE');
+  const placing = place();
+  for (let count = 0; count < 3; count += 1) assert.deepEqual(await orders(), []);
+  other.close();
+  const order = await placing;
+  assert.deepEqual(await orders(), [order]);
 });
 
 for (const dialect of DIALECTS) {

@@ -7,10 +7,11 @@ let peopleMade = 0;
 /** A client with the User's fields on it, made through the API. */
 export async function signUp(url, role, profile = {}) {
   peopleMade += 1;
-  const { email = `${role}${peopleMade}@example.com`, ...details } = profile;
+  const number = peopleMade;
+  const { email = `${role}${number}@example.com`, ...details } = profile;
   const { token } = await ok(clientFor(url).post('/auth/register', { email, password: PASSWORD }));
   const client = clientFor(url, token);
-  const defaults = { businessName: `${role} ${peopleMade}`, phone: `+91${9810000000 + peopleMade}` };
+  const defaults = { businessName: `${role} ${number}`, phone: `+91${9810000000 + number}` };
   return { ...client, ...(await ok(client.put('/me', { role, ...defaults, ...details }))) };
 }
 
