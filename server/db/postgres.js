@@ -3,7 +3,7 @@ import pg from 'pg';
 import { DatabaseUnavailable } from './unavailable.js';
 
 const CONNECT_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 30_000;
+const QUERY_TIMEOUT_MS = 15_000;
 const MOST_PREPARED = 400;
 const LONGEST_PREPARED = 4000;
 const DEADLOCK = '40P01';

@@ -61,7 +61,6 @@ function obstacleTo(order, caller, status, version) {
 
 /** Moves each of the caller's `orders` (`{ id, version? }`) that may move: `{ moved: Order[], skipped }`. */
 export async function moveOrders(tx, caller, { status, reason, orders }) {
-  if (status === 'rejected') accepted('reason', readText('reason', reason ?? ''));
   const versions = new Map(orders.map(({ id, version }) => [id, version]));
   const found = await lockOrders(tx, (query) =>
     query.where(isAnyOf(tx.db, 'orders.id', [...versions.keys()])),
@@ -75,6 +74,7 @@ export async function moveOrders(tx, caller, { status, reason, orders }) {
     if (code) skipped.push({ id, code, status: foundById.get(id)?.status });
     else movable.push(foundById.get(id));
   }
+  if (status === 'rejected' && movable.length > 0) accepted('reason', readText('reason', reason ?? ''));
   return { moved: await applyMove(tx, movable, { status, byUid: caller.uid, reason }, movedPushes), skipped };
 }
 

@@ -119,6 +119,7 @@ onBothDatabases('moving orders', (server) => {
   test('a rejection needs a reason; it and a cancellation make a sound and leave a notice', async () => {
     const { dairy, shop, place, move } = await trade(server.url);
     const order = await place();
+    await refused(move(order, 'rejected', { by: shop }), 409, 'bad_transition');
     for (const reason of [undefined, null, ' ', '\u200b']) {
       assert.equal((await refused(move(order, 'rejected', { reason }), 400, 'invalid')).field, 'reason');
     }
