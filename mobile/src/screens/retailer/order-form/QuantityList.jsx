@@ -86,7 +86,6 @@ export function QuantityList({
         joined
         data={shown}
         maintainVisibleContentPosition={STAY_PUT}
-        automaticallyAdjustKeyboardInsets
         renderItem={({ item, index }) => (
           <ItemRow
             item={item}
