@@ -69,15 +69,19 @@ const partyMatches = (party, search) => (where) => {
 /** The order's distributor, hidden from the planner: one shop's orders are few, but one dairy's are many. */
 export const unindexedDistributor = sql`"orders"."distributorUid" || ''`;
 
+// PostgreSQL may turn an EXISTS into a join of every shop with every order of the day.
 const hasOrderOn = (date) => (where) =>
-  where.exists(
+  where(
     where
       .selectFrom('orders')
       .select('orders.id')
       .whereRef('orders.retailerUid', '=', 'connections.retailerUid')
       .whereRef(unindexedDistributor, '=', 'connections.distributorUid')
       .where('orders.deliveryDate', '=', date)
-      .where('orders.status', 'in', COUNTED_STATUSES),
+      .where('orders.status', 'in', COUNTED_STATUSES)
+      .limit(1),
+    'is not',
+    null,
   );
 
 /** A page of the caller's connections: requests oldest first, any other list by the other party's name. */
@@ -85,7 +89,8 @@ export async function readConnections(db, caller, { status, search, orderedFor, 
   const party = OTHER_ROLE[caller.role];
   let query = matching(db, { ...ownedBy(caller), ...(status && { status }) }).select(`${party}.sortName`);
   if (search) query = query.where(partyMatches(party, search));
-  if (notOrderedFor) query = query.where((where) => where.not(hasOrderOn(notOrderedFor)(where)));
+  if (notOrderedFor)
+    query = query.where((where) => where.not(where.parens(hasOrderOn(notOrderedFor)(where))));
   const date = orderedFor ?? notOrderedFor;
   if (date) query = query.select((select) => hasOrderOn(date)(select).as('hasOrdered'));
 
