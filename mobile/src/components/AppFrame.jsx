@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { colors, size } from '@/constants/theme';
 import { AccentProvider } from './Accent';
 import { GestureRoot } from './GestureRoot';
+import { useFocusedInputInView } from './keyboard';
 import { LayerHost } from './Layers';
 import { ToastHost } from './ToastHost';
 import { useAppFonts } from './useAppFonts';
@@ -11,6 +12,7 @@ import { useAppFonts } from './useAppFonts';
 /** Everything that the kit needs around it. Providers that sheets and dialogs use belong outside. */
 export function AppFrame({ role, children }) {
   const ready = useAppFonts();
+  useFocusedInputInView();
   return (
     <GestureRoot style={styles.desk}>
       <StatusBar style="dark" />

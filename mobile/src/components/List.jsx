@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useAccent } from './Accent';
 import { FootClearanceContext } from './footClearance';
+import { KEYBOARD_MANNERS } from './keyboard';
 import { useRefreshControl } from './useRefreshControl';
 
 const idOf = (item) => item.id;
@@ -29,7 +30,7 @@ export function List({ header, footer, empty, onRefresh, loadingMore, joined, ..
       }
       refreshControl={refreshControl}
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
+      {...KEYBOARD_MANNERS}
       contentContainerStyle={{
         paddingHorizontal: space.gutter,
         paddingTop: space.md,

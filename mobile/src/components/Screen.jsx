@@ -28,8 +28,14 @@ export function Screen({
   // A tab bar has already made room for the home bar.
   const homeBar = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const belowBody = footer ? 0 : homeBar;
+  // The room that a footer leaves for the home bar goes under the keyboard.
+  const underKeyboard = homeBar - belowBody;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, style]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-underKeyboard}
+      style={[styles.screen, style]}
+    >
       {title ? <ScreenHeader title={title} back={back} action={action} /> : null}
       {banner ? <View style={title ? null : { paddingTop: insets.top }}>{banner}</View> : null}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}

@@ -1,23 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast';
 import { useConfirm } from '@/components/useConfirm';
+import { pressBack } from '../support/system';
 import { renderInFrame } from './renderInFrame';
 
 const button = (name) => screen.queryByRole('button', { name });
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
-const backListeners = [];
-jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-  backListeners.push(listener);
-  return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
-});
-const pressBack = () => act(async () => backListeners.at(-1)());
 
 function Orders({ onAnswer }) {
   const [open, setOpen] = useState(false);
@@ -71,7 +64,7 @@ test('the back button closes the dialog with no choice, and then the sheet', asy
   expect(button('Reject')).toBeOnTheScreen();
   await pressBack();
   expect(button('Reject')).not.toBeOnTheScreen();
-  expect(backListeners).toEqual([]);
+  expect(await pressBack()).toBe(false);
 });
 
 test("a toast's action can be taken once", () => {
