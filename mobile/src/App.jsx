@@ -5,6 +5,8 @@ import { OfflineBanner } from '@/components/connected/OfflineBanner';
 import { ScreenBannerContext } from '@/components/Screen';
 import { useUser } from '@/hooks/useUser';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { keepIfInvite } from '@/services/invites';
+import { readLaunchLink } from '@/services/launchLink';
 import { runInForeground } from '@/store/runInForeground';
 
 function FramedNavigation({ ready }) {
@@ -23,6 +25,8 @@ export function App({ state }) {
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
+    // Before navigation starts, since that rewrites a browser's address.
+    keepIfInvite(readLaunchLink());
     const running = state.ready.then(() => {
       const stop = runInForeground(state);
       setReady(true);

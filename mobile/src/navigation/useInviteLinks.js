@@ -1,16 +1,8 @@
 import * as Linking from 'expo-linking';
 import { useEffect, useEffectEvent } from 'react';
 import { showToast } from '@/components/toast';
-import { invitedBy, keepInvite, takeInvite } from '@/services/invites';
-import { launchLink } from '@/services/launchLink';
+import { keepIfInvite, takeInvite } from '@/services/invites';
 import { pathTo } from './routes';
-
-async function keepIfInvite(link) {
-  const distributorUid = invitedBy(link);
-  if (distributorUid) await keepInvite(distributorUid);
-}
-
-const launchLinkKept = launchLink.then(keepIfInvite);
 
 /** Keeps an opened invite link through sign-up and Role setup, then shows its distributor. */
 export function useInviteLinks(navigation, role) {
@@ -22,10 +14,11 @@ export function useInviteLinks(navigation, role) {
   });
 
   useEffect(() => {
-    launchLinkKept.then(() => openKeptInvite());
-    const links = Linking.addEventListener('url', ({ url }) =>
-      keepIfInvite(url).then(() => openKeptInvite()),
-    );
+    openKeptInvite();
+    const links = Linking.addEventListener('url', ({ url }) => {
+      keepIfInvite(url);
+      openKeptInvite();
+    });
     return () => links.remove();
   }, []);
 }

@@ -1,32 +1,35 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { useUser } from '@/hooks/useUser';
 import { askToAlert } from '@/services/alertPermission';
 import { createPushGateway } from '@/services/push/pushGateway';
 import { callServer } from '@/store/callServer';
 import { selectIsOnline } from '@/store/link';
+import { selectUid } from '@/store/session/slice';
 import { useOpenTarget } from './useOpen';
 
 /** Has this phone receive the signed-in account's pushes, and opens what a tapped one is about. */
 export function usePushes() {
   const dispatch = useDispatch();
+  const store = useStore();
   const user = useUser();
   const online = useSelector(selectIsOnline);
   const openTarget = useOpenTarget();
   const [gateway] = useState(() => createPushGateway((call) => dispatch(callServer(call))));
+  const ownUid = user?.uid;
   const wanted = user?.notificationsOn;
 
-  const open = useEffectEvent(({ uid, target }) => uid === user?.uid && target && openTarget(target));
+  const open = useEffectEvent(({ uid, target }) => uid === ownUid && target && openTarget(target));
 
   useEffect(() => {
     askToAlert();
     const stopOpening = gateway.onOpen((push) => open(push));
     return () => {
       stopOpening();
-      // The next person to hold this phone must not read this account's pushes.
-      gateway.clear();
+      // The next person to hold this phone must not read this account's pushes. Leaving the app keeps them.
+      if (selectUid(store.getState()) !== ownUid) gateway.clear();
     };
-  }, [gateway]);
+  }, [gateway, ownUid, store]);
 
   // Done again on each return of the signal, since an earlier try may have been lost.
   useEffect(() => {

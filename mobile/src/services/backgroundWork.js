@@ -12,10 +12,16 @@ export function defineBackgroundWork(work) {
   });
 }
 
-/** Asks the system to run that work from time to time, or to stop. */
-export function wantBackgroundWork(wanted) {
-  const change = wanted
+const change = (wanted) =>
+  wanted
     ? BackgroundTask.registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MINUTES })
     : BackgroundTask.unregisterTaskAsync(TASK);
-  return change.catch(console.warn);
+
+let lastChange = Promise.resolve();
+
+/** Asks the system to run that work from time to time, or to stop. */
+export function wantBackgroundWork(wanted) {
+  // In turn: each first looks whether the task is registered, so one that overtook another would do nothing.
+  lastChange = lastChange.then(() => change(wanted)).catch(console.warn);
+  return lastChange;
 }

@@ -2,7 +2,7 @@ import { exchangeCodeAsync } from 'expo-auth-session';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { GOOGLE, promptGoogle } from './googleRequest';
-import { TIMEOUT_MS } from './http';
+import { withinTimeLimit } from './timeLimit';
 
 export const googleClientId = () =>
   Platform.OS === 'ios'
@@ -18,10 +18,5 @@ export async function askGoogleForIdToken() {
   if (!answer) return null;
 
   const proof = { code: answer.params.code, extraParams: { code_verifier: answer.request.codeVerifier } };
-  let timer;
-  const tooSlow = new Promise(
-    (_, reject) => (timer = setTimeout(reject, TIMEOUT_MS, new Error('Google is slow'))),
-  );
-  const exchange = exchangeCodeAsync({ ...client, ...proof }, GOOGLE);
-  return (await Promise.race([exchange, tooSlow]).finally(() => clearTimeout(timer))).idToken;
+  return (await withinTimeLimit(() => exchangeCodeAsync({ ...client, ...proof }, GOOGLE))).idToken;
 }

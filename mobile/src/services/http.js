@@ -1,6 +1,5 @@
 import { serverAddress } from './serverAddress';
-
-export const TIMEOUT_MS = 10_000;
+import { withinTimeLimit } from './timeLimit';
 
 const UNREACHABLE = {
   code: 'unreachable',
@@ -14,36 +13,32 @@ function addressOf(path, params = {}) {
   return `${serverAddress()}${path}${query && `?${query}`}`;
 }
 
+async function exchange({ method = 'GET', path, params, body, token, idempotencyKey }, signal) {
+  const response = await fetch(addressOf(path, params), {
+    method,
+    signal,
+    body: JSON.stringify(body),
+    headers: {
+      // Left unsaid, iOS may call a write a form, which the server refuses.
+      ...(method !== 'GET' && { 'Content-Type': 'application/json' }),
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+    },
+  });
+  // A proxy's error page or a Wi-Fi sign-in page is no answer from our server.
+  const serverTime = response.headers.get('X-Server-Time');
+  if (!serverTime) return { error: UNREACHABLE };
+
+  const clockOffset = Number(serverTime) - Date.now();
+  const { ok, status } = response;
+  const answer = status === 204 ? null : await response.json();
+  if (ok) return { clockOffset, data: answer };
+  return { clockOffset, error: { ...answer.error, status, temporary: status >= 500 || status === 429 } };
+}
+
 /**
  * One call to the API. Resolves to `{ data }` or `{ error: { code, message, temporary, ... } }`,
  * with `clockOffset` (the server's clock less ours) whenever the server itself answered.
  */
-export async function request({ method = 'GET', path, params, body, token, idempotencyKey }) {
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-  try {
-    const response = await fetch(addressOf(path, params), {
-      method,
-      signal: timeout.signal,
-      body: JSON.stringify(body),
-      headers: {
-        ...(body && { 'Content-Type': 'application/json' }),
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
-      },
-    });
-    // A proxy's error page or a Wi-Fi sign-in page is no answer from our server.
-    const serverTime = response.headers.get('X-Server-Time');
-    if (!serverTime) return { error: UNREACHABLE };
-
-    const clockOffset = Number(serverTime) - Date.now();
-    const { ok, status } = response;
-    const answer = status === 204 ? null : await response.json();
-    if (ok) return { clockOffset, data: answer };
-    return { clockOffset, error: { ...answer.error, status, temporary: status >= 500 || status === 429 } };
-  } catch {
-    return { error: UNREACHABLE };
-  } finally {
-    clearTimeout(timer);
-  }
-}
+export const request = (call) =>
+  withinTimeLimit((signal) => exchange(call, signal)).catch(() => ({ error: UNREACHABLE }));

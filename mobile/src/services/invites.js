@@ -9,10 +9,17 @@ export const inviteLink = (distributorUid) => `${serverAddress()}/app/invite/${d
 /** The distributor's uid in an invite link, or null for any other text. */
 export const invitedBy = (link) => INVITE_PATH.exec(link ?? '')?.[1] ?? null;
 
-// On disk, because a phone may close the app while its owner reads the SMS code.
-export const keepInvite = (distributorUid) => AsyncStorage.setItem(KEY, distributorUid);
+let keeping = Promise.resolve();
 
-export const keptInvite = () => AsyncStorage.getItem(KEY);
+/** Takes a link, or a promise of one. On disk, because a phone may close the app while its owner reads the SMS code. */
+export function keepIfInvite(link) {
+  keeping = Promise.resolve(link)
+    .then(invitedBy)
+    .then((distributorUid) => distributorUid && AsyncStorage.setItem(KEY, distributorUid))
+    .catch(console.warn);
+}
+
+export const keptInvite = () => keeping.then(() => AsyncStorage.getItem(KEY));
 
 export async function takeInvite() {
   const distributorUid = await keptInvite();

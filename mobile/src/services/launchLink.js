@@ -1,4 +1,19 @@
 import { getInitialURL } from 'expo-linking';
 
-/** The link that opened the app. Read as the bundle loads, before navigation rewrites the browser's address. */
-export const launchLink = getInitialURL();
+let unread;
+
+/**
+ * Resolves to the link that opened the app. It is read each time the app is shown, not as the bundle loads:
+ * Android keeps the bundle running after Back, or starts it for background work, and then sends no link event.
+ */
+export function readLaunchLink() {
+  unread = getInitialURL();
+  return unread;
+}
+
+/** The same link, for the first caller only. */
+export async function takeLaunchLink() {
+  const link = unread;
+  unread = undefined;
+  return link;
+}

@@ -1,7 +1,5 @@
 import * as Linking from 'expo-linking';
-import { launchLink } from '../launchLink';
-
-let unreadLaunchLink = launchLink;
+import { takeLaunchLink } from '../launchLink';
 
 /** Calls back with `{ uid, target }` for each `app/open?uid=&type=&id=` link, the one that launched the app too. */
 export function onPushLink(handler) {
@@ -11,8 +9,7 @@ export function onPushLink(handler) {
     handler({ uid, target: { type, id } });
   }
 
-  unreadLaunchLink?.then(read);
-  unreadLaunchLink = null;
+  takeLaunchLink().then(read);
   const links = Linking.addEventListener('url', ({ url }) => read(url));
   return () => links.remove();
 }

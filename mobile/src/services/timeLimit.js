@@ -1,0 +1,17 @@
+const TIME_LIMIT_MS = 10_000;
+
+/**
+ * Runs `work(signal)` for ten seconds at most. It then rejects without waiting for the work to notice:
+ * a phone's fetch stops heeding its signal once the reply is in, and one stuck call would hold up the queue.
+ */
+export function withinTimeLimit(work) {
+  const limit = new AbortController();
+  let timer;
+  const tooSlow = new Promise((_, reject) => {
+    timer = setTimeout(() => {
+      reject(new Error('No answer in time'));
+      limit.abort();
+    }, TIME_LIMIT_MS);
+  });
+  return Promise.race([work(limit.signal), tooSlow]).finally(() => clearTimeout(timer));
+}
