@@ -6,6 +6,15 @@ for (const [name, value] of Object.entries(globalThis.nodeNetworking)) {
 
 jest.mock('expo/fetch', () => ({ fetch: (...call) => globalThis.fetch(...call) }));
 
+// A build carries app.json as its manifest.
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ExecutionEnvironment: { Bare: 'bare', Standalone: 'standalone', StoreClient: 'storeClient' },
+  default: { executionEnvironment: 'bare', expoConfig: require('../../app.json').expo },
+}));
+
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
+
 jest.mock('react-native-get-random-values', () => ({}));
 
 jest.mock('@react-native-async-storage/async-storage', () =>

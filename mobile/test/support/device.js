@@ -30,6 +30,16 @@ export async function launchStore(person) {
   return app;
 }
 
+/** Ends every launched app, and leaves the phone with nothing stored. */
+export async function closeApps() {
+  for (const app of launched) {
+    app.kill();
+    await app.persistor.flush();
+  }
+  jest.requireMock('expo-secure-store').clearSecrets();
+  await AsyncStorage.clear();
+}
+
 /** Gives a test file a real `server` behind a `proxy`, and each test a phone with nothing stored. */
 export function withRealServer() {
   const network = {};
@@ -39,14 +49,9 @@ export function withRealServer() {
     process.env.EXPO_PUBLIC_API_URL = network.proxy.url;
   });
   afterEach(async () => {
-    for (const app of launched) {
-      app.kill();
-      await app.persistor.flush();
-    }
+    await closeApps();
     network.proxy.faultFor = () => 'none';
     setConnected(true);
-    jest.requireMock('expo-secure-store').clearSecrets();
-    await AsyncStorage.clear();
   });
   afterAll(async () => {
     network.proxy.stop();

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+import { linkingFor } from '@/navigation/linking';
+import { ok } from '../../../server/test/support/client';
+import { withRealServer } from '../support/device';
+import { control, expectNoStrayText, renderApp, tap, type } from '../support/renderApp';
+import { openLink, pressBack } from '../support/system';
+import { startTrade } from '../support/trade';
+
+const network = withRealServer();
+
+// What each screen shows once its data has come.
+const COMMON = {
+  OrderDetail: 'Timeline',
+  BusinessDetails: 'Business name',
+  ChangePassword: 'New password',
+  VerifyPhone: 'Send code',
+  Profile: 'Sign out',
+  History: /10 Toned milk/,
+};
+
+const SHOWN = {
+  retailer: {
+    ...COMMON,
+    Orders: 'New order',
+    OrderForm: 'Full cream',
+    DistributorList: 'Accepted',
+    Distributor: 'Curd 400 g',
+    StandingOrder: 'Next 14 days',
+    StandingOrderForm: 'Full cream',
+  },
+  distributor: {
+    ...COMMON,
+    Dashboard: 'Total orders',
+    Orders: 'Asha Stores',
+    RetailerList: 'Asha Stores',
+    Retailer: 'Disconnect',
+    Invite: 'Share link',
+    Items: 'Full cream',
+    ItemForm: 'Save item',
+    OrderingHours: 'Closed dates',
+  },
+};
+
+const pathsIn = ({ screens }) =>
+  Object.entries(screens).flatMap(([name, path]) => (path.screens ? pathsIn(path) : [[name, path]]));
+
+async function tradeWithOrders() {
+  const trade = await startTrade(network.server.url);
+  const { body } = trade.draft(
+    { toned: 10 },
+    { daysAhead: 0, slot: 'evening', repeat: { weekdays: [1, 4] } },
+  ).request;
+  const order = await ok(trade.shop.post('/orders', body));
+  const [standingOrder] = (await ok(trade.shop.get('/standing-orders'))).data;
+  const ids = {
+    orderId: order.id,
+    standingOrderId: standingOrder.id,
+    distributorUid: trade.dairy.uid,
+    connectionId: trade.connection.id,
+  };
+  return { retailer: trade.shop, distributor: trade.dairy, ids };
+}
+
+describe.each(Object.keys(SHOWN))("a %s's", (role) => {
+  let trade;
+  beforeAll(async () => void (trade = await tradeWithOrders()));
+
+  test.each(pathsIn(linkingFor(role).config))('%s opens by its link', async (name, path) => {
+    await renderApp(trade[role]);
+    await control('Profile', 'tab');
+    await openLink(`milkorders://app/${path.replace(/:(\w+)/, (_, param) => trade.ids[param])}`);
+    expect(await screen.findAllByText(SHOWN[role][name])).not.toEqual([]);
+    expectNoStrayText();
+  });
+});
+
+test('the back button asks before typing is lost, and leaves the app only from its first tab', async () => {
+  const { dairy } = await startTrade(network.server.url);
+  await renderApp(dairy);
+  await tap('Items', 'tab');
+  await tap('Add item');
+  await type('Name', 'Paneer');
+  await pressBack();
+  await screen.findByText('Leave without saving?');
+  await pressBack();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Paneer');
+
+  await pressBack();
+  await tap('Discard changes');
+  await control('Add item');
+  expect(await pressBack()).toBe(true);
+  expect(await control('Dashboard', 'tab')).toBeSelected();
+  expect(await pressBack()).toBe(false);
+});

@@ -1,0 +1,30 @@
+import * as BackgroundTask from 'expo-background-task';
+import { wantBackgroundWork } from '@/services/backgroundWork';
+import { request } from '@/services/http';
+import { expo as manifest } from '../../app.json';
+
+afterEach(() => jest.useRealTimers());
+
+test('a call ends after ten seconds, even if the phone never answers its abort', async () => {
+  jest.useFakeTimers();
+  globalThis.fetch = jest.fn(() => new Promise(() => {}));
+  const answer = request({ path: '/health' });
+  jest.advanceTimersByTime(10_000);
+  expect(await answer).toMatchObject({ error: { code: 'unreachable', temporary: true } });
+  expect(fetch.mock.lastCall[1].signal.aborted).toBe(true);
+});
+
+test('the background task ends up as it was last wanted', async () => {
+  let registered = true;
+  BackgroundTask.registerTaskAsync.mockImplementation(async () => void (registered = true));
+  BackgroundTask.unregisterTaskAsync.mockImplementation(async () => {
+    await new Promise(setImmediate);
+    registered = false;
+  });
+  await Promise.all([wantBackgroundWork(false), wantBackgroundWork(true)]);
+  expect(registered).toBe(true);
+});
+
+test("Android takes links under its package's name, to which Google sends its answer", () => {
+  expect(manifest.android.scheme).toBe(manifest.android.package);
+});
