@@ -5,6 +5,7 @@ import { MINUTE_MS, dateAfter } from './dates.js';
 import { isCountedOrder } from './order-status.js';
 import { isToBeOrdered, isWithdrawn, repetitionOn } from './schedule.js';
 import { SLOTS, dayOf, isSlotOpen } from './slots.js';
+import { compareText } from './sorting.js';
 import { repriced } from './usual-lines.js';
 import { lastOrder, usualSlots } from './usual.js';
 
@@ -79,7 +80,7 @@ export function likelySupply(supplies) {
       .reduce((last, { deliveryDate }) => (deliveryDate > last ? deliveryDate : last), '');
   return supplies
     .filter((supply) => supply.connected)
-    .sort((a, b) => isDue(b) - isDue(a) || lastDate(b).localeCompare(lastDate(a)))[0];
+    .sort((a, b) => isDue(b) - isDue(a) || compareText(lastDate(b), lastDate(a)))[0];
 }
 
 /** The usual orders of the next days that are not placed yet, each with the instant `at` to remind of it. */

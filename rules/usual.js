@@ -1,12 +1,13 @@
 // What a shop usually orders from one distributor, read from its orders with them.
 import { isCountedOrder } from './order-status.js';
 import { SLOTS } from './slots.js';
+import { compareText } from './sorting.js';
 
 const DAYS_OF_HABIT = 10;
 const USUAL_SHARE = 1 / 3;
 const FAR_ABOVE = { timesUsual: 3, unitsOverUsual: 10, timesMost: 1.5 };
 
-const latestFirst = (a, b) => b.deliveryDate.localeCompare(a.deliveryDate) || a.slot.localeCompare(b.slot);
+const latestFirst = (a, b) => compareText(b.deliveryDate, a.deliveryDate) || compareText(a.slot, b.slot);
 
 /** The orders that stood on the last few days with any, latest first. */
 function habitOf(orders) {

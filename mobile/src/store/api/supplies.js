@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { indexItems } from '@rules/order-lines';
 import { calendarAt } from '@rules/slots';
+import { compareNames } from '@rules/sorting';
 import { ordersChanged, selectAnswer } from '../cache/slice';
 import { callServer } from '../callServer';
 import { selectServerMinute } from '../clock';
@@ -60,7 +61,7 @@ const selectSupplies = createSelector(
     }
     return [...parties.values()]
       .map((party) => supplyOf(party, answer, queue, now))
-      .sort((a, b) => a.name.localeCompare(b.name));
+      .sort((a, b) => compareNames(a.name, b.name));
   },
 );
 

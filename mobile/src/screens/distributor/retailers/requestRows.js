@@ -1,8 +1,9 @@
 import { mayMoveConnection } from '@rules/connection-status';
+import { compareText } from '@rules/sorting';
 
 export const REJECTED_HEADING = { id: 'rejected-heading' };
 
-const oldestFirst = (a, b) => a.requestedAt.localeCompare(b.requestedAt) || (a.id < b.id ? -1 : 1);
+const oldestFirst = (a, b) => compareText(a.requestedAt, b.requestedAt) || compareText(a.id, b.id);
 
 /**
  * The Requests list: those that wait, oldest first, then the rejections that can still be undone.

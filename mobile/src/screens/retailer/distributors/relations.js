@@ -1,3 +1,5 @@
+import { compareNames } from '@rules/sorting';
+
 // A relation is all that a shop has with one distributor: `{ distributor, connection, entry }`,
 // where `entry` is a request still in the queue. Either of the last two may be missing.
 
@@ -36,7 +38,7 @@ export function relationsOf(connections, queue) {
   }
   const place = (relation) => LIST_ORDER.indexOf(statusOf(relation));
   return [...byUid.values()].sort(
-    (a, b) => place(a) - place(b) || a.distributor.businessName.localeCompare(b.distributor.businessName),
+    (a, b) => place(a) - place(b) || compareNames(a.distributor.businessName, b.distributor.businessName),
   );
 }
 

@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Select } from '@/components/Select';
+import { compareNames } from '@rules/sorting';
 
 /** The distributor that the order goes to. It is a picker when `supplies` holds another to go to. */
 export function DistributorChoice({ supply, supplies, subtitle, onChange }) {
@@ -20,7 +21,7 @@ export function DistributorChoice({ supply, supplies, subtitle, onChange }) {
   );
   if (others.length === 0) return face;
 
-  const choices = [supply, ...others].sort((a, b) => a.name.localeCompare(b.name));
+  const choices = [supply, ...others].sort((a, b) => compareNames(a.name, b.name));
   return (
     <Select
       label="Distributor"

@@ -3,10 +3,11 @@ import { dateAfter } from '@rules/dates';
 import { isCountedOrder } from '@rules/order-status';
 import { isWithdrawn } from '@rules/schedule';
 import { SLOTS } from '@rules/slots';
+import { compareText } from '@rules/sorting';
 import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
 
 const inDeliveryOrder = (a, b) =>
-  a.deliveryDate.localeCompare(b.deliveryDate) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
+  compareText(a.deliveryDate, b.deliveryDate) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
 
 /** An order speaks for itself, unless it is smaller than its standing order. */
 const needsRow = ({ order, dropped }) => !order || dropped.length > 0;
