@@ -5,7 +5,11 @@ import { space } from '@/constants/theme';
 import { useAccent } from './Accent';
 import { FootClearanceContext } from './footClearance';
 import { KEYBOARD_MANNERS } from './keyboard';
+import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
+
+// Left to follow its first row, a list scrolls its search box away, and hides a new row that comes above.
+const STAY_PUT = { disabled: true };
 
 const idOf = (item) => item.id;
 const Gap = () => <View style={styles.gap} />;
@@ -17,6 +21,7 @@ export function List({ header, footer, empty, onRefresh, loadingMore, joined, ..
   return (
     <FlashList
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={joined ? undefined : Gap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={empty ? <View>{empty}</View> : null}
@@ -29,6 +34,7 @@ export function List({ header, footer, empty, onRefresh, loadingMore, joined, ..
         ) : null
       }
       refreshControl={refreshControl}
+      maintainVisibleContentPosition={STAY_PUT}
       onEndReachedThreshold={1}
       {...KEYBOARD_MANNERS}
       contentContainerStyle={{

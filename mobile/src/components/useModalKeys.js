@@ -1,16 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { useBackButton } from './useBackButton';
 
-/** Android's back button closes the layer. The newest listener is asked first, so the top one goes. */
+/** Android's back button closes the top layer. */
 export function useModalKeys(onClose) {
-  const close = useEffectEvent(() => onClose());
-  useEffect(() => {
-    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => listener.remove();
-  }, []);
+  useBackButton(true, onClose);
 
   // A keyboard left open by the screen below would cover the layer.
   useEffect(() => Keyboard.dismiss(), []);

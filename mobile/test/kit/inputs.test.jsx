@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { CodeBoxes } from '@/components/CodeBoxes';
 import { DatePicker } from '@/components/DatePicker';
+import { Select } from '@/components/Select';
 import { Stepper } from '@/components/Stepper';
 import { TimePicker } from '@/components/TimePicker';
 import { renderInFrame } from './renderInFrame';
@@ -96,6 +97,27 @@ describe('CodeBoxes', () => {
     fireEvent.changeText(screen.getByLabelText('Code'), text);
     expect(onComplete).not.toHaveBeenCalled();
   });
+});
+
+test('a focused input stops selecting its text, which Android would do again while it is typed', () => {
+  renderInFrame(<Stepper name="Milk" value={12} onChange={() => {}} />);
+  const input = screen.getByLabelText('Quantity of Milk');
+  expect(input).toHaveProp('selectTextOnFocus', true);
+  fireEvent(input, 'focus');
+  expect(input).toHaveProp('selectTextOnFocus', false);
+});
+
+test("an option is chosen from the platform's own list", () => {
+  const onChange = jest.fn();
+  const options = ['L', 'crate', 'kg'].map((value) => ({ value, label: value }));
+  renderInFrame(<Select label="Unit" options={options} value="L" onChange={onChange} />);
+  const onIos = Platform.OS === 'ios';
+  if (onIos) fireEvent.press(button('Unit'));
+  const [control] = screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string' && /Picker/.test(type));
+  if (onIos) act(() => control.props.onChange({ nativeEvent: { newValue: 'kg', newIndex: 2 } }));
+  else act(() => control.props.onSelect({ nativeEvent: { position: 2 } }));
+  if (onIos) fireEvent.press(button('Done'));
+  expect(onChange.mock.calls).toEqual([['kg']]);
 });
 
 describe('date and time pickers', () => {

@@ -10,8 +10,6 @@ const MOST_WITHOUT_SEARCH = 8;
 // A long catalogue starts folded, so that what follows the list stays within reach.
 const SHOWN_WHEN_FOLDED = 20;
 const NONE = [];
-// Left on, the list would scroll the search box away to follow a row that the search has moved.
-const STAY_PUT = { disabled: true };
 
 const idsOf = (lines) => lines.map((line) => line.itemId);
 const byItem = (lines) => new Map(lines.map((line) => [line.itemId, line]));
@@ -85,7 +83,6 @@ export function QuantityList({
       <List
         joined
         data={shown}
-        maintainVisibleContentPosition={STAY_PUT}
         renderItem={({ item, index }) => (
           <ItemRow
             item={item}
