@@ -53,7 +53,11 @@ function poolFor(connectionString, log, options) {
 
   async function query(client, text, values) {
     try {
-      return await client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
+      const name = values.length > 0 ? nameOf(text) : undefined;
+      const { command, rowCount, rows = [] } = await client.query({ text, values, name });
+      // pg's query lingers until a full garbage collection, and would keep its values and rows that long.
+      values.length = 0;
+      return { command, rowCount, rows: rows.splice(0) };
     } catch (error) {
       if (error instanceof pg.DatabaseError && !PASSING_FAULTS.test(error.code)) throw error;
       // Ending it rolls back whatever it was doing, and keeps it out of the pool.
