@@ -7,7 +7,7 @@ import { orderEditEntry } from '@/store/queue/entries';
 import { sendQueue } from '@/store/queue/sender';
 import { selectQueue } from '@/store/queue/slice';
 import { runInBackground } from '@/store/runInBackground';
-import { signOut } from '@/store/session/actions';
+import { signOut, updateUser } from '@/store/session/actions';
 import { clientFor, ok, refused } from '../../../server/test/support/client';
 import { PASSWORD } from '../../../server/test/support/people';
 import { launchStore, withRealServer } from '../support/device';
@@ -217,4 +217,31 @@ test('an entry stored in format 1 is sent, past one that cannot be read', async 
   await app.dispatch(sendQueue());
   expect(await quantitiesOnServer()).toEqual([[7]]);
   expect(queue()).toEqual([]);
+});
+
+test('a profile change that arrives as an order is stored does not hide that order', async () => {
+  loseSignal();
+  const listKeys = AsyncStorage.getAllKeys.getMockImplementation();
+  let placing;
+  const placeOnce = () => (placing ??= place({ toned: 10 }));
+  AsyncStorage.getAllKeys.mockImplementation(() => listKeys().finally(placeOnce));
+  await app.dispatch(updateUser({ ...app.getState().session.user, area: 'Baner' }));
+  await placeOnce();
+  AsyncStorage.getAllKeys.mockImplementation(listKeys);
+  await regainSignal();
+  expect(await quantitiesOnServer()).toEqual([[10]]);
+});
+
+test('a profile change that arrives during signing out does not sign back in', async () => {
+  const { user } = app.getState().session;
+  const leaving = app.dispatch(signOut());
+  // One change at each step of the way out.
+  for (let step = 0; app.getState().session.token; step += 1) {
+    app.dispatch(updateUser({ ...user, area: `Lane ${step}` }));
+    await Promise.resolve();
+    if (step === 50) break;
+  }
+  await leaving;
+  expect(app.getState().session.token).toBeNull();
+  expect((await launchStore()).getState().session.token).toBeNull();
 });

@@ -58,3 +58,21 @@ test('the newest answers that fit are stored, measured in bytes', () => {
   };
   expect(Object.keys(answersWithinBudget(answers))).toEqual(['small', 'new']);
 });
+
+test('looking through many orders never pushes out the lists that screens are showing', () => {
+  const fetched = (endpointName, arg, payload) => ({
+    type: 'api/executeQuery/fulfilled',
+    meta: about(endpointName, arg),
+    payload,
+  });
+  const ids = Array.from({ length: 200 }, (_, number) => `id${number}`);
+  const state = after(
+    fetchedDay([order('a', 1)]),
+    ...ids.map((id) => fetched('items', id, [])),
+    ...ids.map((id) => fetched('order', id, order(id, 1))),
+  );
+  expect(dayIn(state)).toEqual([order('a', 1)]);
+  expect(selectAnswer(state, 'items', 'id0')).toEqual([]);
+  expect(selectAnswer(state, 'order', 'id0')).toBeUndefined();
+  expect(selectAnswer(state, 'order', 'id199')).toBeDefined();
+});

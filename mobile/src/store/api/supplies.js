@@ -23,7 +23,10 @@ function supplyOf(party, answer, queue, now) {
   const connected = party.status === 'accepted';
   const [calendar, items, recent] = ['calendar', 'items', 'recentOrders'].map((name) => answer(name, uid));
   const [upcoming, standingOrders] = [answer('upcomingOrders'), answer('standingOrders')];
-  const orders = [...(recent ?? NONE), ...(upcoming ?? NONE).filter(isTheirs)];
+  // Both lists may hold an order, and its newest version counts.
+  const orders = [...(recent ?? NONE), ...(upcoming ?? NONE).filter(isTheirs)].sort(
+    (a, b) => a.version - b.version,
+  );
   const entries = queue.filter((entry) => entry.order && isTheirs(entry.order));
   return {
     uid,

@@ -6,7 +6,7 @@ import { settle } from './delivery';
 import { isUnsent } from './entries';
 import { attemptEnded, sendQueue } from './sender';
 import { selectEntry, selectQueue } from './slice';
-import { dropEntry, storeEntry, withEntry } from './stored';
+import { dropEntry, isStillStored, storeEntry, withEntry } from './stored';
 
 // Long enough for a fair signal to answer, short enough never to hold a hurried shopkeeper.
 const PATIENCE_MS = 2000;
@@ -26,8 +26,8 @@ const takeBack = (known, change) => (dispatch) =>
     withEntry(known, async (entry) => {
       if (!entry || (isUnsent(known) && !isUnsent(entry))) return { state: 'overtaken' };
       const outcome = entry.doubtful ? await dispatch(settle(entry)) : null;
-      if (!outcome) return change(entry);
-      return outcome.state === 'sent' ? { state: 'overtaken' } : { state: 'failed', error: NOT_SETTLED };
+      if (!outcome && (await isStillStored(entry))) return change(entry);
+      return outcome?.state === 'sent' ? { state: 'overtaken' } : { state: 'failed', error: NOT_SETTLED };
     }),
   );
 

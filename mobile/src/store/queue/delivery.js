@@ -6,7 +6,7 @@ import { connectionChanged, ordersChanged } from '../cache/slice';
 import { callServer } from '../callServer';
 import { selectUid } from '../session/slice';
 import { withoutItems } from './entries';
-import { dropEntry, storeEntry } from './stored';
+import { dropEntry, isStillStored, storeEntry } from './stored';
 
 const callAsOwner = (entry, call) => (dispatch, getState) =>
   selectUid(getState()) === entry.uid
@@ -17,10 +17,14 @@ const finish = (entry, result) => async (dispatch) => {
   dispatch(entry.order ? ordersChanged([result]) : connectionChanged(result));
   dispatch(api.util.invalidateTags(entry.order ? ['OrderViews', 'StandingOrders'] : ['Connections']));
 
-  const surprising = entry.order && (result.total !== entry.order.total || entry.dropped.length > 0);
+  // An earlier, fuller form of the entry may be the one that arrived.
+  const dropped = entry.dropped.filter(({ itemId }) => !result.lines.some((line) => line.itemId === itemId));
+  const surprising = entry.order && (result.total !== entry.order.total || dropped.length > 0);
   const accepted = { id: result.id, total: result.total };
   await dispatch(
-    surprising ? storeEntry({ ...entry, state: 'changed', doubtful: false, accepted }) : dropEntry(entry),
+    surprising
+      ? storeEntry({ ...entry, state: 'changed', doubtful: false, dropped, accepted })
+      : dropEntry(entry),
   );
   return { state: 'sent', result };
 };
@@ -38,6 +42,7 @@ export const settle = (entry) => async (dispatch) => {
   return error ? { state: 'waiting', error } : dispatch(finish(entry, data));
 };
 
+/** Resolves to null if another tab has taken the entry back meanwhile. */
 export const deliver = (entry) => async (dispatch) => {
   await dispatch(storeEntry({ ...entry, doubtful: true }));
   const { data, error } = await dispatch(callAsOwner(entry, { ...entry.request, idempotencyKey: entry.key }));
@@ -46,10 +51,12 @@ export const deliver = (entry) => async (dispatch) => {
   const overDailyLimit = entry.kind === 'request' && error.status === 429;
   if (error.temporary && !overDailyLimit) return { state: 'waiting', error };
 
-  // The key is spent: by an earlier form of this entry, or by a settling whose answer was lost.
-  if (error.code === 'key_reused') {
-    return (await dispatch(settle(entry))) ?? dispatch(deliver({ ...entry, key: newKey(), doubtful: false }));
-  }
+  // The key is spent: by an earlier form of this entry, or by a settling, here or in another tab.
+  const isKeySpent = error.code === 'key_reused';
+  const settled = isKeySpent && (await dispatch(settle(entry)));
+  if (settled) return settled;
+  if (!(await isStillStored(entry))) return null;
+  if (isKeySpent) return dispatch(deliver({ ...entry, key: newKey(), doubtful: false }));
 
   // The rest goes under the same key, so at most one of the two forms can ever succeed.
   const rest = error.code === 'item_unavailable' && withoutItems(entry, error.itemIds);

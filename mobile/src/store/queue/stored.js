@@ -24,6 +24,9 @@ export const dropEntry = (entry) => async (dispatch) => {
   dispatch(showTo(entry.uid, entryRemoved(entry.id)));
 };
 
+/** False once another browser tab has discarded, changed or re-keyed the entry. */
+export const isStillStored = async ({ uid, id, key }) => (await readEntry(uid, id))?.key === key;
+
 /**
  * Runs `work` on an entry as it is on disk (null if it is gone), after any earlier work on it:
  * an entry is never changed or discarded while it is being sent.

@@ -24,17 +24,17 @@ export const openSession =
   };
 
 export const updateUser = (user) => async (dispatch, getState) => {
-  const session = selectSession(getState());
-  if (session.token && JSON.stringify(user) !== JSON.stringify(session.user)) {
-    await dispatch(openSession({ token: session.token, user }));
-  }
+  const { token, user: known } = selectSession(getState());
+  if (!token || JSON.stringify(user) === JSON.stringify(known)) return;
+  // Nothing is awaited first, or this could undo a sign-out.
+  dispatch(sessionOpened({ token, user }));
+  await writeSecret(SESSION_SECRET, { token, user });
 };
 
 /** Forgets the account on this device: its session, queue, cache and drafts. */
 const forgetAccount = (user) => async (dispatch) => {
   dispatch(sessionClosed('left'));
-  await removeSecret(SESSION_SECRET);
-  if (user) await removeEntries(user.uid);
+  await Promise.all([user && removeEntries(user.uid), removeSecret(SESSION_SECRET)]);
 };
 
 /** Resolves to the error, if it failed. */
