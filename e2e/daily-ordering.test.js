@@ -170,7 +170,7 @@ inBrowser('Daily ordering', (server) => {
     const phone = await server.openPhone(shop, { path: `order-form?editOrderId=${id}` });
     await phone.tap('More Toned milk');
     await ok(shop.put(`/orders/${id}`, { version: 1, lines: [{ itemId: toned.id, quantity: 15 }] }));
-    await phone.waitForText(/ordered 15/);
+    await phone.waitForText(/ordered\s15/);
     await phone.tap('Save changes');
     assert.deepEqual(await rowsOfDialog(phone), ['Item | Ordered | Yours', 'Toned milk | 15 L | 11 L']);
     await phone.tap('Go back');

@@ -42,11 +42,16 @@ export function priceLines(wanted, itemsById) {
 export const requestedLines = (lines) =>
   lines.map(({ itemId, quantity, unit }) => ({ itemId, quantity, unit }));
 
-/** "10 Toned milk, 24 Full cream, +1" */
-export function linesSummary(lines, mostNamed = lines.length) {
-  const named = lines.slice(0, mostNamed).map((line) => `${line.quantity} ${line.name}`);
+function listLines(lines, gap, mostNamed = lines.length) {
+  const named = lines.slice(0, mostNamed).map((line) => `${line.quantity}${gap}${line.name}`);
   return (lines.length > mostNamed ? [...named, `+${lines.length - mostNamed}`] : named).join(', ');
 }
+
+/** "10 Toned milk, 24 Full cream, +1" */
+export const linesSummary = (lines, mostNamed) => listLines(lines, ' ', mostNamed);
+
+/** The same for a screen, where a quantity must not wrap away from its item. */
+export const linesLabel = (lines, mostNamed) => listLines(lines, '\u00a0', mostNamed);
 
 /** Reads a typed quantity: `{ value }`, or `{ problem }` fit to show. Nothing typed is 0. */
 export function readQuantity(text) {

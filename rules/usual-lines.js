@@ -29,6 +29,12 @@ export function mergedLines(first, second) {
   return [...new Map(lines.map((line) => [line.itemId, line])).values()];
 }
 
+/** The lines of `after` that differ from `before`, with a quantity of 0 for each that is gone. */
+export const changedLines = (before, after) =>
+  comparedLines(before, after)
+    .filter((row) => row.before !== row.after)
+    .map(({ name, after: quantity }) => ({ name, quantity }));
+
 /** Two sets of lines side by side: `{ key, name, unit, before, after }`. Different units never share a row. */
 export function comparedLines(before, after) {
   const rows = new Map();

@@ -26,6 +26,12 @@ export function usualSlots(orders) {
   );
 }
 
+/** The orders that are "last time" to one for that date: a feast booked for next week is not, while others are. */
+export function ordersUpTo(orders, date) {
+  const earlier = orders.filter((order) => order.deliveryDate <= date && isCountedOrder(order));
+  return earlier.length > 0 ? earlier : orders;
+}
+
 /** The latest order in that slot, or else in the other. */
 export function lastOrder(orders, slot) {
   const habit = habitOf(orders);

@@ -7,7 +7,7 @@ import { ORDER_STATUSES, isCountedOrder } from '../order-status.js';
 import { DEFAULT_HOURS, SLOTS, isSlotOpen } from '../slots.js';
 import { chosenLinesProblem, comparedLines, mergedLines, withQuantity } from '../usual-lines.js';
 import { isFor, likelySlot, likelySupply, offersOn, remindersFor } from '../usual-offer.js';
-import { farAboveUsual, usualLines, usualSlots } from '../usual.js';
+import { farAboveUsual, ordersUpTo, usualLines, usualSlots } from '../usual.js';
 import { calendarFor } from '../zoned-calendar.js';
 
 const RUNS = { seed: 20270106, numRuns: 300 };
@@ -205,4 +205,11 @@ describe("A form's lines", () => {
     });
     fc.assert(property, RUNS);
   });
+});
+
+test('an order booked for a later day is not "last time", unless it is the only one', () => {
+  const feast = order(5, 'morning', [line('milk', 100)], 'pending');
+  const lastTime = (orders) => usualLines(ordersUpTo(orders, TOMORROW), 'morning')[0].quantity;
+  assert.equal(lastTime([feast, order(-1, 'morning')]), 10);
+  assert.equal(lastTime([feast]), 100);
 });

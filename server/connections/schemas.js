@@ -17,6 +17,7 @@ const fields = {
   distributorName: string,
   distributorArea: nullable(string),
   distributorPhone: nullable(string),
+  distributorDeleted: boolean,
   currency: string,
 };
 

@@ -16,9 +16,14 @@ const DELETION_EFFECTS = {
     'Your profile, items, connections and shops’ standing orders are removed, and your open orders are cancelled.',
 };
 
-const unsentQuestion = (count) => ({
+const DOUBT = 'One may have got through as the signal dropped: connect first to be sure.';
+
+const unsentQuestion = (unsent) => ({
   title: 'Sign out without sending?',
-  message: `${countOf(count, 'order or request has', 'orders or requests have')} not reached the distributor, and will be deleted from this phone.`,
+  message: [
+    `${countOf(unsent.length, 'order or request has', 'orders or requests have')} not reached the distributor, and will be deleted from this phone.`,
+    ...(unsent.some((entry) => entry.doubtful && entry.state === 'waiting') ? [DOUBT] : []),
+  ].join(' '),
   choices: [{ label: 'Delete and sign out', variant: 'danger' }],
   cancelLabel: 'Stay signed in',
 });
@@ -34,12 +39,12 @@ export function LeaveButtons() {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const { role } = useUser();
-  const unsent = useQueue().filter(isUnsent).length;
+  const unsent = useQueue().filter(isUnsent);
   const [deleting, setDeleting] = useState(false);
   const [problem, setProblem] = useState();
 
   async function leave() {
-    if (unsent === 0 || (await confirm(unsentQuestion(unsent)))) dispatch(signOut());
+    if (unsent.length === 0 || (await confirm(unsentQuestion(unsent)))) dispatch(signOut());
   }
 
   async function remove() {

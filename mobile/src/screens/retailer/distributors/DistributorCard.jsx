@@ -3,7 +3,9 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Row';
 import { StatusChip } from '@/components/StatusChip';
+import { space } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useOpen } from '@/navigation/useOpen';
 import { areaAndContact } from '@/screens/common/connections/words';
@@ -14,6 +16,9 @@ import { countOf } from '@rules/text';
 import { statusOf } from './relations';
 import { RequestActions } from './RequestActions';
 import { VerifiedLabel } from './VerifiedLabel';
+
+// Beside its chip, a longer name would be squeezed to a word a line.
+const LONGEST_NAME_BESIDE_CHIP = 24;
 
 function progressOf(relation, standingOrders, now) {
   const { distributor, connection } = relation;
@@ -35,6 +40,8 @@ export function DistributorCard({ relation, match }) {
   const { data: standingOrders = [] } = useStandingOrders();
   const neverOrdered = useRecentOrders(distributorUid, { skip: !accepted }).data?.length === 0;
   const openPage = () => open('Distributor', { distributorUid });
+  const chip = status && <StatusChip status={status} />;
+  const isLongName = businessName.length > LONGEST_NAME_BESIDE_CHIP;
 
   return (
     <Card highlighted={Boolean(match)} aria-live={match ? 'polite' : undefined}>
@@ -42,10 +49,12 @@ export function DistributorCard({ relation, match }) {
         left={<Avatar name={businessName} />}
         title={businessName}
         subtitle={match ? areaAndContact(area, match.key) : progressOf(relation, standingOrders, now)}
-        right={status && <StatusChip status={status} />}
+        right={!isLongName && chip}
         onPress={accepted || status === 'disconnected' ? openPage : undefined}
         style={styles.heading}
-      />
+      >
+        {isLongName && chip && <Row style={styles.chip}>{chip}</Row>}
+      </ListRow>
       {match && <VerifiedLabel match={match} />}
       <RequestActions relation={relation} prominent={Boolean(match)} />
       {neverOrdered && (
@@ -58,4 +67,4 @@ export function DistributorCard({ relation, match }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingVertical: 0 } });
+const styles = StyleSheet.create({ heading: { paddingVertical: 0 }, chip: { marginTop: space.xs } });

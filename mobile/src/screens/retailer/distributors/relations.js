@@ -5,10 +5,6 @@ import { compareNames } from '@rules/sorting';
 
 const LIST_ORDER = ['accepted', 'notSent', 'waiting', 'pending', 'rejected', 'disconnected'];
 
-// How the server names a party that is gone. Its orders stay in History, but it cannot be asked again.
-const isDeleted = ({ status, distributorName }) =>
-  status === 'disconnected' && distributorName === 'Deleted account';
-
 const distributorOf = (connection) => ({
   uid: connection.distributorUid,
   businessName: connection.distributorName,
@@ -26,7 +22,8 @@ export function statusOf({ connection, entry }) {
 export function relationsOf(connections, queue) {
   const byUid = new Map(
     connections
-      .filter((connection) => !isDeleted(connection))
+      // Its orders stay in History, but it cannot be asked again.
+      .filter((connection) => !connection.distributorDeleted)
       .map((connection) => [
         connection.distributorUid,
         { distributor: distributorOf(connection), connection },

@@ -1,22 +1,47 @@
 import { StyleSheet } from 'react-native';
-import { linesSummary } from '@rules/order-lines';
-import { lastOrder } from '@rules/usual';
+import { linesLabel } from '@rules/order-lines';
+import { lastOrder, ordersUpTo } from '@rules/usual';
 import { repriced } from '@rules/usual-lines';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useTextScale } from '@/components/useTextScale';
 import { space } from '@/constants/theme';
+import { useChosenLines } from './chosenLines';
+
+const LARGEST_TEXT_WITH_SUMMARY = 1.3;
+
+function TakeButton({ lines, onUse }) {
+  const chosen = useChosenLines();
+  const isTaken = lines.every(({ itemId, quantity, unit }) => {
+    const line = chosen.get(itemId);
+    return line?.quantity === quantity && line.unit === unit;
+  });
+  return (
+    <Button
+      variant="link"
+      icon={isTaken ? 'checkmark' : 'refresh'}
+      title={isTaken ? 'Filled in' : 'Same as last time'}
+      disabled={isTaken}
+      onPress={() => onUse(lines)}
+    />
+  );
+}
 
 /** Offers the last order's quantities. It stays once they are taken, so that the rows below do not move. */
-export function LastQuantities({ supply, slot, onUse }) {
-  const { lines } = repriced(lastOrder(supply.orders, slot)?.lines ?? [], supply.itemsById);
+export function LastQuantities({ supply, date, slot, onUse }) {
+  const hasRoom = useTextScale() <= LARGEST_TEXT_WITH_SUMMARY;
+  const last = lastOrder(ordersUpTo(supply.orders, date), slot);
+  const { lines } = repriced(last?.lines ?? [], supply.itemsById);
   if (lines.length === 0) return null;
   return (
     <Row style={styles.row}>
-      <Text variant="meta" numberOfLines={1} style={styles.words}>
-        {linesSummary(lines)}
-      </Text>
-      <Button variant="link" icon="refresh" title="Same as last time" onPress={() => onUse(lines)} />
+      {hasRoom ? (
+        <Text variant="meta" numberOfLines={1} style={styles.words}>
+          {`Last: ${linesLabel(lines)}`}
+        </Text>
+      ) : null}
+      <TakeButton lines={lines} onUse={onUse} />
     </Row>
   );
 }

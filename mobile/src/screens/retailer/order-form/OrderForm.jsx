@@ -1,7 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useMemo, useState } from 'react';
 import { readText } from '@rules/text-fields';
-import { usualLines } from '@rules/usual';
+import { ordersUpTo, usualLines } from '@rules/usual';
 import { chosenLinesProblem, mergedLines, repriced } from '@rules/usual-lines';
 import { Banner } from '@/components/Banner';
 import { Field } from '@/components/Field';
@@ -9,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { supplyFor } from '@/store/api/supplies';
 import { RepeatCard } from '../standing/RepeatCard';
 import { DeliveryChoice } from './DeliveryChoice';
-import { contentsOf, editedOrder, hasContent, holderOf, ownEntries } from './draft';
+import { contentsOf, editedOrder, holderOf, ownEntries } from './draft';
 import { FormFooter } from './FormFooter';
 import { LastQuantities } from './LastQuantities';
 import { NoItems } from './NoItems';
@@ -17,13 +16,12 @@ import { obstacleOf } from './obstacles';
 import { QuantityList } from './QuantityList';
 import { SlotRemark } from './SlotRemark';
 import { usePlacing } from './usePlacing';
-import { keepDraft } from './useSavedDrafts';
+import { useDraftKeeping } from './useSavedDrafts';
 
 const NOTE = 'Note for the distributor';
 
 /** The form itself, from its `first` draft on. `onStartAgain` is given when that draft was a saved one. */
 export function OrderForm({ params, supplies, first, onStartAgain }) {
-  const dispatch = useDispatch();
   const [draft, setDraft] = useState(first);
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState(null);
@@ -31,11 +29,8 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
   const supply = supplyFor(supplies, party);
   // Nothing can be ordered without a calendar, so the items wait for it.
   const items = supply.calendar && supply.items;
-  const { place, sending } = usePlacing({ params, supply, setDraft, onFailure: setFailure });
-
-  useEffect(() => {
-    if (draft.touched) dispatch(keepDraft(params, hasContent(draft) ? draft : undefined));
-  }, [dispatch, params, draft]);
+  const keepNow = useDraftKeeping(params, draft);
+  const { place, sending } = usePlacing({ params, supply, setDraft, keepNow, onFailure: setFailure });
 
   function edit(update) {
     setFailure(null);
@@ -47,8 +42,8 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
     Boolean(editOrderId) || ownEntries(draft, supply.entries).some(({ state }) => state === 'waiting');
   // Left to the compiler, this is made anew at each step, and every row with it.
   const earlier = useMemo(
-    () => editedOrder({ editOrderId }, supply)?.lines ?? usualLines(supply.orders, slot),
-    [editOrderId, supply, slot],
+    () => editedOrder({ editOrderId }, supply)?.lines ?? usualLines(ordersUpTo(supply.orders, date), slot),
+    [editOrderId, supply, date, slot],
   );
   const obstacle = obstacleOf(draft, supply);
   const holder = holderOf(draft, supply);
@@ -56,6 +51,11 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
   const showsRemark = !sending && !obstacle;
   const noteProblem = readText('note', note).problem;
   const problem = chosenLinesProblem(lines, supply.itemsById) ?? (noteProblem && `Note: ${noteProblem}`);
+
+  function startAgain() {
+    keepNow();
+    onStartAgain();
+  }
 
   function submit() {
     setTried(Boolean(problem));
@@ -98,7 +98,7 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
               <Banner
                 kind="neutral"
                 text="Your draft is back."
-                action={{ label: 'Start again', onPress: onStartAgain }}
+                action={{ label: 'Start again', onPress: startAgain }}
               />
             ) : null}
             <DeliveryChoice
@@ -115,6 +115,7 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
             {isChange ? null : (
               <LastQuantities
                 supply={supply}
+                date={date}
                 slot={slot}
                 onUse={(last) => editLines((before) => mergedLines(before, last))}
               />

@@ -12,7 +12,7 @@ import { isUnsent } from '@/store/queue/entries';
 import { NoDistributor } from '../NoDistributor';
 import { firstDraft } from './draft';
 import { OrderForm } from './OrderForm';
-import { keepDraft, originOf, useDraftReader } from './useSavedDrafts';
+import { isOfUse, keepDraft, originOf, useDraftReader } from './useSavedDrafts';
 
 const NO_PARAMS = {};
 const NONE = [];
@@ -20,10 +20,13 @@ const NONE = [];
 /** Waits for what the first draft is made from. From then on the form stays, whatever comes and goes. */
 function Opening({ params, onStartAgain }) {
   const readDraft = useDraftReader();
-  const [saved] = useState(() => readDraft(params));
+  const all = useSupplies();
+  const [saved] = useState(() => {
+    const draft = readDraft(params);
+    return draft && (!all.data || isOfUse(draft, all.data)) ? draft : undefined;
+  });
   const [first, setFirst] = useState(saved);
   const ownTomorrow = dateAfter(fromLocalTime(useServerNow()), 1);
-  const all = useSupplies();
   const orderId = first ? undefined : (params.editOrderId ?? params.fromOrderId);
   const order = useOrder(orderId, { skip: !orderId });
   const entry = useQueue().find((each) => each.id === params.entryKey && isUnsent(each));

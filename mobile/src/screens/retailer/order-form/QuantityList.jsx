@@ -1,9 +1,10 @@
-import { createContext, startTransition, use, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { searchForm } from '@rules/text';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { SearchField } from '@/components/SearchField';
+import { ChosenLinesContext, useChosenLines } from './chosenLines';
 import { QuantityRow } from './QuantityRow';
 
 const MOST_WITHOUT_SEARCH = 8;
@@ -14,11 +15,10 @@ const NONE = [];
 const idsOf = (lines) => lines.map((line) => line.itemId);
 const byItem = (lines) => new Map(lines.map((line) => [line.itemId, line]));
 
-// Lines reach the rows past the list, so that a step redraws one row and has nothing measured again.
-const LinesContext = createContext(null);
+const afterNextFrame = (work) => requestAnimationFrame(() => setTimeout(work));
 
 function ItemRow(props) {
-  return <QuantityRow {...props} line={use(LinesContext).get(props.item.id)} />;
+  return <QuantityRow {...props} line={useChosenLines().get(props.item.id)} />;
 }
 
 function withFirst(items, ids) {
@@ -75,11 +75,11 @@ export function QuantityList({
       return next.join() === ids.join() ? ids : next;
     };
     // The number is drawn first, and the rows make room a moment later.
-    startTransition(() => setActiveIds(withThisRow));
+    afterNextFrame(() => startTransition(() => setActiveIds(withThisRow)));
   }
 
   return (
-    <LinesContext value={byItem(lines)}>
+    <ChosenLinesContext value={byItem(lines)}>
       <List
         joined
         data={shown}
@@ -118,6 +118,6 @@ export function QuantityList({
           </>
         }
       />
-    </LinesContext>
+    </ChosenLinesContext>
   );
 }

@@ -11,6 +11,8 @@ import { money } from '@/services/deviceFormat';
 
 const NARROWEST_WORDS = 100;
 
+const unbroken = (words) => words.replaceAll(' ', '\u00a0');
+
 // A line in another unit than the item's says nothing about this item any more.
 const inUnitOf = (item, line) => (line?.unit === item.unit ? line : undefined);
 
@@ -38,7 +40,7 @@ export const QuantityRow = memo(function QuantityRow({
         <View style={[styles.words, { flexBasis }]}>
           <Text variant="cardTitle">{item.name}</Text>
           <Text variant="meta">
-            {earlierQuantity ? `${price} · ${earlierLabel} ${earlierQuantity}` : price}
+            {earlierQuantity ? `${price} · ${unbroken(`${earlierLabel} ${earlierQuantity}`)}` : price}
           </Text>
           {unitPrice === item.price ? null : (
             <Text variant="meta" color="notice">{`Price was ${money(unitPrice, currency)}`}</Text>

@@ -1,4 +1,4 @@
-import { linesSummary } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { awaitsRepetition } from '@rules/usual-offer';
 import { Banner } from '@/components/Banner';
 
@@ -7,7 +7,7 @@ const ITEMS_NAMED = 2;
 /** Says early what else is in the chosen slot: an order's `heldLines`, or a standing order. */
 export function SlotRemark({ supply, date, slot, heldLines }) {
   if (heldLines) {
-    const summary = linesSummary(heldLines, ITEMS_NAMED);
+    const summary = linesLabel(heldLines, ITEMS_NAMED);
     return <Banner kind="info" text={`Already ordered for then: ${summary}`} />;
   }
   if (!supply.complete || !awaitsRepetition(supply, date, slot)) return null;

@@ -22,7 +22,7 @@ const signOf = ({ itemId, quantity }) => `${quantity} ${itemId}`;
  * Takes a sound draft through the questions that it raises, and on to the queue.
  * Gives `{ place, sending }`; `onFailure(message)` is for what the form should show.
  */
-export function usePlacing({ params, supply, setDraft, onFailure }) {
+export function usePlacing({ params, supply, setDraft, keepNow, onFailure }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const open = useOpen();
@@ -43,6 +43,7 @@ export function usePlacing({ params, supply, setDraft, onFailure }) {
     if (isSending.current) return;
     isSending.current = true;
     setSending(true);
+    keepNow();
     const { state, error, entryId } = await dispatch(sendDraft(params, draft, supply));
     if (state === 'sent' || state === 'waiting') return leave();
 

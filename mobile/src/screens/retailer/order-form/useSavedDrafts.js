@@ -1,8 +1,12 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { selectSaved, valueSaved } from '@/store/saved';
+import { hasContent } from './draft';
 
 const NAME = 'order drafts';
 const MOST_KEPT = 5;
+// Long enough for a tap to be drawn first, too short for the app to be closed in.
+const KEEP_AFTER_MS = 100;
 const NONE = [];
 const PARAMS = ['distributorUid', 'date', 'slot', 'editOrderId', 'fromOrderId', 'entryKey', 'repeat'];
 
@@ -17,6 +21,33 @@ export const keepDraft = (params, draft) => (dispatch, getState) => {
   const value = draft ? [{ params, draft }, ...others].slice(0, MOST_KEPT) : others;
   dispatch(valueSaved({ name: NAME, value }));
 };
+
+/**
+ * Saves each touched draft a moment after it changes. Gives `keepNow()`, to call before the draft is sent or
+ * forgotten, so that a late save cannot bring it back.
+ */
+export function useDraftKeeping(params, draft) {
+  const dispatch = useDispatch();
+  const unsaved = useRef(null);
+
+  function keepNow() {
+    if (unsaved.current) dispatch(unsaved.current);
+    unsaved.current = null;
+  }
+
+  const keepSoon = useEffectEvent(() => setTimeout(keepNow, KEEP_AFTER_MS));
+  useEffect(() => {
+    if (!draft.touched) return;
+    unsaved.current = keepDraft(params, hasContent(draft) ? draft : undefined);
+    keepSoon();
+  }, [params, draft]);
+
+  return keepNow;
+}
+
+/** A draft for a day that is over, or for a distributor that is gone, is neither shown nor taken up. */
+export const isOfUse = ({ party, date }, supplies) =>
+  supplies.some(({ uid, calendar }) => uid === party.distributorUid && !(date < calendar?.today));
 
 /** Every `{ params, draft }`, latest first, and a way to forget one. */
 export function useSavedDrafts() {

@@ -1,4 +1,4 @@
-import { linesSummary } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { isSlotOpen } from '@rules/slots';
 import { Banner } from '@/components/Banner';
 import { useQueueActions } from '@/hooks/useQueue';
@@ -20,7 +20,7 @@ export function ChangedNotice({ supply, entry }) {
 
   const sentences = [
     `${supply.name}, ${slotLabel(shown.deliveryDate, shown.slot)}.`,
-    dropped.length > 0 && `Not available, so left out: ${linesSummary(dropped)}.`,
+    dropped.length > 0 && `Not available, so left out: ${linesLabel(dropped)}.`,
     `You saw ${money(shown.total, shown.currency)}. The total is ${money(accepted.total, shown.currency)}.`,
   ];
   const actions = [

@@ -1,23 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Banner } from '@/components/Banner';
 import { useOpen } from '@/navigation/useOpen';
-import { originOf, useSavedDrafts } from '../order-form/useSavedDrafts';
+import { supplyFor } from '@/store/api/supplies';
+import { holderOf } from '../order-form/draft';
+import { isOfUse, originOf, useSavedDrafts } from '../order-form/useSavedDrafts';
 import { slotLabel } from '../slotWords';
 
 function Drafts({ supplies }) {
   const open = useOpen();
   const [drafts, forget] = useSavedDrafts();
-  const isStillOfUse = ({ party, date }) =>
-    supplies.some(({ uid, calendar }) => uid === party.distributorUid && calendar?.today <= date);
+  // "Not ordered yet" would be untrue of a slot that has an order.
+  const isChange = (draft) =>
+    draft.editOrderId || holderOf({ ...draft, entryIds: [] }, supplyFor(supplies, draft.party));
 
   return drafts
-    .filter(({ draft }) => isStillOfUse(draft))
+    .filter(({ draft }) => isOfUse(draft, supplies))
     .map(({ params, draft }) => (
       <Banner
         key={originOf(params)}
         kind="neutral"
         icon="create-outline"
-        title={draft.editOrderId ? 'Change not saved yet' : 'Draft, not ordered yet'}
+        title={isChange(draft) ? 'Change not saved yet' : 'Draft, not ordered yet'}
         text={`${draft.party.distributorName}, ${slotLabel(draft.date, draft.slot)}`}
         actions={[
           { label: 'Continue', onPress: () => open('OrderForm', params) },

@@ -1,15 +1,18 @@
-import { StyleSheet } from 'react-native';
-import { linesSummary } from '@rules/order-lines';
+import { StyleSheet, View } from 'react-native';
+import { linesLabel } from '@rules/order-lines';
 import { droppedReason } from '@rules/schedule-words';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useTextScale } from '@/components/useTextScale';
 import { size } from '@/constants/theme';
 import { useOpen } from '@/navigation/useOpen';
 import { money } from '@/services/deviceFormat';
 import { weekdayLabel } from '../slotWords';
+
+const NARROWEST = { main: 170, side: 92 };
 
 const SENDING = { icon: 'ellipsis-horizontal-circle', color: 'secondary', words: 'One moment…' };
 const SAVED = { icon: 'cloud-upload-outline', color: 'neutral', words: 'Saved on this phone' };
@@ -26,17 +29,25 @@ function progressOf({ offer, entryId }, supply) {
   return { waiting: SAVED, refused: NOT_SENT }[state] ?? ordered;
 }
 
-function Taken({ taking, supply, onUndo }) {
+function Progress({ taking, supply }) {
   const { icon, color, words } = progressOf(taking, supply);
   return (
-    <Row>
-      <Row role="status" style={styles.progress}>
-        <Icon name={icon} color={color} size={22} />
-        <Text variant="button" color={color} style={styles.words}>
-          {words}
-        </Text>
-      </Row>
-      <Button variant="outline" title="Undo" disabled={!taking.entryId} onPress={() => onUndo(taking)} />
+    <Row role="status" style={styles.progress}>
+      <Icon name={icon} color={color} size={22} />
+      <Text variant="button" color={color} style={styles.words}>
+        {words}
+      </Text>
+    </Row>
+  );
+}
+
+/** The same two places before and after the tap, side by side or stacked, so Undo is never where Order was. */
+function Places({ main, side }) {
+  const scale = useTextScale();
+  return (
+    <Row wrap>
+      <View style={[styles.main, { flexBasis: NARROWEST.main * scale }]}>{main}</View>
+      <View style={[styles.side, { flexBasis: NARROWEST.side * scale }]}>{side}</View>
     </Row>
   );
 }
@@ -48,33 +59,49 @@ export function OfferBox({ supply, offer, taking, isMain, onOrder, onUndo }) {
   return (
     <Card dashed>
       <Text variant="meta">{`Your last ${slot} order, at today's prices`}</Text>
-      <Text>{linesSummary(lines)}</Text>
+      <Text>{linesLabel(lines)}</Text>
       {dropped.length > 0 ? (
         <Text variant="meta" color="notice">{`Left out: ${droppedReason(dropped)}`}</Text>
       ) : null}
       {taking ? (
-        <Taken taking={taking} supply={supply} onUndo={onUndo} />
+        <Places
+          main={<Progress taking={taking} supply={supply} />}
+          side={
+            <Button
+              variant="outline"
+              title="Undo"
+              disabled={!taking.entryId}
+              onPress={() => onUndo(taking)}
+            />
+          }
+        />
       ) : (
-        <Row>
-          <Button
-            variant={isMain ? 'primary' : 'outline'}
-            title={`Order ${weekdayLabel(date)} · ${money(total, supply.currency)}`}
-            onPress={() => onOrder(supply, offer)}
-            style={styles.order}
-          />
-          <Button
-            variant="outline"
-            title="Change"
-            onPress={() => open('OrderForm', { distributorUid: supply.uid, date, slot, fromOrderId })}
-          />
-        </Row>
+        <Places
+          main={
+            <Button
+              variant={isMain ? 'primary' : 'outline'}
+              title={`Order ${weekdayLabel(date)} · ${money(total, supply.currency)}`}
+              onPress={() => onOrder(supply, offer)}
+              style={styles.order}
+            />
+          }
+          side={
+            <Button
+              variant="outline"
+              title="Change"
+              onPress={() => open('OrderForm', { distributorUid: supply.uid, date, slot, fromOrderId })}
+            />
+          }
+        />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  order: { flex: 1, paddingHorizontal: 8 },
-  progress: { flex: 1, minHeight: size.control },
+  main: { flexGrow: 9, flexShrink: 1 },
+  side: { flexGrow: 1, flexShrink: 1 },
+  order: { paddingHorizontal: 8 },
+  progress: { minHeight: size.control },
   words: { flexShrink: 1 },
 });

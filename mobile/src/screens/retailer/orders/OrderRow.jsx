@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { linesSummary, totalOf } from '@rules/order-lines';
+import { linesLabel, totalOf } from '@rules/order-lines';
 import { countOf } from '@rules/text';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
@@ -14,7 +14,7 @@ import { slotLabel } from '../slotWords';
 export function OrderRow({ order, status, dated, warning, onPress }) {
   const { deliveryDate, slot, lines, currency } = order;
   const title = dated ? slotLabel(deliveryDate, slot) : SLOT_LOOKS[slot].label;
-  const contents = lines.length === 1 ? linesSummary(lines) : countOf(lines.length, 'item');
+  const contents = lines.length === 1 ? linesLabel(lines) : countOf(lines.length, 'item');
   const subtitle = `${contents} · ${money(totalOf(lines), currency)}`;
   const repeats = Boolean(order.standingOrderId || order.repeat);
   return (

@@ -4,6 +4,7 @@ import { isCountedOrder } from '@rules/order-status';
 import { isWithdrawn } from '@rules/schedule';
 import { SLOTS } from '@rules/slots';
 import { compareText } from '@rules/sorting';
+import { changedLines } from '@rules/usual-lines';
 import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
 
 const inDeliveryOrder = (a, b) =>
@@ -14,9 +15,19 @@ const needsRow = ({ order, dropped }) => !order || dropped.length > 0;
 
 const inForce = ({ unsent, orders }) => [...unsent, ...orders.filter(isCountedOrder)];
 
+/** The stream can bring an order whose own reply was lost. Shown twice, it would look doubled. */
+const hasArrived = ({ kind, doubtful, order: sent }, orders) =>
+  kind === 'order' &&
+  doubtful &&
+  orders
+    .filter(isFor(sent.deliveryDate, sent.slot))
+    .some((order) => isCountedOrder(order) && changedLines(sent.lines, order.lines).length === 0);
+
 /** Orders and waiting entries on those dates, as `{ order, entry }`. A waiting edit stands in for its order. */
 function rowsOf(supply, isShown) {
-  const waiting = supply.entries.filter((entry) => entry.state === 'waiting');
+  const waiting = supply.entries.filter(
+    (entry) => entry.state === 'waiting' && !hasArrived(entry, supply.orders),
+  );
   const isBeingEdited = (order) => waiting.some((entry) => entry.order.id === order.id);
   const isOrderedAgain = (order) =>
     isWithdrawn(order) && inForce(supply).some(isFor(order.deliveryDate, order.slot));

@@ -1,4 +1,4 @@
-import { linesSummary } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { showToast } from '@/components/toast';
 import { useConfirm } from '@/components/useConfirm';
 import { useQueueActions } from '@/hooks/useQueue';
@@ -12,7 +12,7 @@ export function useDiscard() {
   const { discard } = useQueueActions();
 
   return async ({ id, kind, order }) => {
-    const what = `${slotLabel(order.deliveryDate, order.slot)}: ${linesSummary(order.lines, ITEMS_NAMED)}`;
+    const what = `${slotLabel(order.deliveryDate, order.slot)}: ${linesLabel(order.lines, ITEMS_NAMED)}`;
     const isEdit = kind === 'edit';
     const sure = await confirm({
       title: isEdit ? 'Discard this change?' : 'Discard this order?',

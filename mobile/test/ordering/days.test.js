@@ -1,0 +1,27 @@
+import { arrangeDays } from '@/screens/retailer/orders/days';
+
+const TODAY = '2027-01-06';
+const inSlot = { deliveryDate: '2027-01-07', slot: 'morning' };
+const linesOf = (quantity) => [{ itemId: 'toned', unit: 'L', quantity }];
+
+function rowsWith(orderedQuantity, entryDetails) {
+  const order = { ...inSlot, id: 'placed', status: 'pending', lines: linesOf(orderedQuantity) };
+  const entry = {
+    id: 'queued',
+    kind: 'order',
+    state: 'waiting',
+    order: { ...inSlot, lines: linesOf(10) },
+    ...entryDetails,
+  };
+  const supply = { uid: 'dairy', orders: [order], entries: [entry], unsent: [entry.order] };
+  return arrangeDays([supply], [], TODAY).days[0].cards[0].rows.map(({ key }) => key);
+}
+
+test('an order whose reply was lost shows once, not also as waiting', () => {
+  expect(rowsWith(10, { doubtful: true })).toEqual(['placed']);
+});
+
+test('a waiting order is not mistaken for another one in its slot', () => {
+  expect(rowsWith(12, { doubtful: true })).toEqual(['queued', 'placed']);
+  expect(rowsWith(10, { doubtful: false })).toEqual(['queued', 'placed']);
+});
