@@ -52,7 +52,7 @@ export function CodeBoxes({ label = 'Code', value, onChange, onComplete, error, 
           inputMode="numeric"
           autoComplete="one-time-code"
           caretHidden
-          style={styles.input}
+          style={[StyleSheet.absoluteFill, styles.input]}
           {...focusHandlers}
           {...rest}
         />
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   },
   wrong: { borderColor: colors.danger },
   // iOS sends no touches to a view that is fully transparent.
-  input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.02, color: 'transparent' },
+  input: { width: '100%', opacity: 0.02, color: 'transparent' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
+import { mainPart, space } from '@/constants/theme';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
@@ -27,7 +27,7 @@ export function ListRow({
     <Box style={[styles.row, style]} {...(onPress && { onPress })} {...rest}>
       {icon ? <IconCircle icon={icon} tone={tone} /> : left}
       <View style={styles.middle}>
-        <View style={[styles.words, { flexBasis }]}>
+        <View style={[mainPart, { flexBasis }]}>
           {typeof title === 'string' ? <Text variant="cardTitle">{title}</Text> : title}
           {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
           {children}
@@ -42,5 +42,4 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 10 },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -20,11 +20,11 @@ const COVER = {
   position: 'absolute',
   top: 0,
   left: 0,
-  width: '100%',
-  height: '100%',
-  boxSizing: 'border-box',
-  opacity: Platform.select({ web: 0, default: 0.01 }),
-  cursor: 'pointer',
+  ...Platform.select({
+    web: { width: '100%', height: '100%', boxSizing: 'border-box', opacity: 0, cursor: 'pointer' },
+    // On a phone, 100% can be the height of the whole row, which would cover the control beneath.
+    default: { right: 0, bottom: 0, opacity: 0.01 },
+  }),
 };
 
 const styles = StyleSheet.create({

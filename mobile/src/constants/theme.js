@@ -74,6 +74,12 @@ export const radius = { control: 8, button: 12, card: 16, pill: 20, sheet: 24, h
 
 export const size = { touch: 44, control: 48, column: 520, floatingClearance: 88 };
 
+/**
+ * For the main part of a row that wraps: it takes the spare room, and below its `flexBasis` sends the rest to
+ * the next line. With `flexShrink`, a phone ignores the basis of a row's one flexible part, and never wraps.
+ */
+export const mainPart = { flexGrow: 1, maxWidth: '100%' };
+
 export const shadows = {
   card: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)' },
   bar: { boxShadow: '0 -2px 6px rgba(0, 0, 0, 0.08)' },
