@@ -58,7 +58,6 @@ export function ItemsScreen() {
         )}
         empty={<QueryState query={query}>{empty}</QueryState>}
         onRefresh={query.refetch}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
   );

@@ -4,9 +4,6 @@ import { OrderCard } from '@/screens/common/orders/OrderCard';
 import { isOpenOrder } from '@rules/order-status';
 import { OrderSheet } from './OrderSheet';
 
-// Rows only ever join at the end, so there is no shift for the list to make up for.
-const NO_SCROLL_CORRECTION = { disabled: true };
-
 export function DayList({ list, empty }) {
   const { all, rows, view, newsOf, selection, refresh } = list;
   const scroller = useRef(null);
@@ -34,14 +31,7 @@ export function DayList({ list, empty }) {
 
   return (
     <>
-      <List
-        ref={scroller}
-        data={rows}
-        renderItem={renderItem}
-        empty={empty}
-        onRefresh={refresh}
-        maintainVisibleContentPosition={NO_SCROLL_CORRECTION}
-      />
+      <List ref={scroller} data={rows} renderItem={renderItem} empty={empty} onRefresh={refresh} />
       {openedOrder ? (
         <OrderSheet order={openedOrder} openedAt={opened.version} onClose={() => setOpened(null)} />
       ) : null}

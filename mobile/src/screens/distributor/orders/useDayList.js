@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { useBackButton } from '@/components/useBackButton';
 import { isSlotOpen } from '@rules/slots';
 import { areasOf, narrowed, withStatus } from './filters';
 import { useBulkMove } from './useBulkMove';
@@ -29,6 +30,7 @@ export function useDayList({ date, slot, status, calendar, query }) {
   const rows = useSteadyRows(all, matching, [view, visit, bulkMoves].join());
   const newsOf = useNews(query.data, visit);
   const selection = useSelection(matching, `${date} ${slot}`);
+  useBackButton(selection.active && focused, selection.stop);
   const bulk = useBulkMove({
     matching,
     newsOf,
