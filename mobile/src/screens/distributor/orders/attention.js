@@ -1,9 +1,10 @@
 import { dateAfter } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
 import { SLOTS, isSlotOpen } from '@rules/slots';
+import { compareText } from '@rules/sorting';
 
 const inDeliveryOrder = (a, b) =>
-  a.date.localeCompare(b.date) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
+  compareText(a.date, b.date) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
 
 /** The `{ date, slot }` to open on: what must be confirmed soon, then delivered, then the next morning. */
 export function slotNeedingAttention(openDays, calendar) {
