@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '@/App';
 import { closeApps, launchStore } from './device';
 import './system';
@@ -43,10 +43,11 @@ const user = userEvent.setup();
 
 export const control = (name, role = 'button') => screen.findByRole(role, { name });
 
-export async function tap(name, role) {
-  const target = await control(name, role);
+// Not user.press, which holds for real time: on a busy machine that turns into a long press.
+export async function tap(name, role = 'button') {
+  const target = await screen.findByRole(role, { name, disabled: false });
   expectNoStrayText();
-  await user.press(target);
+  fireEvent.press(target);
 }
 
 export async function type(label, text) {
