@@ -29,6 +29,8 @@ const HEAVY_BARRELS = {
   message: 'This brings the whole library into the app. Import the one file that is needed.',
 };
 
+const SLOW_SORT = { property: 'localeCompare', message: 'Slow on Hermes: use rules/sorting.js.' };
+
 export default defineConfig([
   globalIgnores(['web/', '**/.expo/', 'mobile/android/', 'mobile/ios/']),
   { linterOptions: { reportUnusedDisableDirectives: 'error' } },
@@ -66,7 +68,10 @@ export default defineConfig([
     },
   },
 
-  { files: ['mobile/src/**', 'mobile/index.js'], rules: forbid(HEAVY_BARRELS) },
+  {
+    files: ['mobile/src/**', 'mobile/index.js'],
+    rules: { ...forbid(HEAVY_BARRELS), 'no-restricted-properties': ['error', SLOW_SORT] },
+  },
   { files: ['mobile/*.js'], ignores: ['mobile/index.js'], languageOptions: { globals: globals.node } },
   { files: ['mobile/public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['mobile/test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
@@ -80,6 +85,7 @@ export default defineConfig([
       ...forbid(HEAVY_BARRELS, { regex: '^(node:|react)', message: 'Rules do no I/O and know no React.' }),
       'no-restricted-properties': [
         'error',
+        SLOW_SORT,
         { object: 'Date', property: 'now', message: 'Rules are given the time.' },
       ],
     },

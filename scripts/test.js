@@ -2,13 +2,14 @@
 import { rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { findChromium } from './lib/chromium.js';
-import { buildWebApp, exportApp, inAppPackage } from './lib/expo.js';
+import { buildWebApp, exportApp, exportedSize, inAppPackage } from './lib/expo.js';
 import { findPostgres, startCluster } from './lib/postgres.js';
 import { filesUnder, inProject, main, runNode, say } from './lib/project.js';
 import { installProgram } from './lib/system-packages.js';
 
 // Only so that a hung file cannot hold the run for ever.
 const FILE_TIMEOUT_MS = 8 * 60_000;
+const LARGEST_ANDROID_MB = 8;
 
 function runTestsUnder(folder, env) {
   const files = filesUnder(folder).filter((file) => file.endsWith('.test.js'));
@@ -39,7 +40,11 @@ const PARTS = {
   async bundles() {
     // Hermes ships no compiler for Linux on Arm.
     const flags = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-    rmSync(await exportApp(['ios', 'android'], flags), { recursive: true });
+    const folder = await exportApp(['ios', 'android'], flags);
+    const megabytes = exportedSize(folder, 'android') / 1e6;
+    rmSync(folder, { recursive: true });
+    say(`Android's bundle and assets are ${megabytes.toFixed(1)} MB.`);
+    if (megabytes > LARGEST_ANDROID_MB) throw new Error(`They must stay under ${LARGEST_ANDROID_MB} MB`);
   },
 };
 

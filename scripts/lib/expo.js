@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { relative } from 'node:path';
+import { join, relative } from 'node:path';
 import { filesUnder, inProject, runNode, say } from './project.js';
 
 const WEB = inProject('web');
@@ -27,6 +27,13 @@ export async function exportApp(platforms, flags = []) {
     stdio: ['ignore', process.stderr, process.stderr],
   });
   return folder;
+}
+
+/** The bytes of one platform's bundle and assets in an export. */
+export function exportedSize(folder, platform) {
+  const { bundle, assets } = JSON.parse(readFileSync(join(folder, 'metadata.json'))).fileMetadata[platform];
+  const files = [bundle, ...new Set(assets.map(({ path }) => path))];
+  return files.reduce((sum, file) => sum + statSync(join(folder, file)).size, 0);
 }
 
 const filesIn = (folder) =>
