@@ -71,12 +71,12 @@ export function likelySlot(supply, date) {
   return empty ?? open[0] ?? usual[0] ?? SLOTS[0];
 }
 
-/** The connected distributor whose usual order for tomorrow is missing, or else the one ordered from last. */
+/** The connected distributor whose usual order for tomorrow is missing, or else the one last ordered from by hand. */
 export function likelySupply(supplies) {
   const isDue = (supply) => Boolean(supply.calendar) && offersOn(supply, tomorrowOf(supply)).length > 0;
   const lastDate = ({ orders }) =>
     orders
-      .filter(isCountedOrder)
+      .filter((order) => isCountedOrder(order) && !order.standingOrderId)
       .reduce((last, { deliveryDate }) => (deliveryDate > last ? deliveryDate : last), '');
   return supplies
     .filter((supply) => supply.connected)

@@ -177,6 +177,8 @@ describe('Where the form opens', () => {
     const due = supplyAt(10, [order(-1, 'morning')]);
     assert.equal(likelySupply([unused, done, due]), due);
     assert.equal(likelySupply([unused, done, { ...due, connected: false }]), done);
+    const standing = supplyAt(10, [{ ...order(2, 'morning'), standingOrderId: 'daily' }]);
+    assert.equal(likelySupply([standing, done]), done);
   });
 });
 

@@ -13,6 +13,15 @@ const connection = (id, status, age = HOUR_MS) => ({
   ...{ requestedAt: ago(age), decidedAt: status === 'pending' ? null : ago(age) },
 });
 
+test('a deleted distributor is left out, and one that merely has that name is not', () => {
+  const left = (uid, distributorDeleted) => ({
+    ...connection(uid, 'disconnected'),
+    distributorName: 'Deleted account',
+    distributorDeleted,
+  });
+  expect(relationsOf([left('a', true), left('b', false)], [])).toMatchObject([{ distributor: { uid: 'b' } }]);
+});
+
 test('a shop’s list joins queued requests to connections, with those to order from first', () => {
   const queued = (uid, state) => ({ ...connectionRequestEntry({ uid, businessName: uid }), state });
   const relations = relationsOf(

@@ -1,4 +1,7 @@
 import { arrangeDays } from '@/screens/retailer/orders/days';
+import { indexItems } from '@rules/order-lines';
+import { DEFAULT_HOURS } from '@rules/slots';
+import { calendarFor } from '@rules/zoned-calendar';
 
 const TODAY = '2027-01-06';
 const inSlot = { deliveryDate: '2027-01-07', slot: 'morning' };
@@ -24,4 +27,27 @@ test('an order whose reply was lost shows once, not also as waiting', () => {
 test('a waiting order is not mistaken for another one in its slot', () => {
   expect(rowsWith(12, { doubtful: true })).toEqual(['queued', 'placed']);
   expect(rowsWith(10, { doubtful: false })).toEqual(['queued', 'placed']);
+});
+
+test('a distributor with an offer comes first, and a regular one that is closed stays on show', () => {
+  const regular = (uid, closedDates) => ({
+    uid,
+    connected: true,
+    complete: true,
+    calendar: calendarFor(
+      { timeZone: 'UTC', hours: DEFAULT_HOURS, closedDates },
+      Date.parse(`${TODAY}T12:00Z`),
+    ),
+    itemsById: indexItems([{ id: 'toned', unit: 'L', price: 5600, active: true }]),
+    orders: [{ id: uid, deliveryDate: TODAY, slot: 'morning', status: 'delivered', lines: linesOf(10) }],
+    standingOrders: [],
+    entries: [],
+    unsent: [],
+  });
+  const supplies = [regular('closed', [inSlot.deliveryDate]), regular('open', [])];
+  const [tomorrow] = arrangeDays(supplies, [], TODAY).days;
+  expect(tomorrow.cards).toMatchObject([
+    { supply: { uid: 'open' }, isClosed: false, offers: [{ offer: { total: 56000 } }] },
+    { supply: { uid: 'closed' }, isClosed: true, offers: [] },
+  ]);
 });

@@ -11,15 +11,17 @@ export function SignInArt() {
   const { top } = useSafeAreaInsets();
   return (
     <View aria-hidden style={[styles.art, { paddingTop: top + space.xxl }]}>
-      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%">
-        <Defs>
-          <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.sky} />
-            <Stop offset="1" stopColor={colors.paleSky} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#sky)" />
-      </Svg>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id="sky" x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.sky} />
+              <Stop offset="1" stopColor={colors.paleSky} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill="url(#sky)" />
+        </Svg>
+      </View>
       <View style={styles.tile}>
         <Logo size={72} />
       </View>

@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { supplyFor } from '@/store/api/supplies';
 import { RepeatCard } from '../standing/RepeatCard';
 import { DeliveryChoice } from './DeliveryChoice';
-import { contentsOf, editedOrder, holderOf, ownEntries } from './draft';
+import { editedOrder, holderOf, ownEntries } from './draft';
 import { FormFooter } from './FormFooter';
 import { LastQuantities } from './LastQuantities';
 import { NoItems } from './NoItems';
@@ -46,8 +46,8 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
     [editOrderId, supply, date, slot],
   );
   const obstacle = obstacleOf(draft, supply);
-  const holder = holderOf(draft, supply);
-  const heldLines = holder && contentsOf(holder).lines;
+  // Taken apart, because the parts stay the same from step to step, and so does the list's header.
+  const { order: heldOrder, entry: heldEntry } = holderOf(draft, supply) ?? {};
   const showsRemark = !sending && !obstacle;
   const noteProblem = readText('note', note).problem;
   const problem = chosenLinesProblem(lines, supply.itemsById) ?? (noteProblem && `Note: ${noteProblem}`);
@@ -110,7 +110,14 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
               onEdit={edit}
             />
             {showsRemark ? (
-              <SlotRemark supply={supply} date={date} slot={slot} heldLines={heldLines} />
+              <SlotRemark
+                supply={supply}
+                date={date}
+                slot={slot}
+                order={heldOrder}
+                entry={heldEntry}
+                onEdit={edit}
+              />
             ) : null}
             {isChange ? null : (
               <LastQuantities

@@ -6,7 +6,7 @@ import { QuickAdd } from '@/components/QuickAdd';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
 import { useTextScale } from '@/components/useTextScale';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, mainPart, radius, space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
 
 const NARROWEST_WORDS = 100;
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   divided: { borderTopWidth: 1, borderColor: colors.divider },
-  words: { flexGrow: 1, flexShrink: 1, paddingTop: 3 },
+  words: { ...mainPart, paddingTop: 3 },
   quickAdd: { marginTop: -space.xs, marginBottom: space.xs },
 });

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { dateLabel, fromLocalTime } from '@rules/dates';
 import { Card } from '@/components/Card';
+import { NoticeList } from '@/components/connected/NoticeList';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import { useServerNow } from '@/hooks/useServerNow';
@@ -24,6 +25,7 @@ export function DayList({ supplies }) {
       {troubled.map(({ supply, entry }) => (
         <TroubledEntry key={entry.id} supply={supply} entry={entry} />
       ))}
+      <NoticeList />
       <DraftList supplies={supplies} />
       {days
         .filter((day) => canOrder || day.cards.length > 0)

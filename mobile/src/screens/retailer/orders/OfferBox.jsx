@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useTextScale } from '@/components/useTextScale';
-import { size } from '@/constants/theme';
+import { mainPart, size } from '@/constants/theme';
 import { useOpen } from '@/navigation/useOpen';
 import { money } from '@/services/deviceFormat';
 import { weekdayLabel } from '../slotWords';
@@ -47,7 +47,7 @@ function Places({ main, side }) {
   return (
     <Row wrap>
       <View style={[styles.main, { flexBasis: NARROWEST.main * scale }]}>{main}</View>
-      <View style={[styles.side, { flexBasis: NARROWEST.side * scale }]}>{side}</View>
+      <View style={[mainPart, { flexBasis: NARROWEST.side * scale }]}>{side}</View>
     </Row>
   );
 }
@@ -99,8 +99,7 @@ export function OfferBox({ supply, offer, taking, isMain, onOrder, onUndo }) {
 }
 
 const styles = StyleSheet.create({
-  main: { flexGrow: 9, flexShrink: 1 },
-  side: { flexGrow: 1, flexShrink: 1 },
+  main: { ...mainPart, flexGrow: 9 },
   order: { paddingHorizontal: 8 },
   progress: { minHeight: size.control },
   words: { flexShrink: 1 },

@@ -1,5 +1,4 @@
 import { useDispatch } from 'react-redux';
-import { NoticeList } from '@/components/connected/NoticeList';
 import { FloatingButton } from '@/components/FloatingButton';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -43,7 +42,6 @@ export function ShopOrdersScreen() {
       {supplies?.map((supply) => (
         <KeepFresh key={supply.uid} supply={supply} />
       ))}
-      <NoticeList />
       <QueryState query={query}>{(all) => <DayList supplies={all} />}</QueryState>
     </Screen>
   );

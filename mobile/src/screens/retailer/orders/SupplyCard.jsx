@@ -17,8 +17,9 @@ import { WaitingRow } from './WaitingRow';
 
 const NONE = [];
 
-function summaryOf({ supply: { connected, calendar }, date, offers, rows }) {
+function summaryOf({ supply: { connected, calendar }, date, isClosed, offers, rows }) {
   if (!connected) return 'No longer connected';
+  if (isClosed) return 'Closed on this day';
   const slot = offers[0]?.offer.slot;
   if (slot && dayOf(calendar, date)) return `${SLOT_LOOKS[slot].label} ${closesInFull(calendar, date, slot)}`;
   return rows.length > 0 ? countOf(rows.length, 'order') : 'Standing order';

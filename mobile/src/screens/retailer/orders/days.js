@@ -2,8 +2,9 @@
 import { dateAfter } from '@rules/dates';
 import { isCountedOrder } from '@rules/order-status';
 import { isWithdrawn } from '@rules/schedule';
-import { SLOTS } from '@rules/slots';
+import { SLOTS, dayOf } from '@rules/slots';
 import { compareText } from '@rules/sorting';
+import { usualSlots } from '@rules/usual';
 import { changedLines } from '@rules/usual-lines';
 import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
 
@@ -57,12 +58,21 @@ function dayCard(supply, date, justOrdered) {
     supply,
     date,
     offers,
+    // A regular distributor that vanished from the day without a word would look like a fault.
+    isClosed:
+      supply.connected &&
+      supply.complete &&
+      dayOf(supply.calendar, date).closed &&
+      usualSlots(supply.orders).length > 0,
     rows: rowsOf(supply, (shown) => shown === date),
     repetitions: supply.complete ? repetitionsOn(supply, date).filter(needsRow) : [],
   };
 }
 
-const hasContent = ({ offers, rows, repetitions }) => offers.length + rows.length + repetitions.length > 0;
+const hasContent = ({ isClosed, offers, rows, repetitions }) =>
+  isClosed || offers.length + rows.length + repetitions.length > 0;
+
+const offersFirst = (a, b) => (b.offers.length > 0) - (a.offers.length > 0);
 
 /**
  * `{ troubled, days, later }`: the entries that need the shop's attention, tomorrow and today with a card for
@@ -74,7 +84,7 @@ export function arrangeDays(supplies, justOrdered, ownToday) {
 
   function day(title, offset) {
     const all = supplies.map((supply) => dayCard(supply, dateAfter(todayOf(supply), offset), justOrdered));
-    const cards = all.filter(hasContent);
+    const cards = all.filter(hasContent).sort(offersFirst);
     const dates = new Set((cards.length > 0 ? cards : all).map((card) => card.date));
     return { title, date: dates.size === 1 ? [...dates][0] : null, cards };
   }
