@@ -8,6 +8,8 @@ const FEWEST_DIGITS_TO_JUDGE = 6;
 // With fewer digits, a half-typed local number would pass for a whole foreign one.
 const FEWEST_DIGITS_WITHOUT_PLUS = 11;
 
+// Written with its country code and no plus, by custom.
+const NORTH_AMERICAN = /^1\d{10}$/;
 const SEPARATORS = /[\s.()[\]/\p{Pd}−]/gu;
 
 /** Text with the look-alike signs, hidden marks and digits of a paste made plain. */
@@ -22,9 +24,13 @@ function validNumber(digits, region) {
 const asWritten = (digits, region) =>
   validNumber(digits.replace(/^\+?00/, '+'), region) ?? validNumber(digits, region);
 
-function withPlusRestored(digits) {
+function withPlusRestored(digits, region) {
   const international = digits.replace(/^0/, '');
-  return international.length >= FEWEST_DIGITS_WITHOUT_PLUS ? validNumber(`+${international}`) : undefined;
+  const number = international.length >= FEWEST_DIGITS_WITHOUT_PLUS && validNumber(`+${international}`);
+  if (!number) return undefined;
+  if (regionOfPhone(number) === region || NORTH_AMERICAN.test(digits)) return number;
+  // A leading 0, or one digit too many, is likelier a slip in a local number than another country's.
+  return digits.startsWith('0') || asWritten(digits.slice(0, -1), region) ? undefined : number;
 }
 
 function couldBeFinished(digits, region) {
@@ -45,7 +51,7 @@ export function readPhone(text, region) {
   if (digits === '') return { problem: 'Enter a mobile number', incomplete: true };
   if (!/^\+?\d*$/.test(digits)) return { problem: 'Use only digits in a mobile number' };
 
-  const value = asWritten(digits, region) ?? withPlusRestored(digits);
+  const value = asWritten(digits, region) ?? withPlusRestored(digits, region);
   if (value) return { value };
   if (couldBeFinished(digits, region)) return { problem: 'This number is too short', incomplete: true };
   return { problem: 'Check the digits of this number. For another country, start with + and its code' };

@@ -67,6 +67,16 @@ describe('Reading a phone number', () => {
       }
     }));
 
+  it('takes no number with a digit too many for a foreign one', () =>
+    holds(mobile, digits(1), ({ region, code, national, e164 }, slip) => {
+      // In Bangladesh a number starts with 1, so it is written with its 0.
+      for (const prefix of region === 'BD' ? ['0'] : ['', '0']) {
+        const typed = prefix + national + slip;
+        const { value = e164 } = readPhone(typed, region);
+        assert.ok(value.startsWith(`+${code}`), typed);
+      }
+    }));
+
   it('takes no half-typed Indian number for a whole one', () =>
     holds(digits(9), fc.nat(8), (rest, length) => {
       assert.equal(readPhone(`9${rest.slice(0, length)}`, 'IN').incomplete, true);

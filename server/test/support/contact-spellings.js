@@ -86,6 +86,7 @@ export const NOT_KEYS = [
   ['saidairy@', /rest of the email/, true],
   ['saidairy@example', /rest of the email/, true],
   ['98200 123456', /Check the digits/, false],
+  ['94712 345678', /Check the digits/, false],
   ['+999 98200 12345', /Check the digits/, false],
   ['9820012345 9123456789', /Check the digits/, false],
   ['9820012345 or 9123456789', /one number only/, false],
