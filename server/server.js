@@ -1,12 +1,12 @@
 import pino from 'pino';
-import { startPruning } from './accounts/pruning.js';
+import { startSavingUses } from './accounts/sessions.js';
 import { buildApp } from './app.js';
 import { openContext } from './context.js';
-import { startForgettingKeys } from './idempotency/keys.js';
+import { startPruning } from './pruning.js';
 import { startPushDelivery } from './push/delivery.js';
 import { startStandingOrderJob } from './standing-orders/job.js';
 
-const BACKGROUND_WORK = [startPushDelivery, startStandingOrderJob, startForgettingKeys, startPruning];
+const BACKGROUND_WORK = [startPushDelivery, startStandingOrderJob, startPruning, startSavingUses];
 
 /** Migrates, listens and starts the background work. Returns `{ url, app, context, stop }`. */
 export async function startServer({ settings, clock, webDir, log = pino() }) {

@@ -1,9 +1,12 @@
+import { eraserFor } from '../../rules/deleted-account.js';
 import { endConnectionsOf } from '../connections/moves.js';
+import { forgetNames } from '../db/names.js';
 import { cancelOrders } from '../orders/moves.js';
 import { forgetSender } from '../push/send.js';
 import { removeStandingOrdersOf } from '../standing-orders/upkeep.js';
+import { eraseMentions, findMentions } from './mentions.js';
 import { endSessions } from './sessions.js';
-import { lockCaller, updateUser } from './users.js';
+import { findSelf, lockSelf, updateUser } from './users.js';
 
 // The row stays, with its role, zone and currency, because the other party's history refers to it.
 const BLANK = {
@@ -20,10 +23,12 @@ const BLANK = {
   notificationsOn: 0,
 };
 
-async function endTrade(tx, { uid, role }) {
+async function endTrade(tx, user, mentions) {
+  const { uid, role } = user;
   await endConnectionsOf(tx, { uid, role });
   await removeStandingOrdersOf(tx, uid);
   await tx.db.deleteFrom('items').where('distributorUid', '=', uid).execute();
+  if (mentions) await eraseMentions(tx, user, eraserFor(user), mentions);
   // A deleted shop's confirmed orders are left for the distributor to finish.
   const statuses = role === 'retailer' ? ['pending'] : ['pending', 'confirmed'];
   await cancelOrders(
@@ -33,14 +38,22 @@ async function endTrade(tx, { uid, role }) {
   );
 }
 
-export async function deleteAccount(tx, caller) {
-  const user = await lockCaller(tx, caller);
+async function erase(tx, caller, mentions) {
+  const user = await lockSelf(tx, caller);
   // Blanked first, so that the pushes below already say "Deleted account".
   await updateUser(tx, user.uid, { ...BLANK, deletedAt: tx.at });
-  if (user.role) await endTrade(tx, user);
+  if (user.role) await endTrade(tx, user, mentions);
   await endSessions(tx, user.uid);
   for (const table of ['outbox', 'notices', 'idempotencyKeys']) {
     await tx.db.deleteFrom(table).where('uid', '=', user.uid).execute();
   }
-  await forgetSender(tx, user.uid);
+  await forgetSender(tx, user);
+  await forgetNames(tx, user.uid);
+}
+
+/** All of it happens in one write, or none of it. */
+export async function deleteAccount(context, caller) {
+  const user = await findSelf(context.db, caller);
+  const mentions = user.role && (await findMentions(context, user, eraserFor(user)));
+  await context.write((tx) => erase(tx, caller, mentions));
 }

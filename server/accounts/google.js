@@ -1,6 +1,6 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { readEmail } from '../../rules/contact.js';
-import { Refusal, unauthorized } from '../http/errors.js';
+import { Refusal, unauthorized, unavailable } from '../http/errors.js';
 import { emailTaken } from './passwords.js';
 import { takeTurn } from './quotas.js';
 import { startSession } from './sessions.js';
@@ -23,7 +23,7 @@ export function createGoogleVerifier({ settings, clock, log }) {
         throw error;
       }
       log.warn({ reason: error.message }, "Google's keys could not be fetched");
-      throw new Refusal(503, 'unavailable', 'We could not reach Google. Please try again');
+      throw unavailable('We could not reach Google. Please try again');
     }
   }
 

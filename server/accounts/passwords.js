@@ -4,7 +4,7 @@ import { conflict, invalid, unauthorized } from '../http/errors.js';
 import { hashPassword, passwordMatches } from './hashing.js';
 import { checkQuota, useQuota } from './quotas.js';
 import { endSessions, startSession } from './sessions.js';
-import { findUser, insertUser, lockCaller, lockUser, profileOf, updateUser } from './users.js';
+import { findSelf, findUser, insertUser, lockSelf, lockUser, profileOf, updateUser } from './users.js';
 
 const JUST_SIGNED_IN_MS = 15 * MINUTE_MS;
 // No letter that is easily misread or misheard: an operator passes it on by phone.
@@ -73,13 +73,12 @@ async function proveOwner(context, caller, user, { current, address }) {
 }
 
 export async function changePassword(context, caller, { password, ...proof }) {
-  const user = await findUser(context.db, 'uid', caller.uid);
-  if (!user) throw unauthorized();
+  const user = await findSelf(context.db, caller);
   if (!user.email) throw invalid('password', 'This account signs in by SMS code, so it needs no password');
   await proveOwner(context, caller, user, proof);
   const passwordHash = await hashPassword(password);
   await context.write(async (tx) => {
-    await lockCaller(tx, caller);
+    await lockSelf(tx, caller);
     // A change that came first, from another phone or the operator, has ended this session.
     if (!(await findSession(tx.db, caller))) throw unauthorized();
     await updateUser(tx, caller.uid, { passwordHash });

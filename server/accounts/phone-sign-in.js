@@ -2,7 +2,7 @@ import { conflict, invalid, unauthorized } from '../http/errors.js';
 import { storeProfile } from './profile.js';
 import { endSessions, startSession } from './sessions.js';
 import { writeWithCode } from './sms-codes.js';
-import { insertUser, lockCaller, lockUser, profileOf, updateUser } from './users.js';
+import { insertUser, lockSelf, lockUser, profileOf, updateUser } from './users.js';
 
 async function isListedByEmailAccount(db, phone) {
   const listers = db.selectFrom('users').select('uid').where('phone', '=', phone);
@@ -33,7 +33,7 @@ const wrongCode = (problem) => invalid('code', problem);
 /** Makes the number the caller's contact phone and a way to sign in. Returns the User. */
 export const verifyPhone = (context, caller, { phone, code }) =>
   writeWithCode(context, { phone, code }, wrongCode, async (tx) => {
-    const user = await lockCaller(tx, caller);
+    const user = await lockSelf(tx, caller);
     const holder = await lockUser(tx, 'signInPhone', phone);
     if (holder && holder.uid !== user.uid) await releaseSignInPhone(tx, holder);
     if (user.role) return storeProfile(tx, user, { phone, signInPhone: phone });

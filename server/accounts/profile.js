@@ -1,8 +1,10 @@
 import { readPhone } from '../../rules/contact.js';
+import { announceCalendar } from '../calendar/ordering.js';
+import { noteRename } from '../db/names.js';
 import { accepted, conflict } from '../http/errors.js';
 import { rescheduleStandingOrders } from '../standing-orders/upkeep.js';
 import { claimSearchPhone } from './search-phone.js';
-import { listingColumns, lockCaller, phoneRegionOf, profileOf, updateUser } from './users.js';
+import { listingColumns, lockSelf, phoneRegionOf, profileOf, updateUser } from './users.js';
 import { readCurrency, readTimeZone } from './zones-and-currencies.js';
 
 const AT_FIRST = { timeZone: 'Asia/Kolkata', currency: 'INR' };
@@ -33,13 +35,7 @@ async function refuseNewCurrency(tx, uid) {
 
 async function followNewZone(tx, uid) {
   await rescheduleStandingOrders(tx, uid);
-  const shops = await tx.db
-    .selectFrom('connections')
-    .select('retailerUid')
-    .where('distributorUid', '=', uid)
-    .where('status', '=', 'accepted')
-    .execute();
-  tx.emit([uid, ...shops.map((shop) => shop.retailerUid)], 'calendar', { id: uid });
+  await announceCalendar(tx, uid);
 }
 
 /** Stores changes to a locked user's profile, with the columns that follow from them. Returns the User. */
@@ -47,13 +43,14 @@ export async function storeProfile(tx, user, changes) {
   const after = { ...user, ...changes };
   const searchPhone = await claimSearchPhone(tx, user, after);
   const saved = await updateUser(tx, user.uid, { ...changes, ...listingColumns(after), searchPhone });
+  if (user.role && saved.sortName !== user.sortName) await noteRename(tx, { ...user, id: user.uid });
   tx.emit([user.uid], 'profile', { id: user.uid });
   return profileOf(saved);
 }
 
 export const saveProfile = ({ write, settings }, caller, body) =>
   write(async (tx) => {
-    const user = await lockCaller(tx, caller);
+    const user = await lockSelf(tx, caller);
     if (user.role && user.role !== body.role) throw conflict('role_fixed', 'Your role cannot be changed');
     const changes = changesTo(user, body, settings);
     if (user.role === 'distributor') {

@@ -1,4 +1,3 @@
-import { formatPhone } from '../../rules/contact.js';
 import { calendarOf } from '../calendar/calendar.js';
 import { conflict } from '../http/errors.js';
 import { send } from '../push/send.js';
@@ -10,7 +9,7 @@ async function takeFrom(tx, holder) {
   tx.emit([holder.uid], 'profile', { id: holder.uid });
   await send(tx, holder.uid, {
     title: 'Shops can no longer find you by phone',
-    body: `Another distributor proved by SMS that ${formatPhone(holder.phone)} is theirs. Check your number in Profile.`,
+    body: 'Another distributor proved by SMS that your contact phone is theirs. Check your number in Profile.',
     target: { type: 'day', id: calendarOf(holder, tx.now).today },
     stored: true,
   });

@@ -10,7 +10,7 @@ import { endSessions } from './sessions.js';
 import { sendCode } from './sms-codes.js';
 import { CURRENCIES, TIME_ZONES } from './zones-and-currencies.js';
 
-const open = (summary, schema) => ({ config: { access: 'public' }, schema: { summary, ...schema } });
+const forAnyone = { access: 'public' };
 
 const credentials = object({ email: typed, password: typed });
 
@@ -20,9 +20,10 @@ export function signInRoutes(app, context) {
   const emailIn = (body) => accepted('email', readEmail(body.email));
   const phoneIn = (body) => accepted('phone', readPhone(body.phone, PHONE_REGION));
 
-  app.get(
-    '/auth/options',
-    open('What sign-in and Role setup can offer', {
+  app.get('/auth/options', {
+    config: forAnyone,
+    schema: {
+      summary: 'What sign-in and Role setup can offer',
       response: {
         200: object({
           google: boolean,
@@ -31,70 +32,81 @@ export function signInRoutes(app, context) {
           currencies: arrayOf(string),
         }),
       },
-    }),
-    () => ({
+    },
+    handler: () => ({
       google: google.configured,
       phoneRegion: PHONE_REGION,
       timeZones: TIME_ZONES,
       currencies: CURRENCIES,
     }),
-  );
+  });
 
-  app.post(
-    '/auth/register',
-    open('Create an account with an email', { body: credentials, response: { 201: signedInSchema } }),
-    async ({ body }, reply) => {
+  app.post('/auth/register', {
+    config: forAnyone,
+    schema: {
+      summary: 'Create an account with an email',
+      body: credentials,
+      response: { 201: signedInSchema },
+    },
+    async handler({ body }, reply) {
       const email = emailIn(body);
       const password = accepted('password', readNewPassword(body.password));
       reply.code(201);
       return register(context, { email, password });
     },
-  );
+  });
 
-  app.post(
-    '/auth/login',
-    open('Sign in with an email', { body: credentials, response: { 200: signedInSchema } }),
-    ({ body, ip }) =>
+  app.post('/auth/login', {
+    config: forAnyone,
+    schema: {
+      summary: 'Sign in with an email',
+      body: credentials,
+      response: { 200: signedInSchema },
+    },
+    handler: ({ body, ip }) =>
       signInByPassword(context, { email: emailIn(body), password: body.password, address: ip }),
-  );
+  });
 
-  app.post(
-    '/auth/sms/request',
-    open('Send a code by SMS', { body: object({ phone: typed }), response: { 204: noContent } }),
-    async ({ body, ip }, reply) => {
+  app.post('/auth/sms/request', {
+    config: forAnyone,
+    schema: {
+      summary: 'Send a code by SMS',
+      body: object({ phone: typed }),
+      response: { 204: noContent },
+    },
+    async handler({ body, ip }, reply) {
       await sendCode(context, { phone: phoneIn(body), address: ip });
       return reply.code(204).send();
     },
-  );
+  });
 
-  app.post(
-    '/auth/sms/verify',
-    open('Sign in with an SMS code', {
+  app.post('/auth/sms/verify', {
+    config: forAnyone,
+    schema: {
+      summary: 'Sign in with an SMS code',
       body: object({ phone: typed, code: typed }),
       response: { 200: signedInByCodeSchema },
-    }),
-    ({ body }) => signInByCode(context, { phone: phoneIn(body), code: body.code }),
-  );
+    },
+    handler: ({ body }) => signInByCode(context, { phone: phoneIn(body), code: body.code }),
+  });
 
-  app.post(
-    '/auth/google',
-    open('Sign in with a Google ID token', {
+  app.post('/auth/google', {
+    config: forAnyone,
+    schema: {
+      summary: 'Sign in with a Google ID token',
       body: object({ idToken: { ...string, maxLength: 8192 } }),
       response: { 200: signedInSchema },
-    }),
-    async ({ body }) => signInByGoogle(context, await google.identify(body.idToken)),
-  );
-
-  app.post(
-    '/auth/logout',
-    {
-      config: { access: 'signed-in' },
-      schema: { summary: 'End this session', response: { 204: noContent } },
     },
-    async ({ caller }, reply) => {
+    handler: async ({ body }) => signInByGoogle(context, await google.identify(body.idToken)),
+  });
+
+  app.post('/auth/logout', {
+    config: { access: 'signed-in' },
+    schema: { summary: 'End this session', response: { 204: noContent } },
+    async handler({ caller }, reply) {
       const thisSession = (sessions) => sessions.where('id', '=', caller.sessionId);
       await context.write((tx) => endSessions(tx, caller.uid, thisSession));
       return reply.code(204).send();
     },
-  );
+  });
 }

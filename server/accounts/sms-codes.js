@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '../../rules/dates.js';
 import { LIMITS } from '../../rules/limits.js';
 import { searchForm } from '../../rules/text.js';
-import { Refusal } from '../http/errors.js';
+import { unavailable } from '../http/errors.js';
 import { digestOf } from './digest.js';
 import { useQuota } from './quotas.js';
 
@@ -36,7 +36,7 @@ export async function sendCode({ write, sms, log }, { phone, address }) {
     await sms.send({ to: phone, code, text });
   } catch (error) {
     log.warn({ reason: error.message }, 'The SMS relay did not take a code');
-    throw new Refusal(503, 'unavailable', 'We could not send the code. Please try again');
+    throw unavailable('We could not send the code. Please try again');
   }
 }
 

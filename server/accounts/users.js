@@ -13,12 +13,12 @@ export const findUser = (db, column, value) => userWhere(db, column, value).exec
 export const lockUser = (tx, column, value, strength = 'update') =>
   tx.locking(userWhere(tx.db, column, value), strength).executeTakeFirst();
 
-/** The caller's own row, unless the account was deleted while this request waited. */
-export async function lockCaller(tx, { uid }, strength) {
-  const user = await lockUser(tx, 'uid', uid, strength);
-  if (!user) throw unauthorized();
-  return user;
-}
+// The account may have been deleted while this request waited.
+const stillThere = (user) => user ?? Promise.reject(unauthorized());
+
+export const findSelf = (db, { uid }) => findUser(db, 'uid', uid).then(stillThere);
+
+export const lockSelf = (tx, { uid }, strength) => lockUser(tx, 'uid', uid, strength).then(stillThere);
 
 /** The new row, or undefined when another account has its email, phone or Google id. */
 export const insertUser = (tx, signIn) =>
@@ -40,7 +40,7 @@ export const listingColumns = ({ businessName, area }) => ({
 
 /** Where a number that this user types without a country code is taken to be. */
 export const phoneRegionOf = (user, settings) =>
-  regionOfPhone(user?.phone ?? user?.signInPhone) ?? settings.PHONE_REGION;
+  regionOfPhone(user.phone ?? user.signInPhone) ?? settings.PHONE_REGION;
 
 export const isPhoneVerified = (user) => user.phone !== null && user.phone === user.signInPhone;
 

@@ -1,11 +1,16 @@
 import { SLOTS, closingProblem } from '../../rules/slots.js';
+import { lockSelf, updateUser } from '../accounts/users.js';
+import { connectedShops } from '../connections/pairs.js';
 import { invalid } from '../http/errors.js';
 import { orderingOf } from './calendar.js';
-import { connectedShops, lockDistributor } from './distributors.js';
 
 export function describeOrdering(distributor) {
   const { hours, closedDates } = orderingOf(distributor);
   return { ...hours, closedDates, configured: distributor.hours !== null };
+}
+
+export async function announceCalendar(tx, uid) {
+  tx.emit([uid, ...(await connectedShops(tx.db, uid))], 'calendar', { id: uid });
 }
 
 /** Saves when slots close. Orders already placed stay as they are. */
@@ -14,12 +19,12 @@ export async function saveOrdering(tx, uid, { closedDates, ...hours }) {
     const problem = closingProblem(slot, hours[slot]);
     if (problem) throw invalid(slot, problem);
   }
-  await lockDistributor(tx, uid, 'update');
+  await lockSelf(tx, { uid });
   const columns = {
     hours: JSON.stringify(hours),
     closedDates: JSON.stringify([...new Set(closedDates)].sort()),
   };
-  await tx.db.updateTable('users').set(columns).where('uid', '=', uid).execute();
-  tx.emit([uid, ...(await connectedShops(tx.db, uid))], 'calendar', { id: uid });
+  await updateUser(tx, uid, columns);
+  await announceCalendar(tx, uid);
   return describeOrdering(columns);
 }

@@ -1,9 +1,10 @@
 import { LIMITS } from '../../rules/limits.js';
 import { CLOSING_TIME_PATTERN } from '../../rules/slots.js';
+import { findSelf, findUser } from '../accounts/users.js';
+import { pairStatus } from '../connections/pairs.js';
 import { notFound } from '../http/errors.js';
 import { arrayOf, boolean, date, id, object, string } from '../http/schemas.js';
 import { calendarOf } from './calendar.js';
-import { connectionStatus, findDistributor, ownDistributor } from './distributors.js';
 import { describeOrdering, saveOrdering } from './ordering.js';
 
 const closing = object({
@@ -36,8 +37,8 @@ export function calendarRoutes(app, { db, write, clock }) {
     },
     async handler({ caller, params: { uid } }) {
       const own = caller.role === 'distributor' && caller.uid === uid;
-      const distributor =
-        (own || (await connectionStatus(db, caller.uid, uid))) && (await findDistributor(db, uid));
+      const known = own || (await pairStatus(db, { retailerUid: caller.uid, distributorUid: uid }));
+      const distributor = known && (await findUser(db, 'uid', uid));
       if (!distributor) throw notFound('This distributor');
       const now = clock.now();
       return { ...calendarOf(distributor, now), now: new Date(now).toISOString() };
@@ -47,7 +48,7 @@ export function calendarRoutes(app, { db, write, clock }) {
   app.get('/me/ordering', {
     config,
     schema: { summary: 'Read your ordering hours and closed dates', response: { 200: orderingSchema } },
-    handler: async ({ caller }) => describeOrdering(await ownDistributor(db, caller.uid)),
+    handler: async ({ caller }) => describeOrdering(await findSelf(db, caller)),
   });
 
   app.put('/me/ordering', {

@@ -1,6 +1,5 @@
-import { findOrders } from '../orders/queries.js';
+import { findOrders, unindexedDistributor } from '../orders/queries.js';
 import { countRunningStandingOrders } from '../standing-orders/upkeep.js';
-import { unindexedDistributor } from './queries.js';
 
 /** What a pair has ordered, and what a disconnect would cancel and pause. */
 export async function activityOf(db, { retailerUid, distributorUid }) {

@@ -1,7 +1,7 @@
 import { readSearchKey } from '../../rules/contact.js';
 import { MINUTE_MS } from '../../rules/dates.js';
 import { useQuota } from '../accounts/quotas.js';
-import { findUser, isPhoneVerified, phoneRegionOf } from '../accounts/users.js';
+import { findSelf, findUser, isPhoneVerified, phoneRegionOf } from '../accounts/users.js';
 import { Refusal, accepted, notFound } from '../http/errors.js';
 import { findConnection } from './queries.js';
 
@@ -27,7 +27,7 @@ async function findDistributor({ db, write }, caller, column, value) {
 
 /** The one distributor with that email or phone, read in the region of the searcher's own phone. */
 export async function lookUp(context, caller, text) {
-  const region = phoneRegionOf(await findUser(context.db, 'uid', caller.uid), context.settings);
+  const region = phoneRegionOf(await findSelf(context.db, caller), context.settings);
   const reading = readSearchKey(text, region);
   const key = accepted('key', reading);
   const match = await findDistributor(context, caller, KEY_COLUMNS[reading.kind], key);

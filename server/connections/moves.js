@@ -6,12 +6,13 @@ import {
 } from '../../rules/connection-status.js';
 import { DAY_MS } from '../../rules/dates.js';
 import { useQuota } from '../accounts/quotas.js';
-import { lockCaller, lockUser } from '../accounts/users.js';
+import { lockSelf, lockUser } from '../accounts/users.js';
 import { newId } from '../db/ids.js';
 import { conflict, notFound } from '../http/errors.js';
 import { cancelOrders } from '../orders/moves.js';
 import { pauseStandingOrders } from '../standing-orders/upkeep.js';
 import { emitChange, pushChange } from './announce.js';
+import { ofPair } from './pairs.js';
 import { findConnection, lockConnection, ownedBy } from './queries.js';
 
 function refuseRequest(connection, now) {
@@ -32,7 +33,7 @@ const requestQuota = ({ retailerUid, distributorUid }) => ({
 
 export async function requestConnection(tx, caller, distributorUid) {
   // The lock on the shop makes its double taps take turns, before there is a connection to lock.
-  await lockCaller(tx, caller);
+  await lockSelf(tx, caller);
   const distributor = await lockUser(tx, 'uid', distributorUid, 'share');
   if (distributor?.role !== 'distributor') throw notFound('This distributor');
   const pair = { retailerUid: caller.uid, distributorUid };
@@ -51,13 +52,9 @@ export async function requestConnection(tx, caller, distributorUid) {
   return connection;
 }
 
-async function stopOrdering(tx, { retailerUid, distributorUid }, byUid) {
-  await pauseStandingOrders(tx, { retailerUid, distributorUid });
-  const pendingOfPair = (orders) =>
-    orders
-      .where('orders.retailerUid', '=', retailerUid)
-      .where('orders.distributorUid', '=', distributorUid)
-      .where('orders.status', '=', 'pending');
+async function stopOrdering(tx, pair, byUid) {
+  await pauseStandingOrders(tx, pair);
+  const pendingOfPair = (orders) => orders.where(ofPair(pair)).where('orders.status', '=', 'pending');
   await cancelOrders(tx, pendingOfPair, { byUid, reason: 'The connection was ended' });
 }
 

@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
+import { DELETED_NAME } from '../../rules/deleted-account.js';
 import { COUNTED_STATUSES } from '../../rules/order-status.js';
 import { searchForm } from '../../rules/text.js';
+import { readPageByName } from '../db/names.js';
 import { readPage } from '../db/paging.js';
-import { DELETED_NAME } from '../orders/queries.js';
+import { unindexedDistributor } from '../orders/queries.js';
 
 export const OTHER_ROLE = { retailer: 'distributor', distributor: 'retailer' };
 
@@ -29,6 +31,7 @@ const toConnection = (row) => ({
   ...row,
   retailerName: row.retailerName ?? DELETED_NAME,
   distributorName: row.distributorName ?? DELETED_NAME,
+  distributorDeleted: row.distributorName === null,
   retailerPhone: PHONE_SHOWN_WHILE.retailer.includes(row.status) ? row.retailerPhone : null,
   distributorPhone: PHONE_SHOWN_WHILE.distributor.includes(row.status) ? row.distributorPhone : null,
   ...('hasOrdered' in row && { hasOrdered: Boolean(row.hasOrdered) }),
@@ -66,9 +69,6 @@ const partyMatches = (party, search) => (where) => {
   return where.or([byWords, byPhone]);
 };
 
-/** The order's distributor, hidden from the planner: one shop's orders are few, but one dairy's are many. */
-export const unindexedDistributor = sql`"orders"."distributorUid" || ''`;
-
 // PostgreSQL may turn an EXISTS into a join of every shop with every order of the day.
 const hasOrderOn = (date) => (where) =>
   where(
@@ -85,16 +85,19 @@ const hasOrderOn = (date) => (where) =>
   );
 
 /** A page of the caller's connections: requests oldest first, any other list by the other party's name. */
-export async function readConnections(db, caller, { status, search, orderedFor, notOrderedFor, ...page }) {
+export async function readConnections(db, caller, asked) {
+  const { status, search, orderedFor, notOrderedFor, limit, cursor } = asked;
   const party = OTHER_ROLE[caller.role];
-  let query = matching(db, { ...ownedBy(caller), ...(status && { status }) }).select(`${party}.sortName`);
+  let query = matching(db, { ...ownedBy(caller), ...(status && { status }) });
   if (search) query = query.where(partyMatches(party, search));
   if (notOrderedFor)
     query = query.where((where) => where.not(where.parens(hasOrderOn(notOrderedFor)(where))));
   const date = orderedFor ?? notOrderedFor;
   if (date) query = query.select((select) => hasOrderOn(date)(select).as('hasOrdered'));
 
-  const by = [status === 'pending' ? 'connections.requestedAt' : `${party}.sortName`, 'connections.id'];
-  const { data, next } = await readPage(query, { by, limit: page.limit, cursor: page.cursor });
+  const page = { limit, cursor };
+  const { data, next } = await (status === 'pending'
+    ? readPage(query, { by: ['connections.requestedAt', 'connections.id'], ...page })
+    : readPageByName(query, { table: party, key: 'uid', id: 'connections.id', ...page }));
   return { data: data.map(toConnection), next };
 }

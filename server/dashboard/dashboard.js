@@ -1,25 +1,30 @@
 import { dateAfter, datesFrom } from '../../rules/dates.js';
 import { COUNTED_STATUSES, ORDER_STATUSES } from '../../rules/order-status.js';
+import { compareText } from '../../rules/sorting.js';
 import { searchForm } from '../../rules/text.js';
 import { expectedQuantities } from '../standing-orders/expected.js';
 import { countByDateAndStatus, countConnections, countOpenOrders, sumQuantities } from './queries.js';
 
 const WEEK = 7;
 
-/** One row for each item and unit, so that litres are never added to crates. */
+/** One row for each item and unit, so that litres are never added to crates, under the last name given. */
 function itemTotals(sums) {
   const totals = new Map();
   for (const { itemId, name, unit, slot, quantity } of sums) {
     const key = `${itemId} ${unit}`;
-    if (!totals.has(key)) {
-      const sortKey = `${searchForm(name)}\0${key}`;
-      totals.set(key, { itemId, name, unit, quantity: 0, morning: 0, evening: 0, sortKey });
-    }
-    totals.get(key)[slot] += quantity;
-    totals.get(key).quantity += quantity;
+    if (!totals.has(key)) totals.set(key, { itemId, unit, quantity: 0, morning: 0, evening: 0 });
+    const total = Object.assign(totals.get(key), { name });
+    total[slot] += quantity;
+    total.quantity += quantity;
   }
-  return [...totals.values()].sort((one, other) => (one.sortKey < other.sortKey ? -1 : 1));
+  const rows = [...totals].map(([key, total]) => ({
+    ...total,
+    sortKey: `${searchForm(total.name)}\0${key}`,
+  }));
+  return rows.sort((a, b) => compareText(a.sortKey, b.sortKey));
 }
+
+const earlierNameFirst = (a, b) => compareText(a.namedAt, b.namedAt) || compareText(a.name, b.name);
 
 export async function readDashboard(context, distributorUid, date) {
   const from = dateAfter(date, 1 - WEEK);
@@ -35,7 +40,7 @@ export async function readDashboard(context, distributorUid, date) {
     date,
     total: COUNTED_STATUSES.reduce((sum, status) => sum + countOf(date, status), 0),
     ...Object.fromEntries(ORDER_STATUSES.map((status) => [status, countOf(date, status)])),
-    items: itemTotals(sums),
+    items: itemTotals(sums.sort(earlierNameFirst)),
     expected,
     week: datesFrom(from, WEEK).map((day) => ({ date: day, delivered: countOf(day, 'delivered') })),
   };

@@ -14,7 +14,7 @@ export const countByDateAndStatus = prepared((db, { distributorUid, from, to }) 
     .groupBy(['deliveryDate', 'status']),
 );
 
-/** A date's quantities for each item, unit and slot. `name` is one that the orders gave the item. */
+/** A date's quantities for each item, unit, name and slot. `namedAt` is when that name was last ordered. */
 export const sumQuantities = prepared((db, { distributorUid, date }) => {
   const field = (name) => fieldOf('line', name);
   return db
@@ -23,13 +23,14 @@ export const sumQuantities = prepared((db, { distributorUid, date }) => {
       field('itemId').as('itemId'),
       field('unit').as('unit'),
       'slot',
-      sql`max(${field('name')})`.as('name'),
+      sql`max("createdAt")`.as('namedAt'),
+      field('name').as('name'),
       sql`sum(cast(${field('quantity')} as integer))`.as('quantity'),
     ])
     .where('distributorUid', '=', distributorUid)
     .where('deliveryDate', '=', date)
     .where('status', 'in', COUNTED_STATUSES)
-    .groupBy([field('itemId'), field('unit'), 'slot']);
+    .groupBy([field('itemId'), field('unit'), field('name'), 'slot']);
 });
 
 export const countOpenOrders = prepared((db, { distributorUid }) =>

@@ -1,6 +1,6 @@
 import { ORDER_STATUSES } from '../../rules/order-status.js';
+import { findSelf } from '../accounts/users.js';
 import { calendarOf } from '../calendar/calendar.js';
-import { ownDistributor } from '../calendar/distributors.js';
 import { arrayOf, date, integer, object, string } from '../http/schemas.js';
 import { readDashboard, readSummary } from './dashboard.js';
 
@@ -33,7 +33,7 @@ const summarySchema = object({
 export function dashboardRoutes(app, context) {
   const { db, clock } = context;
   const config = { access: 'distributor' };
-  const todayOf = async (uid) => calendarOf(await ownDistributor(db, uid), clock.now()).today;
+  const todayOf = async (caller) => calendarOf(await findSelf(db, caller), clock.now()).today;
 
   app.get('/dashboard', {
     config,
@@ -43,7 +43,7 @@ export function dashboardRoutes(app, context) {
       response: { 200: dashboardSchema },
     },
     handler: async ({ caller, query }) =>
-      readDashboard(context, caller.uid, query.date ?? (await todayOf(caller.uid))),
+      readDashboard(context, caller.uid, query.date ?? (await todayOf(caller))),
   });
 
   app.get('/summary', {

@@ -31,6 +31,14 @@ export async function insertRows(db, table, rows) {
   if (rows.length > 0) await insertFrom(db, table, Object.keys(rows[0]), JSON.stringify(rows)).execute();
 }
 
+/** An update of `columns` to their values in `json` (see `rowsOf`), whose rows are `given` and matched on `key`. */
+export const updateFrom = (db, table, key, columns, json) =>
+  db
+    .updateTable(table)
+    .from(rowsOf(db, table, [key, ...columns], json).as('given'))
+    .set(({ ref }) => Object.fromEntries(columns.map((column) => [column, ref(`given.${column}`)])))
+    .whereRef(`${table}.${key}`, '=', `given.${key}`);
+
 /** A table expression with a row for each element of a JSON array column; read it with `fieldOf`. */
 export const elementsOf = (db, column) =>
   onPostgres(db) ? sql`jsonb_array_elements(${sql.ref(column)}::jsonb)` : sql`jsonb_each(${sql.ref(column)})`;

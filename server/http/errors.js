@@ -27,10 +27,8 @@ export const unprocessable = (code, message, details) => new Refusal(422, code, 
 export const rateLimited = (message, waitMs) =>
   new Refusal(429, 'rate_limited', message, { retryAfter: Math.max(1, Math.ceil(waitMs / 1000)) });
 
-export const unavailable = () =>
-  new Refusal(503, 'unavailable', 'The server cannot do this just now. Please try again soon', {
-    retryAfter: 2,
-  });
+export const unavailable = (message = 'The server cannot do this just now. Please try again soon') =>
+  new Refusal(503, 'unavailable', message, { retryAfter: 2 });
 
 /** The value of a rule's `{ value }` or `{ problem }` reading. */
 export function accepted(field, { value, problem }) {

@@ -28,7 +28,8 @@ function ajvWith(options) {
 
 // An address holds only text, but a wrong type in a body is the caller's mistake.
 const forBodies = ajvWith({ coerceTypes: false, removeAdditional: 'all' });
-const forAddresses = ajvWith({ coerceTypes: true });
+// With strict numbers, "Infinity" would be converted and then let past every minimum and maximum.
+const forAddresses = ajvWith({ coerceTypes: true, strictNumbers: false });
 
 export const compileValidator = ({ schema, httpPart }) =>
   (httpPart === 'body' ? forBodies : forAddresses).compile(schema);

@@ -1,12 +1,9 @@
-import { DAY_MS, HOUR_MS } from '../../rules/dates.js';
+import { DAY_MS } from '../../rules/dates.js';
+import { compareText } from '../../rules/sorting.js';
 import { prepared } from '../db/prepared.js';
 import { insertFrom } from '../db/sets.js';
-import { repeatEvery } from '../repeat.js';
 
-const KEPT_MS = 30 * DAY_MS;
-const FORGOTTEN_AT_ONCE = 1000;
-
-const oldestKept = (tx) => new Date(tx.now - KEPT_MS).toISOString();
+export const KEY_LIFETIME_MS = 30 * DAY_MS;
 
 const isKey =
   ({ uid, key }) =>
@@ -34,8 +31,11 @@ const insertKeys = prepared((db, { rows, oldest }) =>
  */
 export async function claimKeys(tx, claims) {
   if (claims.length === 0) return new Set();
-  const rows = JSON.stringify(claims.map((claim) => ({ createdAt: tx.at, ...claim })));
-  return new Set((await insertKeys(tx.db, { rows, oldest: oldestKept(tx) })).map((row) => row.uid));
+  // Always in one order, or two processes with the same keys would wait for each other.
+  const inOrder = claims.toSorted((a, b) => compareText(a.uid, b.uid));
+  const rows = JSON.stringify(inOrder.map((claim) => ({ createdAt: tx.at, ...claim })));
+  const oldest = new Date(tx.now - KEY_LIFETIME_MS).toISOString();
+  return new Set((await insertKeys(tx.db, { rows, oldest })).map((row) => row.uid));
 }
 
 export const readKey = (tx, claim) =>
@@ -45,27 +45,3 @@ export const recordResult = (tx, claim, resultId) =>
   tx.db.updateTable('idempotencyKeys').set({ resultId }).where(isKey(claim)).execute();
 
 export const releaseKey = (tx, claim) => tx.db.deleteFrom('idempotencyKeys').where(isKey(claim)).execute();
-
-async function forgetSomeKeys(tx) {
-  const old = tx.db
-    .selectFrom('idempotencyKeys')
-    .select(['uid', 'key'])
-    .where('createdAt', '<', oldestKept(tx))
-    .limit(FORGOTTEN_AT_ONCE);
-  const { numDeletedRows } = await tx.db
-    .deleteFrom('idempotencyKeys')
-    .where(({ eb, refTuple }) => eb(refTuple('uid', 'key'), 'in', old))
-    .where('createdAt', '<', oldestKept(tx))
-    .executeTakeFirst();
-  return Number(numDeletedRows);
-}
-
-/** Removes keys that are past their time, a few at a go. Returns an async stop. */
-export function startForgettingKeys({ write, log }) {
-  async function forgetOldKeys(signal) {
-    let removed;
-    do removed = await write(forgetSomeKeys);
-    while (removed === FORGOTTEN_AT_ONCE && !signal.aborted);
-  }
-  return repeatEvery(HOUR_MS, forgetOldKeys, log);
-}

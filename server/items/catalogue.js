@@ -1,22 +1,28 @@
+import { lockSelf } from '../accounts/users.js';
+import { connectedShops, pairStatus } from '../connections/pairs.js';
 import { newId } from '../db/ids.js';
+import { noteRename } from '../db/names.js';
 import { notConnected, notFound } from '../http/errors.js';
 import { countStandingOrdersUsing, tellOfPriceChange } from '../standing-orders/item-use.js';
-import { connectedShops, connectionStatus, lockDistributor } from '../calendar/distributors.js';
 import { lockOwnItem, readItems, toItem, toItemRow } from './queries.js';
 
-async function announceItem(tx, { id, distributorUid }) {
-  tx.emit([distributorUid, ...(await connectedShops(tx.db, distributorUid))], 'item', { id, distributorUid });
+/** Shops hear only of an item that they can read, or could until now. */
+async function announceItem(tx, { id, distributorUid, active }, wasActive = false) {
+  const shops = active || wasActive ? await connectedShops(tx.db, distributorUid) : [];
+  tx.emit([distributorUid, ...shops], 'item', { id, distributorUid });
 }
 
 /** A distributor's own items, or the active items of a shop's distributor. */
 export async function listItems(db, caller, { distributorUid = caller.uid, limit, cursor }) {
   const own = caller.role === 'distributor' && distributorUid === caller.uid;
-  if (!own && (await connectionStatus(db, caller.uid, distributorUid)) !== 'accepted') throw notConnected();
+  const pair = { retailerUid: caller.uid, distributorUid };
+  if (!own && (await pairStatus(db, pair)) !== 'accepted') throw notConnected();
   return readItems(db, { distributorUid, activeOnly: !own, limit, cursor });
 }
 
 export async function addItem(tx, distributorUid, { name, unit, price, description, active = true }) {
-  await lockDistributor(tx, distributorUid, 'share');
+  // So that nothing is added to an account while it is being deleted.
+  await lockSelf(tx, { uid: distributorUid }, 'share');
   const item = {
     id: newId(),
     distributorUid,
@@ -43,8 +49,9 @@ async function saveItem(tx, before, changes) {
   const item = { ...before, ...changes, updatedAt: tx.at };
   item.description ||= null;
   await tx.db.updateTable('items').set(toItemRow(item)).where('id', '=', item.id).execute();
+  if (item.name !== before.name) await noteRename(tx, { ...before, uid: before.distributorUid });
   if (item.price !== before.price) await tellOfPriceChange(tx, item, before.price);
-  await announceItem(tx, item);
+  await announceItem(tx, item, before.active);
   return item;
 }
 

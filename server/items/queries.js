@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { searchForm } from '../../rules/text.js';
-import { readPage } from '../db/paging.js';
+import { locking } from '../db/locking.js';
+import { readPageByName } from '../db/names.js';
 import { prepared } from '../db/prepared.js';
 import { isAnyOf } from '../db/sets.js';
-import { locking } from '../db/locking.js';
 
 export const toItem = (row) => ({ ...row, active: row.active === 1, everOrdered: row.everOrdered === 1 });
 
@@ -54,6 +54,6 @@ export async function readItems(db, { distributorUid, activeOnly, limit, cursor 
     .selectAll()
     .where('distributorUid', '=', distributorUid)
     .$if(activeOnly, (all) => all.where('active', '=', 1));
-  const { data, next } = await readPage(query, { by: ['sortName', 'id'], limit, cursor });
+  const { data, next } = await readPageByName(query, { table: 'items', key: 'id', id: 'id', limit, cursor });
   return { data: data.map(toItem), next };
 }

@@ -1,4 +1,5 @@
 import { totalOf } from '../../rules/order-lines.js';
+import { compareText } from '../../rules/sorting.js';
 import { newId } from '../db/ids.js';
 import { prepared } from '../db/prepared.js';
 import { insertFrom, isAnyOf } from '../db/sets.js';
@@ -38,9 +39,9 @@ const insertWhereFree = prepared((db, { rows }) =>
 /** Stores each order whose slot holds no open one, and returns those. */
 export async function storeOrders(tx, orders) {
   if (orders.length === 0) return [];
-  const stored = new Set(
-    (await insertWhereFree(tx.db, { rows: JSON.stringify(orders) })).map(({ id }) => id),
-  );
+  // Always in one order, or two processes with the same slots would wait for each other.
+  const rows = JSON.stringify(orders.toSorted((a, b) => compareText(a.retailerUid, b.retailerUid)));
+  const stored = new Set((await insertWhereFree(tx.db, { rows })).map(({ id }) => id));
   return orders.filter(({ id }) => stored.has(id));
 }
 

@@ -1,7 +1,6 @@
 import { OPEN_STATUSES } from '../../rules/order-status.js';
-import { unindexedDistributor } from '../connections/queries.js';
 import { pageBytes, readPage } from '../db/paging.js';
-import { openSlotsOf, selectOrders, toOrder } from './queries.js';
+import { openSlotsOf, selectOrders, toOrder, unindexedDistributor } from './queries.js';
 
 const BY = ['orders.deliveryDate', 'orders.id'];
 

@@ -1,7 +1,7 @@
 import { mayMoveOrder } from '../../rules/order-status.js';
 import { readText } from '../../rules/text-fields.js';
 import { prepared } from '../db/prepared.js';
-import { isAnyOf, rowsOf } from '../db/sets.js';
+import { isAnyOf, updateFrom } from '../db/sets.js';
 import { accepted, conflict, notFound } from '../http/errors.js';
 import { sendAll } from '../push/send.js';
 import { announceOrders } from './announce.js';
@@ -9,18 +9,12 @@ import { movedPushes, movedSummaries } from './pushes.js';
 import { isOpen, isPartyTo, lockOrders } from './queries.js';
 
 const storeMoves = prepared((db, { changes, status, rejectReason, cancelReason, at }) =>
-  db
-    .updateTable('orders')
-    .from(rowsOf(db, 'orders', ['id', 'version', 'history'], changes).as('moved'))
-    .set(({ ref }) => ({
-      status,
-      rejectReason,
-      cancelReason,
-      updatedAt: at,
-      version: ref('moved.version'),
-      history: ref('moved.history'),
-    }))
-    .whereRef('orders.id', '=', 'moved.id'),
+  updateFrom(db, 'orders', 'id', ['version', 'history'], changes).set({
+    status,
+    rejectReason,
+    cancelReason,
+    updatedAt: at,
+  }),
 );
 
 /** Moves locked Orders, whose moves have been checked, and returns them as they now are. */

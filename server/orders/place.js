@@ -1,4 +1,6 @@
+import { lockPair, ofPair } from '../connections/pairs.js';
 import { inBatches } from '../db/batches.js';
+import { isUnavailable } from '../db/unavailable.js';
 import { Refusal, conflict } from '../http/errors.js';
 import { onceEach } from '../idempotency/once.js';
 import { markOrdered } from '../items/queries.js';
@@ -8,7 +10,7 @@ import { MOST_ANNOUNCED_WHOLE, announceOrders } from './announce.js';
 import { reviseOrder } from './edit.js';
 import { newOrder, storeOrders } from './insert.js';
 import { placedPush } from './pushes.js';
-import { findOrder, isOpen, lockOrders } from './queries.js';
+import { findOrder, findOrders, isOpen, lockOrders } from './queries.js';
 import { lockTerms } from './terms.js';
 
 const withParties = (
@@ -27,10 +29,14 @@ async function draft(tx, wish, { refusal, pair, lines }) {
 
 /** What comes of an order whose slot was taken. */
 async function meetExisting(tx, wish, terms, order) {
-  const { retailerUid, distributorUid, deliveryDate, slot } = order;
-  const [existing] = await lockOrders(tx, (query) =>
-    query.where((where) => where.and({ retailerUid, distributorUid, deliveryDate, slot })).where(isOpen),
-  );
+  const { deliveryDate, slot } = order;
+  const inSlot = (query) =>
+    query
+      .where(ofPair(order))
+      .where((where) => where.and({ deliveryDate, slot }))
+      .where(isOpen);
+  // Locked only to be changed: a batch's locks, taken shop by shop, could meet those of a bulk move.
+  const [existing] = await (wish.replacesRepetition ? lockOrders(tx, inSlot) : findOrders(tx.db, inSlot));
   // It has just been closed by someone else, so the slot is free after all.
   if (!existing) return (await storeAll(tx, [{ wish, terms, order }]))[0];
   if (wish.replacesRepetition && existing.standingOrderId && existing.status === 'pending') {
@@ -78,9 +84,7 @@ const placeOnce = (tx, wishes) =>
 
 /** An order and its standing order are made together or not at all, so a refusal rolls both back. */
 async function placeRepeating(tx, wish) {
-  const { retailerUid, distributorUid } = wish;
-  const pair = tx.db.selectFrom('connections').select('id');
-  await tx.locking(pair.where((where) => where.and({ retailerUid, distributorUid }))).execute();
+  await lockPair(tx, wish);
   const [outcome] = await placeOnce(tx, [wish]);
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
@@ -88,7 +92,20 @@ async function placeRepeating(tx, wish) {
 
 /** Returns `place(wish)`, where a wish is the body of POST /orders with an `id`, `retailerUid` and `claim`. */
 export function createOrderDesk({ write }) {
-  const placeInBatch = inBatches((wishes) => write((tx) => placeOnce(tx, wishes)), {
+  const placeTogether = (wishes) => write((tx) => placeOnce(tx, wishes));
+  const placeAlone = (wish) =>
+    placeTogether([wish]).then(
+      ([outcome]) => outcome,
+      (error) => error,
+    );
+  // A fault in one shop's order must not fail those that only arrived with it.
+  const placeBatch = (wishes) =>
+    placeTogether(wishes).catch((error) =>
+      wishes.length > 1 && !isUnavailable(error)
+        ? Promise.all(wishes.map(placeAlone))
+        : Promise.reject(error),
+    );
+  const placeInBatch = inBatches(placeBatch, {
     most: MOST_ANNOUNCED_WHOLE,
     laneOf: (wish) => wish.retailerUid,
   });

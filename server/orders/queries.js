@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
+import { DELETED_NAME } from '../../rules/deleted-account.js';
 import { OPEN_STATUSES } from '../../rules/order-status.js';
 import { escaped, jsonText, plain, verbatim } from '../db/json-text.js';
 import { builtOnce, prepared } from '../db/prepared.js';
 
-export const DELETED_NAME = 'Deleted account';
+/** The order's distributor, hidden from the planner: one shop's orders are few, but one dairy's are many. */
+export const unindexedDistributor = sql`"orders"."distributorUid" || ''`;
 
 /** Written out, not bound, so that both planners can use the index of open orders. */
 export const isOpen = sql`"orders"."status" in (${sql.join(OPEN_STATUSES.map(sql.lit))})`;

@@ -5,12 +5,16 @@ import { claimQueues, endTurns, takeTurnAt, wakeQueues } from './relay-queues.js
 const LOOK_EVERY_MS = 250;
 const WARN_EVERY_MS = 10_000;
 // Queues that are failing have turns of their own, so they cannot hold up the others.
-const TURNS_AT_ONCE = 32;
+const LANES = [
+  { failing: false, most: 128 },
+  { failing: true, most: 32 },
+];
+const TURNS_PER_WRITE = 200;
 
 /** Sends the outbox on, until the function that it returns is awaited. */
 export function startPushDelivery(context) {
   const { clock, log, push, write } = context;
-  const lanes = [false, true].map((failing) => ({ failing, turns: new Set() }));
+  const lanes = LANES.map((lane) => ({ ...lane, turns: new Set() }));
   let stopped = false;
   let wake = () => {};
   let warnedAt = -Infinity;
@@ -24,12 +28,12 @@ export function startPushDelivery(context) {
   const relay = {
     send: (message) => (stopped ? Promise.reject(new Error('The server is stopping')) : push.send(message)),
     endTurn: inBatches((turns) => write((tx) => endTurns(tx, turns)).then(() => turns), {
-      most: 2 * TURNS_AT_ONCE,
+      most: TURNS_PER_WRITE,
     }),
   };
 
-  async function startTurns({ failing, turns }) {
-    for (const queue of await claimQueues(context, { failing, count: TURNS_AT_ONCE - turns.size })) {
+  async function startTurns({ failing, most, turns }) {
+    for (const queue of await claimQueues(context, { failing, count: most - turns.size })) {
       const turn = takeTurnAt(context, queue, relay)
         .then((failure) => failure && warn(failure), warn)
         .finally(() => {

@@ -3,7 +3,7 @@
 // two turns at once can only repeat a push, never let a later one arrive first.
 import { sql } from 'kysely';
 import { prepared } from '../db/prepared.js';
-import { isAnyOf, rowsOf } from '../db/sets.js';
+import { isAnyOf, updateFrom } from '../db/sets.js';
 import { reachableDevices } from './devices.js';
 import { isQueued, removePushes, wordsOf } from './outbox.js';
 
@@ -70,12 +70,8 @@ export async function endTurns(tx, turns) {
     .where(ofTurns)
     .where(({ not, exists }) => not(exists(waiting)))
     .execute();
-  await tx.db
-    .updateTable('pushQueues')
-    .from(rowsOf(tx.db, 'pushQueues', ['uid', 'failures', 'dueAt'], JSON.stringify(queues)).as('ended'))
-    .set(({ ref }) => ({ failures: ref('ended.failures'), dueAt: ref('ended.dueAt') }))
+  await updateFrom(tx.db, 'pushQueues', 'uid', ['failures', 'dueAt'], JSON.stringify(queues))
     .where(ofTurns)
-    .whereRef('pushQueues.uid', '=', 'ended.uid')
     .execute();
 }
 

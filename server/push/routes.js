@@ -17,47 +17,50 @@ const deviceSchema = object({
   token: { ...string, pattern: '^[ -~]{1,2048}$' },
 });
 
-const signedIn = (summary, schema) => ({ config: { access: 'signed-in' }, schema: { summary, ...schema } });
+const signedIn = { access: 'signed-in' };
 
 export function pushRoutes(app, { db, write }) {
-  app.put(
-    '/devices',
-    signedIn("Send pushes to this session's device", { body: deviceSchema, response: { 204: noContent } }),
-    async ({ caller, body }, reply) => {
+  app.put('/devices', {
+    config: signedIn,
+    schema: {
+      summary: "Send pushes to this session's device",
+      body: deviceSchema,
+      response: { 204: noContent },
+    },
+    async handler({ caller, body }, reply) {
       await write((tx) => registerDevice(tx, caller, body));
       return reply.code(204).send();
     },
-  );
+  });
 
-  app.delete(
-    '/devices',
-    signedIn("Stop pushes to this session's device", { response: { 204: noContent } }),
-    async ({ caller }, reply) => {
+  app.delete('/devices', {
+    config: signedIn,
+    schema: {
+      summary: "Stop pushes to this session's device",
+      response: { 204: noContent },
+    },
+    async handler({ caller }, reply) {
       await write((tx) => removeDevice(tx, caller));
       return reply.code(204).send();
     },
-  );
+  });
 
-  app.get(
-    '/notices',
-    {
-      schema: {
-        summary: 'List your notices, newest first',
-        querystring: pageQuery(),
-        response: { 200: pageOf(noticeSchema) },
-      },
+  app.get('/notices', {
+    schema: {
+      summary: 'List your notices, newest first',
+      querystring: pageQuery(),
+      response: { 200: pageOf(noticeSchema) },
     },
-    async ({ caller, query: { limit, cursor } }) => {
+    async handler({ caller, query: { limit, cursor } }) {
       const notices = db.selectFrom('notices').selectAll().where('uid', '=', caller.uid);
       const { data, next } = await readPage(notices, { by: ['id'], direction: 'desc', limit, cursor });
       return { data: data.map((row) => ({ id: row.id, createdAt: row.createdAt, ...wordsOf(row) })), next };
     },
-  );
+  });
 
-  app.delete(
-    '/notices/:id',
-    { schema: { summary: 'Dismiss a notice', params: idParams, response: { 204: noContent } } },
-    async ({ caller, params }, reply) => {
+  app.delete('/notices/:id', {
+    schema: { summary: 'Dismiss a notice', params: idParams, response: { 204: noContent } },
+    async handler({ caller, params }, reply) {
       const { numDeletedRows } = await write((tx) =>
         tx.db
           .deleteFrom('notices')
@@ -68,5 +71,5 @@ export function pushRoutes(app, { db, write }) {
       if (Number(numDeletedRows) === 0) throw notFound('This notice');
       return reply.code(204).send();
     },
-  );
+  });
 }

@@ -1,7 +1,7 @@
+import { eraserFor } from '../../rules/deleted-account.js';
 import { newId } from '../db/ids.js';
 import { prepared } from '../db/prepared.js';
-import { insertFrom, rowsOf } from '../db/sets.js';
-import { DELETED_NAME } from '../orders/queries.js';
+import { insertFrom, updateFrom } from '../db/sets.js';
 
 const COLUMNS = ['id', 'uid', 'fromUid', 'message', 'createdAt'];
 
@@ -31,20 +31,19 @@ export async function sendAll(tx, pushes) {
 
 export const send = (tx, uid, push) => sendAll(tx, [{ uid, ...push }]);
 
-/** Takes a deleted account's name, as it was at the time, out of every stored push and notice. */
-export async function forgetSender(tx, uid) {
+/** Takes a deleted user's details, and its name as it was at the time, out of every stored push and notice. */
+export async function forgetSender(tx, user) {
+  const erasers = new Map();
+  function forgotten(message) {
+    const { fromName, title, body, ...rest } = JSON.parse(message);
+    if (!erasers.has(fromName)) erasers.set(fromName, eraserFor({ ...user, businessName: fromName }));
+    const erase = erasers.get(fromName);
+    return { ...rest, title: erase(title), body: erase(body) };
+  }
+
   for (const [table, key] of Object.entries({ outbox: 'position', notices: 'id' })) {
-    const rows = await tx.db.selectFrom(table).select([key, 'message']).where('fromUid', '=', uid).execute();
-    const changes = rows.map((row) => {
-      const { fromName, title, body, ...rest } = JSON.parse(row.message);
-      const nameless = (text) => text.replaceAll(fromName, DELETED_NAME);
-      return { [key]: row[key], message: { ...rest, title: nameless(title), body: nameless(body) } };
-    });
-    await tx.db
-      .updateTable(table)
-      .from(rowsOf(tx.db, table, [key, 'message'], JSON.stringify(changes)).as('changed'))
-      .set(({ ref }) => ({ message: ref('changed.message'), fromUid: null }))
-      .whereRef(`${table}.${key}`, '=', `changed.${key}`)
-      .execute();
+    const theirs = tx.db.selectFrom(table).select([key, 'message']).where('fromUid', '=', user.uid);
+    const rows = (await theirs.execute()).map((row) => ({ ...row, message: forgotten(row.message) }));
+    await updateFrom(tx.db, table, key, ['message'], JSON.stringify(rows)).set({ fromUid: null }).execute();
   }
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, it } from 'node:test';
+import { DAY_MS } from '../../../rules/dates.js';
 import { ok, refused } from '../support/client.js';
 import { TOMORROW } from '../support/clock.js';
 import { connect, signUp, tradingPair } from '../support/people.js';
@@ -69,7 +70,7 @@ onBothDatabases(
         const pair = await busyPair({ [leaver]: { businessName: 'Zephyr "Old" Name', area: 'Quillon' } });
         const { role, email, phone, uid } = pair[leaver];
         await ok(pair[leaver].put('/me', { role, phone, businessName: 'Xylo Renamed' }));
-        assert.deepEqual(await tablesHolding(server.context, 'Zephyr'), ['notices', 'outbox']);
+        assert.deepEqual(await tablesHolding(server.context, 'Zephyr'), ['notices', 'outbox', 'renames']);
 
         assert.equal((await pair[leaver].delete('/account')).status, 204);
         await refused(pair[leaver].get('/me'), 401, 'unauthorized');
@@ -98,6 +99,37 @@ onBothDatabases(
         const afresh = await signUp(server.url, role, { email, phone });
         assert.deepEqual((await ok(afresh.get('/orders'))).data, []);
         await ok(afresh.delete('/account'));
+      });
+    }
+
+    for (const { leaver, stayer } of CASES) {
+      it(`takes a ${leaver}'s details out of notes and reasons, old and new, and leaves the rest`, async () => {
+        const pair = await tradingPair(server.url, { [leaver]: { businessName: 'Yarrow Traders' } });
+        const { email, phone } = pair[leaver];
+        const typed = `YARROW traders: ${phone.slice(3, 8)} ${phone.slice(8)}, ${email}. Use the back door`;
+        const move = ({ id }, status) =>
+          ok(pair.dairy.patch(`/orders/${id}/status`, { status, reason: typed }));
+        await move(await ok(order(pair, { note: typed })), 'rejected');
+        await move(await move(await ok(order(pair, { note: typed })), 'confirmed'), 'cancelled');
+        server.clock.advance(10 * DAY_MS);
+        await ok(order(pair, { note: typed, deliveryDate: '2027-01-17' }));
+
+        await ok(pair[leaver].delete('/account'));
+        for (const trace of ['Yarrow', email, `${phone.slice(3, 8)} ${phone.slice(8)}`]) {
+          assert.deepEqual(await tablesHolding(server.context, trace), [], trace);
+        }
+        const left = 'Deleted account: [removed], [removed]. Use the back door';
+        assert.deepEqual(
+          (await ok(pair[stayer].get('/orders'))).data.map((each) => [
+            each.note,
+            each.rejectReason ?? each.cancelReason,
+          ]),
+          [
+            [left, 'The account was deleted'],
+            [left, left],
+            [left, left],
+          ],
+        );
       });
     }
 

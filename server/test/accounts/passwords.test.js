@@ -90,6 +90,14 @@ onBothDatabases(
       await refused(shop.get('/me'), 401, 'unauthorized');
     });
 
+    it('counts those days from the very last use, however soon it followed another', async () => {
+      const shop = await signUp(server.url, 'retailer');
+      for (const wait of [30 * MINUTE_MS, 90 * DAY_MS]) {
+        server.clock.advance(wait);
+        await ok(shop.get('/me'));
+      }
+    });
+
     it('signs out one phone only', async () => {
       const shop = await signUp(server.url, 'retailer');
       const other = await anotherPhoneOf(shop);

@@ -27,6 +27,26 @@ onBothDatabases('Lists of connections', (server) => {
     await refused(dairy.get('/connections?cursor=nonsense'), 400, 'invalid');
   });
 
+  it('lists each shop once, though shops change their names between pages', async () => {
+    const dairy = await signUp(server.url, 'distributor');
+    const shops = [];
+    for (const name of ['Asha', 'Bala', 'Chitra', 'Deepa']) shops.push(await shopOf(dairy, name));
+    const rename = ({ put, role, phone }, businessName) => ok(put('/me', { role, phone, businessName }));
+    const page = (cursor) => list(dairy, { limit: 2, ...(cursor && { cursor }) });
+
+    const first = await page();
+    await rename(shops[0], 'Zoya');
+    await rename(shops[3], 'Aarti');
+    await rename(shops[3], 'Aarav');
+    const second = await page(first.next);
+    assert.deepEqual(
+      [...first.data, ...second.data].map((row) => row.retailerName),
+      ['Asha', 'Bala', 'Chitra', 'Aarav'],
+    );
+    assert.equal(second.next, null);
+    assert.deepEqual(await namesIn(dairy, {}), ['Aarav', 'Bala', 'Chitra', 'Zoya']);
+  });
+
   it('searches name, area and phone, and treats wildcards as text', async () => {
     const dairy = await signUp(server.url, 'distributor');
     await shopOf(dairy, 'Café 100%', { area: 'Kothrud', phone: '9700012345' });

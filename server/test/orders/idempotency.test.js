@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, dateAfter } from '../../../rules/dates.js';
-import { startForgettingKeys } from '../../idempotency/keys.js';
+import { pruneExpiredRows } from '../../pruning.js';
 import { ok, refused } from '../support/client.js';
 import { TOMORROW } from '../support/clock.js';
-import { eventually, pushesTo } from '../support/pushes.js';
+import { pushesTo } from '../support/pushes.js';
 import { onBothDatabases } from '../support/server.js';
 import { freshKey, line, together, trade } from './support.js';
 
@@ -111,9 +111,8 @@ onBothDatabases('idempotency keys', (server) => {
     server.clock.advance(30 * DAY_MS + 1);
     await ok(post({ deliveryDate: '2027-02-10' }, reused));
 
-    const stop = startForgettingKeys(server.context);
+    await pruneExpiredRows(server.context);
     const keys = server.context.db.selectFrom('idempotencyKeys').select('key').where('uid', '=', shop.uid);
-    await eventually(async () => (await keys.execute()).length < 2).finally(stop);
     assert.deepEqual(await keys.execute(), [{ key: reused['idempotency-key'] }]);
   });
 });

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { ok, refused } from '../support/client.js';
 import { START } from '../support/clock.js';
 import { onBothDatabases } from '../support/server.js';
+import { follow } from '../support/streams.js';
 import { line, together, trade } from './support.js';
 
 const namesIn = async (call) => (await ok(call)).data.map(({ name }) => name);
@@ -53,6 +54,32 @@ onBothDatabases('items', (server) => {
     await refused(shop.get('/items'), 400, 'invalid');
     await ok(dairy.patch(`/connections/${connection.id}`, { status: 'disconnected' }));
     await refused(shop.get(catalogue), 403, 'not_connected');
+  });
+
+  test('pages hold each item once, though items are renamed between them', async () => {
+    const { dairy, curd, fullCream, toned } = await trade(server.url);
+    const listed = [];
+    let cursor = '';
+    for (const [item, name] of [
+      [curd, 'Yoghurt'],
+      [toned, 'A2 milk'],
+      [fullCream, 'Whole milk'],
+    ]) {
+      const { data, next } = await ok(dairy.get(`/items?limit=1${cursor}`));
+      listed.push(data[0].id);
+      cursor = next && `&cursor=${next}`;
+      await ok(dairy.patch(`/items/${item.id}`, { name }));
+    }
+    assert.deepEqual([listed, cursor], [[curd.id, fullCream.id, toned.id], null]);
+  });
+
+  test("a shop's stream says nothing of an item that it cannot read", async (t) => {
+    const { dairy, shop, toned } = await trade(server.url);
+    const stream = await follow(server.url, shop);
+    t.after(stream.close);
+    await ok(dairy.post('/items', { name: 'Not yet on sale', unit: 'kg', price: 1, active: false }));
+    await ok(dairy.patch(`/items/${toned.id}`, { active: false }));
+    assert.equal((await stream.first('item')).id, toned.id);
   });
 
   test('deleting removes an unused item, and makes one that was ordered or is standing inactive', async () => {

@@ -81,6 +81,19 @@ onBothDatabases('lists of orders', (server) => {
 });
 
 onBothDatabases('the dashboard', (server) => {
+  test('adds up a renamed item in one row, under the name last ordered', async () => {
+    const { dairy, toned, place } = await trade(server.url);
+    await place();
+    await ok(dairy.patch(`/items/${toned.id}`, { name: 'A2 milk' }));
+    server.clock.advance(1000);
+    await place({ slot: 'evening' });
+    const { items } = await ok(dairy.get(`/dashboard?date=${TOMORROW}`));
+    assert.deepEqual(
+      items.map(({ name, quantity }) => [name, quantity]),
+      [['A2 milk', 20]],
+    );
+  });
+
   test("a new distributor sees zeros, for their own zone's today", async () => {
     const dairy = await signUp(server.url, 'distributor', { timeZone: 'America/New_York' });
     const { week, ...counters } = await ok(dairy.get('/dashboard'));

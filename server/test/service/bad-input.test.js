@@ -13,7 +13,7 @@ const ENDS_THE_SESSION = ['POST /auth/logout', 'DELETE /account'];
 const AWKWARD = {
   string: ['', 'a\0b', '\ud800', `%_'"\\{}$&`, '__proto__', '🥛'.repeat(1000)],
   date: ['0000-01-01', '9999-12-31', '2027-02-30', '2027-01-07'],
-  integer: [-1, 0, 0.5, 2 ** 31, 1e308],
+  integer: [-1, 0, 0.5, 2 ** 31, 1e308, Infinity],
   boolean: [true, false],
 };
 

@@ -1,7 +1,8 @@
-import { DAY_MS, HOUR_MS } from '../../rules/dates.js';
-import { isAnyOf } from '../db/sets.js';
-import { repeatEvery } from '../repeat.js';
-import { SESSION_LIFETIME_MS } from './sessions.js';
+import { DAY_MS, HOUR_MS } from '../rules/dates.js';
+import { SESSION_LIFETIME_MS } from './accounts/sessions.js';
+import { isAnyOf } from './db/sets.js';
+import { KEY_LIFETIME_MS } from './idempotency/keys.js';
+import { repeatEvery } from './repeat.js';
 
 const ROWS_AT_ONCE = 2000;
 // By then a push that the relay never took is about a day long past.
@@ -17,6 +18,8 @@ function expiredRows(now) {
     { table: 'devices', key: 'token', isExpired: hasNoSession },
     { table: 'smsCodes', key: 'key', isExpired: before('expiresAt', 0) },
     { table: 'quotas', key: 'key', isExpired: before('expiresAt', 0) },
+    { table: 'idempotencyKeys', key: 'createdAt', isExpired: before('createdAt', KEY_LIFETIME_MS) },
+    { table: 'renames', key: 'position', isExpired: before('createdAt', DAY_MS) },
     { table: 'outbox', key: 'position', isExpired: before('createdAt', PUSH_LIFETIME_MS) },
   ];
 }

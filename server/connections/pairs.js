@@ -1,0 +1,29 @@
+// What the other subjects need to know of a shop's connection with a distributor.
+import { prepared } from '../db/prepared.js';
+
+/** A condition on any table that has both parties' columns. */
+export const ofPair =
+  ({ retailerUid, distributorUid }) =>
+  (where) =>
+    where.and({ retailerUid, distributorUid });
+
+const statusOf = (db, pair) => db.selectFrom('connections').select('status').where(ofPair(pair));
+
+const selectStatus = prepared(statusOf);
+
+/** Undefined for a shop that has never asked. */
+export const pairStatus = async (db, pair) => (await selectStatus(db, pair))[0]?.status;
+
+/** Locks the pair's connection, which every writer of their orders takes first. True when it is accepted. */
+export const lockPair = async (tx, pair) =>
+  (await tx.locking(statusOf(tx.db, pair)).executeTakeFirst())?.status === 'accepted';
+
+export async function connectedShops(db, distributorUid) {
+  const rows = await db
+    .selectFrom('connections')
+    .select('retailerUid')
+    .where('distributorUid', '=', distributorUid)
+    .where('status', '=', 'accepted')
+    .execute();
+  return rows.map((row) => row.retailerUid);
+}
