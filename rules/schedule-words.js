@@ -15,7 +15,7 @@ export function weekdaysLabel(weekdays) {
 }
 
 /** "tomorrow, Thu 7 Jan" or "Sat 9 Jan", for the middle of a sentence. */
-export function spokenDate(date, today) {
+function spokenDate(date, today) {
   const near = nearDayName(date, today);
   return near ? `${near.toLowerCase()}, ${dateLabel(date)}` : dateLabel(date);
 }

@@ -18,7 +18,8 @@ const BLANK = {
   phone: null,
   searchPhone: null,
   area: null,
-  sortName: '',
+  // After every name.
+  sortName: '\u{10ffff}',
   searchText: '',
   notificationsOn: 0,
 };

@@ -41,7 +41,7 @@ export async function readDashboard(context, distributorUid, date) {
     total: COUNTED_STATUSES.reduce((sum, status) => sum + countOf(date, status), 0),
     ...Object.fromEntries(ORDER_STATUSES.map((status) => [status, countOf(date, status)])),
     items: itemTotals(sums.sort(earlierNameFirst)),
-    expected,
+    expected: itemTotals(expected),
     week: datesFrom(from, WEEK).map((day) => ({ date: day, delivered: countOf(day, 'delivered') })),
   };
 }

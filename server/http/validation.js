@@ -16,6 +16,9 @@ function ajvWith(options) {
   return new Ajv({
     useDefaults: true,
     allowUnionTypes: true,
+    // Strict mode still refuses a mistaken schema, and the server starts sooner.
+    meta: false,
+    validateSchema: false,
     formats: { date: isDate },
     ...options,
   }).addKeyword({

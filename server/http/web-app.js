@@ -39,7 +39,7 @@ export async function webAppRoutes(app, { settings, webDir }) {
   const root = resolve(webDir);
   const route = { config: { access: 'public', rateLimit: false }, schema: { hide: true } };
   await app.register(helmet, protections(settings.PUBLIC_URL.startsWith('https:')));
-  await app.register(fastifyStatic, { root, serve: false, cacheControl: false, suppressWarning: true });
+  await app.register(fastifyStatic, { serve: false, cacheControl: false });
 
   for (const path of ['/', '/app']) app.get(path, route, (request, reply) => reply.redirect('/app/'));
 
@@ -50,6 +50,6 @@ export async function webAppRoutes(app, { settings, webDir }) {
     const hashed = HASHED.test(path);
     if (hashed && !found) throw notFound('This file');
     reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
-    return reply.sendFile(found ? path : 'index.html');
+    return reply.sendFile(found ? path : 'index.html', root);
   });
 }

@@ -49,9 +49,9 @@ async function saveItem(tx, before, changes) {
   const item = { ...before, ...changes, updatedAt: tx.at };
   item.description ||= null;
   await tx.db.updateTable('items').set(toItemRow(item)).where('id', '=', item.id).execute();
-  if (item.name !== before.name) await noteRename(tx, { ...before, uid: before.distributorUid });
   if (item.price !== before.price) await tellOfPriceChange(tx, item, before.price);
   await announceItem(tx, item, before.active);
+  if (item.name !== before.name) await noteRename(tx, { ...before, uid: before.distributorUid });
   return item;
 }
 

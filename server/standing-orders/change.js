@@ -1,4 +1,5 @@
 import { calendarOf } from '../calendar/calendar.js';
+import { lockPair, ofPair } from '../connections/pairs.js';
 import { findOrders, lockOrders } from '../orders/queries.js';
 import { amend, withDayInLists } from './amend.js';
 import { refuseClash } from './create.js';
@@ -8,8 +9,6 @@ import {
   announceChange,
   fromRow,
   itemIdsOf,
-  lockConnection,
-  ofPair,
   readDistributor,
   selectStandingOrders,
   toRow,
@@ -19,7 +18,7 @@ import { missing } from './read.js';
 async function lockOwn(tx, retailerUid, id) {
   const query = selectStandingOrders(tx.db).where((eb) => eb.and({ id, retailerUid }));
   const seen = await query.executeTakeFirst();
-  const connected = seen && (await lockConnection(tx, seen));
+  const connected = seen && (await lockPair(tx, seen));
   const row = seen && (await tx.locking(query).executeTakeFirst());
   if (!row) throw missing();
   return { before: fromRow(row), connected };

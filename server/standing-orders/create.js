@@ -3,18 +3,11 @@ import { requestedLines } from '../../rules/order-lines.js';
 import { clashingStandingOrder } from '../../rules/schedule.js';
 import { weekdaysLabel } from '../../rules/schedule-words.js';
 import { calendarOf } from '../calendar/calendar.js';
+import { lockPair, ofPair } from '../connections/pairs.js';
 import { newId } from '../db/ids.js';
 import { conflict, notConnected } from '../http/errors.js';
 import { agreeLines, lockCatalogue } from './lines.js';
-import {
-  DUE_AT_ONCE,
-  announceChange,
-  inOrderOnce,
-  lockConnection,
-  ofPair,
-  readDistributor,
-  toRow,
-} from './queries.js';
+import { DUE_AT_ONCE, announceChange, inOrderOnce, readDistributor, toRow } from './queries.js';
 
 /** The caller holds the pair's connection, so no other standing order of theirs can appear meanwhile. */
 export async function refuseClash(tx, standingOrder) {
@@ -64,7 +57,7 @@ export const startRepeating = (tx, { retailerUid, distributorUid, weekdays, slot
 
 /** Returns the new standing order's id. The job makes its first order, for tomorrow at the earliest. */
 export async function createStandingOrder(tx, retailerUid, { distributorUid, weekdays, slot, lines }) {
-  if (!(await lockConnection(tx, { retailerUid, distributorUid }))) throw notConnected();
+  if (!(await lockPair(tx, { retailerUid, distributorUid }))) throw notConnected();
   const { today } = calendarOf(await readDistributor(tx.db, distributorUid), tx.now);
   const itemIds = lines.map((line) => line.itemId);
   return insert(tx, {

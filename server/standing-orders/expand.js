@@ -4,7 +4,7 @@ import { datesAfter, isPausedOn, isToBeOrdered, repetitionOn } from '../../rules
 import { calendarOf } from '../calendar/calendar.js';
 import { locking } from '../db/locking.js';
 import { prepared } from '../db/prepared.js';
-import { isAnyOf, rowsOf } from '../db/sets.js';
+import { isAnyOf, updateFrom } from '../db/sets.js';
 import { carryOut } from './carry-out.js';
 import {
   announceChange,
@@ -38,13 +38,7 @@ const lockStandingOrders = prepared((db, { ids }) => {
   return locking(db, query, 'update', 'standingOrders');
 });
 
-const storeProgress = prepared((db, { rows }) =>
-  db
-    .updateTable('standingOrders')
-    .from(rowsOf(db, 'standingOrders', ['id', ...PROGRESS], rows).as('progress'))
-    .set(({ ref }) => Object.fromEntries(PROGRESS.map((column) => [column, ref(`progress.${column}`)])))
-    .whereRef('standingOrders.id', '=', 'progress.id'),
-);
+const storeProgress = prepared((db, { rows }) => updateFrom(db, 'standingOrders', 'id', PROGRESS, rows));
 
 async function plan(tx, standingOrders) {
   const uids = [...new Set(standingOrders.map((standingOrder) => standingOrder.distributorUid))];

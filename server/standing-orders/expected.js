@@ -33,25 +33,20 @@ async function repetitionsToOrder(db, standingOrders, date, calendar) {
     .filter((repetition) => repetition && isToBeOrdered(repetition));
 }
 
-/** What standing orders will still order for a date after today, per item and by name. */
+/** What standing orders will still order for a date after today, as `{ itemId, name, unit, slot, quantity }`. */
 export async function expectedQuantities({ db, clock }, distributorUid, date) {
   const calendar = calendarOf(await readDistributor(db, distributorUid), clock.now());
   if (date <= calendar.today) return [];
 
-  const totals = new Map();
+  const expected = [];
   let rows = await readUndecided(db, { distributorUid, date, afterId: '' });
   while (rows.length > 0) {
     for (const { slot, lines } of await repetitionsToOrder(db, rows.map(fromRow), date, calendar)) {
-      for (const { itemId, name, unit, quantity } of lines) {
-        if (!totals.has(itemId))
-          totals.set(itemId, { itemId, name, unit, quantity: 0, morning: 0, evening: 0 });
-        totals.get(itemId).quantity += quantity;
-        totals.get(itemId)[slot] += quantity;
-      }
+      for (const line of lines) expected.push({ ...line, slot });
     }
     if (rows.length < CHUNK) break;
     await nextTurn();
     rows = await readUndecided(db, { distributorUid, date, afterId: rows.at(-1).id });
   }
-  return [...totals.values()].sort((a, b) => a.name.localeCompare(b.name));
+  return expected;
 }

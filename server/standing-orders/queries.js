@@ -25,13 +25,8 @@ export function toRow(fields) {
 
 export const selectStandingOrders = (db) => db.selectFrom('standingOrders').selectAll('standingOrders');
 
-export const ofPair =
-  ({ retailerUid, distributorUid }) =>
-  (eb) =>
-    eb.and({ retailerUid, distributorUid });
-
 /** The shop's lines, and those of each changed day. */
-export const everyLineOf = ({ lines, overrides }) => [...lines, ...overrides.flatMap((day) => day.lines)];
+const everyLineOf = ({ lines, overrides }) => [...lines, ...overrides.flatMap((day) => day.lines)];
 
 export const readDistributors = prepared((db, { uids }) =>
   db
@@ -52,12 +47,6 @@ export const readItems = prepared((db, { ids }) =>
 export const itemIdsOf = (standingOrders) => [
   ...new Set(standingOrders.flatMap(everyLineOf).map((line) => line.itemId)),
 ];
-
-/** Locks the pair's connection, which every writer of their orders takes first. True when it is accepted. */
-export async function lockConnection(tx, pair) {
-  const query = tx.db.selectFrom('connections').select('status').where(ofPair(pair));
-  return (await tx.locking(query).executeTakeFirst())?.status === 'accepted';
-}
 
 export const announceChange = (tx, { id, retailerUid, distributorUid }) =>
   tx.emit([retailerUid, distributorUid], 'standing-order', { id });

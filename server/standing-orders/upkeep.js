@@ -1,5 +1,6 @@
 // What changes to connections and accounts do to standing orders.
-import { DUE_AT_ONCE, announceChange, ofPair } from './queries.js';
+import { ofPair } from '../connections/pairs.js';
+import { DUE_AT_ONCE, announceChange } from './queries.js';
 
 const PARTIES = ['id', 'retailerUid', 'distributorUid'];
 

@@ -47,6 +47,13 @@ onBothDatabases('Lists of connections', (server) => {
     assert.deepEqual(await namesIn(dairy, {}), ['Aarav', 'Bala', 'Chitra', 'Zoya']);
   });
 
+  it('lists a deleted shop last', async () => {
+    const dairy = await signUp(server.url, 'distributor');
+    await ok((await shopOf(dairy, 'Asha')).delete('/account'));
+    await shopOf(dairy, 'गणेश');
+    assert.deepEqual(await namesIn(dairy, {}), ['गणेश', 'Deleted account']);
+  });
+
   it('searches name, area and phone, and treats wildcards as text', async () => {
     const dairy = await signUp(server.url, 'distributor');
     await shopOf(dairy, 'Café 100%', { area: 'Kothrud', phone: '9700012345' });

@@ -7,7 +7,7 @@ import { SERVING, waitForOutput } from '../../../../scripts/lib/processes.js';
 const BIN = fileURLToPath(new URL('../../../bin/milk-orders.js', import.meta.url));
 
 /** `milk-orders` in a process of its own, with only the given settings. `fileLimitKb` caps each file it writes. */
-export function spawnCommand(args, settings, { fileLimitKb } = {}) {
+function spawnCommand(args, settings, { fileLimitKb } = {}) {
   const env = { PORT: 0, REQUESTS_PER_MINUTE: 1_000_000, ...settings };
   const command = [process.execPath, BIN, ...args];
   // A POSIX shell counts in blocks of 512 bytes.

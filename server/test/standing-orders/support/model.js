@@ -1,7 +1,7 @@
 // The written rules of standing orders for one shop and one distributor, sharing no code with the product.
 const DAY_MS = 86_400_000;
 
-export const plusDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+const plusDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
 export class Model {
   connected = true;

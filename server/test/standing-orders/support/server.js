@@ -9,7 +9,7 @@ import { START, createClock } from '../../support/clock.js';
 import { DIALECTS, createDatabase } from '../../support/databases.js';
 
 /** The real API without its background work, so that the job runs only when a test says so. */
-export async function startIdleServer(dialect) {
+async function startIdleServer(dialect) {
   const clock = createClock();
   const database = await createDatabase(dialect);
   const settings = readSettings({ REQUESTS_PER_MINUTE: 1_000_000, ...database.settings });
