@@ -82,7 +82,8 @@ inBrowser('Standing orders', (server) => {
     await change(standingOrder, { lines: [line(toned, 12), line(curd, 6)] });
     await setItem(curd, { active: false });
     await phone.waitForText("₹672.00 at today's prices");
-    await phone.page.getByText('Curd 400 g is not available').first().waitFor();
+    await phone.waitForText('Curd 400 g is not available');
+    await phone.waitForText('As usual, but no Curd 400 g');
 
     await phone.tap('Edit');
     await phone.waitForText('Curd 400 g, 6 pack');

@@ -1,35 +1,53 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { IconButton } from './IconButton';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius } from '@/constants/theme';
+import { useAccent } from './Accent';
+import { Touchable } from './Touchable';
 
 const HOLD_MS = 350;
 const REPEAT_MS = 80;
 
-/** Steps once on a tap, and again and again while it is held and `repeats` allows. */
-export function StepButton({ onStep, repeats, ...rest }) {
+/** Steps once on a tap, and again and again while it is held and `repeats` allows. Its sign is − or, with `plus`, +. */
+export function StepButton({ label, plus, onStep, repeats }) {
+  const { color: backgroundColor } = useAccent();
   const [held, setHeld] = useState(false);
-  const step = useEffectEvent(() => onStep());
+  // `onStep` is new after each step. Behind a ref, it does not have the button drawn again.
+  const latestStep = useRef(onStep);
+  useLayoutEffect(() => {
+    latestStep.current = onStep;
+  });
+  const step = () => latestStep.current();
 
   useEffect(() => {
     if (!held || !repeats) return undefined;
-    const timer = setInterval(step, REPEAT_MS);
+    const timer = setInterval(() => latestStep.current(), REPEAT_MS);
     return () => clearInterval(timer);
   }, [held, repeats]);
 
   function hold() {
-    onStep();
+    step();
     setHeld(true);
   }
 
+  // Two bars cost far less to draw than an icon's glyph.
   return (
-    <IconButton
-      size={20}
-      color="accent"
+    <Touchable
+      label={label}
       haptic
       delayLongPress={HOLD_MS}
-      onPress={onStep}
+      onPress={step}
       onLongPress={hold}
       onPressOut={() => setHeld(false)}
-      {...rest}
-    />
+      style={styles.button}
+    >
+      <View style={[styles.across, { backgroundColor }]} />
+      {plus ? <View style={[styles.upright, { backgroundColor }]} /> : null}
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', borderRadius: radius.round },
+  across: { width: 14, height: 2 },
+  upright: { position: 'absolute', width: 2, height: 14 },
+});

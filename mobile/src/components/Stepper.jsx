@@ -11,6 +11,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTextScale } from './useTextScale';
 
+// A browser would focus ADD on the way from one number to the next, at the cost of two more redraws.
+const passFocusOn = (event) => event.preventDefault();
+
 /**
  * The quantity of the item called `name`. Typing that is no quantity stays on show with its message and
  * counts as 0, reported as `onChange(0, problem)`: "1.5" never becomes 15, nor "1000" 100.
@@ -59,7 +62,13 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
 
   if (value === 0 && !typing && !draft?.problem) {
     return (
-      <Touchable label={`Add ${name}`} haptic onPress={add} style={[frame, styles.add]}>
+      <Touchable
+        label={`Add ${name}`}
+        haptic
+        onPress={add}
+        style={[frame, styles.add]}
+        onMouseDown={passFocusOn}
+      >
         <Text variant="strong" color="accent">
           ADD
         </Text>
@@ -70,7 +79,7 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   return (
     <View style={{ width }}>
       <View style={[frame, typing && { backgroundColor: accent.tint }]}>
-        <StepButton icon="remove" label={`Less ${name}`} repeats={value > 1} onStep={() => set(value - 1)} />
+        <StepButton label={`Less ${name}`} repeats={value > 1} onStep={() => set(value - 1)} />
         <View style={styles.number}>
           <Input
             key={name}
@@ -90,7 +99,7 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
           <View style={styles.underline} />
         </View>
         <StepButton
-          icon="add"
+          plus
           label={`More ${name}`}
           repeats={value < LIMITS.quantity}
           onStep={() => set(value + 1)}

@@ -2,14 +2,18 @@ import { ordersChanged, selectAnswer } from '../cache/slice';
 import { api, whenAnswered, wholeList } from './base';
 import { cachedQuery } from './cachedHooks';
 
-// The answer is shown at once, since a refetch on a poor signal would leave the old days on screen.
+// An answer is shown at once, since a refetch on a poor signal would leave the old days on screen.
+const showInPlaceOf = (id, replacements) => (dispatch, getState) => {
+  const known = selectAnswer(getState(), 'standingOrders') ?? [];
+  const list = known.flatMap((standingOrder) => (standingOrder.id === id ? replacements : standingOrder));
+  return dispatch(api.util.upsertQueryData('standingOrders', undefined, list));
+};
+
 const showChanged =
   ({ orders, warnings: _warnings, ...changed }) =>
-  (dispatch, getState) => {
-    const known = selectAnswer(getState(), 'standingOrders') ?? [];
-    const list = known.map((standingOrder) => (standingOrder.id === changed.id ? changed : standingOrder));
+  (dispatch) => {
     dispatch(ordersChanged(orders));
-    return dispatch(api.util.upsertQueryData('standingOrders', undefined, list));
+    return dispatch(showInPlaceOf(changed.id, [changed]));
   };
 
 const { endpoints } = api.injectEndpoints({
@@ -25,6 +29,7 @@ const { endpoints } = api.injectEndpoints({
     }),
     deleteStandingOrder: build.mutation({
       query: (id) => ({ method: 'DELETE', path: `/standing-orders/${id}` }),
+      onQueryStarted: whenAnswered((_, id) => showInPlaceOf(id, [])),
       invalidatesTags: ['StandingOrders'],
     }),
   }),

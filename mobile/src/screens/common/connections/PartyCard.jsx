@@ -3,15 +3,13 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { CallButton } from '@/components/connected/CallButton';
 import { ListRow } from '@/components/ListRow';
-import { useTextScale } from '@/components/useTextScale';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { areaAndContact } from './words';
-
-// Beyond this the phone number needs the avatar's room.
-const LARGEST_TEXT_WITH_AVATAR = 1.3;
 
 /** The head of a page about the other party: who they are, and a way to ring them. */
 export function PartyCard({ name, area, phone, children }) {
-  const hasRoom = useTextScale() <= LARGEST_TEXT_WITH_AVATAR;
+  // In large text the phone number needs the avatar's room.
+  const hasRoom = !useIsTextLarge();
   return (
     <Card>
       <ListRow

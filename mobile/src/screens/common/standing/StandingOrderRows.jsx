@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { linesSummary } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { weekdaysLabel } from '@rules/schedule-words';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
@@ -23,7 +23,7 @@ export function StandingOrderRows({ standingOrders, noteFor, onOpen }) {
               icon={paused ? 'pause' : 'repeat'}
               tone={paused ? 'neutral' : undefined}
               title={`${SLOT_LOOKS[slot].label} · ${weekdaysLabel(weekdays)}`}
-              subtitle={linesSummary(lines, onOpen && NAMED_LINES)}
+              subtitle={linesLabel(lines, onOpen && NAMED_LINES)}
               {...(onOpen && { chevron: true, onPress: () => onOpen(id) })}
             >
               {note ? (

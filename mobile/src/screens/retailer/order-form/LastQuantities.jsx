@@ -5,11 +5,9 @@ import { repriced } from '@rules/usual-lines';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { useTextScale } from '@/components/useTextScale';
 import { space } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useChosenLines } from './chosenLines';
-
-const LARGEST_TEXT_WITH_SUMMARY = 1.3;
 
 function TakeButton({ lines, onUse }) {
   const chosen = useChosenLines();
@@ -30,7 +28,7 @@ function TakeButton({ lines, onUse }) {
 
 /** Offers the last order's quantities. It stays once they are taken, so that the rows below do not move. */
 export function LastQuantities({ supply, date, slot, onUse }) {
-  const hasRoom = useTextScale() <= LARGEST_TEXT_WITH_SUMMARY;
+  const hasRoom = !useIsTextLarge();
   const last = lastOrder(ordersUpTo(supply.orders, date), slot);
   const { lines } = repriced(last?.lines ?? [], supply.itemsById);
   if (lines.length === 0) return null;

@@ -1,30 +1,40 @@
 import { StyleSheet, View } from 'react-native';
 import { dateLabel } from '@rules/dates';
-import { linesSummary } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { bringsMilk, isOnSchedule, isToBeOrdered, overrideOn } from '@rules/schedule';
 import { repetitionReason } from '@rules/schedule-words';
 import { isSlotOpen } from '@rules/slots';
+import { changedLines } from '@rules/usual-lines';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { space } from '@/constants/theme';
+import { useTextScale } from '@/components/useTextScale';
+import { mainPart, space } from '@/constants/theme';
 import { useOpen } from '@/navigation/useOpen';
 
 const NAMED_LINES = 3;
+const NARROWEST_WORDS = 130;
 
-function summaryOf(repetition, isChanged) {
+/** The usual lines stand at the top of the screen, so a day to come says only how it differs from them. */
+function summaryOf(repetition, standingOrder, isChanged) {
   if (repetition.state === 'replaced' || !bringsMilk(repetition)) return null;
-  const lines = linesSummary(repetition.lines, NAMED_LINES);
-  if (repetition.order) return `Ordered: ${lines}`;
-  return isChanged ? `Changed for this day: ${lines}` : lines;
+  if (repetition.order) return `Ordered: ${linesLabel(repetition.lines, NAMED_LINES)}`;
+  const changes = changedLines(standingOrder.lines, repetition.lines);
+  if (changes.length === 0) return 'As usual';
+  const words = linesLabel(
+    changes.map(({ name, quantity }) => ({ name, quantity: quantity || 'no' })),
+    NAMED_LINES,
+  );
+  return isChanged ? `Changed for this day: ${words}` : `As usual, but ${words}`;
 }
 
 /** One of the next 14 days: what happens on it, and the one or two things that the shop can do about it. */
 export function DayRow({ repetition, standingOrder, facts, actions }) {
   const open = useOpen();
+  const flexBasis = NARROWEST_WORDS * useTextScale();
   const { date, slot, state, order } = repetition;
   const day = dateLabel(date);
   const isOpen = facts.connected && isSlotOpen(facts.calendar, date, slot);
@@ -46,14 +56,15 @@ export function DayRow({ repetition, standingOrder, facts, actions }) {
   }
 
   const action = mainAction();
-  const summary = summaryOf(repetition, isChanged);
-  const reason = repetitionReason(repetition);
+  const summary = summaryOf(repetition, standingOrder, isChanged);
+  const reason = state === 'scheduled' ? null : repetitionReason(repetition);
+  const standsOut = state === 'changed';
   const isOwnDoing = ['skipped', 'paused', 'replaced'].includes(state);
   const Words = order ? Touchable : View;
   return (
-    <Row gap={space.xs} style={styles.row}>
+    <Row wrap gap={space.xs} style={styles.row}>
       <Words
-        style={styles.words}
+        style={[styles.words, { flexBasis }]}
         {...(order && { onPress: () => open('OrderDetail', { orderId: order.id }) })}
       >
         <Row wrap>
@@ -66,29 +77,35 @@ export function DayRow({ repetition, standingOrder, facts, actions }) {
           </Text>
           {order ? <StatusChip status={order.status} /> : null}
         </Row>
-        {summary ? <Text variant="meta">{summary}</Text> : null}
+        {summary ? (
+          <Text variant={standsOut ? 'chip' : 'meta'} color={standsOut ? 'info' : 'secondary'}>
+            {summary}
+          </Text>
+        ) : null}
         {reason ? (
           <Text variant="meta" color={isOwnDoing ? 'secondary' : 'notice'}>
             {reason}
           </Text>
         ) : null}
       </Words>
-      {mayChange ? (
-        <IconButton
-          icon="create-outline"
-          label={`Change ${day}`}
-          color="secondary"
-          size={20}
-          onPress={() => open('StandingOrderForm', { standingOrderId: standingOrder.id, date })}
-        />
-      ) : null}
-      {action ? <Button variant="link" busy={actions.busy === date} {...action} /> : null}
+      <Row gap={space.xs}>
+        {mayChange ? (
+          <IconButton
+            icon="create-outline"
+            label={`Change ${day}`}
+            color="secondary"
+            size={20}
+            onPress={() => open('StandingOrderForm', { standingOrderId: standingOrder.id, date })}
+          />
+        ) : null}
+        {action ? <Button variant="link" busy={actions.busy === date} {...action} /> : null}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.sm },
-  words: { flex: 1, gap: 2 },
+  row: { justifyContent: 'flex-end', paddingVertical: space.sm },
+  words: { ...mainPart, gap: 2 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,4 +1,4 @@
-import { linesSummary } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { isToBeOrdered } from '@rules/schedule';
 import { repetitionReason } from '@rules/schedule-words';
 import { Icon } from '@/components/Icon';
@@ -48,7 +48,7 @@ export function RepetitionRow({ repetition }) {
   const reason = repetitionReason(repetition);
   const warning = reason === chip.label ? null : reason;
   const summary = isToBeOrdered(repetition)
-    ? `${linesSummary(lines, NAMED_LINES)} · ${money(total, standingOrder.currency)}`
+    ? `${linesLabel(lines, NAMED_LINES)} · ${money(total, standingOrder.currency)}`
     : null;
   return (
     <ListRow

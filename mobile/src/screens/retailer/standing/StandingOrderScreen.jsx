@@ -10,6 +10,7 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
+import { useOpen } from '@/navigation/useOpen';
 import { DayRow } from './DayRow';
 import { GoneState } from './GoneState';
 import { PauseSheet } from './PauseSheet';
@@ -19,6 +20,7 @@ import { useStandingActions } from './useStandingActions';
 
 function Details({ standingOrder, facts }) {
   const navigation = useNavigation();
+  const open = useOpen();
   const actions = useStandingActions({ standingOrder, facts });
   const [isPausing, setPausing] = useState(false);
   const { today } = facts.calendar;
@@ -41,6 +43,10 @@ function Details({ standingOrder, facts }) {
       {facts.connected ? null : (
         <Banner
           text={`You are not connected to ${standingOrder.distributorName}. Connect again, then switch this on.`}
+          action={{
+            label: 'Connect',
+            onPress: () => open('Distributor', { distributorUid: standingOrder.distributorUid }),
+          }}
         />
       )}
       <TermsCard {...shared} />

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { linesSummary } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { droppedReason, outlookOf } from '@rules/schedule-words';
+import { countOf } from '@rules/text';
 import { repriced } from '@rules/usual-lines';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -17,6 +18,20 @@ import { money } from '@/services/deviceFormat';
 import { WeekdayChoice } from './WeekdayChoice';
 
 const NAMED_LINES = 6;
+
+function Lines({ lines }) {
+  const more = lines.length - NAMED_LINES;
+  return (
+    <>
+      {lines.slice(0, NAMED_LINES).map((line) => (
+        <Text key={line.itemId} variant="cardTitle">
+          {linesLabel([line])}
+        </Text>
+      ))}
+      {more > 0 ? <Text>{`and ${countOf(more, 'more item')}`}</Text> : null}
+    </>
+  );
+}
 
 /** A standing order's switch, weekdays and lines. */
 export function TermsCard({ standingOrder, facts, actions }) {
@@ -58,7 +73,7 @@ export function TermsCard({ standingOrder, facts, actions }) {
       </View>
       <Divider />
       <ListRow
-        title={linesSummary(lines, NAMED_LINES)}
+        title={<Lines lines={lines} />}
         subtitle={total > 0 ? `${money(total, currency)} at today's prices` : null}
         right={
           facts.connected ? (
