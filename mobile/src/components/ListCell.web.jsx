@@ -1,14 +1,22 @@
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { tabThroughRows } from './tabThroughRows';
 
 /**
  * react-native-web reports a layout a moment late, to the handler that it had before. If the list has
  * shrunk by then, that handler names a row that is gone and FlashList throws, so the newest is called.
  */
-export function ListCell({ onLayout, ...rest }) {
+export function ListCell({ index, onLayout, ...rest }) {
   const newest = useRef(onLayout);
   useLayoutEffect(() => {
     newest.current = onLayout;
   });
-  return <View onLayout={(event) => newest.current(event)} {...rest} />;
+  return (
+    <View
+      dataSet={{ index }}
+      onKeyDownCapture={tabThroughRows}
+      onLayout={(event) => newest.current(event)}
+      {...rest}
+    />
+  );
 }
