@@ -1,19 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { addListener } from '@reduxjs/toolkit';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { showToast } from '@/components/toast';
 import { useUser } from '@/hooks/useUser';
 import { noticeArrived } from '@/store/live/applyEvents';
+import { MINUTE_MS } from '@rules/dates';
 import { useOpenTarget } from './useOpen';
 
 /** While the app is open, shows what a push would say. */
 export function useNoticeToasts() {
   const dispatch = useDispatch();
-  const notificationsOn = useUser()?.notificationsOn;
+  const navigation = useNavigation();
+  const { role, notificationsOn } = useUser() ?? {};
   const openTarget = useOpenTarget();
+  const lastRoutineAt = useRef(0);
+
+  // A distributor gets hundreds in an evening: one a minute will do, and none over the list that shows them.
+  function mayShowRoutine() {
+    if (role !== 'distributor') return true;
+    const tooSoon = Date.now() - lastRoutineAt.current < MINUTE_MS;
+    if (tooSoon || navigation.getCurrentRoute()?.name === 'Orders') return false;
+    lastRoutineAt.current = Date.now();
+    return true;
+  }
 
   const show = useEffectEvent(({ title, body, target, quiet }) => {
-    if (quiet && !notificationsOn) return;
+    if (quiet && !(notificationsOn && mayShowRoutine())) return;
     showToast({
       kind: 'info',
       text: `${title}\n${body}`,

@@ -6,6 +6,7 @@ import { useDismissNotice, useNotices } from '@/store/api/notices';
 import { countOf } from '@rules/text';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { Row } from '../Row';
 import { showToast } from '../toast';
 
 // More would push the day's orders off the screen.
@@ -19,12 +20,16 @@ export function NoticeList() {
   const [dismissed, setDismissed] = useState([]);
   const [showAll, setShowAll] = useState(false);
 
-  async function dismiss(id) {
-    setDismissed((ids) => [...ids, id]);
-    const { error } = await dismissNotice(id);
-    if (!error?.temporary) return;
-    setDismissed((ids) => ids.filter((other) => other !== id));
-    showToast({ kind: 'error', text: error.message });
+  async function dismiss(ids) {
+    setDismissed((others) => [...others, ...ids]);
+    for (const [place, id] of ids.entries()) {
+      const { error } = await dismissNotice(id);
+      if (!error?.temporary) continue;
+      const kept = ids.slice(place);
+      setDismissed((all) => all.filter((other) => !kept.includes(other)));
+      showToast({ kind: 'error', text: error.message });
+      return;
+    }
   }
 
   const notices = data.filter(({ id }) => !dismissed.includes(id));
@@ -39,16 +44,24 @@ export function NoticeList() {
           title={title}
           text={body}
           action={target && { label: 'Open', onPress: () => openTarget(target) }}
-          onDismiss={() => dismiss(id)}
+          onDismiss={() => dismiss([id])}
         />
       ))}
-      {shown.length < notices.length && (
-        <Button
-          variant="link"
-          compact
-          title={`Show ${countOf(notices.length - shown.length, 'more notice')}`}
-          onPress={() => setShowAll(true)}
-        />
+      {notices.length > SHOWN_AT_FIRST && (
+        <Row between wrap>
+          <Button
+            variant="link"
+            compact
+            title={showAll ? 'Show fewer' : `Show ${countOf(notices.length - shown.length, 'more notice')}`}
+            onPress={() => setShowAll(!showAll)}
+          />
+          <Button
+            variant="link"
+            compact
+            title="Dismiss all"
+            onPress={() => dismiss(notices.map(({ id }) => id))}
+          />
+        </Row>
       )}
     </View>
   );
