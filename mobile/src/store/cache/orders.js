@@ -1,3 +1,5 @@
+import { compareText } from '@rules/sorting';
+
 // Which cached lists an order belongs in. An order never changes its date or its parties.
 const BELONGS_IN = {
   upcomingOrders: () => true,
@@ -7,7 +9,7 @@ const BELONGS_IN = {
 
 const newer = (known, changed) => (known && known.version >= changed.version ? known : changed);
 
-const latestFirst = (a, b) => (a.deliveryDate + a.id < b.deliveryDate + b.id ? 1 : -1);
+const latestFirst = (a, b) => compareText(b.deliveryDate, a.deliveryDate) || compareText(b.id, a.id);
 
 function listWith(list, changes) {
   const byId = new Map(list.map((order) => [order.id, order]));
