@@ -25,7 +25,7 @@ inBrowser("The distributor's Orders", (server) => {
     const phone = await openOrders(trade, 'Shop 10');
     const dashboard = () => ok(trade.dairy.get(`/dashboard?date=${TOMORROW}`));
 
-    const foot = await topOf(phone.control('button', '1 pending on Sat 9 Jan'));
+    const foot = await topOf(phone.control('button', '1 pending for Sat 9 Jan'));
     const sixth = await card(phone, 'Shop 15').boundingBox();
     assert.ok(sixth.y + sixth.height <= foot, 'The sixth order is wholly on screen');
     await phone.assertAccessible();
@@ -44,6 +44,13 @@ inBrowser("The distributor's Orders", (server) => {
       await phone.waitForText('30 orders marked delivered');
     });
     assert.deepEqual([toDeliver, (await dashboard()).delivered], [2, 30]);
+
+    await card(phone, 'Shop 10').focus();
+    for (let shop = 11; shop < 40; shop += 1) {
+      await phone.text(`Shop ${shop}`).waitFor();
+      await phone.page.keyboard.press('Tab');
+    }
+    assert.match(await phone.page.locator(':focus').innerText(), /^Shop 39/, 'Tab passes every row in turn');
   });
 
   test('orders edited, cancelled or placed between the two taps are left, and the list says so', async () => {
@@ -80,12 +87,12 @@ inBrowser("The distributor's Orders", (server) => {
     await ok(second.shop.patch(`/orders/${second.order.id}/status`, { status: 'cancelled' }));
     await card(phone, 'Shop 11', 'Cancelled').waitFor();
     await phone.waitForText('Changed · 99 Toned milk');
-    await phone.waitForText('1 pending on Sat 9 Jan');
+    await phone.waitForText('1 pending for Sat 9 Jan');
     assert.equal(await topOf(card(phone, 'Shop 12')), before);
     assert.ok((await topOf(card(phone, 'Asha Stores', 'New'))) > before, 'An arrival joins at the end');
 
     await phone.tap('Confirm all 3');
-    await phone.waitForText(/Shop 10: 99 Toned milk/);
+    await phone.control('dialog', 'Confirm 3 orders?').getByText('99 Toned milk').waitFor();
     await phone.tap('Confirm 1 order, leave 2');
     await phone.waitForText('Left alone: 1 changed by the shop and 1 new.');
     assert.equal((await trade.read(third.order)).status, 'confirmed');
@@ -161,6 +168,8 @@ inBrowser("The distributor's Orders", (server) => {
     await trade.edit(delivered.shop, delivered.order, 11);
     await phone.waitForText(/The shop has just changed this order/);
     await phone.tap('Confirm');
+    await phone.control('dialog', 'Confirm the changed order?').getByText('11 L').waitFor();
+    await phone.tap('Confirm order');
     await card(phone, 'Shop 10', 'Confirmed').tap();
     await phone.tap('Mark delivered');
     await card(phone, 'Shop 10', 'Delivered').waitFor();
@@ -197,7 +206,7 @@ inBrowser("The distributor's Orders", (server) => {
     await phone.tap('1 earlier order left open');
     await phone.waitForText('Yesterday, 6 Jan');
     await card(phone, 'Asha Stores', 'Confirmed').waitFor();
-    await phone.control('button', '1 pending on Thu 7 Jan').waitFor();
+    await phone.control('button', '1 pending for today').waitFor();
   });
 
   test('with the stream blocked, polling brings a new order to an empty day', async () => {

@@ -33,12 +33,12 @@ inBrowser('History and order detail', (server) => {
     }
     await ok(trade.dairy.patch(`/connections/${left.connection.id}`, { status: 'disconnected' }));
     await ok(deleted.delete('/account'));
-    const phone = await server.openPhone(trade.dairy, { path: 'orders' });
+    const phone = await server.openPhone(trade.dairy);
 
-    await phone.tap('History');
+    await phone.tap('Order history');
     await phone.waitForText('Wed 20 Jan, morning');
     await phone.assertAccessible();
-    await scrollUntil(phone, '777 Toned milk');
+    await scrollUntil(phone, 'Deleted account');
 
     await phone.tap('All shops');
     await phone.tap(/^Deleted account/);

@@ -23,6 +23,7 @@ inBrowser('Items', (server) => {
     await phone.type('Name', ' Paneer ');
     await phone.page.getByLabel('Unit').selectOption('kg');
     await phone.type('Price', 'Rs. ५६,50');
+    await phone.type('Description (optional)', 'Fresh each morning');
     await phone.waitForText('Shops will see ₹56.50 / kg');
     await phone.tap('Back');
     await phone.tap('Keep editing');

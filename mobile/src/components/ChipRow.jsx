@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 
 /** One line of chips that scrolls sideways, out through the gutters. */
-export function ChipRow({ children, style }) {
+export function ChipRow({ children, style, ...rest }) {
   return (
     <ScrollView
       horizontal
@@ -10,6 +10,7 @@ export function ChipRow({ children, style }) {
       keyboardShouldPersistTaps="handled"
       style={[styles.row, style]}
       contentContainerStyle={styles.chips}
+      {...rest}
     >
       {children}
     </ScrollView>

@@ -2,37 +2,49 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useTextScale } from '@/components/useTextScale';
 import { colors, space } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { unitLabel } from '@rules/order-lines';
 
-const NARROWEST_NAME = 72;
-
-/** Quantities by item and unit. Each of `columns` is `{ key, title, width, strong }`. */
+/**
+ * Quantities by item and unit. Each of `columns` is `{ key, title, width, strong }`.
+ * Under large text, each name has a line of its own above its figures.
+ */
 export function QuantityTable({ label, rows, columns }) {
   const scale = useTextScale();
-  const nameStyle = [styles.name, { flexBasis: NARROWEST_NAME * scale }];
-  const cellStyle = ({ width }) => ({ minWidth: width * scale, textAlign: 'right' });
+  const stacked = useLargeText();
+  const rowStyle = stacked ? [styles.row, styles.stacked] : styles.row;
+  const nameStyle = stacked ? styles.wholeLine : styles.share;
+  const cellStyle = ({ width }) => (stacked ? styles.share : { minWidth: width * scale });
   return (
     <View role="table" aria-label={label}>
-      <View role="row" style={[styles.row, styles.heading]}>
+      <View role="row" style={[rowStyle, styles.heading]}>
         <Text role="columnheader" variant="caption" style={nameStyle}>
           Item
         </Text>
         {columns.map((column) => (
-          <Text key={column.key} role="columnheader" variant="caption" style={cellStyle(column)}>
+          <Text
+            key={column.key}
+            role="columnheader"
+            variant="caption"
+            align="right"
+            maxFontSizeMultiplier={1.3}
+            style={cellStyle(column)}
+          >
             {column.title}
           </Text>
         ))}
       </View>
       {rows.map((row) => (
-        <View key={`${row.itemId} ${row.unit}`} role="row" style={[styles.row, styles.line]}>
-          <Text role="rowheader" variant="large" style={nameStyle}>
+        <View key={`${row.itemId} ${row.unit}`} role="row" style={[rowStyle, styles.line]}>
+          <Text role="rowheader" style={nameStyle}>
             {`${row.name}, ${unitLabel(row.unit)}`}
           </Text>
           {columns.map((column) => (
             <Text
               key={column.key}
               role="cell"
-              variant={column.strong ? 'cardTitle' : 'large'}
+              variant={column.strong ? 'strong' : 'body'}
+              align="right"
               style={cellStyle(column)}
             >
               {row[column.key]}
@@ -45,14 +57,10 @@ export function QuantityTable({ label, rows, columns }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: space.xs,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.xs },
+  stacked: { flexWrap: 'wrap' },
   heading: { paddingBottom: space.xs },
-  line: { paddingVertical: 6, borderTopWidth: 1, borderTopColor: colors.divider },
-  name: { flexGrow: 1, flexShrink: 1 },
+  line: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  wholeLine: { width: '100%' },
+  share: { flex: 1 },
 });

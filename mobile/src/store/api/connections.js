@@ -14,7 +14,7 @@ const { endpoints } = api.injectEndpoints({
     }),
     connectionPages: build.infiniteQuery({
       ...pagedList('/connections'),
-      providesTags: ['Connections', 'OrderViews'],
+      providesTags: ['Connections'],
     }),
     connection: build.query({
       query: oneConnection,

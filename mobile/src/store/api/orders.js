@@ -1,4 +1,6 @@
-import { useSelector } from 'react-redux';
+import { addListener } from '@reduxjs/toolkit';
+import { useEffect, useEffectEvent } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { DAY_MS } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
 import { ordersChanged, selectKnownOrder } from '../cache/slice';
@@ -27,7 +29,7 @@ async function moveInBatches({ orders, ...move }, _queryApi, _options, call) {
   return { data: outcome };
 }
 
-// The list changes at once, however slow the signal. Timelines and reasons follow with the refetch.
+// The list changes at once, however slow the signal. Timelines and reasons follow by the stream.
 function showAsMoved({ moved }, { status, orders }) {
   const ids = new Set(moved);
   const changed = orders.filter(({ id }) => ids.has(id));
@@ -71,7 +73,8 @@ const { endpoints } = api.injectEndpoints({
     moveOrders: build.mutation({
       queryFn: moveInBatches,
       onQueryStarted: whenAnswered(showAsMoved),
-      invalidatesTags: ['Orders', 'OrderViews'],
+      invalidatesTags: (outcome) =>
+        outcome?.skipped.length === 0 ? ['OrderViews'] : ['Orders', 'OrderViews'],
     }),
   }),
 });
@@ -79,12 +82,23 @@ const { endpoints } = api.injectEndpoints({
 export const useUpcomingOrders = cachedQuery(endpoints.upcomingOrders);
 export const useRecentOrders = cachedQuery(endpoints.recentOrders);
 export const useDayOrders = cachedQuery(endpoints.dayOrders);
+export const useKeepDayOrders = endpoints.dayOrders.useQuerySubscription;
 export const useFetchDayOrders = endpoints.dayOrders.useLazyQuery;
 export const useHistory = cachedPages(endpoints.history);
 export const useDashboard = cachedQuery(endpoints.dashboard);
 export const useSummary = cachedQuery(endpoints.summary);
 export const useMoveOrder = endpoints.moveOrder.useMutation;
 export const useMoveOrders = endpoints.moveOrders.useMutation;
+
+const isOrderChange = (action) =>
+  api.util.invalidateTags.match(action) && action.payload.includes('OrderViews');
+
+/** Calls back whenever the stream, or polling, says that orders may have changed. */
+export function useOnOrderChange(callback) {
+  const dispatch = useDispatch();
+  const onChange = useEffectEvent(callback);
+  useEffect(() => dispatch(addListener({ predicate: isOrderChange, effect: () => onChange() })), [dispatch]);
+}
 
 const useFetchedOrder = cachedQuery(endpoints.order);
 

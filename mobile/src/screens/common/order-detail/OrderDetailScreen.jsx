@@ -34,7 +34,11 @@ export function OrderDetailScreen({ route }) {
       action={isOpen && !isShop && <CallButton name={order.retailerName} phone={order.retailerPhone} />}
       footer={
         isOpen &&
-        (isShop ? <ShopActions order={order} queuedEdit={queuedEdit} /> : <DistributorMoves order={order} />)
+        (isShop ? (
+          <ShopActions order={order} queuedEdit={queuedEdit} />
+        ) : (
+          <DistributorMoves key={order.id} order={order} />
+        ))
       }
     >
       <QueryState query={query}>

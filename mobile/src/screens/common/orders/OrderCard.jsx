@@ -5,15 +5,13 @@ import { Icon } from '@/components/Icon';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useTextScale } from '@/components/useTextScale';
-import { STATUS_LOOKS } from '@/constants/statusLooks';
 import { colors, space } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { money } from '@/services/deviceFormat';
-import { linesSummary } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { deliveryLabel, otherParty } from './orderWords';
 
 const ITEMS_NAMED = 2;
-const NARROWEST_WORDS = 110;
 // Room for any status, so that a move never rewraps the name and shifts the rows beneath.
 const WIDEST_CHIP = 104;
 
@@ -22,71 +20,83 @@ const WIDEST_CHIP = 104;
  * `dated` adds the delivery; with `hideParty` the delivery is the title. `tag` is a word such as "New".
  * With `checked` (true or false) it is a checkbox. `action` is `{ title, icon, onPress }`.
  */
-export function OrderCard({ order, role, dated, hideParty, tag, checked, action, onPress, onLongPress }) {
-  const scale = useTextScale();
+export function OrderCard({ order, role, dated, hideParty, tag, checked, action, style, ...handlers }) {
+  const stacked = useLargeText();
   const title = hideParty ? deliveryLabel(order) : otherParty(order, role).name;
   const delivery = dated && !hideParty ? deliveryLabel(order) : null;
-  const contents = linesSummary(order.lines, ITEMS_NAMED);
-  const total = money(order.total, order.currency);
-  const marks = [order.standingOrderId && 'standing order', order.note && 'has a note'];
-  const spoken = [title, delivery, tag, contents, STATUS_LOOKS[order.status].label, total, ...marks];
   const selectable = checked !== undefined;
 
-  return (
-    <Card highlighted={checked} style={styles.card}>
-      <Touchable
-        role={selectable ? 'checkbox' : 'button'}
-        aria-checked={checked}
-        label={spoken.filter(Boolean).join(', ')}
-        onPress={onPress}
-        onLongPress={onLongPress}
-        style={styles.order}
-      >
-        {selectable ? (
-          <Icon
-            name={checked ? 'checkbox' : 'square-outline'}
-            size={22}
-            color={checked ? 'accent' : 'secondary'}
-          />
-        ) : null}
-        <View style={[styles.words, { flexBasis: NARROWEST_WORDS * scale }]}>
-          <View style={styles.heading}>
-            <Text variant="cardTitle" numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
-            {order.standingOrderId ? <Icon name="repeat" size={16} color="secondary" /> : null}
-            {order.note ? <Icon name="chatbox-ellipses-outline" size={15} color="notice" /> : null}
-          </View>
-          {delivery ? <Text>{delivery}</Text> : null}
-          <Text variant="meta" numberOfLines={scale > 1 ? 2 : 1}>
-            {tag ? <Text variant="chip" color="accent">{`${tag} · `}</Text> : null}
-            {contents}
+  const control = {
+    role: selectable ? 'checkbox' : 'button',
+    'aria-checked': checked,
+    ...handlers,
+  };
+  const layout = stacked ? styles.stacked : styles.order;
+
+  const face = (
+    <>
+      {selectable ? (
+        <Icon
+          name={checked ? 'checkbox' : 'square-outline'}
+          size={22}
+          color={checked ? 'accent' : 'secondary'}
+        />
+      ) : null}
+      <View style={stacked ? null : styles.words}>
+        <View style={styles.heading}>
+          <Text variant="cardTitle" numberOfLines={stacked ? undefined : 3} style={styles.title}>
+            {title}
           </Text>
+          {order.standingOrderId ? (
+            <Icon name="repeat" label="standing order" size={16} color="secondary" />
+          ) : null}
+          {order.note ? (
+            <Icon name="chatbox-ellipses-outline" label="has a note" size={15} color="notice" />
+          ) : null}
         </View>
-        <View style={[styles.figures, { minWidth: WIDEST_CHIP * scale }]}>
-          <StatusChip status={order.status} />
-          <Text variant="strong">{total}</Text>
-        </View>
+        {delivery ? <Text>{delivery}</Text> : null}
+        <Text variant="meta" numberOfLines={stacked ? 2 : 1}>
+          {tag ? <Text variant="chip" color="accent">{`${tag} · `}</Text> : null}
+          {linesLabel(order.lines, ITEMS_NAMED)}
+        </Text>
+      </View>
+      <View style={stacked ? styles.figuresBelow : styles.figures}>
+        <StatusChip status={order.status} />
+        <Text variant="strong">{money(order.total, order.currency)}</Text>
+      </View>
+    </>
+  );
+
+  // A list draws thousands without an action, so there the card itself is the button.
+  return action ? (
+    <Card style={[styles.holder, style]}>
+      <Touchable style={layout} {...control}>
+        {face}
       </Touchable>
-      {action ? <Button variant="link" {...action} style={styles.action} /> : null}
+      <Button variant="link" {...action} style={styles.action} />
+    </Card>
+  ) : (
+    <Card highlighted={checked} style={[layout, style]} {...control}>
+      {face}
     </Card>
   );
 }
 
+const padded = { paddingHorizontal: space.lg, paddingVertical: space.sm };
+
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
-  order: {
+  holder: { padding: 0, gap: 0 },
+  order: { ...padded, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { ...padded, gap: space.xs },
+  words: { flex: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  figures: { minWidth: WIDEST_CHIP, alignItems: 'flex-end', gap: 1 },
+  figuresBelow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    justifyContent: 'space-between',
   },
-  words: { flexGrow: 1, flexShrink: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flexShrink: 1 },
-  figures: { alignItems: 'flex-end', gap: 1 },
   action: { borderRadius: 0, borderTopWidth: 1, borderTopColor: colors.divider },
 });

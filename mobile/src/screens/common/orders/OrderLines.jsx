@@ -1,24 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { colors, space } from '@/constants/theme';
+import { useTextScale } from '@/components/useTextScale';
+import { colors, mainPart, space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
 import { totalOf, unitLabel } from '@rules/order-lines';
 import { countOf } from '@rules/text';
 
 const MEASURES = ['L', 'kg'];
+const NARROWEST_NAME = 88;
 
 const amountOf = (quantity, unit) =>
   MEASURES.includes(unit) ? `${quantity} ${unit}` : countOf(quantity, unitLabel(unit));
 
 /** An order's lines at the prices that it was placed at, and their total. */
 export function OrderLines({ lines, currency }) {
+  const nameStyle = [mainPart, { flexBasis: NARROWEST_NAME * useTextScale() }];
   return (
     <View>
       {lines.map(({ itemId, name, unit, unitPrice, quantity }) => (
         <View key={itemId} style={[styles.row, styles.line]}>
-          <Text variant="large" style={styles.name}>
-            {name}
-          </Text>
+          <Text style={nameStyle}>{name}</Text>
           <View style={styles.figures}>
             <Text variant="meta">
               <Text variant="strong">{amountOf(quantity, unit)}</Text>
@@ -31,7 +32,7 @@ export function OrderLines({ lines, currency }) {
         </View>
       ))}
       <View style={styles.row}>
-        <Text variant="cardTitle" style={styles.name}>
+        <Text variant="cardTitle" style={mainPart}>
           Total
         </Text>
         <Text variant="section" color="accent">
@@ -51,7 +52,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   line: { justifyContent: 'flex-end', borderBottomWidth: 1, borderBottomColor: colors.divider },
-  name: { flexGrow: 1, flexShrink: 1 },
   figures: {
     flexShrink: 1,
     flexDirection: 'row',

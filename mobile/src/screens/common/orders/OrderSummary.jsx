@@ -26,7 +26,9 @@ export function OrderSummary({ order, role }) {
         {order.standingOrderId ? (
           <Row gap={4}>
             <Icon name="repeat" size={16} color="secondary" />
-            <Text variant="meta">From a standing order</Text>
+            <Text variant="meta" style={styles.origin}>
+              From a standing order
+            </Text>
           </Row>
         ) : null}
       </ListRow>
@@ -39,4 +41,4 @@ export function OrderSummary({ order, role }) {
   );
 }
 
-const styles = StyleSheet.create({ party: { paddingVertical: 0 } });
+const styles = StyleSheet.create({ party: { paddingVertical: 0 }, origin: { flexShrink: 1 } });

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useConfirm } from '@/components/useConfirm';
 import { readText } from '@rules/text-fields';
+import { TapShield } from './TapShield';
 
 const DISCARD = {
   title: 'Discard your reason?',
@@ -16,7 +17,10 @@ const DISCARD = {
   cancelLabel: 'Keep typing',
 };
 
-/** A common reason takes one tap. The sheet stays, with what was typed, until `send` succeeds. */
+/**
+ * A common reason takes one tap, or only fills in the field when there is no `verb` to show beside it.
+ * The sheet stays, with what was typed, until `send` succeeds.
+ */
 export function ReasonSheet({
   title,
   message,
@@ -42,6 +46,11 @@ export function ReasonSheet({
     else onEnd(outcome);
   }
 
+  function write(text) {
+    setTyped(text);
+    setProblem(null);
+  }
+
   function submitTyped() {
     const { value, problem: why } = readText(optional ? 'note' : 'reason', typed);
     setProblem(why);
@@ -49,7 +58,8 @@ export function ReasonSheet({
   }
 
   async function close() {
-    if (!busy && (!typed.trim() || (await confirm(DISCARD)))) onEnd(null);
+    const isOwnWords = typed.trim() !== '' && !reasons.includes(typed);
+    if (!busy && (!isOwnWords || (await confirm(DISCARD)))) onEnd(null);
   }
 
   return (
@@ -62,28 +72,28 @@ export function ReasonSheet({
             <ListRow
               title={<Text variant="large">{reason}</Text>}
               right={
-                <Text variant="strong" color="danger">
-                  {verb}
-                </Text>
+                verb ? (
+                  <Text variant="strong" color="danger">
+                    {verb}
+                  </Text>
+                ) : null
               }
               disabled={busy}
-              onPress={() => submit(reason)}
+              onPress={() => (verb ? submit(reason) : write(reason))}
             />
           </Fragment>
         ))}
       </Card>
       <Field
-        label={optional ? 'Another reason (optional)' : 'Another reason'}
+        label={`${verb ? 'Another reason' : 'Reason'}${optional ? ' (optional)' : ''}`}
         value={typed}
         error={problem}
-        onChangeText={(text) => {
-          setTyped(text);
-          setProblem(null);
-        }}
+        onChangeText={write}
       />
       {failure ? <Banner kind="error" text={failure} /> : null}
       <Button variant="danger" title={submitLabel} busy={busy} onPress={submitTyped} />
       {keepLabel ? <Button variant="neutral" title={keepLabel} onPress={close} /> : null}
+      <TapShield />
     </Sheet>
   );
 }

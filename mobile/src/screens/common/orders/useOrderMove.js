@@ -4,7 +4,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
 import { useMoveOrder } from '@/store/api/orders';
 import { useStandingOrders } from '@/store/api/standingOrders';
-import { linesSummary } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { isOnSchedule, isPausedOn } from '@rules/schedule';
 import { MOVES, NEEDS_CONNECTION, deliveryLabel, otherParty } from './orderWords';
 import { useReason } from './useReason';
@@ -44,7 +44,7 @@ export function useOrderMove() {
     const send = (reason) => moveOrder({ id: order.id, status, reason, version: order.version });
     if (!MOVES[status].reasons) return send();
 
-    const contents = linesSummary(order.lines, ITEMS_NAMED);
+    const contents = linesLabel(order.lines, ITEMS_NAMED);
     const about = `${otherParty(order, role).name}, ${deliveryLabel(order)}: ${contents}.`;
     const message = [about, repetitionWarning(order, standingOrders)].filter(Boolean).join('\n\n');
     if (!isShop) return withReason({ status, message, send });

@@ -1,27 +1,31 @@
 import { useState } from 'react';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { NoticeList } from '@/components/connected/NoticeList';
 import { DatePill } from '@/components/DatePill';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useUser } from '@/hooks/useUser';
-import { useCalendar } from '@/store/api/calendar';
-import { useDashboard } from '@/store/api/orders';
+import { useOpen } from '@/navigation/useOpen';
+import { useDashboard, useKeepDayOrders } from '@/store/api/orders';
+import { useOpeningSlot } from '../orders/useOpeningSlot';
 import { QuantityTable } from '../QuantityTable';
 import { Counters } from './Counters';
 import { HoursOffer } from './HoursOffer';
 import { WeekChart } from './WeekChart';
 
 const BY_SLOT = [
-  { key: 'morning', title: 'Morning', width: 52 },
-  { key: 'evening', title: 'Evening', width: 52 },
-  { key: 'quantity', title: 'Total', width: 48, strong: true },
+  { key: 'morning', title: 'Morning', width: 48 },
+  { key: 'evening', title: 'Evening', width: 48 },
+  { key: 'quantity', title: 'Total', width: 44, strong: true },
 ];
 
 export function DashboardScreen() {
-  const calendar = useCalendar(useUser().uid);
+  const open = useOpen();
+  const { calendar, suggested } = useOpeningSlot();
+  // The app starts here, so Orders opens at once, and has its day even if the signal goes first.
+  useKeepDayOrders(suggested?.date, { skip: !suggested });
   const today = calendar.data?.today;
   // Null stands for today, so that a dashboard left open follows midnight.
   const [picked, setPicked] = useState(null);
@@ -38,7 +42,6 @@ export function DashboardScreen() {
       scroll
       onRefresh={query.refetch}
     >
-      <NoticeList />
       {calendar.data?.closedDates.includes(date) ? (
         <Banner kind="neutral" text="You are closed on this date, so shops cannot order for it." />
       ) : null}
@@ -46,6 +49,7 @@ export function DashboardScreen() {
         {(figures) => (
           <>
             <Counters date={date} counts={figures} />
+            <NoticeList />
             <HoursOffer />
             <Panel title="Quantities">
               {figures.items.length > 0 ? (
@@ -63,6 +67,12 @@ export function DashboardScreen() {
             <Panel title="Delivered, last 7 days">
               <WeekChart week={figures.week} />
             </Panel>
+            <Button
+              variant="neutral"
+              icon="time-outline"
+              title="Order history"
+              onPress={() => open('History')}
+            />
           </>
         )}
       </QueryState>

@@ -40,6 +40,8 @@ export function useClearDate() {
       message:
         'Give a reason to reject the pending orders and cancel the confirmed ones. The shops will see it.',
       reasons: REASONS,
+      // This sheet comes up unasked, and ends a whole day's orders: no single tap may do that.
+      verb: null,
       optional: false,
       keepLabel: 'Keep the orders',
       send: (reason) => endAll(orders, reason),

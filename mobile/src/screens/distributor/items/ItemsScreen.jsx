@@ -9,7 +9,6 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
-import { STATUS_LOOKS } from '@/constants/statusLooks';
 import { useUser } from '@/hooks/useUser';
 import { useOpen } from '@/navigation/useOpen';
 import { money } from '@/services/deviceFormat';
@@ -67,7 +66,7 @@ function ItemCard({ item, currency, onPress }) {
   const status = item.active ? 'active' : 'inactive';
   const price = `${money(item.price, currency)} / ${unitLabel(item.unit)}`;
   return (
-    <Card rows label={`${item.name}, ${price}, ${STATUS_LOOKS[status].label}`} onPress={onPress}>
+    <Card rows onPress={onPress}>
       <ListRow title={item.name} right={<StatusChip status={status} />} chevron>
         <Text>{price}</Text>
         {item.description ? (

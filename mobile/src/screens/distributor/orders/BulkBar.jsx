@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { TotalBar } from '@/components/TotalBar';
+import { space } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { MOVES } from '@/screens/common/orders/orderWords';
 import { OPEN_STATUSES, orderMovesFor } from '@rules/order-status';
@@ -73,15 +75,21 @@ export function SelectionBar({ selection, bulk }) {
         const count = withStatus(orders, from).length;
         const [onward, ending] = orderMovesFor('distributor', from);
         return count > 0 ? (
-          <ButtonRow key={from}>
+          <Row key={from} gap={space.md}>
             <Button
               compact
+              style={styles.half}
               variant="neutral"
               title={`${MOVES[ending].verb} ${count}`}
               {...propsFor(ending, orders)}
             />
-            <Button compact title={`${SHORT_VERBS[onward]} ${count}`} {...propsFor(onward, orders)} />
-          </ButtonRow>
+            <Button
+              compact
+              style={styles.half}
+              title={`${SHORT_VERBS[onward]} ${count}`}
+              {...propsFor(onward, orders)}
+            />
+          </Row>
         ) : null;
       })}
       {offline ? <NoSignal /> : null}
@@ -94,3 +102,5 @@ const NoSignal = () => (
     {NO_SIGNAL}
   </Text>
 );
+
+const styles = StyleSheet.create({ half: { flex: 1, alignSelf: 'stretch' } });

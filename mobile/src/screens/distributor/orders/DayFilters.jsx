@@ -1,13 +1,10 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
 import { ChipRow } from '@/components/ChipRow';
 import { FilterChip } from '@/components/FilterChip';
-import { Row } from '@/components/Row';
 import { SearchField } from '@/components/SearchField';
 import { Segments } from '@/components/Segments';
 import { SLOT_LOOKS } from '@/constants/slotLooks';
 import { STATUS_LOOKS } from '@/constants/statusLooks';
-import { space } from '@/constants/theme';
 import { OPEN_STATUSES, ORDER_STATUSES, isCountedOrder } from '@rules/order-status';
 import { SLOTS } from '@rules/slots';
 import { withStatus } from './filters';
@@ -27,6 +24,15 @@ export function DayFilters({ orders, loaded, slot, status, search, onShow, onSea
     ({ value, count }) => count > 0 || value === status || OPEN_STATUSES.includes(value),
   );
 
+  // A counter on the Dashboard can choose a chip that lies past the edge of the screen.
+  const chipRow = useRef(null);
+  const isLateChip = Boolean(status) && !OPEN_STATUSES.includes(status);
+  const showChosen = () => isLateChip && chipRow.current.scrollToEnd({ animated: false });
+  useEffect(() => {
+    if (isLateChip) chipRow.current.scrollToEnd({ animated: false });
+    else chipRow.current.scrollTo({ x: 0, animated: false });
+  }, [isLateChip]);
+
   function toggleSearch() {
     onSearch('');
     setSearching(!searching);
@@ -35,23 +41,19 @@ export function DayFilters({ orders, loaded, slot, status, search, onShow, onSea
   return (
     <>
       <Segments label="Slot" options={segments} value={slot} onChange={(value) => onShow({ slot: value })} />
-      <Row gap={space.xs}>
-        <ChipRow style={styles.chips}>
-          <FilterChip title="All" selected={!status} onPress={() => onShow({ status: undefined })} />
-          {chips.map(({ value, count }) => (
-            <FilterChip
-              key={value}
-              title={withCount(STATUS_LOOKS[value].label, ' ', count)}
-              selected={value === status}
-              onPress={() => onShow({ status: value })}
-            />
-          ))}
-        </ChipRow>
+      <ChipRow ref={chipRow} onContentSizeChange={showChosen}>
         <FilterChip icon="search" label="Search shops" selected={searching} onPress={toggleSearch} />
-      </Row>
+        <FilterChip title="All" selected={!status} onPress={() => onShow({ status: undefined })} />
+        {chips.map(({ value, count }) => (
+          <FilterChip
+            key={value}
+            title={withCount(STATUS_LOOKS[value].label, ' ', count)}
+            selected={value === status}
+            onPress={() => onShow({ status: value })}
+          />
+        ))}
+      </ChipRow>
       {searching ? <SearchField label="Shop name" autoFocus value={search} onChangeText={onSearch} /> : null}
     </>
   );
 }
-
-const styles = StyleSheet.create({ chips: { flexGrow: 1, flexShrink: 1, flexBasis: 0, marginRight: 0 } });

@@ -1,14 +1,21 @@
 import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { List } from '@/components/List';
+import { space } from '@/constants/theme';
 import { OrderCard } from '@/screens/common/orders/OrderCard';
 import { isOpenOrder } from '@rules/order-status';
 import { OrderSheet } from './OrderSheet';
 
-export function DayList({ list, empty }) {
+// A screenful in one go, in place of two rows at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 7 };
+// As on phones. A browser's default is double, and every row drawn is measured at each step of a scroll.
+const DRAW_DISTANCE = 250;
+
+export function DayList({ list, header, empty }) {
   const { all, rows, view, newsOf, selection, refresh } = list;
   const scroller = useRef(null);
-  const [opened, setOpened] = useState(null);
-  const openedOrder = opened && all.find(({ id }) => id === opened.id);
+  const [openedId, setOpenedId] = useState(null);
+  const openedOrder = openedId && all.find(({ id }) => id === openedId);
 
   useEffect(() => {
     scroller.current?.scrollToOffset({ offset: 0, animated: false });
@@ -23,18 +30,29 @@ export function DayList({ list, empty }) {
         role="distributor"
         tag={newsOf(order)}
         checked={ticking ? selection.has(order) : undefined}
-        onPress={() => (ticking ? selection.toggle(order) : setOpened(order))}
+        onPress={() => (ticking ? selection.toggle(order) : setOpenedId(order.id))}
         onLongPress={selectable && !ticking ? () => selection.start([order]) : undefined}
+        style={styles.card}
       />
     );
   }
 
   return (
     <>
-      <List ref={scroller} data={rows} renderItem={renderItem} empty={empty} onRefresh={refresh} />
-      {openedOrder ? (
-        <OrderSheet order={openedOrder} openedAt={opened.version} onClose={() => setOpened(null)} />
-      ) : null}
+      <List
+        ref={scroller}
+        data={rows}
+        renderItem={renderItem}
+        header={header}
+        empty={empty}
+        onRefresh={refresh}
+        joined
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
+      />
+      {openedOrder ? <OrderSheet order={openedOrder} onClose={() => setOpenedId(null)} /> : null}
     </>
   );
 }
+
+const styles = StyleSheet.create({ card: { marginBottom: space.sm } });

@@ -1,10 +1,9 @@
 import { Banner } from '@/components/Banner';
 import { DatePill } from '@/components/DatePill';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { QueryState } from '@/components/QueryState';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useOpen } from '@/navigation/useOpen';
 import { deliveryLabel } from '@/screens/common/orders/orderWords';
 import { isOpenOrder } from '@rules/order-status';
@@ -19,7 +18,8 @@ import { useDayView } from './useDayView';
 import { useKeyboardShown } from './useKeyboardShown';
 
 export function DayOrdersScreen() {
-  const open = useOpen();
+  // Under large text, filters that stayed in place would leave no room for the orders.
+  const filtersScroll = useLargeText();
   const day = useDayView();
   const list = useDayList(day);
   // On a small phone, the bar and the keyboard together would leave no room for the search's results.
@@ -31,13 +31,10 @@ export function DayOrdersScreen() {
   const hasWork = matching.some(isOpenOrder);
 
   const action = (
-    <Row gap={4}>
-      <DatePill value={date} today={today} onChange={(value) => show({ date: value, slot: undefined })} />
-      <IconButton icon="time-outline" label="History" size={22} onPress={() => open('History')} />
-    </Row>
+    <DatePill value={date} today={today} onChange={(value) => show({ date: value, slot: undefined })} />
   );
 
-  const toolbar = (
+  const filters = (
     <>
       <DayFilters
         orders={list.inReach}
@@ -61,19 +58,26 @@ export function DayOrdersScreen() {
     </>
   );
 
+  // What a move leaves may be a few rows among hundreds.
+  const showLeft =
+    !status && matching.some((order) => order.status === 'pending')
+      ? { label: 'Show pending', onPress: () => show({ status: 'pending' }) }
+      : undefined;
+
   const footer = (elsewhere.length > 0 || bulk.report || selection.active || hasWork) && (
     <>
-      {elsewhere.length > 0 ? <OtherDays days={elsewhere} onOpen={show} /> : null}
-      {bulk.report ? <Banner {...bulk.report} onDismiss={bulk.dismissReport} /> : null}
+      {elsewhere.length > 0 ? <OtherDays days={elsewhere} today={today} onOpen={show} /> : null}
+      {bulk.report ? <Banner {...bulk.report} action={showLeft} onDismiss={bulk.dismissReport} /> : null}
       {selection.active ? <SelectionBar selection={selection} bulk={bulk} /> : null}
-      {!selection.active && hasWork ? <BulkBar orders={matching} isDue={date <= today} bulk={bulk} /> : null}
+      {!selection.active && hasWork ? <BulkBar orders={matching} isDue={list.isDue} bulk={bulk} /> : null}
     </>
   );
 
   return (
-    <Screen title="Orders" action={action} toolbar={toolbar} footer={!typing && footer}>
+    <Screen title="Orders" action={action} toolbar={!filtersScroll && filters} footer={!typing && footer}>
       <DayList
         list={list}
+        header={filtersScroll && filters}
         empty={
           <QueryState query={day.query} rows={6}>
             <NoOrders day={day} list={list} />

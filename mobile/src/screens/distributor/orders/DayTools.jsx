@@ -52,4 +52,4 @@ export function DayTools({ orders, about, areas, area, onArea, selection }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { marginTop: -space.xs }, tool: { marginLeft: space.sm } });
+const styles = StyleSheet.create({ row: { marginTop: -space.xs }, tool: { marginLeft: space.xs } });

@@ -8,18 +8,21 @@ import { Touchable } from '@/components/Touchable';
 import { SLOT_LOOKS } from '@/constants/slotLooks';
 import { colors, space } from '@/constants/theme';
 import { deliveryLabel } from '@/screens/common/orders/orderWords';
-import { dateLabel } from '@rules/dates';
+import { dateLabel, nearDayName } from '@rules/dates';
 import { countOf } from '@rules/text';
 
 const sumOf = (days, count) => days.reduce((sum, day) => sum + count(day), 0);
 
-function headline(days) {
+const dayWords = (date, today) => nearDayName(date, today)?.toLowerCase() ?? dateLabel(date);
+
+function headline(days, today) {
   const ahead = days.filter((day) => !day.earlier);
   const pending = sumOf(ahead, (day) => day.pending);
   const leftOpen = sumOf(days, (day) => (day.earlier ? day.pending + day.confirmed : 0));
-  const where = new Set(ahead.map((day) => day.date)).size === 1 ? dateLabel(ahead[0].date) : 'other days';
+  const where =
+    new Set(ahead.map((day) => day.date)).size === 1 ? dayWords(ahead[0].date, today) : 'other days';
   return [
-    pending > 0 && `${pending} pending on ${where}`,
+    pending > 0 && `${pending} pending for ${where}`,
     leftOpen > 0 && `${countOf(leftOpen, 'earlier order')} left open`,
   ]
     .filter(Boolean)
@@ -30,7 +33,7 @@ const countsOf = ({ pending, confirmed }) =>
   [pending > 0 && `${pending} pending`, confirmed > 0 && `${confirmed} confirmed`].filter(Boolean).join(', ');
 
 /** Points to the slots of `daysWaiting`: straight to the only one, or else through a list. */
-export function OtherDays({ days, onOpen }) {
+export function OtherDays({ days, today, onOpen }) {
   const [listing, setListing] = useState(false);
 
   function open({ date, slot }) {
@@ -46,7 +49,7 @@ export function OtherDays({ days, onOpen }) {
       >
         <Icon name="time-outline" size={16} color="pending" />
         <Text variant="chip" color="pending" style={styles.words}>
-          {headline(days)}
+          {headline(days, today)}
         </Text>
         <Icon name="chevron-forward" size={16} color="pending" />
       </Touchable>

@@ -1,10 +1,6 @@
 import { MOVES } from '@/screens/common/orders/orderWords';
 import { money } from '@/services/deviceFormat';
-import { linesSummary } from '@rules/order-lines';
 import { countOf, listOf } from '@rules/text';
-
-const SHOPS_NAMED = 4;
-const ITEMS_NAMED = 3;
 
 export const worthOf = (orders) =>
   money(
@@ -15,16 +11,8 @@ export const worthOf = (orders) =>
 const actOn = (status, count) =>
   status === 'confirmed' ? `Confirm ${countOf(count, 'order')}` : `Mark ${countOf(count, 'order')} delivered`;
 
-function newsList(news) {
-  const named = news
-    .slice(0, SHOPS_NAMED)
-    .map((order) => `• ${order.retailerName}: ${linesSummary(order.lines, ITEMS_NAMED)}`);
-  const more = news.length > SHOPS_NAMED ? [`and ${news.length - SHOPS_NAMED} more`] : [];
-  return ['New or changed since this list was opened:', ...named, ...more].join('\n');
-}
-
 /** The second tap of a confirmation or a delivery. Each choice's value is the orders that it moves. */
-export function bulkQuestion({ status, orders, news, slotIsOpen, about }) {
+export function bulkQuestion({ status, orders, news, slotIsOpen, isDue, about }) {
   const isNews = new Set(news);
   const seen = orders.filter((order) => !isNews.has(order));
   const everything = { label: actOn(status, orders.length), value: orders };
@@ -35,8 +23,8 @@ export function bulkQuestion({ status, orders, news, slotIsOpen, about }) {
   const warning =
     status === 'confirmed'
       ? slotIsOpen && 'This slot is still open. Shops can no longer change confirmed orders.'
-      : 'This cannot be undone.';
-  const parts = [`${about} · ${worthOf(orders)}`, warning, news.length > 0 && newsList(news)];
+      : `${isDue ? '' : 'Their day of delivery has not come yet. '}This cannot be undone.`;
+  const parts = [`${about} · ${worthOf(orders)}`, warning];
   return { title: `${everything.label}?`, message: parts.filter(Boolean).join('\n\n'), choices };
 }
 

@@ -31,10 +31,12 @@ export function useDayList({ date, slot, status, calendar, query }) {
   const newsOf = useNews(query.data, visit);
   const selection = useSelection(matching, `${date} ${slot}`);
   useBackButton(selection.active && focused, selection.stop);
+  const isDue = !calendar || date <= calendar.today;
   const bulk = useBulkMove({
     matching,
     newsOf,
     view,
+    isDue,
     slotIsOpen: !calendar || isSlotOpen(calendar, date, slot),
     onMoved() {
       selection.stop();
@@ -58,6 +60,7 @@ export function useDayList({ date, slot, status, calendar, query }) {
     matching,
     rows,
     view,
+    isDue,
     newsOf,
     selection,
     bulk,

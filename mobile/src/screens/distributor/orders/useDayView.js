@@ -1,12 +1,11 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { useUser } from '@/hooks/useUser';
-import { useCalendar } from '@/store/api/calendar';
-import { useDayOrders, useSummary } from '@/store/api/orders';
+import { useDayOrders } from '@/store/api/orders';
 import { isDate } from '@rules/dates';
 import { ORDER_STATUSES } from '@rules/order-status';
 import { SLOTS } from '@rules/slots';
-import { slotNeedingAttention, slotToShow } from './attention';
+import { slotToShow } from './attention';
+import { useOpeningSlot } from './useOpeningSlot';
 
 // They may come from an address bar.
 const readParams = ({ date, slot, status } = {}) => ({
@@ -23,16 +22,13 @@ export function useDayView() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const focused = useIsFocused();
-  const calendar = useCalendar(useUser().uid);
-  const summary = useSummary();
+  const { calendar, openDays, suggested } = useOpeningSlot();
   const [lastHeld, hold] = useState(null);
 
   const today = calendar.data?.today;
   const asked = readParams(params);
   const stillHolds = lastHeld?.params === params && (focused || lastHeld?.today === today);
   const held = stillHolds ? lastHeld : null;
-  const openDays = summary.data?.openDays ?? (summary.error && []);
-  const suggested = calendar.data && openDays && slotNeedingAttention(openDays, calendar.data);
 
   const date = asked.date ?? held?.date ?? suggested?.date;
   const orders = useDayOrders(date, { skip: !date });

@@ -15,6 +15,7 @@ import { dateAfter } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
 import { NoShops } from './NoShops';
 import { ShopRow } from './ShopRow';
+import { useFollowOrders } from './useFollowOrders';
 
 function NoneShown({ search, onlyMissing }) {
   if (search) {
@@ -34,6 +35,7 @@ function Shops({ search, onlyMissing, tomorrow }) {
     search,
     [onlyMissing ? 'notOrderedFor' : 'orderedFor']: tomorrow,
   });
+  useFollowOrders(shops.refetch);
   return (
     <List
       data={shops.data ?? []}

@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { showToast } from '@/components/toast';
 import { useConfirm } from '@/components/useConfirm';
 import { MOVES, deliveryLabel } from '@/screens/common/orders/orderWords';
+import { TapShield } from '@/screens/common/orders/TapShield';
 import { useReason } from '@/screens/common/orders/useReason';
 import { useMoveOrders } from '@/store/api/orders';
 import { mayMoveOrder } from '@rules/order-status';
 import { bulkQuestion, leftSentence, movedSentence, worthOf } from './bulkWords';
+import { NewsList } from './NewsList';
 
 const movableTo = (orders, status) =>
   orders.filter((order) => mayMoveOrder('distributor', order.status, status));
@@ -22,7 +24,7 @@ function whatWasLeft({ status, moved, skipped, ofAll }, matching, newsOf) {
  * Moves many orders in two taps, each at the version that was on show at the first.
  * `report` is `{ title, text }` while orders that the last move left are still in this `view`.
  */
-export function useBulkMove({ matching, newsOf, slotIsOpen, view, onMoved }) {
+export function useBulkMove({ matching, newsOf, slotIsOpen, isDue, view, onMoved }) {
   const confirm = useConfirm();
   const withReason = useReason();
   const [moveOrders, { isLoading, originalArgs }] = useMoveOrders();
@@ -35,19 +37,30 @@ export function useBulkMove({ matching, newsOf, slotIsOpen, view, onMoved }) {
       const send = (reason) => moveOrders({ status, reason, orders });
       return withReason({ status, count: orders.length, message, send });
     }
-    const chosen = await confirm(bulkQuestion({ status, orders, news, slotIsOpen, about }));
+    const content = (
+      <>
+        {news.length > 0 ? <NewsList orders={news} /> : null}
+        <TapShield />
+      </>
+    );
+    const chosen = await confirm({
+      ...bulkQuestion({ status, orders, news, slotIsOpen, isDue, about }),
+      content,
+    });
     return chosen && moveOrders({ status, orders: chosen });
   }
 
   async function run(status, selected) {
     const orders = movableTo(selected ?? matching, status);
-    const outcome = await askAndSend(status, orders, selected ? [] : orders.filter(newsOf));
+    // Orders ticked one by one have been looked at. "Select all" also takes those that joined out of sight.
+    const takesAll = orders.length === movableTo(matching, status).length;
+    const outcome = await askAndSend(status, orders, takesAll ? orders.filter(newsOf) : []);
     if (outcome?.error) showToast({ kind: 'error', text: outcome.error.message });
     if (!outcome?.data) return;
 
     const { moved, skipped } = outcome.data;
     if (moved.length > 0) showToast({ text: movedSentence(status, moved.length) });
-    setLast({ view, status, moved: new Set(moved), skipped, ofAll: !selected });
+    setLast({ view, status, moved: new Set(moved), skipped, ofAll: !selected || takesAll });
     onMoved();
   }
 

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { linesLabel } from '@rules/order-lines';
+
+const SHOPS_NAMED = 3;
+const ITEMS_NAMED = 3;
+
+// An edited order is named first: it is the one whose old quantities were seen.
+const mostEditedFirst = (a, b) => b.version - a.version;
+
+/** The orders that a confirmation would take although the list has not shown them as they are now. */
+export function NewsList({ orders }) {
+  const named = [...orders].sort(mostEditedFirst).slice(0, SHOPS_NAMED);
+  return (
+    <Card dashed>
+      <Text variant="chip" color="pending">
+        New or changed since you opened the list
+      </Text>
+      {named.map(({ id, retailerName, lines }) => (
+        <View key={id}>
+          <Text variant="strong">{retailerName}</Text>
+          <Text variant="meta">{linesLabel(lines, ITEMS_NAMED)}</Text>
+        </View>
+      ))}
+      {orders.length > named.length ? (
+        <Text variant="meta">{`and ${orders.length - named.length} more`}</Text>
+      ) : null}
+    </Card>
+  );
+}
