@@ -49,6 +49,8 @@ inBrowser('Profile', (server) => {
     const phone = await server.openPhone(shop);
     const otherTab = await phone.context.newPage();
     await otherTab.goto(`${server.url}/app/`);
+    // A tab in the background draws a frame a second, and each tap waits for several.
+    await phone.page.bringToFront();
     await waitUntilStored(phone, 'Toned milk', 'closesAt');
     await phone.goOffline();
     await placeOrder(phone, { 'Toned milk': 10 });

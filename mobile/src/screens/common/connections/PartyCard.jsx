@@ -3,13 +3,13 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { CallButton } from '@/components/connected/CallButton';
 import { ListRow } from '@/components/ListRow';
-import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+import { useLargeText } from '@/hooks/useLargeText';
 import { areaAndContact } from './words';
 
 /** The head of a page about the other party: who they are, and a way to ring them. */
 export function PartyCard({ name, area, phone, children }) {
   // In large text the phone number needs the avatar's room.
-  const hasRoom = !useIsTextLarge();
+  const hasRoom = !useLargeText();
   return (
     <Card>
       <ListRow

@@ -4,7 +4,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { TotalBar } from '@/components/TotalBar';
-import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useOpen } from '@/navigation/useOpen';
 import { money } from '@/services/deviceFormat';
 import { weekdayLabel } from '../slotWords';
@@ -21,7 +21,7 @@ function Obstacle({ obstacle, onEdit }) {
 /** The total and the main button, under whatever the shop must see however far it has scrolled. */
 export function FormFooter({ date, slot, priced, currency, obstacle, error, button, onEdit }) {
   const { lines, dropped, total } = priced;
-  const isTextLarge = useIsTextLarge();
+  const isTextLarge = useLargeText();
   // Together with a button that cannot be used, it would leave no room for the form.
   if (obstacle && isTextLarge) return <Obstacle obstacle={obstacle} onEdit={onEdit} />;
   return (

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
-import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useChosenLines } from './chosenLines';
 
 function TakeButton({ lines, onUse }) {
@@ -28,7 +28,7 @@ function TakeButton({ lines, onUse }) {
 
 /** Offers the last order's quantities. It stays once they are taken, so that the rows below do not move. */
 export function LastQuantities({ supply, date, slot, onUse }) {
-  const hasRoom = !useIsTextLarge();
+  const hasRoom = !useLargeText();
   const last = lastOrder(ordersUpTo(supply.orders, date), slot);
   const { lines } = repriced(last?.lines ?? [], supply.itemsById);
   if (lines.length === 0) return null;
