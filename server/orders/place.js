@@ -1,3 +1,4 @@
+import { lockUser } from '../accounts/users.js';
 import { lockPair, ofPair } from '../connections/pairs.js';
 import { inBatches } from '../db/batches.js';
 import { isUnavailable } from '../db/unavailable.js';
@@ -35,7 +36,6 @@ async function meetExisting(tx, wish, terms, order) {
       .where(ofPair(order))
       .where((where) => where.and({ deliveryDate, slot }))
       .where(isOpen);
-  // Locked only to be changed: a batch's locks, taken shop by shop, could meet those of a bulk move.
   const [existing] = await (wish.replacesRepetition ? lockOrders(tx, inSlot) : findOrders(tx.db, inSlot));
   // It has just been closed by someone else, so the slot is free after all.
   if (!existing) return (await storeAll(tx, [{ wish, terms, order }]))[0];
@@ -82,8 +82,13 @@ async function placeAll(tx, wishes) {
 const placeOnce = (tx, wishes) =>
   onceEach(tx, wishes, { perform: placeAll, replay: (_, id) => findOrder(tx.db, id) });
 
-/** An order and its standing order are made together or not at all, so a refusal rolls both back. */
-async function placeRepeating(tx, wish) {
+/**
+ * For a wish that changes more than a batch may: a refusal rolls back its standing order too, and its lock
+ * on an order that it replaces cannot meet those of a bulk move out of turn.
+ */
+async function placeApart(tx, wish) {
+  // Users are locked before their connection, as everywhere.
+  for (const uid of [wish.retailerUid, wish.distributorUid]) await lockUser(tx, 'uid', uid, 'share');
   await lockPair(tx, wish);
   const [outcome] = await placeOnce(tx, [wish]);
   if (outcome instanceof Refusal) throw outcome;
@@ -109,5 +114,6 @@ export function createOrderDesk({ write }) {
     most: MOST_ANNOUNCED_WHOLE,
     laneOf: (wish) => wish.retailerUid,
   });
-  return (wish) => (wish.repeat ? write((tx) => placeRepeating(tx, wish)) : placeInBatch(wish));
+  return (wish) =>
+    wish.repeat || wish.replacesRepetition ? write((tx) => placeApart(tx, wish)) : placeInBatch(wish);
 }

@@ -87,6 +87,20 @@ describe('two "milk-orders serve" processes on one PostgreSQL', () => {
       ]);
     }
 
+    // With Repeat, an order locks the pair that a request for a connection locks too.
+    await together(shops.length, async (n) => {
+      for (let round = 0; round < 3; round += 1) {
+        await Promise.all([
+          through(0, shops[n]).post('/orders', { ...wishFor(6), repeat: { weekdays: [1] } }),
+          refused(
+            through(1, shops[n]).post('/connections', { distributorUid: dairy.uid }),
+            409,
+            'already_requested',
+          ),
+        ]);
+      }
+    });
+
     // PostgreSQL has counted a connection's deadlocks by the time it closes.
     await Promise.all(servers.map(({ stop }) => stop()));
     const client = new pg.Client(database.settings.DATABASE_URL);
