@@ -1,28 +1,29 @@
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '@/constants/theme';
 import { useAccent } from './Accent';
 import { Touchable } from './Touchable';
+import { useStableCallback } from './useStableCallback';
 
 const HOLD_MS = 350;
 const REPEAT_MS = 80;
+
+// In a browser, moving the focus here costs two redraws. It is worth that only to put the keyboard away.
+function leaveFocus(event) {
+  if (event.target.ownerDocument.activeElement?.tagName !== 'INPUT') event.preventDefault();
+}
 
 /** Steps once on a tap, and again and again while it is held and `repeats` allows. Its sign is − or, with `plus`, +. */
 export function StepButton({ label, plus, onStep, repeats }) {
   const { color: backgroundColor } = useAccent();
   const [held, setHeld] = useState(false);
-  // `onStep` is new after each step. Behind a ref, it does not have the button drawn again.
-  const latestStep = useRef(onStep);
-  useLayoutEffect(() => {
-    latestStep.current = onStep;
-  });
-  const step = () => latestStep.current();
+  const step = useStableCallback(onStep);
 
   useEffect(() => {
     if (!held || !repeats) return undefined;
-    const timer = setInterval(() => latestStep.current(), REPEAT_MS);
+    const timer = setInterval(step, REPEAT_MS);
     return () => clearInterval(timer);
-  }, [held, repeats]);
+  }, [held, repeats, step]);
 
   function hold() {
     step();
@@ -38,6 +39,7 @@ export function StepButton({ label, plus, onStep, repeats }) {
       onPress={step}
       onLongPress={hold}
       onPressOut={() => setHeld(false)}
+      onMouseDown={leaveFocus}
       style={styles.button}
     >
       <View style={[styles.across, { backgroundColor }]} />

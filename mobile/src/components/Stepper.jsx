@@ -4,6 +4,7 @@ import { LIMITS } from '@rules/limits';
 import { readQuantity } from '@rules/order-lines';
 import { colors, fonts, radius, size, space, type } from '@/constants/theme';
 import { useAccent } from './Accent';
+import { afterNextFrame } from './afterFrame';
 import { FieldError } from './FieldError';
 import { Input } from './Input';
 import { StepButton } from './StepButton';
@@ -25,6 +26,8 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   // Both carry the name, because a long list reuses one stepper for many items.
   const [typed, setTyped] = useState(null);
   const [typingIn, setTypingIn] = useState(null);
+  // ADD draws the number first, and − and + a frame later.
+  const [justAdded, setJustAdded] = useState(false);
   const draft = typed?.name === name && typed.value === value ? typed : null;
   const typing = typingIn === name;
   if (typingIn !== null && !typing) setTypingIn(null);
@@ -40,6 +43,8 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   function add() {
     setTypingIn(name);
     set(first);
+    setJustAdded(true);
+    afterNextFrame(() => setJustAdded(false));
   }
 
   function type(text) {
@@ -79,8 +84,10 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   return (
     <View style={{ width }}>
       <View style={[frame, typing && { backgroundColor: accent.tint }]}>
-        <StepButton label={`Less ${name}`} repeats={value > 1} onStep={() => set(value - 1)} />
-        <View style={styles.number}>
+        {justAdded ? null : (
+          <StepButton label={`Less ${name}`} repeats={value > 1} onStep={() => set(value - 1)} />
+        )}
+        <View style={[styles.number, justAdded && styles.alone]}>
           <Input
             key={name}
             ref={input}
@@ -93,17 +100,21 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
             autoFocus={typing}
             selectTextOnFocus
             inputMode="numeric"
+            autoComplete="off"
+            autoCorrect={false}
             enterKeyHint="done"
             style={styles.input}
           />
           <View style={styles.underline} />
         </View>
-        <StepButton
-          plus
-          label={`More ${name}`}
-          repeats={value < LIMITS.quantity}
-          onStep={() => set(value + 1)}
-        />
+        {justAdded ? null : (
+          <StepButton
+            plus
+            label={`More ${name}`}
+            repeats={value < LIMITS.quantity}
+            onStep={() => set(value + 1)}
+          />
+        )}
       </View>
       <FieldError variant="caption" style={styles.problem}>
         {draft?.problem}
@@ -122,6 +133,7 @@ const styles = StyleSheet.create({
   },
   add: { minHeight: size.control },
   number: { flex: 1, flexDirection: 'row' },
+  alone: { marginHorizontal: size.touch },
   input: { ...fonts.bold, fontSize: type.section.fontSize, textAlign: 'center' },
   underline: {
     position: 'absolute',

@@ -1,5 +1,6 @@
 import { droppedReason } from '@rules/schedule-words';
 import { countOf } from '@rules/text';
+import { useAfterFrame } from '@/components/afterFrame';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
@@ -20,7 +21,7 @@ function Obstacle({ obstacle, onEdit }) {
 
 /** The total and the main button, under whatever the shop must see however far it has scrolled. */
 export function FormFooter({ date, slot, priced, currency, obstacle, error, button, onEdit }) {
-  const { lines, dropped, total } = priced;
+  const { lines, dropped, total } = useAfterFrame(priced);
   const isTextLarge = useLargeText();
   // Together with a button that cannot be used, it would leave no room for the form.
   if (obstacle && isTextLarge) return <Obstacle obstacle={obstacle} onEdit={onEdit} />;

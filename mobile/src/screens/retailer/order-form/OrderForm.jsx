@@ -5,6 +5,7 @@ import { chosenLinesProblem, mergedLines, repriced } from '@rules/usual-lines';
 import { Banner } from '@/components/Banner';
 import { Field } from '@/components/Field';
 import { Screen } from '@/components/Screen';
+import { useStableCallback } from '@/components/useStableCallback';
 import { supplyFor } from '@/store/api/supplies';
 import { RepeatCard } from '../standing/RepeatCard';
 import { DeliveryChoice } from './DeliveryChoice';
@@ -57,10 +58,10 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
     onStartAgain();
   }
 
-  function submit() {
+  const submit = useStableCallback(() => {
     setTried(Boolean(problem));
     if (!problem) place(draft);
-  }
+  });
 
   return (
     <Screen

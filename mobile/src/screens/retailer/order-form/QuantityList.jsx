@@ -1,5 +1,6 @@
 import { startTransition, useState } from 'react';
 import { searchForm } from '@rules/text';
+import { afterNextFrame } from '@/components/afterFrame';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
@@ -14,8 +15,6 @@ const NONE = [];
 
 const idsOf = (lines) => lines.map((line) => line.itemId);
 const byItem = (lines) => new Map(lines.map((line) => [line.itemId, line]));
-
-const afterNextFrame = (work) => requestAnimationFrame(() => setTimeout(work));
 
 function ItemRow(props) {
   return <QuantityRow {...props} line={useChosenLines().get(props.item.id)} />;
