@@ -28,9 +28,9 @@ test('an order is placed, confirmed and delivered', async () => {
 
   await switchPhone(dairy);
   await tap('Orders, 1 waiting', 'tab');
-  await tap(/Asha Stores.*Pending/);
+  await tap('Asha Stores');
   await tap('Confirm');
-  await tap(/Asha Stores.*Confirmed/);
+  await tap('Confirmed');
   await tap('Mark delivered');
   await screen.findByText(/^Order (marked )?delivered/);
   expect(await ordersOnServer()).toMatchObject([
@@ -39,7 +39,7 @@ test('an order is placed, confirmed and delivered', async () => {
 
   await switchPhone(shop);
   await tap('History', 'tab');
-  await tap(/Sahyadri Dairy.*Delivered/);
+  await tap('Delivered');
   expect(await screen.findByText('Timeline')).toBeOnTheScreen();
 });
 

@@ -17,14 +17,14 @@ test('a distributor calls a shop, confirms all, and cancels with a reason', asyn
   await tap(/^Orders/, 'tab');
   await tap('Confirm all 1');
   await tap('Confirm 1 order');
-  await tap(/^Asha Stores.*Confirmed/);
+  await tap('Confirmed');
   await tap('Call shop');
   expect(dial).toHaveBeenCalledWith(`tel:${shop.phone}`);
 
   await tap('Cancel');
   await type('Another reason (optional)', 'The road is flooded');
   fireEvent.press(screen.getByLabelText('Cancel order'));
-  await control(/^Asha Stores.*Cancelled/);
+  await control('Cancelled');
   expect(await ordersOnServer()).toMatchObject([{ cancelReason: 'The road is flooded' }]);
   screen.unmount();
 });

@@ -1,10 +1,11 @@
-import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDayOrders } from '@/store/api/orders';
 import { isDate } from '@rules/dates';
 import { ORDER_STATUSES } from '@rules/order-status';
 import { SLOTS } from '@rules/slots';
 import { slotToShow } from './attention';
+import { useOnNewDay } from './useOnNewDay';
 import { useOpeningSlot } from './useOpeningSlot';
 
 // They may come from an address bar.
@@ -21,14 +22,17 @@ const readParams = ({ date, slot, status } = {}) => ({
 export function useDayView() {
   const navigation = useNavigation();
   const { params } = useRoute();
-  const focused = useIsFocused();
   const { calendar, openDays, suggested } = useOpeningSlot();
   const [lastHeld, hold] = useState(null);
 
-  const today = calendar.data?.today;
+  // An app left open overnight must not greet the morning with yesterday's list.
+  useOnNewDay(calendar.data?.today, () => {
+    hold(null);
+    navigation.setParams({ date: undefined, slot: undefined, status: undefined });
+  });
+
   const asked = readParams(params);
-  const stillHolds = lastHeld?.params === params && (focused || lastHeld?.today === today);
-  const held = stillHolds ? lastHeld : null;
+  const held = lastHeld?.params === params ? lastHeld : null;
 
   const date = asked.date ?? held?.date ?? suggested?.date;
   const orders = useDayOrders(date, { skip: !date });
@@ -37,7 +41,7 @@ export function useDayView() {
   const slot = asked.slot ?? held?.slot ?? openingSlot;
 
   const isOnShow = (order) => order.slot === slot && (!status || order.status === status);
-  if (!held && orders.data?.some(isOnShow)) hold({ params, today, date, slot });
+  if (!held && orders.data?.some(isOnShow)) hold({ params, date, slot });
 
   return {
     date,
