@@ -1,16 +1,21 @@
 // For the server only: Hermes cannot be trusted with time zones.
-import { TZDate } from '@date-fns/tz';
-import { dateAfter, datesFrom, fromLocalTime } from './dates.js';
+import { tzOffset } from '@date-fns/tz';
+import { DAY_MS, MINUTE_MS, dateAfter, datesFrom } from './dates.js';
 import { LIMITS } from './limits.js';
 import { dayAt } from './slots.js';
 
-/** The date in that zone at the instant `now` (milliseconds). */
-export const todayIn = (timeZone, now) => fromLocalTime(new TZDate(now, timeZone));
+// Not TZDate: where a program has replaced Date by a subclass, it falls back to this machine's zone.
+const offsetAt = (timeZone, instant) => tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
 
+/** The date in that zone at the instant `now` (milliseconds). */
+export const todayIn = (timeZone, now) => new Date(now + offsetAt(timeZone, now)).toISOString().slice(0, 10);
+
+/** A time that comes twice is its first coming. One that is skipped is read by the clock before the change. */
 function instantOf(date, time, timeZone) {
-  const [year, month, day] = date.split('-').map(Number);
-  const [hour, minute] = time.split(':').map(Number);
-  return new Date(+new TZDate(year, month - 1, day, hour, minute, timeZone)).toISOString();
+  const shown = Date.parse(`${date}T${time}Z`);
+  const offsets = [shown - DAY_MS, shown + DAY_MS].map((instant) => offsetAt(timeZone, instant));
+  const offset = offsets.find((each) => offsetAt(timeZone, shown - each) === each) ?? offsets[0];
+  return new Date(shown - offset).toISOString();
 }
 
 function dayIn({ timeZone, hours, closedDates }, date) {
