@@ -4,7 +4,8 @@ import { DIALECTS, createDatabase } from '../support/databases.js';
 import { serveInChild } from './support/command.js';
 import { assertNoneLostOrDoubled, openMarket, startLoad } from './support/load.js';
 
-const KILLS = 50;
+// Each kill costs a new process. `KILLS=50 npm test server` is the long run.
+const KILLS = Number(process.env.KILLS ?? 10);
 
 describe('A server that is killed under load', { concurrency: true }, () => {
   for (const dialect of DIALECTS) {
