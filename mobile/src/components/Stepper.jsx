@@ -4,7 +4,6 @@ import { LIMITS } from '@rules/limits';
 import { readQuantity } from '@rules/order-lines';
 import { colors, fonts, radius, size, space, type } from '@/constants/theme';
 import { useAccent } from './Accent';
-import { afterNextFrame } from './afterFrame';
 import { FieldError } from './FieldError';
 import { Input } from './Input';
 import { StepButton } from './StepButton';
@@ -26,8 +25,6 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   // Both carry the name, because a long list reuses one stepper for many items.
   const [typed, setTyped] = useState(null);
   const [typingIn, setTypingIn] = useState(null);
-  // ADD draws the number first, and − and + a frame later.
-  const [justAdded, setJustAdded] = useState(false);
   const draft = typed?.name === name && typed.value === value ? typed : null;
   const typing = typingIn === name;
   if (typingIn !== null && !typing) setTypingIn(null);
@@ -43,8 +40,6 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   function add() {
     setTypingIn(name);
     set(first);
-    setJustAdded(true);
-    afterNextFrame(() => setJustAdded(false));
   }
 
   function type(text) {
@@ -84,10 +79,8 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
   return (
     <View style={{ width }}>
       <View style={[frame, typing && { backgroundColor: accent.tint }]}>
-        {justAdded ? null : (
-          <StepButton label={`Less ${name}`} repeats={value > 1} onStep={() => set(value - 1)} />
-        )}
-        <View style={[styles.number, justAdded && styles.alone]}>
+        <StepButton label={`Less ${name}`} repeats={value > 1} onStep={() => set(value - 1)} />
+        <View style={styles.number}>
           <Input
             key={name}
             ref={input}
@@ -107,14 +100,12 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
           />
           <View style={styles.underline} />
         </View>
-        {justAdded ? null : (
-          <StepButton
-            plus
-            label={`More ${name}`}
-            repeats={value < LIMITS.quantity}
-            onStep={() => set(value + 1)}
-          />
-        )}
+        <StepButton
+          plus
+          label={`More ${name}`}
+          repeats={value < LIMITS.quantity}
+          onStep={() => set(value + 1)}
+        />
       </View>
       <FieldError variant="caption" style={styles.problem}>
         {draft?.problem}
@@ -133,7 +124,6 @@ const styles = StyleSheet.create({
   },
   add: { minHeight: size.control },
   number: { flex: 1, flexDirection: 'row' },
-  alone: { marginHorizontal: size.touch },
   input: { ...fonts.bold, fontSize: type.section.fontSize, textAlign: 'center' },
   underline: {
     position: 'absolute',

@@ -25,14 +25,14 @@ describe('Stepper', () => {
 
   afterEach(() => jest.useRealTimers());
 
-  test('ADD readies the number for typing, in any script', async () => {
+  test('ADD readies the number for typing, in any script', () => {
     const onChange = jest.fn();
     renderInFrame(<Milk start={0} onChange={onChange} />);
     fireEvent.press(button('Add Milk'));
     expect(quantity().props).toMatchObject({ value: '1', autoFocus: true, selectTextOnFocus: true });
     fireEvent.changeText(quantity(), '२४');
     expect(onChange).toHaveBeenLastCalledWith(24, undefined);
-    fireEvent.press(await screen.findByRole('button', { name: 'More Milk' }));
+    fireEvent.press(button('More Milk'));
     expect(quantity()).toHaveDisplayValue('25');
   });
 
