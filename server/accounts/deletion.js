@@ -6,7 +6,7 @@ import { forgetSender } from '../push/send.js';
 import { removeStandingOrdersOf } from '../standing-orders/upkeep.js';
 import { eraseMentions, findMentions } from './mentions.js';
 import { endSessions } from './sessions.js';
-import { findSelf, lockSelf, updateUser } from './users.js';
+import { findSelf, lockSelf, amendUser } from './users.js';
 
 // The row stays, with its role, zone and currency, because the other party's history refers to it.
 const BLANK = {
@@ -42,7 +42,7 @@ async function endTrade(tx, user, mentions) {
 async function erase(tx, caller, mentions) {
   const user = await lockSelf(tx, caller);
   // Blanked first, so that the pushes below already say "Deleted account".
-  await updateUser(tx, user.uid, { ...BLANK, deletedAt: tx.at });
+  await amendUser(tx, user.uid, { ...BLANK, deletedAt: tx.at });
   if (user.role) await endTrade(tx, user, mentions);
   await endSessions(tx, user.uid);
   for (const table of ['outbox', 'notices', 'idempotencyKeys']) {

@@ -4,7 +4,7 @@ import { conflict, invalid, unauthorized } from '../http/errors.js';
 import { hashPassword, passwordMatches } from './hashing.js';
 import { checkQuota, useQuota } from './quotas.js';
 import { endSessions, startSession } from './sessions.js';
-import { findSelf, findUser, insertUser, lockSelf, lockUser, profileOf, updateUser } from './users.js';
+import { findSelf, findUser, insertUser, lockSelf, lockUser, profileOf, amendUser } from './users.js';
 
 const JUST_SIGNED_IN_MS = 15 * MINUTE_MS;
 // No letter that is easily misread or misheard: an operator passes it on by phone.
@@ -81,7 +81,7 @@ export async function changePassword(context, caller, { password, ...proof }) {
     await lockSelf(tx, caller);
     // A change that came first, from another phone or the operator, has ended this session.
     if (!(await findSession(tx.db, caller))) throw unauthorized();
-    await updateUser(tx, caller.uid, { passwordHash });
+    await amendUser(tx, caller.uid, { passwordHash });
     await endSessions(tx, caller.uid, (sessions) => sessions.where('id', '!=', caller.sessionId));
   });
 }
@@ -97,7 +97,7 @@ export async function resetPassword({ write }, email) {
   return write(async (tx) => {
     const user = await lockUser(tx, 'email', email);
     if (!user) return null;
-    await updateUser(tx, user.uid, { passwordHash });
+    await amendUser(tx, user.uid, { passwordHash });
     await endSessions(tx, user.uid);
     return password;
   });

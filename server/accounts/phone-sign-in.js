@@ -2,7 +2,7 @@ import { conflict, invalid, unauthorized } from '../http/errors.js';
 import { storeProfile } from './profile.js';
 import { endSessions, startSession } from './sessions.js';
 import { writeWithCode } from './sms-codes.js';
-import { insertUser, lockSelf, lockUser, profileOf, updateUser } from './users.js';
+import { insertUser, lockSelf, lockUser, profileOf, amendUser } from './users.js';
 
 async function isListedByEmailAccount(db, phone) {
   const listers = db.selectFrom('users').select('uid').where('phone', '=', phone);
@@ -23,7 +23,7 @@ export const signInByCode = (context, { phone, code }) =>
 async function releaseSignInPhone(tx, holder) {
   if (holder.role) throw conflict('phone_taken', 'Another account signs in with this number');
   await endSessions(tx, holder.uid, (sessions) => sessions.where('method', '=', 'sms'));
-  if (holder.email) await updateUser(tx, holder.uid, { signInPhone: null });
+  if (holder.email) await amendUser(tx, holder.uid, { signInPhone: null });
   else await tx.db.deleteFrom('users').where('uid', '=', holder.uid).execute();
 }
 
@@ -37,5 +37,5 @@ export const verifyPhone = (context, caller, { phone, code }) =>
     const holder = await lockUser(tx, 'signInPhone', phone);
     if (holder && holder.uid !== user.uid) await releaseSignInPhone(tx, holder);
     if (user.role) return storeProfile(tx, user, { phone, signInPhone: phone });
-    return profileOf(await updateUser(tx, user.uid, { signInPhone: phone }));
+    return profileOf(await amendUser(tx, user.uid, { signInPhone: phone }));
   });

@@ -4,7 +4,7 @@ import { noteRename } from '../db/names.js';
 import { accepted, conflict } from '../http/errors.js';
 import { rescheduleStandingOrders } from '../standing-orders/upkeep.js';
 import { claimSearchPhone } from './search-phone.js';
-import { listingColumns, lockSelf, phoneRegionOf, profileOf, updateUser } from './users.js';
+import { listingColumns, lockSelf, phoneRegionOf, profileOf, amendUser } from './users.js';
 import { readCurrency, readTimeZone } from './zones-and-currencies.js';
 
 const AT_FIRST = { timeZone: 'Asia/Kolkata', currency: 'INR' };
@@ -42,7 +42,7 @@ async function followNewZone(tx, uid) {
 export async function storeProfile(tx, user, changes) {
   const after = { ...user, ...changes };
   const searchPhone = await claimSearchPhone(tx, user, after);
-  const saved = await updateUser(tx, user.uid, { ...changes, ...listingColumns(after), searchPhone });
+  const saved = await amendUser(tx, user.uid, { ...changes, ...listingColumns(after), searchPhone });
   if (user.role && saved.sortName !== user.sortName) await noteRename(tx, { ...user, id: user.uid });
   tx.emit([user.uid], 'profile', { id: user.uid });
   return profileOf(saved);

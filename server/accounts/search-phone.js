@@ -2,10 +2,10 @@ import { calendarOf } from '../calendar/calendar.js';
 import { conflict } from '../http/errors.js';
 import { send } from '../push/send.js';
 import { takeTurn } from './quotas.js';
-import { isPhoneVerified, lockUser, updateUser } from './users.js';
+import { isPhoneVerified, lockUser, amendUser } from './users.js';
 
 async function takeFrom(tx, holder) {
-  await updateUser(tx, holder.uid, { searchPhone: null });
+  await amendUser(tx, holder.uid, { searchPhone: null });
   tx.emit([holder.uid], 'profile', { id: holder.uid });
   await send(tx, holder.uid, {
     title: 'Shops can no longer find you by phone',

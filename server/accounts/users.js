@@ -29,7 +29,7 @@ export const insertUser = (tx, signIn) =>
     .returningAll()
     .executeTakeFirst();
 
-export const updateUser = (tx, uid, changes) =>
+export const amendUser = (tx, uid, changes) =>
   tx.db.updateTable('users').set(changes).where('uid', '=', uid).returningAll().executeTakeFirst();
 
 /** The columns by which lists sort and search a business. */

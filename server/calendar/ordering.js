@@ -1,5 +1,5 @@
 import { SLOTS, closingProblem } from '../../rules/slots.js';
-import { lockSelf, updateUser } from '../accounts/users.js';
+import { lockSelf, amendUser } from '../accounts/users.js';
 import { connectedShops } from '../connections/pairs.js';
 import { invalid } from '../http/errors.js';
 import { orderingOf } from './calendar.js';
@@ -24,7 +24,7 @@ export async function saveOrdering(tx, uid, { closedDates, ...hours }) {
     hours: JSON.stringify(hours),
     closedDates: JSON.stringify([...new Set(closedDates)].sort()),
   };
-  await updateUser(tx, uid, columns);
+  await amendUser(tx, uid, columns);
   await announceCalendar(tx, uid);
   return describeOrdering(columns);
 }

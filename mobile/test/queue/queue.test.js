@@ -7,7 +7,7 @@ import { orderEditEntry } from '@/store/queue/entries';
 import { sendQueue } from '@/store/queue/sender';
 import { selectQueue } from '@/store/queue/slice';
 import { runInBackground } from '@/store/runInBackground';
-import { signOut, updateUser } from '@/store/session/actions';
+import { signOut, adoptProfile } from '@/store/session/actions';
 import { clientFor, ok, refused } from '../../../server/test/support/client';
 import { PASSWORD } from '../../../server/test/support/people';
 import { launchStore, withRealServer } from '../support/device';
@@ -225,7 +225,7 @@ test('a profile change that arrives as an order is stored does not hide that ord
   let placing;
   const placeOnce = () => (placing ??= place({ toned: 10 }));
   AsyncStorage.getAllKeys.mockImplementation(() => listKeys().finally(placeOnce));
-  await app.dispatch(updateUser({ ...app.getState().session.user, area: 'Baner' }));
+  await app.dispatch(adoptProfile({ ...app.getState().session.user, area: 'Baner' }));
   await placeOnce();
   AsyncStorage.getAllKeys.mockImplementation(listKeys);
   await regainSignal();
@@ -237,7 +237,7 @@ test('a profile change that arrives during signing out does not sign back in', a
   const leaving = app.dispatch(signOut());
   // One change at each step of the way out.
   for (let step = 0; app.getState().session.token; step += 1) {
-    app.dispatch(updateUser({ ...user, area: `Lane ${step}` }));
+    app.dispatch(adoptProfile({ ...user, area: `Lane ${step}` }));
     await Promise.resolve();
     if (step === 50) break;
   }

@@ -9,7 +9,6 @@ export const getPermissionsAsync = jest.fn(granted);
 export const requestPermissionsAsync = jest.fn(granted);
 export const getDevicePushTokenAsync = jest.fn(async () => ({ data: 'device-token' }));
 export const addPushTokenListener = jest.fn(subscription);
-export const unregisterForNotificationsAsync = jest.fn(async () => {});
 
 export const setNotificationHandler = jest.fn();
 export const setNotificationChannelAsync = jest.fn(async () => {});

@@ -1,6 +1,6 @@
 import { api, whenAnswered } from './base';
 import { cachedQuery } from './cachedHooks';
-import { updateUser } from '../session/actions';
+import { adoptProfile } from '../session/actions';
 
 const { endpoints } = api.injectEndpoints({
   endpoints: (build) => {
@@ -13,7 +13,7 @@ const { endpoints } = api.injectEndpoints({
       requestCode: post('/auth/sms/request'),
       signInByCode: post('/auth/sms/verify'),
       signInByGoogle: post('/auth/google'),
-      verifyPhone: post('/me/phone', { onQueryStarted: whenAnswered(updateUser) }),
+      verifyPhone: post('/me/phone', { onQueryStarted: whenAnswered(adoptProfile) }),
       changePassword: build.mutation({
         query: (body) => ({ method: 'PUT', path: '/me/password', body }),
         invalidatesTags: ['Me'],

@@ -1,16 +1,16 @@
-import { updateUser } from '../session/actions';
+import { adoptProfile } from '../session/actions';
 import { api, whenAnswered } from './base';
 
 const { endpoints } = api.injectEndpoints({
   endpoints: (build) => ({
     me: build.query({
       query: () => ({ path: '/me' }),
-      onQueryStarted: whenAnswered(updateUser),
+      onQueryStarted: whenAnswered(adoptProfile),
       providesTags: ['Me'],
     }),
     saveProfile: build.mutation({
       query: (body) => ({ method: 'PUT', path: '/me', body }),
-      onQueryStarted: whenAnswered(updateUser),
+      onQueryStarted: whenAnswered(adoptProfile),
       invalidatesTags: ['Calendar'],
     }),
   }),

@@ -23,7 +23,7 @@ export const openSession =
     await dispatch(loadQueue());
   };
 
-export const updateUser = (user) => async (dispatch, getState) => {
+export const adoptProfile = (user) => async (dispatch, getState) => {
   const { token, user: known } = selectSession(getState());
   if (!token || JSON.stringify(user) === JSON.stringify(known)) return;
   // Nothing is awaited first, or this could undo a sign-out.

@@ -10,7 +10,7 @@ import { useOpen } from '@/navigation/useOpen';
 import { useConnections } from '@/store/api/connections';
 import { useHistory } from '@/store/api/orders';
 import { dayAndMonth } from '@rules/dates';
-import { OrderCard } from '../orders/OrderCard';
+import { OrderTile } from '../orders/OrderTile';
 import { otherParty } from '../orders/orderWords';
 import { HistoryFilters } from './HistoryFilters';
 import { PARTIES } from './parties';
@@ -62,7 +62,7 @@ export function HistoryScreen({ navigation, route }) {
     item.month ? (
       <SectionTitle title={item.month} />
     ) : (
-      <OrderCard
+      <OrderTile
         order={item}
         role={role}
         dated

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { List } from '@/components/List';
 import { space } from '@/constants/theme';
-import { OrderCard } from '@/screens/common/orders/OrderCard';
+import { OrderTile } from '@/screens/common/orders/OrderTile';
 import { isOpenOrder } from '@rules/order-status';
 import { OrderSheet } from './OrderSheet';
 
@@ -25,7 +25,7 @@ export function DayList({ list, header, empty }) {
     const selectable = isOpenOrder(order);
     const ticking = selection.active && selectable;
     return (
-      <OrderCard
+      <OrderTile
         order={order}
         role="distributor"
         tag={newsOf(order)}

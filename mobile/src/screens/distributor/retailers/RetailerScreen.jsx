@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { useOpen } from '@/navigation/useOpen';
 import { EndConnectionButton } from '@/screens/common/connections/EndConnectionButton';
 import { PartyCard } from '@/screens/common/connections/PartyCard';
-import { OrderCard } from '@/screens/common/orders/OrderCard';
+import { OrderTile } from '@/screens/common/orders/OrderTile';
 import { StandingOrderList } from '@/screens/common/standing/StandingOrderList';
 import { useConnection } from '@/store/api/connections';
 
@@ -37,7 +37,7 @@ function Shop({ connection }) {
         action={lastOrder && <Button variant="link" title="Order history" onPress={openHistory} />}
       />
       {lastOrder ? (
-        <OrderCard
+        <OrderTile
           order={lastOrder}
           role="distributor"
           hideParty

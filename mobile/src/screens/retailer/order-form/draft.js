@@ -12,7 +12,7 @@ import { isUnsent, newOrderEntry, orderEditEntry } from '@/store/queue/entries';
 
 const BLANK = { lines: [], note: '', repeat: null, entryIds: [], linesElsewhere: {}, largeLines: [] };
 
-export const partyOf = ({ uid, name, currency }) => ({
+const partyOf = ({ uid, name, currency }) => ({
   distributorUid: uid,
   distributorName: name,
   currency,

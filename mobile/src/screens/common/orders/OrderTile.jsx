@@ -20,7 +20,7 @@ const WIDEST_CHIP = 104;
  * `dated` adds the delivery; with `hideParty` the delivery is the title. `tag` is a word such as "New".
  * With `checked` (true or false) it is a checkbox. `action` is `{ title, icon, onPress }`.
  */
-export function OrderCard({ order, role, dated, hideParty, tag, checked, action, style, ...handlers }) {
+export function OrderTile({ order, role, dated, hideParty, tag, checked, action, style, ...handlers }) {
   const stacked = useLargeText();
   const title = hideParty ? deliveryLabel(order) : otherParty(order, role).name;
   const delivery = dated && !hideParty ? deliveryLabel(order) : null;
