@@ -4,8 +4,7 @@ import { DIALECTS, createDatabase } from '../support/databases.js';
 import { serveInChild } from './support/command.js';
 import { assertNoneLostOrDoubled, openMarket, startLoad } from './support/load.js';
 
-// Each kill costs a new process. `KILLS=50 npm test server` is the long run.
-const KILLS = Number(process.env.KILLS ?? 10);
+const KILLS = 50;
 
 describe('A server that is killed under load', { concurrency: true }, () => {
   for (const dialect of DIALECTS) {
