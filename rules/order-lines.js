@@ -1,9 +1,15 @@
 import { LIMITS } from './limits.js';
-import { withAsciiDigits, withoutInvisibleMarks } from './text.js';
+import { countOf, withAsciiDigits, withoutInvisibleMarks } from './text.js';
 
 export const UNITS = ['L', 'ml-pack', 'crate', 'kg'];
 
 export const unitLabel = (unit) => (unit === 'ml-pack' ? 'pack' : unit);
+
+const MEASURES = ['L', 'kg'];
+
+/** "12 L", "1 crate" or "6 packs" */
+export const amountLabel = (quantity, unit) =>
+  MEASURES.includes(unit) ? `${quantity} ${unit}` : countOf(quantity, unitLabel(unit));
 
 export const totalOf = (lines) => lines.reduce((sum, line) => sum + line.unitPrice * line.quantity, 0);
 
@@ -18,17 +24,17 @@ export function linesProblem(lines) {
   return null;
 }
 
-/**
- * Prices the wanted lines from a catalogue (see `indexItems`), dropping quantities of 0.
- * A line agreed in another unit is unavailable: 12 litres never become 12 crates.
- */
+/** A line agreed in another unit is unavailable: 12 litres never become 12 crates. */
+export const isOnSale = (item, unit) => Boolean(item?.active) && (unit ?? item.unit) === item.unit;
+
+/** Prices the wanted lines from a catalogue (see `indexItems`), dropping quantities of 0. */
 export function priceLines(wanted, itemsById) {
   const lines = [];
   const unavailable = [];
   for (const line of wanted) {
     if (line.quantity === 0) continue;
     const item = itemsById.get(line.itemId);
-    if (item?.active && (line.unit ?? item.unit) === item.unit) {
+    if (isOnSale(item, line.unit)) {
       const { id: itemId, name, unit, price: unitPrice } = item;
       lines.push({ itemId, name, unit, unitPrice, quantity: line.quantity });
     } else {

@@ -1,6 +1,14 @@
-import { DAY_MS, dateAfter } from './dates.js';
+import { DAY_MS, dateAfter, dateLabel } from './dates.js';
+import { compareText } from './sorting.js';
 
 export const SLOTS = ['morning', 'evening'];
+
+/** "Thu 7 Jan, morning" */
+export const slotLabel = (date, slot) => `${dateLabel(date)}, ${slot}`;
+
+/** Makes a comparator for things with a `slot`, whose date is `dateOf(thing)`. */
+export const inDeliveryOrder = (dateOf) => (a, b) =>
+  compareText(dateOf(a), dateOf(b)) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
 
 export const DEFAULT_HOURS = Object.freeze({
   morning: { daysBefore: 0, time: '06:00' },

@@ -49,7 +49,7 @@ async function saveItem(tx, before, changes) {
   const item = { ...before, ...changes, updatedAt: tx.at };
   item.description ||= null;
   await tx.db.updateTable('items').set(toItemRow(item)).where('id', '=', item.id).execute();
-  if (item.price !== before.price) await tellOfPriceChange(tx, item, before.price);
+  if (item.price !== before.price || item.unit !== before.unit) await tellOfPriceChange(tx, item, before);
   await announceItem(tx, item, before.active);
   if (item.name !== before.name) await noteRename(tx, { ...before, uid: before.distributorUid });
   return item;

@@ -16,16 +16,31 @@ export async function countStandingOrdersUsing(db, item) {
   return count;
 }
 
-/** One notice to each connected shop that has the item on a standing order. */
-export async function tellOfPriceChange(tx, item, oldPrice) {
-  const shops = await using(tx.db, item)
+function holdsOtherUnit({ lines, overrides, decidedThrough }, item) {
+  const daysAhead = JSON.parse(overrides).filter(({ date }) => date > decidedThrough);
+  return [...JSON.parse(lines), ...daysAhead.flatMap((day) => day.lines)].some(
+    ({ itemId, unit }) => itemId === item.id && unit !== item.unit,
+  );
+}
+
+/**
+ * One notice to each connected shop that has the item on a standing order. It opens one that needs a new
+ * quantity, if the shop has such.
+ */
+export async function tellOfPriceChange(tx, item, before) {
+  const rows = await using(tx.db, item)
     .$call(joinConnection)
     .where('connections.status', '=', 'accepted')
-    .select((eb) => ['standingOrders.retailerUid', eb.fn.min('standingOrders.id').as('id')])
-    .groupBy('standingOrders.retailerUid')
+    .select(['standingOrders.id', 'standingOrders.retailerUid', 'lines', 'overrides', 'decidedThrough'])
+    .orderBy('standingOrders.id')
     .execute();
-  if (shops.length === 0) return;
+  if (rows.length === 0) return;
 
+  const byShop = new Map();
+  for (const { id, retailerUid, ...terms } of rows) {
+    const inOldUnit = holdsOtherUnit(terms, item);
+    if (inOldUnit || !byShop.has(retailerUid)) byShop.set(retailerUid, { id, retailerUid, inOldUnit });
+  }
   const distributor = await readDistributor(tx.db, item.distributorUid);
-  await sendAll(tx, priceNotices(shops, distributor, item, oldPrice));
+  await sendAll(tx, priceNotices([...byShop.values()], distributor, item, before));
 }

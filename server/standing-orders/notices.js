@@ -3,6 +3,7 @@ import { dateLabel } from '../../rules/dates.js';
 import { formatMoney } from '../../rules/money.js';
 import { unitLabel } from '../../rules/order-lines.js';
 import { droppedReason } from '../../rules/schedule-words.js';
+import { slotLabel } from '../../rules/slots.js';
 import { countOf, listOf } from '../../rules/text.js';
 
 const MOST_DATES_NAMED = 4;
@@ -19,7 +20,7 @@ const toShop = ({ id, retailerUid }, distributor, title, body) => ({
 
 /** For a repetition that met a closed date, or lost some or all of its lines. */
 export function shortfallNotice(standingOrder, distributor, { date, slot, state, dropped }) {
-  const when = `${dateLabel(date)}, ${slot}`;
+  const when = slotLabel(date, slot);
   const name = distributor.businessName;
   const say = (title, body) => toShop(standingOrder, distributor, title, body);
   if (state === 'closed') return say(`No order for ${when}`, `${name} is closed that day.`);
@@ -40,12 +41,19 @@ export function missedNotice(standingOrder, distributor, dates) {
   return toShop(standingOrder, distributor, 'Standing order missed', body);
 }
 
-export function priceNotices(standingOrders, distributor, item, oldPrice) {
-  const money = (amount) => formatMoney(amount, distributor.currency, 'en');
-  const body =
-    `${distributor.businessName} now charges ${money(item.price)} / ${unitLabel(item.unit)}. ` +
-    `It was ${money(oldPrice)}. Your standing order will use the new price.`;
-  return standingOrders.map((each) => toShop(each, distributor, `New price for ${item.name}`, body));
+/** For standing orders that hold an item whose price or unit has changed. `inOldUnit` marks those that lose it. */
+export function priceNotices(standingOrders, distributor, item, before) {
+  const money = ({ price }) => formatMoney(price, distributor.currency, 'en');
+  const rate = (terms) => `${money(terms)} / ${unitLabel(terms.unit)}`;
+  const sameUnit = item.unit === before.unit;
+  const title = `New ${sameUnit ? 'price' : 'unit'} for ${item.name}`;
+  const news = `${distributor.businessName} now charges ${rate(item)}. It was ${sameUnit ? money(before) : rate(before)}.`;
+  const onceBack = item.active ? '' : ', once the item is available again';
+  const effect = ({ inOldUnit }) =>
+    inOldUnit
+      ? `It is left out of your standing order until you enter a new quantity${onceBack}.`
+      : `Your standing order will use the new price${onceBack}.`;
+  return standingOrders.map((each) => toShop(each, distributor, title, `${news} ${effect(each)}`));
 }
 
 /** `days` is `[{ deliveryDate, count }]`, earliest first. */

@@ -119,7 +119,9 @@ withJobOnBothDatabases('The standing order job', (server) => {
     await change(standingOrder, { lines: [line(toned, 12)] });
     await server.passDays(1);
     assert.deepEqual(await orders(), []);
-    assert.match((await notices())[0], /Toned milk is now sold in another unit/);
+    const [atOnce, forTheDay] = await notices();
+    assert.match(atOnce, /^New unit for Toned milk/);
+    assert.match(forTheDay, /Toned milk is now sold in another unit/);
 
     await change(standingOrder, { lines: [{ ...line(toned, 1), unit: 'crate' }] });
     await server.runJob();

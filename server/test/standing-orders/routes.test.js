@@ -128,7 +128,7 @@ withJobOnBothDatabases('Standing orders over HTTP', (server) => {
     assert.deepEqual([after.items, after.expected], [before.expected, []]);
   });
 
-  test('an item counts its standing orders, outlives a delete, and tells each shop of a new price once', async () => {
+  test('an item counts its standing orders, outlives a delete, and tells each shop once what a new price or unit does', async () => {
     const { stand, change, setItem, dairy, toned, curd, fullCream, notices } = await openShop(server.url);
     await change(await stand(), { day: { date: day(2), lines: [line(curd, 1)] } });
     await stand({ slot: 'evening' });
@@ -139,8 +139,16 @@ withJobOnBothDatabases('Standing orders over HTTP', (server) => {
     await setItem(fullCream, { price: 1 });
     await setItem(toned, { description: 'Fresh' });
     await setItem(toned, { price: 5800 });
+    await setItem(curd, { price: 4000 });
+    await setItem(toned, { unit: 'crate', price: 36_000 });
+    await setItem(toned, { price: 37_000 });
+    await setItem(toned, { unit: 'L', price: 5900 });
     assert.deepEqual(await notices(), [
       'New price for Toned milk: Sahyadri Dairy now charges ₹58.00 / L. It was ₹56.00. Your standing order will use the new price.',
+      'New price for Curd 400 g: Sahyadri Dairy now charges ₹40.00 / pack. It was ₹35.00. Your standing order will use the new price, once the item is available again.',
+      'New unit for Toned milk: Sahyadri Dairy now charges ₹360.00 / crate. It was ₹58.00 / L. It is left out of your standing order until you enter a new quantity.',
+      'New price for Toned milk: Sahyadri Dairy now charges ₹370.00 / crate. It was ₹360.00. It is left out of your standing order until you enter a new quantity.',
+      'New unit for Toned milk: Sahyadri Dairy now charges ₹59.00 / L. It was ₹370.00 / crate. Your standing order will use the new price.',
     ]);
   });
 
