@@ -3,7 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 // Xcode and Gradle bundle a release with this command. No computer serves it, and phones refuse plain HTTP.
 const isForRelease = process.argv.includes('export:embed') && process.env.NODE_ENV === 'production';
 if (isForRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
-  throw new Error("A release needs the server's https:// address as EXPO_PUBLIC_API_URL, in mobile/.env");
+  throw new Error(
+    "A release needs the server's https:// address as EXPO_PUBLIC_API_URL, in mobile/.env.production",
+  );
 }
 
 const config = getDefaultConfig(__dirname);

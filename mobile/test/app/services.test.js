@@ -1,6 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import { wantBackgroundWork } from '@/services/backgroundWork';
 import { request } from '@/services/http';
+import { serverAddress as addressOnTheWeb } from '@/services/serverAddress.web';
 import { expo as manifest } from '../../app.json';
 
 afterEach(() => jest.useRealTimers());
@@ -12,6 +13,15 @@ test('a call ends after ten seconds, even if the phone never answers its abort',
   jest.advanceTimersByTime(10_000);
   expect(await answer).toMatchObject({ error: { code: 'unreachable', temporary: true } });
   expect(fetch.mock.lastCall[1].signal.aborted).toBe(true);
+});
+
+test("a built web app calls the server that serves it, whatever the phones' address is", () => {
+  globalThis.__DEV__ = false;
+  process.env.EXPO_PUBLIC_API_URL = 'https://orders.example.com';
+  globalThis.location = { origin: 'http://127.0.0.1:3000' };
+  expect(addressOnTheWeb()).toBe('http://127.0.0.1:3000');
+  globalThis.__DEV__ = true;
+  expect(addressOnTheWeb()).toBe('https://orders.example.com');
 });
 
 test('the background task ends up as it was last wanted', async () => {
