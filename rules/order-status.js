@@ -18,3 +18,10 @@ export const mayMoveOrder = (role, from, to) => orderMovesFor(role, from).includ
 export const isOpenOrder = (order) => OPEN_STATUSES.includes(order.status);
 
 export const isCountedOrder = (order) => COUNTED_STATUSES.includes(order.status);
+
+/** What a move to `status` sets on an order. */
+export const statusFields = (status, reason) => ({
+  status,
+  rejectReason: (status === 'rejected' && reason) || null,
+  cancelReason: (status === 'cancelled' && reason) || null,
+});

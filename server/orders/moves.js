@@ -1,4 +1,4 @@
-import { mayMoveOrder } from '../../rules/order-status.js';
+import { mayMoveOrder, statusFields } from '../../rules/order-status.js';
 import { readText } from '../../rules/text-fields.js';
 import { prepared } from '../db/prepared.js';
 import { isAnyOf, updateFrom } from '../db/sets.js';
@@ -20,11 +20,7 @@ const storeMoves = prepared((db, { changes, status, rejectReason, cancelReason, 
 /** Moves locked Orders, whose moves have been checked, and returns them as they now are. */
 async function applyMove(tx, orders, { status, byUid, reason }, pushesFor) {
   if (orders.length === 0) return [];
-  const change = {
-    status,
-    rejectReason: (status === 'rejected' && reason) || null,
-    cancelReason: (status === 'cancelled' && reason) || null,
-  };
+  const change = statusFields(status, reason);
   const moved = orders.map((order) => ({
     ...order,
     ...change,

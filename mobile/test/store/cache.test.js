@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { answersWithinBudget } from '@/store/cache/budget';
+import { provisionallyMoved } from '@/store/cache/orders';
 import { cacheReducer, ordersChanged, selectAnswer, selectKnownOrder } from '@/store/cache/slice';
 
 const DAY = '2027-01-07';
@@ -32,6 +33,18 @@ test('the newest version of each order shows, in whatever order answers and even
     ),
     { seed: 11 },
   );
+});
+
+test("a bulk move shows its reason at once, and gives way to the server's copy whichever comes first", () => {
+  const fetched = fetchedDay([order('a', 1)]);
+  const moved = ordersChanged([provisionallyMoved(order('a', 1), { status: 'rejected', reason: 'No van' })]);
+  expect(dayIn(after(fetched, moved))).toMatchObject([{ version: 2, rejectReason: 'No van' }]);
+
+  const real = { ...order('a', 2), history: ['pending', 'rejected'] };
+  for (const news of [ordersChanged([real]), fetchedDay([real])]) {
+    expect(dayIn(after(fetched, moved, news))).toEqual([real]);
+    expect(dayIn(after(fetched, news, moved))).toEqual([real]);
+  }
 });
 
 test('an unchanged answer keeps its identity, so nothing is drawn again', () => {

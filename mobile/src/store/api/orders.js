@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { DAY_MS } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
+import { newer, provisionallyMoved } from '../cache/orders';
 import { ordersChanged, selectKnownOrder } from '../cache/slice';
 import { selectServerMinute } from '../clock';
 import { api, pagedList, whenAnswered, wholeList } from './base';
@@ -29,11 +30,11 @@ async function moveInBatches({ orders, ...move }, _queryApi, _options, call) {
   return { data: outcome };
 }
 
-// The list changes at once, however slow the signal. Timelines and reasons follow by the stream.
-function showAsMoved({ moved }, { status, orders }) {
+// The list changes at once, however slow the signal.
+function showAsMoved({ moved }, { orders, ...move }) {
   const ids = new Set(moved);
   const changed = orders.filter(({ id }) => ids.has(id));
-  return ordersChanged(changed.map((order) => ({ ...order, status, version: order.version + 1 })));
+  return ordersChanged(changed.map((order) => provisionallyMoved(order, move)));
 }
 
 const { endpoints } = api.injectEndpoints({
@@ -105,5 +106,5 @@ const useFetchedOrder = cachedQuery(endpoints.order);
 export function useOrder(id, options) {
   const query = useFetchedOrder(id, options);
   const known = useSelector((state) => (id ? selectKnownOrder(state, id) : undefined));
-  return { ...query, data: query.data && query.data.version >= known.version ? query.data : known };
+  return { ...query, data: newer(query.data, known) };
 }

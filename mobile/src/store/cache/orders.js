@@ -1,3 +1,4 @@
+import { statusFields } from '@rules/order-status';
 import { compareText } from '@rules/sorting';
 
 // Which cached lists an order belongs in. An order never changes its date or its parties.
@@ -7,7 +8,18 @@ const BELONGS_IN = {
   dayOrders: (order, date) => order.deliveryDate === date,
 };
 
-const newer = (known, changed) => (known && known.version >= changed.version ? known : changed);
+// A copy that the phone worked out for itself gives way to the server's of the same version.
+const rankOf = ({ version, provisional }) => (provisional ? version - 0.5 : version);
+
+export const newer = (known, changed) => (known && rankOf(known) >= rankOf(changed) ? known : changed);
+
+/** An order as a move leaves it, to show until the server's copy brings its timeline. */
+export const provisionallyMoved = (order, { status, reason }) => ({
+  ...order,
+  ...statusFields(status, reason),
+  version: order.version + 1,
+  provisional: true,
+});
 
 const latestFirst = (a, b) => compareText(b.deliveryDate, a.deliveryDate) || compareText(b.id, a.id);
 
