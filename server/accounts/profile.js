@@ -1,4 +1,5 @@
 import { readPhone } from '../../rules/contact.js';
+import { DEFAULT_LOCALE } from '../../rules/zones.js';
 import { announceCalendar } from '../calendar/ordering.js';
 import { noteRename } from '../db/names.js';
 import { accepted, conflict } from '../http/errors.js';
@@ -6,8 +7,6 @@ import { rescheduleStandingOrders } from '../standing-orders/upkeep.js';
 import { claimSearchPhone } from './search-phone.js';
 import { listingColumns, lockSelf, phoneRegionOf, profileOf, amendUser } from './users.js';
 import { readCurrency, readTimeZone } from './zones-and-currencies.js';
-
-const AT_FIRST = { timeZone: 'Asia/Kolkata', currency: 'INR' };
 
 function changesTo(user, body, settings) {
   const { role, businessName, area = user.area, notificationsOn = user.notificationsOn } = body;
@@ -18,9 +17,9 @@ function changesTo(user, body, settings) {
     area: area || null,
     notificationsOn: Number(notificationsOn),
     timeZone:
-      body.timeZone === undefined ? (user.timeZone ?? AT_FIRST.timeZone) : readTimeZone(body.timeZone),
+      body.timeZone === undefined ? (user.timeZone ?? DEFAULT_LOCALE.timeZone) : readTimeZone(body.timeZone),
     currency:
-      body.currency === undefined ? (user.currency ?? AT_FIRST.currency) : readCurrency(body.currency),
+      body.currency === undefined ? (user.currency ?? DEFAULT_LOCALE.currency) : readCurrency(body.currency),
   };
 }
 

@@ -1,6 +1,7 @@
 import { regionOfPhone } from '../../rules/contact.js';
 import { LIMITS } from '../../rules/limits.js';
 import { searchForm } from '../../rules/text.js';
+import { currentZoneName } from '../../rules/zones.js';
 import { newId } from '../db/ids.js';
 import { unauthorized } from '../http/errors.js';
 
@@ -47,9 +48,11 @@ export const isPhoneVerified = (user) => user.phone !== null && user.phone === u
 /** The API's User, which is null before Role setup. */
 export function profileOf(user) {
   if (!user.role) return null;
-  const { uid, role, businessName, email, phone, signInPhone, area, timeZone, currency, createdAt } = user;
+  const { uid, role, businessName, email, phone, signInPhone, area, currency, createdAt } = user;
   return {
-    ...{ uid, role, businessName, email, phone, signInPhone, area, timeZone, currency, createdAt },
+    ...{ uid, role, businessName, email, phone, signInPhone, area, currency, createdAt },
+    // Release 1.0.0 stored a zone under whichever name the device gave.
+    timeZone: currentZoneName(user.timeZone),
     notificationsOn: user.notificationsOn === 1,
     phoneVerified: isPhoneVerified(user),
     foundByPhone: user.searchPhone !== null,

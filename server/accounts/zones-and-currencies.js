@@ -1,20 +1,7 @@
+import { currentZoneName } from '../../rules/zones.js';
 import { invalid } from '../http/errors.js';
 
-// The runtime lists these under names that nobody would search for.
-const RENAMED_ZONES = {
-  'Africa/Asmera': 'Africa/Asmara',
-  'America/Godthab': 'America/Nuuk',
-  'Asia/Calcutta': 'Asia/Kolkata',
-  'Asia/Katmandu': 'Asia/Kathmandu',
-  'Asia/Rangoon': 'Asia/Yangon',
-  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
-  'Atlantic/Faeroe': 'Atlantic/Faroe',
-  'Europe/Kiev': 'Europe/Kyiv',
-};
-
-export const TIME_ZONES = Intl.supportedValuesOf('timeZone')
-  .map((name) => RENAMED_ZONES[name] ?? name)
-  .sort();
+export const TIME_ZONES = Intl.supportedValuesOf('timeZone').map(currentZoneName).sort();
 
 export const CURRENCIES = Intl.supportedValuesOf('currency');
 
@@ -26,7 +13,7 @@ export function readTimeZone(text) {
   const isSame = (other) => other.toLowerCase() === name.toLowerCase();
   try {
     const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-    if (ZONE_NAME.test(name)) return [known, ...TIME_ZONES].find(isSame) ?? name;
+    if (ZONE_NAME.test(name)) return currentZoneName([known, ...TIME_ZONES].find(isSame) ?? name);
   } catch {
     // Refused below.
   }

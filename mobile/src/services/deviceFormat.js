@@ -2,6 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { getCalendars, getLocales } from 'expo-localization';
 import { dateLabel, fromLocalTime, nearDayName } from '@rules/dates';
 import { formatMoney } from '@rules/money';
+import { currentZoneName } from '@rules/zones';
 
 const [locale] = getLocales();
 
@@ -10,7 +11,7 @@ export const deviceRegion = locale.regionCode;
 /** Browsers do not tell it. */
 export const deviceCurrency = locale.currencyCode;
 
-export const deviceTimeZone = getCalendars()[0].timeZone;
+export const deviceTimeZone = currentZoneName(getCalendars()[0].timeZone);
 
 export const decimalMark = locale.decimalSeparator ?? '.';
 

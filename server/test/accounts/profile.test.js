@@ -73,6 +73,7 @@ onBothDatabases('Profiles', (server) => {
     assert.equal(phoneRegion, 'IN');
     assert.ok(timeZones.includes('Asia/Kolkata') && currencies.includes('INR'));
     assert.deepEqual(timeZones.map(readTimeZone), timeZones);
+    assert.deepEqual(['Asia/Calcutta', 'europe/kiev'].map(readTimeZone), ['Asia/Kolkata', 'Europe/Kyiv']);
   });
 
   it('fixes the currency at the first order', async () => {

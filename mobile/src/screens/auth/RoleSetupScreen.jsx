@@ -12,6 +12,7 @@ import { deviceCurrency, deviceTimeZone } from '@/services/deviceFormat';
 import { keptInvite } from '@/services/invites';
 import { signOut } from '@/store/session/actions';
 import { selectSession } from '@/store/session/slice';
+import { DEFAULT_LOCALE } from '@rules/zones';
 import { BusinessFields } from '../common/account/BusinessFields';
 import { useBusinessForm } from '../common/account/useBusinessForm';
 
@@ -35,8 +36,8 @@ export function RoleSetupScreen() {
   const { phone } = useSelector(selectSession);
   const form = useBusinessForm({
     phone,
-    timeZone: deviceTimeZone ?? 'Asia/Kolkata',
-    currency: deviceCurrency ?? 'INR',
+    timeZone: deviceTimeZone ?? DEFAULT_LOCALE.timeZone,
+    currency: deviceCurrency ?? DEFAULT_LOCALE.currency,
   });
 
   // Only shops are sent invites.

@@ -10,14 +10,8 @@ import { formatPhone } from '@rules/contact';
 import { PhoneField } from './PhoneField';
 import { PhoneVerification } from './PhoneVerification';
 
-// Runtimes still list India's zone under its old name.
-const labelOf = (name) => name.replace('Calcutta', 'Kolkata').replaceAll('_', ' ');
-
-function optionsWith(chosen, known = []) {
-  const others = known.filter((name) => labelOf(name) !== labelOf(chosen));
-  const options = [chosen, ...others].map((value) => ({ value, label: labelOf(value) }));
-  return options.sort((a, b) => (a.label < b.label ? -1 : 1));
-}
+const optionsWith = (chosen, known = []) =>
+  [...new Set([chosen, ...known])].sort().map((value) => ({ value, label: value.replaceAll('_', ' ') }));
 
 function ZoneAndCurrency({ form }) {
   const { data: known } = useSignInOptions();
