@@ -12,6 +12,19 @@ export const isPausedOn = ({ paused, resumeOn }, date) => paused && (!resumeOn |
 export const isOnSchedule = ({ weekdays, startsOn }, date) =>
   date >= startsOn && weekdays.includes(weekdayOf(date));
 
+/** The shop's own reason to want nothing on a date: "paused", "skipped" or null. */
+function heldBackOn(standingOrder, date) {
+  if (isPausedOn(standingOrder, date)) return 'paused';
+  return standingOrder.skipDates.includes(date) ? 'skipped' : null;
+}
+
+/** Whether, but for this order, the standing order would want a delivery in its slot. */
+export const takesPlaceOf = (order, standingOrder) =>
+  order.distributorUid === standingOrder.distributorUid &&
+  order.slot === standingOrder.slot &&
+  isOnSchedule(standingOrder, order.deliveryDate) &&
+  !heldBackOn(standingOrder, order.deliveryDate);
+
 export const overrideOn = ({ overrides }, date) => overrides.find((override) => override.date === date);
 
 /** The day's wanted lines at today's prices. Each dropped line says why: "inactive" or "unit". */
@@ -43,8 +56,8 @@ function decide(standingOrder, date, { calendar, itemsById, orders, connected })
   if (counted.length > 0) return takenBy(counted[0]);
 
   if (!connected) return { state: 'disconnected' };
-  if (isPausedOn(standingOrder, date)) return { state: 'paused' };
-  if (standingOrder.skipDates.includes(date)) return { state: 'skipped' };
+  const heldBack = heldBackOn(standingOrder, date);
+  if (heldBack) return { state: heldBack };
   if (inTheWay.length > 0) return takenBy(inTheWay.reduce((a, b) => (a.id > b.id ? a : b)));
 
   // A shop that was told "nothing is coming" may have bought elsewhere, so a decided date stays so.

@@ -3,7 +3,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { dateAfter } from '../dates.js';
 import { indexItems } from '../order-lines.js';
-import { bringsMilk, isToBeOrdered, nextDelivery, repetitionOn, repetitionsAhead } from '../schedule.js';
+import {
+  bringsMilk,
+  isToBeOrdered,
+  nextDelivery,
+  repetitionOn,
+  repetitionsAhead,
+  takesPlaceOf,
+} from '../schedule.js';
 import { outlookOf, repeatSentence, repetitionReason, weekdaysLabel } from '../schedule-words.js';
 import { DEFAULT_HOURS } from '../slots.js';
 import { calendarFor } from '../zoned-calendar.js';
@@ -55,6 +62,17 @@ test('each day ahead has its state, total and reason', () => {
       ['closed', 0, 'The distributor is closed'],
     ],
   );
+});
+
+test('a cancelled order takes the place of a repetition only on a day that wants one', () => {
+  const cancelled = order(2, 'cancelled');
+  const others = [{ skipDates: [day(2)] }, { paused: true }, { weekdays: [1] }, { slot: 'evening' }];
+  for (const [place, fields] of [{}, ...others].entries()) {
+    const state = repetitionOn(standing(fields), day(2), facts({ orders: [cancelled] }))?.state;
+    assert.equal(takesPlaceOf(cancelled, standing(fields)), place === 0);
+    assert.equal(state === 'replaced', place === 0);
+  }
+  assert.equal(takesPlaceOf(cancelled, standing({ distributorUid: 'another' })), false);
 });
 
 test('a date that the job has decided stays so when the item comes back', () => {

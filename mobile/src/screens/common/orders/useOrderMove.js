@@ -5,7 +5,7 @@ import { useUser } from '@/hooks/useUser';
 import { useMoveOrder } from '@/store/api/orders';
 import { useStandingOrders } from '@/store/api/standingOrders';
 import { linesLabel } from '@rules/order-lines';
-import { isOnSchedule, isPausedOn } from '@rules/schedule';
+import { takesPlaceOf } from '@rules/schedule';
 import { MOVES, NEEDS_CONNECTION, deliveryLabel, otherParty } from './orderWords';
 import { useReason } from './useReason';
 
@@ -15,14 +15,7 @@ function repetitionWarning(order, standingOrders = []) {
   if (order.standingOrderId) {
     return 'The standing order will not bring another for that slot. It goes on for other days.';
   }
-  const takesItsPlace = standingOrders.some(
-    (standing) =>
-      standing.distributorUid === order.distributorUid &&
-      standing.slot === order.slot &&
-      isOnSchedule(standing, order.deliveryDate) &&
-      !isPausedOn(standing, order.deliveryDate),
-  );
-  return takesItsPlace
+  return standingOrders.some((standing) => takesPlaceOf(order, standing))
     ? 'This order takes the place of your standing order, so nothing will come in that slot. Other days go on.'
     : '';
 }
