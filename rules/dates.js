@@ -22,6 +22,9 @@ export const dateAfter = (date, days) => fromLocalTime(addDays(toLocalNoon(date)
 
 export const datesFrom = (first, count) => Array.from({ length: count }, (_, days) => dateAfter(first, days));
 
+/** No zone's today is earlier, at the instant `now` (milliseconds), than yesterday in UTC. */
+export const earliestToday = (now) => new Date(now - DAY_MS).toISOString().slice(0, 10);
+
 /** 0 is Sunday. */
 export const weekdayOf = (date) => new Date(date).getUTCDay();
 

@@ -26,6 +26,18 @@ export const searchForm = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** A test of names in `searchForm`: whether one holds every word of the search, in any order. */
+export function nameMatcher(search) {
+  const words = searchForm(search).split(' ');
+  return (name) => words.every((word) => name.includes(word));
+}
+
+/** The things whose `name` holds every word of the search. */
+export function matchingNames(things, search) {
+  const matches = nameMatcher(search);
+  return things.filter(({ name }) => matches(searchForm(name)));
+}
+
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
 /** "a", "a and b", "a, b and c" */

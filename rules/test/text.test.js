@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import fc from 'fast-check';
 import { TEXT_FIELDS, readNewPassword, readText } from '../text-fields.js';
-import { countOf, lengthOf, listOf, searchForm, withAsciiDigits } from '../text.js';
+import { countOf, lengthOf, listOf, matchingNames, searchForm, withAsciiDigits } from '../text.js';
 import { anyScript, anyText, holds } from './support.js';
 
 const field = fc.constantFrom(...Object.keys(TEXT_FIELDS));
@@ -18,6 +18,12 @@ it('compares names without case, accents, spacing or invisible marks', () => {
   assert.equal(searchForm('  CAFÉ\u200b   Ｎo. ५ '), 'cafe no. 5');
   assert.notEqual(searchForm('दूध'), searchForm('दध'));
   holds(anyText, (text) => searchForm(` ${text}\u200e `) === searchForm(text));
+});
+
+it('finds a name by every word of a search, in any order', () => {
+  const items = [{ name: 'Toned milk 500' }, { name: 'Milk bread' }];
+  assert.deepEqual(matchingNames(items, ' MILK  ton ५'), [items[0]]);
+  assert.deepEqual(matchingNames(items, ' '), items);
 });
 
 it('joins and counts words', () => {

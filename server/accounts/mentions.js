@@ -1,6 +1,6 @@
 // Orders outlive an account, and their notes and reasons may say who it was.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { DAY_MS } from '../../rules/dates.js';
+import { earliestToday } from '../../rules/dates.js';
 import { isOpenOrder } from '../../rules/order-status.js';
 import { readPage } from '../db/paging.js';
 import { isAnyOf, updateFrom } from '../db/sets.js';
@@ -20,8 +20,7 @@ const mentions = (order, erase) =>
  * Returns the orders that may mention them by then: those with `ids`, and any for dates from `newFrom`.
  */
 export async function findMentions({ db, clock }, user, erase) {
-  // No zone's today is earlier.
-  const newFrom = new Date(clock.now() - DAY_MS).toISOString().slice(0, 10);
+  const newFrom = earliestToday(clock.now());
   const past = ordersOf(db, user).where('deliveryDate', '<', newFrom);
   const ids = [];
   let cursor;

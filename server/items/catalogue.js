@@ -4,7 +4,7 @@ import { newId } from '../db/ids.js';
 import { noteRename } from '../db/names.js';
 import { notConnected, notFound } from '../http/errors.js';
 import { countStandingOrdersUsing, tellOfPriceChange } from '../standing-orders/item-use.js';
-import { lockOwnItem, readItems, toItem, toItemRow } from './queries.js';
+import { lockOwnItem, readItemPage, toItem, toItemRow } from './queries.js';
 
 /** Shops hear only of an item that they can read, or could until now. */
 async function announceItem(tx, { id, distributorUid, active }, wasActive = false) {
@@ -17,7 +17,7 @@ export async function listItems(db, caller, { distributorUid = caller.uid, limit
   const own = caller.role === 'distributor' && distributorUid === caller.uid;
   const pair = { retailerUid: caller.uid, distributorUid };
   if (!own && (await pairStatus(db, pair)) !== 'accepted') throw notConnected();
-  return readItems(db, { distributorUid, activeOnly: !own, limit, cursor });
+  return readItemPage(db, { distributorUid, activeOnly: !own, limit, cursor });
 }
 
 export async function addItem(tx, distributorUid, { name, unit, price, description, active = true }) {

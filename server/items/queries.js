@@ -48,7 +48,7 @@ export const findOwnItem = (db, distributorUid, id) => ownItem(db, distributorUi
 export const lockOwnItem = (tx, distributorUid, id) =>
   tx.locking(ownItem(tx.db, distributorUid, id)).executeTakeFirst();
 
-export async function readItems(db, { distributorUid, activeOnly, limit, cursor }) {
+export async function readItemPage(db, { distributorUid, activeOnly, limit, cursor }) {
   const query = db
     .selectFrom('items')
     .selectAll()

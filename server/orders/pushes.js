@@ -1,10 +1,11 @@
 import { dateLabel } from '../../rules/dates.js';
 import { linesSummary } from '../../rules/order-lines.js';
+import { slotLabel } from '../../rules/slots.js';
 
 const NAMED_LINES = 3;
 const NEEDS_ATTENTION = ['rejected', 'cancelled'];
 
-const when = (order) => `${dateLabel(order.deliveryDate)}, ${order.slot}`;
+const when = (order) => slotLabel(order.deliveryDate, order.slot);
 
 const because = (order) => {
   const reason = order.rejectReason ?? order.cancelReason;

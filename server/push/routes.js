@@ -1,8 +1,6 @@
-import { readPage } from '../db/paging.js';
-import { notFound } from '../http/errors.js';
 import { idParams, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
 import { registerDevice, removeDevice } from './devices.js';
-import { wordsOf } from './outbox.js';
+import { dismissNotice, listNotices } from './notices.js';
 
 const noticeSchema = object({
   id: string,
@@ -51,24 +49,13 @@ export function pushRoutes(app, { db, write }) {
       querystring: pageQuery(),
       response: { 200: pageOf(noticeSchema) },
     },
-    async handler({ caller, query: { limit, cursor } }) {
-      const notices = db.selectFrom('notices').selectAll().where('uid', '=', caller.uid);
-      const { data, next } = await readPage(notices, { by: ['id'], direction: 'desc', limit, cursor });
-      return { data: data.map((row) => ({ id: row.id, createdAt: row.createdAt, ...wordsOf(row) })), next };
-    },
+    handler: ({ caller, query }) => listNotices(db, caller.uid, query),
   });
 
   app.delete('/notices/:id', {
     schema: { summary: 'Dismiss a notice', params: idParams, response: { 204: noContent } },
     async handler({ caller, params }, reply) {
-      const { numDeletedRows } = await write((tx) =>
-        tx.db
-          .deleteFrom('notices')
-          .where('id', '=', params.id)
-          .where('uid', '=', caller.uid)
-          .executeTakeFirst(),
-      );
-      if (Number(numDeletedRows) === 0) throw notFound('This notice');
+      await write((tx) => dismissNotice(tx, caller.uid, params.id));
       return reply.code(204).send();
     },
   });

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { dateAfter } from '../../rules/dates.js';
 import { LIMITS } from '../../rules/limits.js';
 import { overrideOn } from '../../rules/schedule.js';
+import { compareText } from '../../rules/sorting.js';
 import { invalid, notConnected } from '../http/errors.js';
 import { agreeLines } from './lines.js';
 import { DUE_AT_ONCE, inOrderOnce } from './queries.js';
@@ -35,7 +36,7 @@ function overridesAsked(before, wanted, { today, itemsById }) {
       const kept = [...(overrideOn(before, date)?.lines ?? []), ...before.lines];
       return { date, lines: agreeLines('overrides', lines, itemsById, kept) };
     })
-    .sort((a, b) => a.date.localeCompare(b.date));
+    .sort((a, b) => compareText(a.date, b.date));
 }
 
 /** A request's `day` as whole lists. Made under the row's lock, so two phones never undo each other's days. */

@@ -1,4 +1,4 @@
-import { indexItems, linesProblem } from '../../rules/order-lines.js';
+import { indexItems, isOnSale, linesProblem } from '../../rules/order-lines.js';
 import { invalid, unprocessable } from '../http/errors.js';
 import { lockItems } from '../items/queries.js';
 
@@ -24,11 +24,8 @@ export function agreeLines(field, wanted, itemsById, kept = []) {
       return { itemId, quantity, unit: unit ?? (unchanged ?? itemsById.get(itemId))?.unit };
     });
 
-  const isAllowed = ({ itemId, unit }) => {
-    const item = itemsById.get(itemId);
-    const isOnSale = item?.active && item.unit === unit;
-    return isOnSale || kept.some((old) => old.itemId === itemId && old.unit === unit);
-  };
+  const isAllowed = ({ itemId, unit }) =>
+    isOnSale(itemsById.get(itemId), unit) || kept.some((old) => old.itemId === itemId && old.unit === unit);
   const itemIds = lines.filter((line) => !isAllowed(line)).map((line) => line.itemId);
   if (itemIds.length > 0) {
     throw unprocessable('item_unavailable', 'Some of these items are no longer available', { itemIds });

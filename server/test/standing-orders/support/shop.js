@@ -1,5 +1,6 @@
 import { dateAfter } from '../../../../rules/dates.js';
 import { linesSummary } from '../../../../rules/order-lines.js';
+import { compareText } from '../../../../rules/sorting.js';
 import { ok } from '../../support/client.js';
 import { TODAY } from '../../support/clock.js';
 import { tradingPair } from '../../support/people.js';
@@ -42,7 +43,7 @@ export async function openShop(url, profiles) {
     notices: async () =>
       (await ok(shop.get('/notices'))).data
         .filter((notice) => notice.target.type === 'standing-order')
-        .sort((a, b) => (a.id < b.id ? -1 : 1))
+        .sort((a, b) => compareText(a.id, b.id))
         .map(({ title, body }) => `${title}: ${body}`),
   };
 }
