@@ -12,6 +12,7 @@ import {
   assertSucceeded,
   emptyDatabase,
   enlarge,
+  runningInstallation,
   withSqlite,
 } from './support/installation.js';
 import { openMarket, startLoad, storedOrders } from './support/load.js';
@@ -21,15 +22,12 @@ const countOrders = (file) =>
 
 /** A stopped installation with two orders, and a backup from when it had one. */
 async function installationWithBackup(t) {
-  const settings = await emptyDatabase(t);
+  const { settings, shops, order, stop } = await runningInstallation(t);
   const backups = (await emptyDatabase(t)).DATA_DIR;
   const backup = join(backups, 'backup.sqlite');
-  const server = await startTestServer({ settings });
-  const { shops, order } = await openMarket(server.url);
-  await ok(shops[0].post('/orders', order));
   await backUp(settings, backup, () => {});
   await ok(shops[1].post('/orders', order));
-  await server.stop();
+  await stop();
   return { settings, file: sqliteFileIn(settings.DATA_DIR), backups, backup };
 }
 

@@ -15,9 +15,9 @@ import {
   assertSucceeded,
   emptyDatabase,
   enlarge,
+  runningInstallation,
   withSqlite,
 } from './support/installation.js';
-import { openMarket } from './support/load.js';
 
 async function queryPostgres({ DATABASE_URL }, statement) {
   const client = new pg.Client(DATABASE_URL);
@@ -40,14 +40,6 @@ async function assertSameRows(source, target) {
       table,
     );
   }
-}
-
-async function runningInstallation(t) {
-  const settings = await emptyDatabase(t);
-  const server = await startTestServer({ settings });
-  const { shops, order } = await openMarket(server.url);
-  await ok(shops[0].post('/orders', { ...order, note: 'दूध "ताजे" \\ 🥛' }));
-  return { settings, stop: server.stop };
 }
 
 describe('copy-to', () => {

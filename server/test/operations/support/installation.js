@@ -1,13 +1,25 @@
 import assert from 'node:assert/strict';
 import Database from 'better-sqlite3';
 import { sqliteFileIn } from '../../../db/sqlite.js';
+import { ok } from '../../support/client.js';
 import { createDatabase } from '../../support/databases.js';
+import { startTestServer } from '../../support/server.js';
+import { openMarket } from './load.js';
 
 /** An empty database that is removed after the test `t`. Returns its settings. */
 export async function emptyDatabase(t, dialect = 'sqlite') {
   const { settings, remove } = await createDatabase(dialect);
   t.after(remove);
   return settings;
+}
+
+/** A server on SQLite with one order, whose note is awkward to store. The caller stops it. */
+export async function runningInstallation(t) {
+  const settings = await emptyDatabase(t);
+  const server = await startTestServer({ settings });
+  const { shops, order } = await openMarket(server.url);
+  await ok(shops[0].post('/orders', { ...order, note: 'दूध "ताजे" \\ 🥛' }));
+  return { settings, shops, order, stop: server.stop };
 }
 
 export function withSqlite(file, work) {
