@@ -10,7 +10,8 @@ const inProject = (path) => fileURLToPath(new URL(path, import.meta.url));
 const zone = (target, from, message) => ({ target, from, message });
 
 const inApp = (...folders) => folders.map((folder) => `mobile/src/${folder}`);
-const APP_WAY = 'Imports run one way: screens, hooks, store, services, rules.';
+const APP_WAY = 'Imports run one way: screens, components, hooks, store, services, rules.';
+const ROLES_APART = "A role's screens are its own: what both need goes in screens/common/.";
 
 const ZONES = [
   zone('rules', ['server', 'mobile', 'scripts', 'e2e', 'bench'], 'Rules stand alone.'),
@@ -18,8 +19,12 @@ const ZONES = [
   zone(['mobile/src', 'mobile/index.js'], 'server', 'The app reaches the server over HTTP only.'),
   zone('mobile/src', 'rules/zoned-calendar.js', "Hermes lacks time zones: use the server's calendar."),
   zone(inApp('components', 'hooks', 'store', 'services', 'constants'), inApp('screens'), APP_WAY),
-  zone(inApp('store', 'services', 'constants'), inApp('hooks', 'components'), APP_WAY),
+  zone(inApp('hooks', 'store', 'services', 'constants'), inApp('components', 'navigation'), APP_WAY),
+  zone(inApp('store', 'services', 'constants'), inApp('hooks'), APP_WAY),
   zone(inApp('services', 'constants'), inApp('store'), APP_WAY),
+  zone('mobile/src/components/*', inApp('hooks', 'store', 'navigation'), 'Only connected/ reads the store.'),
+  zone(inApp('screens/common', 'screens/distributor'), inApp('screens/retailer'), ROLES_APART),
+  zone(inApp('screens/common', 'screens/retailer'), inApp('screens/distributor'), ROLES_APART),
 ];
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });

@@ -131,7 +131,7 @@ inBrowser('Daily ordering', (server) => {
     assert.deepEqual(await rowsOfDialog(phone), [
       'Item | Ordered | New',
       'Toned milk | 10 L | 12 L',
-      'Curd 400 g | 6 pack | –',
+      'Curd 400 g | 6 packs | –',
       'Full cream | – | 2 L',
     ]);
     await phone.assertAccessible();

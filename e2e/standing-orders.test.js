@@ -86,7 +86,7 @@ inBrowser('Standing orders', (server) => {
     await phone.waitForText('As usual, but no Curd 400 g');
 
     await phone.tap('Edit');
-    await phone.waitForText('Curd 400 g, 6 pack');
+    await phone.waitForText('Curd 400 g, 6 packs');
     await phone.tap('More Toned milk');
     await phone.assertAccessible();
     await phone.tap('Save');

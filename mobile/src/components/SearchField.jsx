@@ -6,6 +6,9 @@ import { IconButton } from './IconButton';
 import { Input } from './Input';
 import { useFocus } from './useFocus';
 
+/** A list this short needs no search. */
+export const MOST_WITHOUT_SEARCH = 8;
+
 export function SearchField({
   label,
   placeholder = label,

@@ -1,20 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { WEEKDAY_NAMES } from '@rules/dates';
+import { WEEK } from '@rules/schedule-words';
 import { colors, radius } from '@/constants/theme';
 import { useAccent } from './Accent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
-
-/** Without `onChange` it only shows the days. */
-export function WeekdayChips({ value, onChange, disabled }) {
+export function WeekdayChips({ value, onChange }) {
   const accent = useAccent();
   const toggled = (day) =>
     value.includes(day) ? value.filter((other) => other !== day) : [...value, day].sort();
   return (
     <View role="group" aria-label="Weekdays" style={styles.row}>
-      {MONDAY_FIRST.map((day) => {
+      {WEEK.map((day) => {
         const chosen = value.includes(day);
         return (
           <Touchable
@@ -22,7 +20,6 @@ export function WeekdayChips({ value, onChange, disabled }) {
             role="checkbox"
             label={WEEKDAY_NAMES[day]}
             aria-checked={chosen}
-            disabled={disabled || !onChange}
             haptic
             onPress={() => onChange(toggled(day))}
             style={styles.day}

@@ -5,6 +5,7 @@ import { ProfileScreen } from '@/screens/common/profile/ProfileScreen';
 import { DistributorListScreen } from '@/screens/retailer/distributors/DistributorListScreen';
 import { DistributorScreen } from '@/screens/retailer/distributors/DistributorScreen';
 import { OrderFormScreen } from '@/screens/retailer/order-form/OrderFormScreen';
+import { ReminderToggle } from '@/screens/retailer/orders/ReminderToggle';
 import { ShopOrdersScreen } from '@/screens/retailer/orders/ShopOrdersScreen';
 import { StandingOrderFormScreen } from '@/screens/retailer/standing/StandingOrderFormScreen';
 import { StandingOrderScreen } from '@/screens/retailer/standing/StandingOrderScreen';
@@ -21,6 +22,8 @@ function DistributorsStack() {
   );
 }
 
+const ShopProfile = () => <ProfileScreen notificationRows={<ReminderToggle />} />;
+
 function RetailerTabs() {
   const notSent = useQueue().filter((entry) => entry.order && entry.state === 'refused').length;
   // Orders is never lazy: it keeps cached all that ordering needs without a signal.
@@ -35,7 +38,7 @@ function RetailerTabs() {
         options={{ title: 'Distributors', icon: 'business' }}
       />
       <Tabs.Screen name="History" component={HistoryScreen} options={{ title: 'History', icon: 'time' }} />
-      <Tabs.Screen name="Profile" component={ProfileScreen} options={{ title: 'Profile', icon: 'person' }} />
+      <Tabs.Screen name="Profile" component={ShopProfile} options={{ title: 'Profile', icon: 'person' }} />
     </Tabs.Navigator>
   );
 }

@@ -9,7 +9,7 @@ const UNREACHABLE = {
 
 function addressOf(path, params = {}) {
   const given = Object.entries(params).filter(([, value]) => value != null && value !== '');
-  const query = given.map(([name, value]) => `${name}=${encodeURIComponent(value)}`).join('&');
+  const query = new URLSearchParams(given).toString();
   return `${serverAddress()}${path}${query && `?${query}`}`;
 }
 

@@ -19,7 +19,7 @@ export const clockSlice = createSlice({
   },
 });
 
-export const { clockRead } = clockSlice.actions;
+const { clockRead } = clockSlice.actions;
 export const { selectClockOffset, selectServerMinute } = clockSlice.selectors;
 
 const NEGLIGIBLE_DRIFT_MS = 500;

@@ -1,11 +1,8 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { dateAfter, dateLabel, nearDayName, shortWeekdayName, weekdayOf } from '@rules/dates';
 import { dayOf } from '@rules/slots';
-import { deliveryLabel } from '@/screens/common/orders/orderWords';
 
 export const weekdayLabel = (date) => shortWeekdayName(weekdayOf(date));
-
-export const slotLabel = (deliveryDate, slot) => deliveryLabel({ deliveryDate, slot });
 
 /** When a slot closes on the distributor's clock, which is said where it is not the phone's. */
 function closingOf(calendar, date, slot) {

@@ -1,7 +1,7 @@
 import { addListener } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { DAY_MS } from '@rules/dates';
+import { earliestToday } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
 import { newer, provisionallyMoved } from '../cache/orders';
 import { ordersChanged, selectKnownOrder } from '../cache/slice';
@@ -10,9 +10,6 @@ import { api, pagedList, whenAnswered, wholeList } from './base';
 import { cachedPages, cachedQuery } from './cachedHooks';
 
 const RECENT_ORDERS = 60;
-
-// No zone's today is earlier than yesterday in UTC.
-const earliestToday = (state) => new Date(selectServerMinute(state) - DAY_MS).toISOString().slice(0, 10);
 
 async function moveInBatches({ orders, ...move }, _queryApi, _options, call) {
   const outcome = { moved: [], skipped: [] };
@@ -40,7 +37,10 @@ function showAsMoved({ moved }, { orders, ...move }) {
 const { endpoints } = api.injectEndpoints({
   endpoints: (build) => ({
     upcomingOrders: build.query({
-      queryFn: wholeList((_, state) => ({ path: '/orders', params: { from: earliestToday(state) } })),
+      queryFn: wholeList((_, state) => ({
+        path: '/orders',
+        params: { from: earliestToday(selectServerMinute(state)) },
+      })),
       providesTags: ['Orders'],
     }),
     recentOrders: build.query({

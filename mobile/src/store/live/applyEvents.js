@@ -36,10 +36,7 @@ export function createEventApplier(dispatch) {
 
   function apply(name, data) {
     for (const tag of STALE_AFTER[name] ?? []) staleTags.add(tag);
-    if (name === 'order') {
-      if (data.version) orders.push(data);
-      else staleTags.add('Orders');
-    }
+    if (name === 'order') orders.push(data);
     if (name === 'notice') {
       if (data.stored) staleTags.add('Notices');
       if (!notice || notice.quiet || !data.quiet) notice = data;

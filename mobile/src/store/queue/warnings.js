@@ -1,5 +1,6 @@
 import { setLocalAlerts } from '@/services/localAlerts';
-import { MINUTE_MS, dateLabel } from '@rules/dates';
+import { MINUTE_MS } from '@rules/dates';
+import { slotLabel } from '@rules/slots';
 import { selectClockOffset } from '../clock';
 import { isUnsent } from './entries';
 import { selectQueue } from './slice';
@@ -13,7 +14,7 @@ function warningOf({ id, uid, order, state, refusal }, clockOffset) {
   const closesAt = Date.parse(order.closesAt) - clockOffset;
   if (!(closesAt > now + SOONEST_WARNING_MS)) return [];
 
-  const which = `${order.distributorName}, ${dateLabel(order.deliveryDate)} ${order.slot}`;
+  const which = `${order.distributorName}, ${slotLabel(order.deliveryDate, order.slot)}`;
   const advice = state === 'refused' ? refusal.message : 'Ordering closes soon. Find a signal, or call them.';
   return {
     id,

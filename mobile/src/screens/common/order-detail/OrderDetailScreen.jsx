@@ -1,5 +1,5 @@
+import { CallButton } from '@/components/CallButton';
 import { Card } from '@/components/Card';
-import { CallButton } from '@/components/connected/CallButton';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';

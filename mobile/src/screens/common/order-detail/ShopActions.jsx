@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { CallButton } from '@/components/connected/CallButton';
+import { CallButton } from '@/components/CallButton';
 import { Text } from '@/components/Text';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOpen } from '@/navigation/useOpen';

@@ -3,14 +3,9 @@ import { Text } from '@/components/Text';
 import { useTextScale } from '@/components/useTextScale';
 import { colors, mainPart, space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
-import { totalOf, unitLabel } from '@rules/order-lines';
-import { countOf } from '@rules/text';
+import { amountLabel, totalOf } from '@rules/order-lines';
 
-const MEASURES = ['L', 'kg'];
 const NARROWEST_NAME = 88;
-
-const amountOf = (quantity, unit) =>
-  MEASURES.includes(unit) ? `${quantity} ${unit}` : countOf(quantity, unitLabel(unit));
 
 /** An order's lines at the prices that it was placed at, and their total. */
 export function OrderLines({ lines, currency }) {
@@ -22,7 +17,7 @@ export function OrderLines({ lines, currency }) {
           <Text style={nameStyle}>{name}</Text>
           <View style={styles.figures}>
             <Text variant="meta">
-              <Text variant="strong">{amountOf(quantity, unit)}</Text>
+              <Text variant="strong">{amountLabel(quantity, unit)}</Text>
               {` × ${money(unitPrice, currency)}`}
             </Text>
             <Text align="right" style={styles.amount}>

@@ -1,7 +1,6 @@
-import { dateLabel } from '@rules/dates';
+import { slotLabel } from '@rules/slots';
 
-/** "Thu 7 Jan, morning" */
-export const deliveryLabel = ({ deliveryDate, slot }) => `${dateLabel(deliveryDate)}, ${slot}`;
+export const deliveryLabel = ({ deliveryDate, slot }) => slotLabel(deliveryDate, slot);
 
 /** The order's other side, as someone in this role sees it. */
 export const otherParty = (order, role) =>

@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/toast';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { useUser } from '@/hooks/useUser';
 import { BusinessFields } from '../account/BusinessFields';
 import { useBusinessForm } from '../account/useBusinessForm';

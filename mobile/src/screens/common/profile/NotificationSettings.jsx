@@ -6,10 +6,10 @@ import { showToast } from '@/components/toast';
 import { Toggle } from '@/components/Toggle';
 import { useMayAlert } from '@/hooks/useMayAlert';
 import { useUser } from '@/hooks/useUser';
-import { ReminderToggle } from '@/screens/retailer/orders/ReminderToggle';
 import { useSaveProfile } from '@/store/api/profile';
 
-export function NotificationSettings() {
+/** `children` are further rows of the card. */
+export function NotificationSettings({ children }) {
   const { role, businessName, phone, notificationsOn } = useUser();
   const [saveProfile, { isLoading, originalArgs }] = useSaveProfile();
   const mayAlert = useMayAlert();
@@ -31,7 +31,7 @@ export function NotificationSettings() {
           value={isLoading ? originalArgs.notificationsOn : notificationsOn}
           onChange={change}
         />
-        {role === 'retailer' && <ReminderToggle />}
+        {children}
       </Card>
       {mayAlert === false && (
         <Banner

@@ -42,7 +42,8 @@ function rowsFor({ role, phone, phoneVerified, email, hasPassword }) {
   ].filter(Boolean);
 }
 
-export function ProfileScreen() {
+/** `notificationRows` are those that only one role has. */
+export function ProfileScreen({ notificationRows }) {
   const user = useUser();
   const open = useOpen();
 
@@ -68,7 +69,7 @@ export function ProfileScreen() {
           </Fragment>
         ))}
       </Card>
-      <NotificationSettings />
+      <NotificationSettings>{notificationRows}</NotificationSettings>
       <LeaveButtons />
     </Screen>
   );

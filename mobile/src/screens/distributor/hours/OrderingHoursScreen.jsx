@@ -5,7 +5,7 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { useUser } from '@/hooks/useUser';
 import { useCalendar, useOrderingHours, useSaveOrderingHours } from '@/store/api/calendar';
 import { SLOTS, closingProblem } from '@rules/slots';

@@ -6,7 +6,7 @@ import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
+import { MOST_WITHOUT_SEARCH, SearchField } from '@/components/SearchField';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { useUser } from '@/hooks/useUser';
@@ -14,9 +14,7 @@ import { useOpen } from '@/navigation/useOpen';
 import { money } from '@/services/deviceFormat';
 import { useItems } from '@/store/api/items';
 import { unitLabel } from '@rules/order-lines';
-import { searchForm } from '@rules/text';
-
-const MOST_WITHOUT_SEARCH = 8;
+import { matchingNames } from '@rules/text';
 
 export function ItemsScreen() {
   const open = useOpen();
@@ -24,8 +22,7 @@ export function ItemsScreen() {
   const query = useItems(uid);
   const [search, setSearch] = useState('');
   const items = query.data ?? [];
-  const sought = searchForm(search);
-  const found = items.filter((item) => searchForm(item.name).includes(sought));
+  const found = matchingNames(items, search);
   const add = () => open('ItemForm');
 
   const empty =

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
-import { CallButton } from '@/components/connected/CallButton';
+import { CallButton } from '@/components/CallButton';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { useOpen } from '@/navigation/useOpen';

@@ -1,16 +1,14 @@
 import { dateAfter } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
-import { SLOTS, isSlotOpen } from '@rules/slots';
-import { compareText } from '@rules/sorting';
+import { SLOTS, inDeliveryOrder, isSlotOpen } from '@rules/slots';
 
-const inDeliveryOrder = (a, b) =>
-  compareText(a.date, b.date) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
+const earliestFirst = inDeliveryOrder((day) => day.date);
 
 /** The `{ date, slot }` to open on: what must be confirmed soon, then delivered, then the next morning. */
 export function slotNeedingAttention(openDays, calendar) {
   const { today } = calendar;
   const tomorrow = dateAfter(today, 1);
-  const ahead = openDays.filter(({ date }) => date >= today).sort(inDeliveryOrder);
+  const ahead = openDays.filter(({ date }) => date >= today).sort(earliestFirst);
   const nextMorning = { date: isSlotOpen(calendar, today, 'morning') ? today : tomorrow, slot: 'morning' };
   return ahead.find(({ date, pending }) => date <= tomorrow && pending > 0) ?? ahead[0] ?? nextMorning;
 }
@@ -32,4 +30,4 @@ export const daysWaiting = (openDays, shownDate, today) =>
   openDays
     .filter(({ date, pending }) => date !== shownDate && (date < today || pending > 0))
     .map((day) => ({ ...day, earlier: day.date < today }))
-    .sort(inDeliveryOrder);
+    .sort(earliestFirst);

@@ -1,4 +1,5 @@
-import { searchForm } from '@rules/text';
+import { compareText } from '@rules/sorting';
+import { nameMatcher, searchForm } from '@rules/text';
 
 // Orders keep their identity until they change, so a day's names are folded once, not at each keystroke.
 const foldedNames = new WeakMap();
@@ -8,7 +9,7 @@ function foldedName(order) {
   return foldedNames.get(order);
 }
 
-export const byShopName = (a, b) => (foldedName(a) < foldedName(b) ? -1 : 1);
+export const byShopName = (a, b) => compareText(foldedName(a), foldedName(b));
 
 /** The areas of these orders as `{ value, label }`. "Kothrud" and "kothrud " are one. */
 export function areasOf(orders) {
@@ -24,12 +25,10 @@ export function areasOf(orders) {
 
 /** The orders in that area (a `value` of `areasOf`) whose shop's name holds every word of the search. */
 export function narrowed(orders, { area, search }) {
-  const words = searchForm(search).split(' ').filter(Boolean);
-  if (!area && words.length === 0) return orders;
+  if (!area && !search) return orders;
+  const matches = nameMatcher(search);
   return orders.filter(
-    (order) =>
-      words.every((word) => foldedName(order).includes(word)) &&
-      (!area || searchForm(order.retailerArea ?? '') === area),
+    (order) => matches(foldedName(order)) && (!area || searchForm(order.retailerArea ?? '') === area),
   );
 }
 

@@ -1,4 +1,5 @@
 import { isCountedOrder } from '@rules/order-status';
+import { compareText } from '@rules/sorting';
 import { searchForm } from '@rules/text';
 
 /** What these orders add up to, by item and unit, with a quantity for each status that counts. */
@@ -11,5 +12,5 @@ export function loadOf(orders) {
       rows.get(key)[status] += quantity;
     }
   }
-  return [...rows.values()].sort((a, b) => (searchForm(a.name) < searchForm(b.name) ? -1 : 1));
+  return [...rows.values()].sort((a, b) => compareText(searchForm(a.name), searchForm(b.name)));
 }

@@ -11,8 +11,8 @@ import { useOpen } from '@/navigation/useOpen';
 import { EndConnectionButton } from '@/screens/common/connections/EndConnectionButton';
 import { PartyCard } from '@/screens/common/connections/PartyCard';
 import { OrderTile } from '@/screens/common/orders/OrderTile';
-import { StandingOrderList } from '@/screens/common/standing/StandingOrderList';
 import { useConnection } from '@/store/api/connections';
+import { ShopStandingOrders } from './ShopStandingOrders';
 
 function Shop({ connection }) {
   const { retailerUid, retailerName, orderCount, pendingOrders, lastOrder } = connection;
@@ -49,7 +49,7 @@ function Shop({ connection }) {
         </Card>
       )}
 
-      <StandingOrderList retailerUid={retailerUid} />
+      <ShopStandingOrders retailerUid={retailerUid} />
       {connected && (
         <EndConnectionButton
           connection={connection}

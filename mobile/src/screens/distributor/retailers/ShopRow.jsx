@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
+import { CallButton } from '@/components/CallButton';
 import { Card } from '@/components/Card';
-import { CallButton } from '@/components/connected/CallButton';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { unitLabel } from '@rules/order-lines';
+import { amountLabel } from '@rules/order-lines';
 import { comparedLines } from '@rules/usual-lines';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { colors, space } from '@/constants/theme';
 
-const amount = (quantity, unit) => (quantity > 0 ? `${quantity} ${unitLabel(unit)}` : '–');
+const amount = (quantity, unit) => (quantity > 0 ? amountLabel(quantity, unit) : '–');
 
 /** Two sets of quantities side by side, under two `titles`. */
 export function Comparison({ before, after, titles }) {

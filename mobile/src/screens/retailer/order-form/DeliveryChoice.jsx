@@ -1,5 +1,5 @@
-import { isSlotOpen } from '@rules/slots';
-import { closesInFull, slotLabel } from '../slotWords';
+import { isSlotOpen, slotLabel } from '@rules/slots';
+import { closesInFull } from '../slotWords';
 import { DateStrip } from './DateStrip';
 import { DistributorChoice } from './DistributorChoice';
 import { withSupply } from './draft';

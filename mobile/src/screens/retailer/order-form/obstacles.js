@@ -1,7 +1,7 @@
 import { dateLabel } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
-import { SLOTS, dayOf, isSlotOpen } from '@rules/slots';
-import { slotLabel, weekdayLabel } from '../slotWords';
+import { SLOTS, dayOf, isSlotOpen, slotLabel } from '@rules/slots';
+import { weekdayLabel } from '../slotWords';
 import { editedOrder } from './draft';
 
 /** The nearest open choices: the day's other slot, and the same slot on a later day. */

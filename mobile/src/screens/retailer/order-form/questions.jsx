@@ -1,6 +1,6 @@
 // What the order form asks before it sends, each as a question for `confirm`.
 import { rhythmOf } from '@rules/schedule-words';
-import { slotLabel } from '../slotWords';
+import { slotLabel } from '@rules/slots';
 import { Comparison } from './Comparison';
 import { contentsOf } from './draft';
 

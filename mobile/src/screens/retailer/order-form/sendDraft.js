@@ -1,4 +1,4 @@
-import { dayOf } from '@rules/slots';
+import { dayOf, slotLabel } from '@rules/slots';
 import { repriced } from '@rules/usual-lines';
 import { awaitsRepetition } from '@rules/usual-offer';
 import { showToast } from '@/components/toast';
@@ -6,7 +6,6 @@ import { money } from '@/services/deviceFormat';
 import { discard, submit } from '@/store/queue/actions';
 import { isUnsent } from '@/store/queue/entries';
 import { selectQueue } from '@/store/queue/slice';
-import { slotLabel } from '../slotWords';
 import { entryFor, ownEntries } from './draft';
 import { keepDraft } from './useSavedDrafts';
 

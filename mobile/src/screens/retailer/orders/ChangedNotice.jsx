@@ -1,16 +1,15 @@
 import { linesLabel } from '@rules/order-lines';
-import { isSlotOpen } from '@rules/slots';
+import { isSlotOpen, slotLabel } from '@rules/slots';
 import { Banner } from '@/components/Banner';
 import { useQueueActions } from '@/hooks/useQueue';
 import { useOpen } from '@/navigation/useOpen';
-import { useCancelOrder } from '@/screens/common/orders/useCancelOrder';
+import { useOrderMove } from '@/screens/common/orders/useOrderMove';
 import { money } from '@/services/deviceFormat';
-import { slotLabel } from '../slotWords';
 
 /** An order that was accepted, but at another total than the shop saw, or without some of its lines. */
 export function ChangedNotice({ supply, entry }) {
   const open = useOpen();
-  const cancel = useCancelOrder();
+  const { move } = useOrderMove();
   const { discard } = useQueueActions();
   const { order: shown, accepted, dropped } = entry;
   const order = supply.orders.find(({ id }) => id === accepted.id);
@@ -25,7 +24,10 @@ export function ChangedNotice({ supply, entry }) {
   ];
   const actions = [
     isEditable && { label: 'Edit', onPress: () => open('OrderForm', { editOrderId: order.id }) },
-    isPending && { label: 'Cancel', onPress: async () => (await cancel(order)) && discard(entry.id) },
+    isPending && {
+      label: 'Cancel',
+      onPress: async () => (await move(order, 'cancelled')) && discard(entry.id),
+    },
     !isPending && { label: 'Open', onPress: () => open('OrderDetail', { orderId: accepted.id }) },
   ];
   return (

@@ -2,14 +2,12 @@
 import { dateAfter } from '@rules/dates';
 import { isCountedOrder } from '@rules/order-status';
 import { isWithdrawn } from '@rules/schedule';
-import { SLOTS, dayOf } from '@rules/slots';
-import { compareText } from '@rules/sorting';
+import { SLOTS, dayOf, inDeliveryOrder } from '@rules/slots';
 import { usualSlots } from '@rules/usual';
 import { changedLines } from '@rules/usual-lines';
 import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
 
-const inDeliveryOrder = (a, b) =>
-  compareText(a.deliveryDate, b.deliveryDate) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
+const earliestFirst = inDeliveryOrder((order) => order.deliveryDate);
 
 /** An order speaks for itself, unless it is smaller than its standing order. */
 const needsRow = ({ order, dropped }) => !order || dropped.length > 0;
@@ -40,7 +38,7 @@ function rowsOf(supply, isShown) {
     ...orders.map((order) => ({ key: order.id, order })),
   ]
     .filter(({ order }) => isShown(order.deliveryDate))
-    .sort((a, b) => inDeliveryOrder(a.order, b.order));
+    .sort((a, b) => earliestFirst(a.order, b.order));
 }
 
 function dayCard(supply, date, justOrdered) {

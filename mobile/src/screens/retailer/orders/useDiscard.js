@@ -1,8 +1,8 @@
 import { linesLabel } from '@rules/order-lines';
+import { slotLabel } from '@rules/slots';
 import { showToast } from '@/components/toast';
 import { useConfirm } from '@/components/useConfirm';
 import { useQueueActions } from '@/hooks/useQueue';
-import { slotLabel } from '../slotWords';
 
 const ITEMS_NAMED = 3;
 

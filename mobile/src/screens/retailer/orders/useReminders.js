@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
+import { slotLabel } from '@rules/slots';
 import { remindersFor } from '@rules/usual-offer';
 import { useSaved } from '@/hooks/useSaved';
 import { useUser } from '@/hooks/useUser';
 import { setLocalAlerts } from '@/services/localAlerts';
 import { selectClockOffset } from '@/store/clock';
 import { selectUid } from '@/store/session/slice';
-import { slotLabel } from '../slotWords';
 
 const GROUP = 'usual';
 

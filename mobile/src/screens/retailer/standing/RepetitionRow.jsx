@@ -3,12 +3,12 @@ import { isToBeOrdered } from '@rules/schedule';
 import { repetitionReason } from '@rules/schedule-words';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
+import { STATUS_LOOKS } from '@/constants/statusLooks';
 import { useOpen } from '@/navigation/useOpen';
 import { money } from '@/services/deviceFormat';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { SlotTitle } from '../SlotTitle';
 
 const NAMED_LINES = 2;
 
@@ -18,7 +18,7 @@ const CHIPS = {
   scheduled: SCHEDULED,
   changed: SCHEDULED,
   skipped: { label: 'Skipped', icon: 'play-skip-forward-outline', tone: 'neutral' },
-  paused: { label: 'Paused', icon: 'pause', tone: 'neutral' },
+  paused: STATUS_LOOKS.paused,
 };
 
 // The order has a row of its own, and a second one would look like a second order.
@@ -53,13 +53,7 @@ export function RepetitionRow({ repetition }) {
   return (
     <ListRow
       onPress={show}
-      title={
-        <Row gap={4}>
-          <Icon name={SLOT_LOOKS[slot].icon} size={16} />
-          <Text variant="cardTitle">{SLOT_LOOKS[slot].label}</Text>
-          <Icon name="repeat" label="Repeats" size={14} color="secondary" />
-        </Row>
-      }
+      title={<SlotTitle slot={slot} repeats />}
       subtitle={summary ?? (warning ? null : 'Standing order')}
       right={<StatusChip {...chip} />}
     >

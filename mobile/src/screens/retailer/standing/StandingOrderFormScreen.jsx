@@ -10,7 +10,7 @@ import { FieldError } from '@/components/FieldError';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { TotalBar } from '@/components/TotalBar';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { money } from '@/services/deviceFormat';
 import { QuantityList } from '../order-form/QuantityList';
 import { GoneState } from './GoneState';

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { unitLabel } from '@rules/order-lines';
+import { amountLabel } from '@rules/order-lines';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
@@ -21,7 +21,7 @@ export function UnavailableLines({ lines, onRemove }) {
           <ListRow
             icon="alert-circle-outline"
             tone="notice"
-            title={`${name}, ${quantity} ${unitLabel(unit)}`}
+            title={`${name}, ${amountLabel(quantity, unit)}`}
             subtitle={ADVICE[why]}
             right={
               <Button

@@ -3,6 +3,7 @@ import { dateLabel, weekdayOf } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
 import { isPausedOn, overrideOn } from '@rules/schedule';
 import { isSlotOpen } from '@rules/slots';
+import { compareText } from '@rules/sorting';
 import { listOf } from '@rules/text';
 
 function fateOf(order, before, after) {
@@ -31,7 +32,7 @@ export function ordersLeftBehind(before, after, { orders, calendar }) {
       return { order, fate, inReach: order.status === 'pending' && inTime };
     })
     .filter(({ fate }) => fate)
-    .sort((a, b) => (a.order.deliveryDate < b.order.deliveryDate ? -1 : 1));
+    .sort((a, b) => compareText(a.order.deliveryDate, b.order.deliveryDate));
 }
 
 const datesOf = (left) => listOf(left.map(({ order }) => dateLabel(order.deliveryDate)));

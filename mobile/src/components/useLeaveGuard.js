@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from '@/components/useConfirm';
+import { useConfirm } from './useConfirm';
 
 const QUESTION = {
   title: 'Leave without saving?',

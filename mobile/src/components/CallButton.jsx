@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 import { formatPhone } from '@rules/contact';
-import { Button } from '../Button';
-import { IconButton } from '../IconButton';
-import { showToast } from '../toast';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { showToast } from './toast';
 
 /** Rings `name` on `phone`: a round icon, or a full button when given a `title`. Nothing without a phone. */
 export function CallButton({ name, phone, title, ...rest }) {
