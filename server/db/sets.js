@@ -18,6 +18,10 @@ export function rowsOf(db, table, columns, json) {
   return sql`(select ${sql.join(fields)} from jsonb_each(${json}))`;
 }
 
+/** A condition: the `key` columns are those of one of the rows in `json` (see `rowsOf`). */
+export const hasKeyIn = (db, table, key, json) =>
+  sql`(${sql.join(key.map((column) => sql.ref(column)))}) in ${rowsOf(db, table, key, json)}`;
+
 /** An insert of the rows in `json` (see `rowsOf`), to which `onConflict` and `returning` can be added. */
 export const insertFrom = (db, table, columns, json) =>
   db

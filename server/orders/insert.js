@@ -49,17 +49,14 @@ export const itemIdsOf = (orders) => orders.flatMap((order) => order.lines.map((
 
 /**
  * Makes orders from drafts with priced lines, and shows them on streams; pushes are left to the caller.
- * Returns the drafts whose slot was free, each with its `id`.
+ * Returns the orders whose slot was free.
  */
 export async function insertOrders(tx, drafts) {
-  const draftsById = new Map(drafts.map((draft) => [draft.id ?? newId(), draft]));
-  const stored = await storeOrders(
-    tx,
-    [...draftsById].map(([id, draft]) => newOrder(tx, { ...draft, id })),
-  );
+  const orders = drafts.map((draft) => newOrder(tx, draft));
+  const stored = await storeOrders(tx, orders);
   const ids = stored.map(({ id }) => id);
   await markOrdered(tx, itemIdsOf(stored));
   if (ids.length > MOST_ANNOUNCED_WHOLE) announceDates(tx, stored);
   else announceOrders(tx, await findOrders(tx.db, (query) => query.where(isAnyOf(tx.db, 'orders.id', ids))));
-  return ids.map((id) => ({ ...draftsById.get(id), id }));
+  return stored;
 }

@@ -4,13 +4,12 @@ import { datesAfter, isPausedOn, isToBeOrdered, repetitionOn } from '../../rules
 import { calendarOf } from '../calendar/calendar.js';
 import { locking } from '../db/locking.js';
 import { prepared } from '../db/prepared.js';
-import { isAnyOf, updateFrom } from '../db/sets.js';
+import { hasKeyIn, updateFrom } from '../db/sets.js';
 import { carryOut } from './carry-out.js';
 import {
   announceChange,
   fromRow,
   itemIdsOf,
-  joinConnection,
   readDistributors,
   readItems,
   readOrdersBetween,
@@ -29,14 +28,18 @@ const PROGRESS = [
   'overrides',
 ];
 
+// SQLite stores the rows in this order, so it finds them without a second index.
+const KEY = ['distributorUid', 'id'];
+
 // A disconnect pauses these rows before it cancels orders, so their locks put it wholly before or after.
-const lockStandingOrders = prepared((db, { ids }) => {
-  const query = joinConnection(selectStandingOrders(db))
-    .select('connections.status as connectionStatus')
-    .where(isAnyOf(db, 'standingOrders.id', ids))
-    .orderBy('standingOrders.id');
-  return locking(db, query, 'update', 'standingOrders');
-});
+const lockStandingOrders = prepared((db, { keys }) =>
+  locking(
+    db,
+    selectStandingOrders(db)
+      .where(hasKeyIn(db, 'standingOrders', KEY, keys))
+      .orderBy('id'),
+  ),
+);
 
 const storeProgress = prepared((db, { rows }) => updateFrom(db, 'standingOrders', 'id', PROGRESS, rows));
 
@@ -53,17 +56,16 @@ async function plan(tx, standingOrders) {
     const tomorrow = calendar.days[1].date;
     const span = `${standingOrder.decidedThrough} ${tomorrow}`;
     if (!spans.has(span)) spans.set(span, datesAfter(standingOrder.decidedThrough, tomorrow));
-    return { standingOrder, distributor, calendar, today: calendar.today, dates: spans.get(span) };
+    return { standingOrder, distributor, calendar, dates: spans.get(span) };
   });
 
   const everyDate = [...spans.values()].flat().sort();
   const ordersOf = await readOrdersBetween(tx.db, standingOrders, everyDate[0] ?? '', everyDate.at(-1) ?? '');
-  return due.map((each) => {
-    const { standingOrder, calendar, dates } = each;
-    const connected = standingOrder.connectionStatus === 'accepted';
-    const facts = { calendar, itemsById, orders: ordersOf(standingOrder), connected };
+  return due.map(({ standingOrder, distributor, calendar, dates }) => {
+    // A pair that is not connected has no standing order that is due.
+    const facts = { calendar, itemsById, orders: ordersOf(standingOrder), connected: true };
     const repetitions = dates.map((date) => repetitionOn(standingOrder, date, facts)).filter(Boolean);
-    return { ...each, repetitions };
+    return { standingOrder, distributor, calendar, today: calendar.today, dates, repetitions };
   });
 }
 
@@ -86,9 +88,9 @@ function progressOf({ standingOrder, calendar, today, dates }) {
 const isNews = ({ standingOrder, repetitions }) =>
   standingOrder.paused || repetitions.some((each) => !isToBeOrdered(each) || each.dropped.length > 0);
 
-/** Decides every date up to tomorrow for those of `ids` that are still due. Returns how many orders it made. */
-export async function expand(tx, ids) {
-  const rows = await lockStandingOrders(tx.db, { ids });
+/** Decides every date up to tomorrow for those of `keys` that are still due. Returns how many orders it made. */
+export async function expand(tx, keys) {
+  const rows = await lockStandingOrders(tx.db, { keys: JSON.stringify(keys, KEY) });
   // Another run, or a pause, may have got here first.
   const standingOrders = rows.filter(({ dueAt }) => dueAt !== null && dueAt <= tx.at).map(fromRow);
   if (standingOrders.length === 0) return 0;

@@ -7,7 +7,7 @@ import { expand } from './expand.js';
 import { sendSummaries } from './summary.js';
 
 // Small enough that requests waiting behind a chunk hardly notice.
-const CHUNK = 200;
+const CHUNK = 300;
 // One chunk is planned while PostgreSQL works on the other. On SQLite they share a commit.
 const CHUNKS_AT_ONCE = 2;
 // On SQLite, other writers get their turn only between two transactions.
@@ -40,20 +40,20 @@ async function giveWay() {
 }
 
 /** Halves a chunk that fails until the bad rows stand alone. They stay due, and the rest go through. */
-async function expandApart(context, ids, tally) {
+async function expandApart(context, keys, tally) {
   try {
-    const made = await context.write((tx) => expand(tx, ids));
+    const made = await context.write((tx) => expand(tx, keys));
     tally.made += made;
   } catch (error) {
     if (isUnavailable(error)) throw error;
-    if (ids.length === 1) {
+    if (keys.length === 1) {
       tally.failed += 1;
-      context.log.error({ err: error, standingOrderId: ids[0] }, 'A standing order could not be run');
+      context.log.error({ err: error, standingOrderId: keys[0].id }, 'A standing order could not be run');
       return;
     }
-    const half = Math.ceil(ids.length / 2);
-    await expandApart(context, ids.slice(0, half), tally);
-    await expandApart(context, ids.slice(half), tally);
+    const half = Math.ceil(keys.length / 2);
+    await expandApart(context, keys.slice(0, half), tally);
+    await expandApart(context, keys.slice(half), tally);
   }
 }
 
@@ -66,9 +66,8 @@ export async function runStandingOrders(context, signal) {
   const tally = { made: 0, failed: 0 };
   let due = await readDue(context.db, { now, ...BEFORE_ALL });
   while (due.length > 0 && !signal?.aborted) {
-    const ids = due.map((row) => row.id);
     const chunks = [];
-    while (ids.length > 0) chunks.push(ids.splice(0, CHUNK));
+    for (let start = 0; start < due.length; start += CHUNK) chunks.push(due.slice(start, start + CHUNK));
     await Promise.all(chunks.map((chunk) => expandApart(context, chunk, tally)));
     await giveWay();
     due = await readDue(context.db, { now, ...due.at(-1) });

@@ -1,4 +1,5 @@
 // A run spans many transactions, and each distributor gets one push for all of it.
+import { compareText } from '../../rules/sorting.js';
 import { insertRows, isAnyOf } from '../db/sets.js';
 import { sendAll } from '../push/send.js';
 import { summaryPush } from './notices.js';
@@ -23,7 +24,7 @@ async function announce(tx, uids) {
     .where(isAnyOf(tx.db, 'distributorUid', uids))
     .returningAll()
     .execute();
-  const days = addUp(noted).sort((a, b) => a.deliveryDate.localeCompare(b.deliveryDate));
+  const days = addUp(noted).sort((a, b) => compareText(a.deliveryDate, b.deliveryDate));
   const daysOf = new Map(days.map((day) => [day.distributorUid, []]));
   for (const day of days) daysOf.get(day.distributorUid).push(day);
   await sendAll(

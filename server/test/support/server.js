@@ -5,14 +5,15 @@ import { readSettings } from '../../settings.js';
 import { START, createClock } from './clock.js';
 import { DIALECTS, createDatabase } from './databases.js';
 
-/** The real server on a free loopback port and a database of its own. */
+/** The real server on a free loopback port and a database of its own, or the given one. */
 export async function startTestServer({
   dialect = 'sqlite',
+  database: given,
   settings,
   clock = createClock(),
   ...options
 } = {}) {
-  const database = await createDatabase(dialect);
+  const database = given ?? (await createDatabase(dialect));
   const server = await startServer({
     settings: readSettings({ PORT: 0, REQUESTS_PER_MINUTE: 1_000_000, ...database.settings, ...settings }),
     clock,
