@@ -27,6 +27,8 @@ function connect(file) {
   const connection = new Database(file, { timeout: PATIENCE_MS });
   useWriteAheadLog(connection);
   connection.pragma('synchronous = FULL');
+  // A deleted account's details must not stay in the file's free space.
+  connection.pragma('secure_delete = ON');
   // Savepoints would otherwise spill to temporary files.
   connection.pragma('temp_store = MEMORY');
   // A longer log lets a checkpoint write a busy page once instead of many times.
