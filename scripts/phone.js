@@ -17,6 +17,8 @@ await main(async () => {
   await waitForOutput(server, SERVING);
   server.stderr.pipe(process.stderr);
   say('Starting Expo. Scan its code with Expo Go, on a phone on the same network.');
-  await runExpo(['start', '--lan'], { env: { EXPO_PUBLIC_API_PORT: PORT } });
+  // The demo's sign-ins are for its own server, whatever address mobile/.env gives.
+  const address = command === 'demo' ? { EXPO_PUBLIC_API_URL: '' } : {};
+  await runExpo(['start', '--lan'], { env: { EXPO_PUBLIC_API_PORT: PORT, ...address } });
   server.kill();
 });
