@@ -21,6 +21,9 @@
         display: flex;
         flex: 1;
       }
+      [data-step-key]:active {
+        opacity: 0.6;
+      }
     </style>
   </head>
   <body>

@@ -1,23 +1,24 @@
 import { StyleSheet } from 'react-native';
-import { LIMITS } from '@rules/limits';
-import { FilterChip } from './FilterChip';
+import { radius } from '@/constants/theme';
+import { Pill } from './Pill';
 import { Row } from './Row';
+import { StepKey } from './StepKey';
 
 const STEPS = [5, 10];
 
-export function QuickAdd({ name, value, onChange, style }) {
+export function QuickAdd({ name, onStep, style }) {
   return (
     <Row style={[styles.row, style]}>
       {STEPS.map((step) => (
-        <FilterChip
-          key={step}
-          title={`+${step}`}
-          label={`+${step} ${name}`}
-          onPress={() => onChange(Math.min(value + step, LIMITS.quantity))}
-        />
+        <StepKey key={step} label={`+${step} ${name}`} onPress={() => onStep(step)} style={styles.key}>
+          <Pill title={`+${step}`} />
+        </StepKey>
       ))}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  key: { borderRadius: radius.round },
+});

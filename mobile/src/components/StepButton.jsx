@@ -2,16 +2,11 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '@/constants/theme';
 import { useAccent } from './Accent';
-import { Touchable } from './Touchable';
+import { StepKey } from './StepKey';
 import { useStableCallback } from './useStableCallback';
 
 const HOLD_MS = 350;
 const REPEAT_MS = 80;
-
-// In a browser, moving the focus here costs two redraws. It is worth that only to put the keyboard away.
-function leaveFocus(event) {
-  if (event.target.ownerDocument.activeElement?.tagName !== 'INPUT') event.preventDefault();
-}
 
 /** Steps once on a tap, and again and again while it is held and `repeats` allows. Its sign is − or, with `plus`, +. */
 export function StepButton({ label, plus, onStep, repeats }) {
@@ -32,19 +27,17 @@ export function StepButton({ label, plus, onStep, repeats }) {
 
   // Two bars cost far less to draw than an icon's glyph.
   return (
-    <Touchable
+    <StepKey
       label={label}
-      haptic
-      delayLongPress={HOLD_MS}
+      holdMs={HOLD_MS}
       onPress={step}
-      onLongPress={hold}
-      onPressOut={() => setHeld(false)}
-      onMouseDown={leaveFocus}
+      onHold={hold}
+      onLift={() => setHeld(false)}
       style={styles.button}
     >
       <View style={[styles.across, { backgroundColor }]} />
       {plus ? <View style={[styles.upright, { backgroundColor }]} /> : null}
-    </Touchable>
+    </StepKey>
   );
 }
 

@@ -1,24 +1,23 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { LIMITS } from '@rules/limits';
 import { readQuantity } from '@rules/order-lines';
 import { colors, fonts, radius, size, space, type } from '@/constants/theme';
 import { useAccent } from './Accent';
 import { FieldError } from './FieldError';
 import { Input } from './Input';
+import { answerAdd, answerStep } from './stepAnswers';
 import { StepButton } from './StepButton';
+import { StepKey } from './StepKey';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { useTextScale } from './useTextScale';
-
-// A browser would focus ADD on the way from one number to the next, at the cost of two more redraws.
-const passFocusOn = (event) => event.preventDefault();
 
 /**
  * The quantity of the item called `name`. Typing that is no quantity stays on show with its message and
  * counts as 0, reported as `onChange(0, problem)`: "1.5" never becomes 15, nor "1000" 100.
+ * Its `ref` has `step(by)`, for buttons outside it.
  */
-export function Stepper({ name, value, onChange, first = 1, onActivate }) {
+export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
   const accent = useAccent();
   const width = 98 + 40 * useTextScale();
   const input = useRef(null);
@@ -33,13 +32,22 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
 
   function set(quantity) {
     setTyped(null);
-    onChange(Math.min(Math.max(quantity, 0), LIMITS.quantity));
+    onChange(quantity);
     onActivate?.();
   }
 
+  function step(by) {
+    const next = Math.min(Math.max(value + by, 0), LIMITS.quantity);
+    answerStep(input, next, () => set(next));
+  }
+  useImperativeHandle(ref, () => ({ step }));
+
   function add() {
-    setTypingIn(name);
-    set(first);
+    setTyped({ name, text: String(first), value });
+    answerAdd(() => {
+      setTypingIn(name);
+      set(first);
+    });
   }
 
   function type(text) {
@@ -62,24 +70,18 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
 
   if (value === 0 && !typing && !draft?.problem) {
     return (
-      <Touchable
-        label={`Add ${name}`}
-        haptic
-        onPress={add}
-        style={[frame, styles.add]}
-        onMouseDown={passFocusOn}
-      >
-        <Text variant="strong" color="accent">
-          ADD
+      <StepKey label={`Add ${name}`} onPress={add} style={[frame, styles.add]}>
+        <Text variant={draft ? 'section' : 'strong'} color={draft ? 'text' : 'accent'}>
+          {draft?.text ?? 'ADD'}
         </Text>
-      </Touchable>
+      </StepKey>
     );
   }
 
   return (
     <View style={{ width }}>
       <View style={[frame, typing && { backgroundColor: accent.tint }]}>
-        <StepButton label={`Less ${name}`} repeats={value > 1} onStep={() => set(value - 1)} />
+        <StepButton label={`Less ${name}`} repeats={value > 1} onStep={() => step(-1)} />
         <View style={styles.number}>
           <Input
             key={name}
@@ -100,12 +102,7 @@ export function Stepper({ name, value, onChange, first = 1, onActivate }) {
           />
           <View style={styles.underline} />
         </View>
-        <StepButton
-          plus
-          label={`More ${name}`}
-          repeats={value < LIMITS.quantity}
-          onStep={() => set(value + 1)}
-        />
+        <StepButton plus label={`More ${name}`} repeats={value < LIMITS.quantity} onStep={() => step(1)} />
       </View>
       <FieldError variant="caption" style={styles.problem}>
         {draft?.problem}
@@ -123,8 +120,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   add: { minHeight: size.control },
-  number: { flex: 1, flexDirection: 'row' },
-  input: { ...fonts.bold, fontSize: type.section.fontSize, textAlign: 'center' },
+  // In a block, a browser lays a new number out without going over the whole page.
+  number: { flex: 1, flexDirection: 'row', ...Platform.select({ web: { display: 'block' } }) },
+  input: { width: '100%', ...fonts.bold, fontSize: type.section.fontSize, textAlign: 'center' },
   underline: {
     position: 'absolute',
     left: 6,

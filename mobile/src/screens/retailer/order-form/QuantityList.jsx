@@ -1,14 +1,13 @@
 import { startTransition, useState } from 'react';
-import { searchForm } from '@rules/text';
+import { matchingNames } from '@rules/text';
 import { afterNextFrame } from '@/components/afterFrame';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
-import { SearchField } from '@/components/SearchField';
+import { MOST_WITHOUT_SEARCH, SearchField } from '@/components/SearchField';
 import { ChosenLinesContext, useChosenLines } from './chosenLines';
 import { QuantityRow } from './QuantityRow';
 
-const MOST_WITHOUT_SEARCH = 8;
 // A long catalogue starts folded, so that what follows the list stays within reach.
 const SHOWN_WHEN_FOLDED = 20;
 const NONE = [];
@@ -26,17 +25,9 @@ function withFirst(items, ids) {
   return [...items].sort((a, b) => placeOf(a) - placeOf(b));
 }
 
-function matching(items, search) {
-  const words = searchForm(search).split(' ');
-  return items.filter((item) => {
-    const name = searchForm(item.name);
-    return words.every((word) => name.includes(word));
-  });
-}
-
 function shownItems(items, leadingIds, search, unfolded) {
   const ordered = withFirst(items, leadingIds);
-  if (search) return matching(ordered, search);
+  if (search) return matchingNames(ordered, search);
   return unfolded ? ordered : ordered.slice(0, Math.max(SHOWN_WHEN_FOLDED, new Set(leadingIds).size));
 }
 
@@ -65,12 +56,13 @@ export function QuantityList({
   const shown = shownItems(items, [...idsOf(earlier), ...chosen.ids], search, unfolded);
   const earlierOf = byItem(earlier);
 
-  // Closing a row above would slide "+10" under a thumb that is tapping "+", so only typing closes those.
+  // Closing a row above would slide "+10" under a thumb that is tapping "+", so only typing does.
+  // It closes one, since more could lift the row being typed in off the screen.
   function activate(id, how) {
     const placeOf = (itemId) => shown.findIndex((item) => item.id === itemId);
-    const staysOpen = (other) => how !== 'typing' && placeOf(other) < placeOf(id);
     const withThisRow = (ids) => {
-      const next = [...ids.filter(staysOpen), id];
+      const above = ids.filter((other) => placeOf(other) < placeOf(id));
+      const next = [...(how === 'typing' ? above.slice(0, -1) : above), id];
       return next.join() === ids.join() ? ids : next;
     };
     // The number is drawn first, and the rows make room a moment later.

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { unitLabel } from '@rules/order-lines';
 import { withQuantity } from '@rules/usual-lines';
@@ -28,6 +28,7 @@ export const QuantityRow = memo(function QuantityRow({
   onChange,
   onActivate,
 }) {
+  const stepper = useRef(null);
   const flexBasis = NARROWEST_WORDS * useTextScale();
   const { quantity, unitPrice } = inUnitOf(item, line) ?? { quantity: 0, unitPrice: item.price };
   const earlierQuantity = inUnitOf(item, earlier)?.quantity;
@@ -47,6 +48,7 @@ export const QuantityRow = memo(function QuantityRow({
           )}
         </View>
         <Stepper
+          ref={stepper}
           name={item.name}
           value={quantity}
           first={earlierQuantity}
@@ -55,7 +57,7 @@ export const QuantityRow = memo(function QuantityRow({
         />
       </View>
       {showsQuickAdd ? (
-        <QuickAdd name={item.name} value={quantity} onChange={set} style={styles.quickAdd} />
+        <QuickAdd name={item.name} onStep={(by) => stepper.current?.step(by)} style={styles.quickAdd} />
       ) : null}
     </View>
   );
