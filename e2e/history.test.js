@@ -115,7 +115,7 @@ inBrowser('History and order detail', (server) => {
     await phone.waitForNoText('Your change');
     await phone.waitForText('₹672.00');
     await phone.tap('Cancel order');
-    await phone.waitForText(/The standing order will not bring another for that slot/);
+    await phone.waitForText(/The standing order will not bring another for that day. It goes on/);
     await phone.tap('Cancel order');
     await phone.waitForText('Order cancelled');
     assert.equal((await trade.read(order)).status, 'cancelled');

@@ -1,5 +1,7 @@
 import { dateAfter, dateLabel, datesFrom, nearDayName, shortWeekdayName, weekdayOf } from './dates.js';
-import { isPausedOn, nextDelivery } from './schedule.js';
+import { isCountedOrder } from './order-status.js';
+import { isPausedOn, nextDelivery, takesPlaceOf } from './schedule.js';
+import { isSlotOpen } from './slots.js';
 import { listOf } from './text.js';
 
 /** Monday first, as weekdays are shown. */
@@ -52,6 +54,36 @@ export function repetitionReason({ state, dropped, order }) {
   }
   if (state === 'replaced') return 'Another order takes its place';
   return STOP_REASONS[state] ?? (dropped.length > 0 ? droppedReason(dropped) : null);
+}
+
+export const nothingComes = (repetition) =>
+  `Nothing is coming on ${dateLabel(repetition.date)}. ${repetitionReason(repetition)}.`;
+
+export const staysAsItIs = (order, why) =>
+  `The order for ${dateLabel(order.deliveryDate)} stays as it is. ${why}.`;
+
+/** Why an order cannot move to that slot of its day, or null when it can. */
+export function moveObstacle({ deliveryDate, status }, slot, { calendar, orders }) {
+  if (status !== 'pending') return `It is already ${status}, so please call your distributor`;
+  if (!isSlotOpen(calendar, deliveryDate, slot)) return `Ordering has closed for the ${slot}`;
+  const holdsSlot = (other) =>
+    other.deliveryDate === deliveryDate && other.slot === slot && isCountedOrder(other);
+  return orders.some(holdsSlot) ? `The ${slot} has another order` : null;
+}
+
+/** What ending an order means for the shop's standing orders, or null. A distributor's app passes none. */
+export function cancelRemark(order, standingOrders) {
+  if (!order.standingOrderId) {
+    return standingOrders?.some((standing) => takesPlaceOf(order, standing))
+      ? 'This order takes the place of your standing order, so nothing will come in that slot. Other days go on.'
+      : null;
+  }
+  const noOther = 'The standing order will not bring another for that day.';
+  if (!standingOrders) return noOther;
+  const own = standingOrders.find(({ id }) => id === order.standingOrderId);
+  if (!own) return null;
+  if (!own.paused) return `${noOther} It goes on for other days.`;
+  return `${noOther} It is paused${own.resumeOn ? ` until ${dateLabel(own.resumeOn)}` : ''}.`;
 }
 
 /** "Every day, in the morning" or "Every Mon and Wed, in the evening" */

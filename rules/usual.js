@@ -50,9 +50,12 @@ export function usualLines(orders, slot) {
   return [...lines.values()];
 }
 
-/** The lines that look like a slip of the thumb, such as 100 for 10, each with its `usual` quantity. */
-export function farAboveUsual(lines, orders) {
-  const earlier = habitOf(orders).flatMap((order) => order.lines);
+/**
+ * The lines that look like a slip of the thumb, such as 100 for 10, each with its `usual` quantity.
+ * `agreed` are lines that count as ordered before, such as a standing order's.
+ */
+export function farAboveUsual(lines, orders, agreed = []) {
+  const earlier = [...habitOf(orders).flatMap((order) => order.lines), ...agreed];
   return lines.flatMap((line) => {
     const quantities = earlier
       .filter(({ itemId, unit }) => itemId === line.itemId && unit === line.unit)

@@ -11,7 +11,13 @@ import {
   repetitionsAhead,
   takesPlaceOf,
 } from '../schedule.js';
-import { outlookOf, repeatSentence, repetitionReason, weekdaysLabel } from '../schedule-words.js';
+import {
+  cancelRemark,
+  outlookOf,
+  repeatSentence,
+  repetitionReason,
+  weekdaysLabel,
+} from '../schedule-words.js';
 import { DEFAULT_HOURS } from '../slots.js';
 import { calendarFor } from '../zoned-calendar.js';
 
@@ -73,6 +79,17 @@ test('a cancelled order takes the place of a repetition only on a day that wants
     assert.equal(state === 'replaced', place === 0);
   }
   assert.equal(takesPlaceOf(cancelled, standing({ distributorUid: 'another' })), false);
+});
+
+test('cancelling a repetition promises other days only while its standing order runs', () => {
+  const own = { ...order(1, 'pending'), standingOrderId: standing().id };
+  assert.match(cancelRemark(own, [standing()]), /It goes on for other days\.$/);
+  assert.match(
+    cancelRemark(own, [standing({ paused: true, resumeOn: day(3) })]),
+    /paused until Sat 9 Jan\.$/,
+  );
+  assert.match(cancelRemark(own), /another for that day\.$/);
+  assert.equal(cancelRemark(own, []), null);
 });
 
 test('a date that the job has decided stays so when the item comes back', () => {

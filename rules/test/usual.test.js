@@ -82,6 +82,8 @@ describe('What is usual', () => {
     assert.deepEqual(farAboveUsual([line('milk', 100)], orders), [{ ...line('milk', 100), usual: 10 }]);
     const fine = [line('milk', 20), line('curd', 5), line('ghee', 999), line('milk', 100, 'crate')];
     assert.deepEqual(farAboveUsual(fine, orders), []);
+    assert.equal(farAboveUsual([line('milk', 100)], [], [line('milk', 10)]).length, 1);
+    assert.deepEqual(farAboveUsual([line('milk', 100)], orders, [line('milk', 100)]), []);
   });
 
   test('nothing that stood lately is far above the usual', () => {

@@ -24,13 +24,22 @@ async function lockOwn(tx, retailerUid, id) {
   return { before: fromRow(row), connected };
 }
 
+const ordersOn = (tx, pair, dates) =>
+  dates.length > 0
+    ? findOrders(tx.db, (query) => query.where(ofPair(pair)).where('deliveryDate', 'in', dates))
+    : [];
+
 /** Changes a shop's standing order, with what follows for its orders. Returns `{ orders, warnings }`. */
 export async function changeStandingOrder(tx, retailerUid, id, request) {
   const { before, connected } = await lockOwn(tx, retailerUid, id);
   const wish = withDayInLists(before, request);
   const distributor = await readDistributor(tx.db, before.distributorUid);
   const calendar = calendarOf(distributor, tx.now);
-  const itemIds = itemIdsOf([before, { lines: wish.lines ?? [], overrides: wish.overrides ?? [] }]);
+  const { moveDates = [] } = request;
+  const toMove = await ordersOn(tx, before, moveDates);
+  // An order that moves may hold items that the shop has added to it.
+  const lines = [...(wish.lines ?? []), ...toMove.flatMap((order) => order.lines)];
+  const itemIds = itemIdsOf([before, { lines, overrides: wish.overrides ?? [] }]);
   const itemsById = await lockCatalogue(tx, distributor.uid, itemIds);
 
   const after = amend(before, wish, { today: calendar.today, itemsById, connected });
@@ -43,7 +52,7 @@ export async function changeStandingOrder(tx, retailerUid, id, request) {
   const facts = { calendar, itemsById, orders, connected };
   // Asked for by name, a day's lines also replace what the shop has edited into its order.
   const dayAsked = request.day?.lines ? request.day.date : null;
-  const warnings = await followChange(tx, { before, after, distributor, facts, dayAsked });
+  const warnings = await followChange(tx, { before, after, distributor, facts, dayAsked, moveDates });
 
   await tx.db.updateTable('standingOrders').set(toRow(after)).where('id', '=', id).execute();
   announceChange(tx, after);

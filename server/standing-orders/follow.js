@@ -1,6 +1,6 @@
 // What a change to a standing order does at once to the orders around it.
 import { isDeepStrictEqual } from 'node:util';
-import { dateAfter, dateLabel } from '../../rules/dates.js';
+import { dateAfter } from '../../rules/dates.js';
 import { isCountedOrder } from '../../rules/order-status.js';
 import {
   bringsMilk,
@@ -12,7 +12,7 @@ import {
   pricedOn,
   repetitionOn,
 } from '../../rules/schedule.js';
-import { droppedReason, repetitionReason } from '../../rules/schedule-words.js';
+import { droppedReason, nothingComes, staysAsItIs } from '../../rules/schedule-words.js';
 import { isSlotOpen } from '../../rules/slots.js';
 import { reviseOrder } from '../orders/edit.js';
 import { cancelOrders } from '../orders/moves.js';
@@ -20,8 +20,8 @@ import { placedPush } from '../orders/pushes.js';
 import { findOrder } from '../orders/queries.js';
 import { sendAll } from '../push/send.js';
 import { carryOut } from './carry-out.js';
-
-const staysAsItIs = (order, why) => `The order for ${dateLabel(order.deliveryDate)} stays as it is. ${why}.`;
+import { noteDropped } from './lines.js';
+import { moveToNewSlot, surpriseOn } from './new-slot.js';
 
 const outOfReach = (order) =>
   staysAsItIs(order, `It is already ${order.status}, so please call your distributor`);
@@ -40,8 +40,7 @@ async function reviseChanged(tx, order, { after, facts }) {
   if (lines.length === 0) return staysAsItIs(order, droppedReason(dropped));
 
   if (!isDeepStrictEqual(lines, order.lines)) await reviseOrder(tx, order, { lines, note: order.note });
-  const others = after.outcomes.filter((outcome) => outcome.date !== date);
-  after.outcomes = [...others, { date, state: 'ordered', dropped }];
+  noteDropped(after, date, dropped);
   return dropped.length > 0 ? `${droppedReason(dropped)}.` : null;
 }
 
@@ -51,9 +50,7 @@ async function decideAgain(tx, date, orders, { after, distributor, facts }) {
   const plan = { standingOrder: after, distributor, today: facts.calendar.today, repetitions: [repetition] };
   const [made] = await carryOut(tx, [plan]);
   if (made) await sendAll(tx, [placedPush(await findOrder(tx.db, made.id))]);
-  return bringsMilk(repetition)
-    ? null
-    : `Nothing is coming on ${dateLabel(date)}. ${repetitionReason(repetition)}.`;
+  return bringsMilk(repetition) ? null : nothingComes(repetition);
 }
 
 /** Returns a sentence when the date does not turn out as the shop would think. */
@@ -69,6 +66,9 @@ function followOn(tx, date, change) {
 
   const standing = own.find(isCountedOrder);
   if (standing && isSkipped && !wasSkipped) return cancelSkipped(tx, standing);
+  if (standing && standing.slot !== after.slot && change.moveDates.includes(date)) {
+    return moveToNewSlot(tx, standing, change);
+  }
   if (standing) return linesChanged ? reviseChanged(tx, standing, change) : null;
 
   // Later dates are the job's, unless they had an order already: the first one, made with Repeat.
@@ -80,6 +80,7 @@ function followOn(tx, date, change) {
     const others = facts.orders.filter((order) => !withdrawn.includes(order));
     return decideAgain(tx, date, others, change);
   }
+  if (date > today && before.slot !== after.slot) return surpriseOn(date, change);
   const wasDecided = date > today && date <= after.decidedThrough;
   return linesChanged && wasDecided && !isSkipped ? decideAgain(tx, date, facts.orders, change) : null;
 }
@@ -95,8 +96,8 @@ async function tellOfDatesPassedOver(tx, { before, after, distributor, facts }) 
 }
 
 /**
- * Cancels, edits and places orders to match `{ before, after, distributor, facts, dayAsked }`, and notes the
- * outcomes on `after`. Returns warnings fit to show.
+ * Cancels, edits and places orders to match `{ before, after, distributor, facts, dayAsked, moveDates }`, and
+ * notes the outcomes on `after`. Returns warnings fit to show.
  */
 export async function followChange(tx, change) {
   await tellOfDatesPassedOver(tx, change);

@@ -32,3 +32,22 @@ export function agreeLines(field, wanted, itemsById, kept = []) {
   }
   return lines;
 }
+
+/** The lines of `repeat.lines` to store. An unavailable item stays, to return; one that is gone for good does not. */
+export async function linesToKeep(tx, distributorUid, wanted) {
+  const itemsById = await lockCatalogue(
+    tx,
+    distributorUid,
+    wanted.map((line) => line.itemId),
+  );
+  const known = wanted
+    .filter(({ itemId }) => itemsById.has(itemId))
+    .map((line) => ({ ...line, unit: line.unit ?? itemsById.get(line.itemId).unit }));
+  return agreeLines('repeat', known, itemsById, known);
+}
+
+/** Notes on the standing order which lines the order for that date is now without. */
+export function noteDropped(standingOrder, date, dropped) {
+  const others = standingOrder.outcomes.filter((outcome) => outcome.date !== date);
+  standingOrder.outcomes = [...others, { date, state: 'ordered', dropped }];
+}

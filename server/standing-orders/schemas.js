@@ -61,6 +61,10 @@ export const standingOrderChange = object(
     resumeOn: nullable(date),
     skipDates: arrayOf(date, { maxItems: LIMITS.listedDates }),
     overrides: arrayOf(object({ date, lines: wantedLines }), { maxItems: LIMITS.listedDates }),
+    moveDates: arrayOf(date, {
+      maxItems: LIMITS.daysAhead + 1,
+      description: 'Dates whose pending orders, made for the other slot, move to this one',
+    }),
     day: {
       ...object({ date }, { skip: boolean, lines: nullable(wantedLines) }),
       description: 'Sets one date and leaves the other skips and overrides. Null lines undo a change',

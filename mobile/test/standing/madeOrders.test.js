@@ -13,7 +13,11 @@ const order = (deliveryDate, status = 'pending') => ({
 });
 
 function ask(change, orders, { closedToday = false } = {}) {
-  const days = [TODAY, TOMORROW].map((date) => ({ date, evening: { open: !closedToday || date > TODAY } }));
+  const days = [TODAY, TOMORROW].map((date) => ({
+    date,
+    morning: { open: date > TODAY },
+    evening: { open: !closedToday || date > TODAY },
+  }));
   const left = ordersLeftBehind(
     standing,
     { ...standing, ...change },
@@ -34,6 +38,15 @@ test("a pause can cancel tomorrow's order and keep today's", () => {
 test('an edit cancels a dropped weekday and updates the rest', () => {
   const { labels } = ask({ weekdays: [3], lines: [{}] }, [order(TODAY), order(TOMORROW)]);
   expect(labels).toContain('Save and cancel Thu 7 Jan, update Wed 6 Jan');
+});
+
+test('a new slot moves an order and never cancels it, or says why it stays', () => {
+  expect(ask({ slot: 'morning' }, [order(TODAY), order(TOMORROW)])).toEqual({
+    message: expect.stringMatching(
+      /Wed 6 Jan is still coming in the evening. Ordering has closed for the morning.$/,
+    ),
+    labels: ['Save and move Thu 7 Jan', 'Save and keep the order'],
+  });
 });
 
 test('an order that is confirmed, or past its cut-off, is only mentioned', () => {

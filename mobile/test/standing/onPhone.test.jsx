@@ -3,7 +3,7 @@ import { dateLabel } from '@rules/dates';
 import { WEEK } from '@rules/schedule-words';
 import { ok } from '../../../server/test/support/client';
 import { withRealServer } from '../support/device';
-import { renderApp, tap } from '../support/renderApp';
+import { renderApp, tap, type } from '../support/renderApp';
 import { startTrade } from '../support/trade';
 
 const network = withRealServer();
@@ -23,6 +23,11 @@ test('a shop skips one day and changes another', async () => {
   await tap(`Skip ${dateLabel(skipped)}`);
   await screen.findByText('Skipped');
   await tap(`Change ${dateLabel(changed)}`);
+  await type('Quantity of Toned milk', '120');
+  await tap('Save');
+  await screen.findByText('Much more than usual');
+  await tap('Change it');
+  await type('Quantity of Toned milk', '12');
   await tap('More Toned milk');
   await tap('Save');
   await screen.findByText('Changed for this day: 13 Toned milk');

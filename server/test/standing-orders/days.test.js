@@ -103,6 +103,62 @@ withJobOnBothDatabases('Skipping, changing and pausing', (server) => {
     assert.deepEqual(await ledger(), [PENDING]);
   });
 
+  const toSlot = (slot) => ({ slot, moveDates: [day(1)] });
+
+  test("a new slot takes tomorrow's order along once, with what the shop has edited into it", async () => {
+    const { change, shop, made, toned, curd, orders, ledger } = await running();
+    const lines = [line(toned, 7), line(curd, 2)];
+    await ok(shop.put(`/orders/${made.id}`, { version: 1, lines, note: 'Back door' }));
+    const answers = await Promise.all([change(toSlot('evening')), change(toSlot('evening'))]);
+    await server.runJob();
+    assert.deepEqual(
+      answers.flatMap(({ warnings }) => warnings),
+      [],
+    );
+    const [old, moved, ...more] = await orders();
+    assert.deepEqual([old.status, old.cancelReason, more], ['cancelled', 'Moved to the evening', []]);
+    assert.deepEqual(
+      [moved.status, moved.slot, moved.note, moved.lines],
+      ['pending', 'evening', 'Back door', old.lines],
+    );
+
+    await change({ ...toSlot('morning'), lines: [line(toned, 20)] });
+    await server.runJob();
+    assert.deepEqual(
+      (await ledger()).filter((row) => row.includes('pending')),
+      ['01-07 pending 20 Toned milk'],
+    );
+    assert.equal((await orders()).at(-1).slot, 'morning');
+  });
+
+  test('an order that cannot move to the new slot stays, and the answer says why', async () => {
+    const obstacles = {
+      'It is already confirmed': ({ move, dairy, made }) => move(dairy, made, 'confirmed'),
+      'The evening has another order': ({ order }) => order(day(1), { slot: 'evening' }),
+      'Ordering has closed for the evening': ({ setHours }) => setHours({ closedDates: [day(1)] }),
+      'Toned milk is not available': ({ setItem, toned }) => setItem(toned, { active: false }),
+    };
+    for (const [why, arrange] of Object.entries(obstacles)) {
+      const pair = await running();
+      await arrange(pair);
+      const before = await pair.orders();
+      const { warnings } = await pair.change(toSlot('evening'));
+      await server.runJob();
+      assert.match(warnings.join(), new RegExp(`^The order for Thu 7 Jan stays as it is. ${why}`));
+      assert.deepEqual(await pair.orders(), before);
+    }
+  });
+
+  test('a new slot names the days that it leaves empty or fills twice', async () => {
+    const { change, move, shop, made, order } = await running();
+    await move(shop, made, 'cancelled');
+    await order(day(3));
+    assert.deepEqual((await change({ slot: 'evening' })).warnings, [
+      'Nothing is coming on Thu 7 Jan. The order for this day was cancelled.',
+      'Your own morning order for Sat 9 Jan stays too. Skip that day if you do not want both.',
+    ]);
+  });
+
   test("resuming places tomorrow's order afresh, unless the distributor turned it down", async () => {
     const { change, move, shop, dairy, made, orders, ledger } = await running();
     await change({ paused: true });

@@ -5,20 +5,11 @@ import { useUser } from '@/hooks/useUser';
 import { useMoveOrder } from '@/store/api/orders';
 import { useStandingOrders } from '@/store/api/standingOrders';
 import { linesLabel } from '@rules/order-lines';
-import { takesPlaceOf } from '@rules/schedule';
+import { cancelRemark } from '@rules/schedule-words';
 import { MOVES, NEEDS_CONNECTION, deliveryLabel, otherParty } from './orderWords';
 import { useReason } from './useReason';
 
 const ITEMS_NAMED = 3;
-
-function repetitionWarning(order, standingOrders = []) {
-  if (order.standingOrderId) {
-    return 'The standing order will not bring another for that slot. It goes on for other days.';
-  }
-  return standingOrders.some((standing) => takesPlaceOf(order, standing))
-    ? 'This order takes the place of your standing order, so nothing will come in that slot. Other days go on.'
-    : '';
-}
 
 /**
  * Gives `{ move, moving }`. `move(order, status)` asks what must be asked, sends the version of the order
@@ -39,7 +30,7 @@ export function useOrderMove() {
 
     const contents = linesLabel(order.lines, ITEMS_NAMED);
     const about = `${otherParty(order, role).name}, ${deliveryLabel(order)}: ${contents}.`;
-    const message = [about, repetitionWarning(order, standingOrders)].filter(Boolean).join('\n\n');
+    const message = [about, cancelRemark(order, standingOrders)].filter(Boolean).join('\n\n');
     if (!isShop) return withReason({ status, message, send });
 
     const sure = await confirm({

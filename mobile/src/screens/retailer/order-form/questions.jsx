@@ -4,7 +4,7 @@ import { slotLabel } from '@rules/slots';
 import { Comparison } from './Comparison';
 import { contentsOf } from './draft';
 
-export const askIfMeant = (large) => ({
+const askIfMeant = (large) => ({
   title: 'Much more than usual',
   message: 'Please check before you order.',
   content: (
@@ -18,18 +18,37 @@ export const askIfMeant = (large) => ({
   cancelLabel: 'Change it',
 });
 
+const signOf = ({ itemId, quantity }) => `${quantity} ${itemId}`;
+
+/**
+ * Asks about those of the `large` lines that are not in `meant`, the shop's earlier answers.
+ * Resolves to `meant` with the new ones, or to null when the shop wants to change them.
+ */
+export async function askOnceIfMeant(confirm, large, meant) {
+  const unasked = large.filter((line) => !meant.includes(signOf(line)));
+  if (unasked.length === 0) return meant;
+  return (await confirm(askIfMeant(unasked))) && [...meant, ...unasked.map(signOf)];
+}
+
+export const NO_REPEAT_ON_EDIT = 'An edit does not repeat: to start Repeat, choose a day with no order.';
+
 /** Answers "edit", "replace" or "open". */
 export function askAboutHolder(holder, draft, lines) {
   const title = `You already have an order for ${slotLabel(draft.date, draft.slot)}`;
   const content = <Comparison titles={['Ordered', 'New']} before={contentsOf(holder).lines} after={lines} />;
-  if (holder.order?.status === 'confirmed') {
-    const message = `It is confirmed, so it cannot be edited. You can call ${draft.party.distributorName} from the order.`;
+  if (holder.order && holder.order.status !== 'pending') {
+    const { status } = holder.order;
+    const wayOn =
+      status === 'confirmed'
+        ? `You can call ${draft.party.distributorName} from the order.`
+        : 'If you want this one as well, go back and place it again.';
+    const message = `It is ${status}, so it cannot be edited. ${wayOn}`;
     return { title, message, content, choices: [{ label: 'Open order', value: 'open' }] };
   }
 
   const remarks = [
     holder.order ? 'You can edit it instead.' : 'It is waiting to sync. You can edit it instead.',
-    holder.order && draft.repeat && 'An edit does not repeat: to start Repeat, choose a day with no order.',
+    holder.order && draft.repeat && NO_REPEAT_ON_EDIT,
   ];
   const choices = [
     { label: 'Edit existing order', value: 'edit' },

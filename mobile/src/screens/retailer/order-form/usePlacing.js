@@ -8,15 +8,13 @@ import { useConfirm } from '@/components/useConfirm';
 import { useOpen } from '@/navigation/useOpen';
 import { learnOfOrder } from '@/store/api/supplies';
 import { editedOrder, holderOf, joining, replacing } from './draft';
-import { askAboutHolder, askAboutStandingOrder, askIfMeant, askToOverwrite } from './questions';
+import { askAboutHolder, askAboutStandingOrder, askOnceIfMeant, askToOverwrite } from './questions';
 import { sendDraft } from './sendDraft';
 
 const TOO_LATE = {
   duplicate: 'An order for then is already waiting to sync.',
   overtaken: 'The earlier version has just been sent. Tap again to change it.',
 };
-
-const signOf = ({ itemId, quantity }) => `${quantity} ${itemId}`;
 
 /**
  * Takes a sound draft through the questions that it raises, and on to the queue.
@@ -75,12 +73,11 @@ export function usePlacing({ params, supply, setDraft, keepNow, onFailure }) {
 
   /** Resolves to the draft once its large quantities are known to be meant, or to null. */
   async function withLargeLinesMeant(draft) {
-    const large = farAboveUsual(linesOf(draft), supply.orders).filter(
-      (line) => !draft.largeLines.includes(signOf(line)),
-    );
-    if (large.length === 0) return draft;
-    if (!(await confirm(askIfMeant(large)))) return null;
-    const meant = { ...draft, largeLines: [...draft.largeLines, ...large.map(signOf)] };
+    const large = farAboveUsual(linesOf(draft), supply.orders);
+    const largeLines = await askOnceIfMeant(confirm, large, draft.largeLines);
+    if (!largeLines) return null;
+    if (largeLines === draft.largeLines) return draft;
+    const meant = { ...draft, largeLines };
     setDraft(meant);
     return meant;
   }

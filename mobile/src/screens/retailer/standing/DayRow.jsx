@@ -35,7 +35,9 @@ function summaryOf(repetition, standingOrder, isChanged) {
 export function DayRow({ repetition, standingOrder, facts, actions }) {
   const open = useOpen();
   const flexBasis = NARROWEST_WORDS * useTextScale();
-  const { date, slot, state, order } = repetition;
+  const { date, state, order } = repetition;
+  // A cancelled order may be from before the slot was changed.
+  const { slot } = bringsMilk(repetition) ? repetition : standingOrder;
   const day = dateLabel(date);
   const isOpen = facts.connected && isSlotOpen(facts.calendar, date, slot);
   const isChanged = Boolean(overrideOn(standingOrder, date));

@@ -3,6 +3,7 @@ import { dateLabel } from '@rules/dates';
 import { linesProblem, requestedLines } from '@rules/order-lines';
 import { overrideOn, repetitionOn } from '@rules/schedule';
 import { countOf } from '@rules/text';
+import { farAboveUsual } from '@rules/usual';
 import { chosenLinesProblem, repriced } from '@rules/usual-lines';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -10,9 +11,12 @@ import { FieldError } from '@/components/FieldError';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { TotalBar } from '@/components/TotalBar';
+import { useConfirm } from '@/components/useConfirm';
 import { useLeaveGuard } from '@/components/useLeaveGuard';
 import { money } from '@/services/deviceFormat';
+import { useRecentOrders } from '@/store/api/orders';
 import { QuantityList } from '../order-form/QuantityList';
+import { askOnceIfMeant } from '../order-form/questions';
 import { GoneState } from './GoneState';
 import { RhythmFields } from './RhythmFields';
 import { UnavailableLines } from './UnavailableLines';
@@ -41,6 +45,9 @@ function Form({ standingOrder, facts, date }) {
   const [rhythm, setRhythm] = useState(start.rhythm);
   const [lines, setLines] = useState(start.lines);
   const [hasTried, setTried] = useState(false);
+  const [largeLines, setLargeLines] = useState([]);
+  const confirm = useConfirm();
+  const { data: recentOrders = facts.orders } = useRecentOrders(standingOrder.distributorUid);
   const actions = useStandingActions({ standingOrder, facts });
 
   const wanted = toSend(lines);
@@ -57,6 +64,14 @@ function Form({ standingOrder, facts, date }) {
     setTried(true);
     if (problem) return;
     if (!linesChanged && !rhythmChanged) return leave();
+    const agreed = date ? [...standingOrder.lines, ...start.lines] : start.lines;
+    const meant = await askOnceIfMeant(
+      confirm,
+      farAboveUsual(priced.lines, recentOrders, agreed),
+      largeLines,
+    );
+    if (!meant) return;
+    setLargeLines(meant);
     const fields = { ...(rhythmChanged && rhythm), ...(linesChanged && { lines: wanted }) };
     if (await (date ? actions.changeDay(date, wanted) : actions.edit(fields))) leave();
   }

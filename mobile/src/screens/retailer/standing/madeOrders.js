@@ -2,6 +2,7 @@
 import { dateLabel, weekdayOf } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
 import { isPausedOn, overrideOn } from '@rules/schedule';
+import { moveObstacle } from '@rules/schedule-words';
 import { isSlotOpen } from '@rules/slots';
 import { compareText } from '@rules/sorting';
 import { listOf } from '@rules/text';
@@ -9,18 +10,15 @@ import { listOf } from '@rules/text';
 function fateOf(order, before, after) {
   const date = order.deliveryDate;
   const hasDay = ({ weekdays }) => weekdays.includes(weekdayOf(date));
-  const isDropped =
-    !after ||
-    isPausedOn(after, date) ||
-    (hasDay(before) && !hasDay(after)) ||
-    (order.slot === before.slot && after.slot !== before.slot);
-  if (isDropped) return 'cancel';
+  if (!after || isPausedOn(after, date) || (hasDay(before) && !hasDay(after))) return 'cancel';
+  if (order.slot === before.slot && after.slot !== before.slot) return 'move';
   return after.lines !== before.lines && !overrideOn(after, date) ? 'update' : null;
 }
 
 /**
  * The open orders that no longer match, when the standing order becomes `after` (null: deleted), earliest
- * first. Each is `{ order, fate, inReach }`: "cancel" or "update" would make it match, if the shop still may.
+ * first. Each is `{ order, fate, inReach, obstacle }`: "cancel", "move" or "update" would make it match, if the
+ * shop still may. `obstacle` says why it cannot move.
  */
 export function ordersLeftBehind(before, after, { orders, calendar }) {
   return orders
@@ -28,6 +26,10 @@ export function ordersLeftBehind(before, after, { orders, calendar }) {
     .filter((order) => order.deliveryDate >= calendar.today)
     .map((order) => {
       const fate = fateOf(order, before, after);
+      if (fate === 'move') {
+        const obstacle = moveObstacle(order, after.slot, { orders, calendar });
+        return { order, fate, inReach: !obstacle, obstacle };
+      }
       const inTime = fate === 'cancel' || isSlotOpen(calendar, order.deliveryDate, order.slot);
       return { order, fate, inReach: order.status === 'pending' && inTime };
     })
@@ -35,13 +37,13 @@ export function ordersLeftBehind(before, after, { orders, calendar }) {
     .sort((a, b) => compareText(a.order.deliveryDate, b.order.deliveryDate));
 }
 
-const datesOf = (left) => listOf(left.map(({ order }) => dateLabel(order.deliveryDate)));
+export const datesOf = (left) => listOf(left.map(({ order }) => dateLabel(order.deliveryDate)));
 
 const theOrders = (left) =>
   left.length > 1 ? `The orders for ${datesOf(left)} are` : `The order for ${datesOf(left)} is`;
 
 function followLabel(left) {
-  const words = ['cancel', 'update']
+  const words = ['move', 'cancel', 'update']
     .map((fate) => [fate, left.filter((each) => each.fate === fate)])
     .filter(([, some]) => some.length > 0)
     .map(([fate, some]) => `${fate} ${datesOf(some)}`);
@@ -51,12 +53,15 @@ function followLabel(left) {
 /** A dialog's `{ message, choices }` for doing `verb`. Each choice's value lists the orders to bring in line. */
 export function questionAbout(left, verb, today) {
   const inReach = left.filter((each) => each.inReach);
-  const fixed = left.filter((each) => !each.inReach);
+  const fixed = left.filter((each) => !each.inReach && !each.obstacle);
   const later = inReach.filter(({ order }) => order.deliveryDate > today);
   const sentences = [
     inReach.length > 0 &&
       `${theOrders(inReach)} already made, and will come as ordered unless you say otherwise.`,
     fixed.length > 0 && `${theOrders(fixed)} still coming as ordered. To change that, call your distributor.`,
+    ...left
+      .filter(({ obstacle }) => obstacle)
+      .map((each) => `${theOrders([each])} still coming in the ${each.order.slot}. ${each.obstacle}.`),
   ];
   // Today's milk is usually still wanted, so it gets a choice of its own.
   const offers = (later.length < inReach.length ? [later, inReach] : [inReach]).filter(

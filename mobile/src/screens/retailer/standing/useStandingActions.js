@@ -10,10 +10,12 @@ import { useOpen } from '@/navigation/useOpen';
 import { useMoveOrder } from '@/store/api/orders';
 import { useChangeStandingOrder, useDeleteStandingOrder } from '@/store/api/standingOrders';
 import { orderEditEntry } from '@/store/queue/entries';
-import { ordersLeftBehind, questionAbout } from './madeOrders';
+import { datesOf, ordersLeftBehind, questionAbout } from './madeOrders';
 
 const NEEDS_CONNECTION = 'You are offline. Changing a standing order needs a connection.';
 const WARNING_MS = 8000;
+
+const isMove = ({ fate }) => fate === 'move';
 
 /**
  * What a shop can do to a standing order. Each action asks about orders already made, says how it went,
@@ -62,15 +64,19 @@ export function useStandingActions({ standingOrder, facts }) {
     if (!toFollow) return false;
 
     setBusy(name);
-    const { data, error } = await request();
-    const followed = error ? [] : await Promise.all(toFollow.map((left) => bringInLine(left, after)));
+    // The server moves orders as it saves, so a lost signal cannot leave a day with none or with two.
+    const moves = toFollow.filter(isMove);
+    const { data, error } = await request(moves.map(({ order }) => order.deliveryDate));
+    const others = error ? [] : toFollow.filter((left) => !isMove(left));
+    const followed = await Promise.all(others.map((left) => bringInLine(left, after)));
     setBusy(null);
     if (error) {
       await explain(error);
       return false;
     }
     const warning = [...(data?.warnings ?? []), ...followed].filter(Boolean).join(' ');
-    showToast(warning ? { kind: 'info', text: warning, duration: WARNING_MS } : { text: done });
+    const text = moves.length > 0 ? `${done}. ${datesOf(moves)} moved to the ${after.slot}` : done;
+    showToast(warning ? { kind: 'info', text: warning, duration: WARNING_MS } : { text });
     return true;
   }
 
@@ -81,7 +87,7 @@ export function useStandingActions({ standingOrder, facts }) {
       title: `${verb} this standing order?`,
       ...questionAbout(left, verb, facts.calendar.today),
     };
-    return perform({ name, request: () => change({ id, ...fields }), after, ask, done });
+    return perform({ name, request: (moveDates) => change({ id, ...fields, moveDates }), after, ask, done });
   }
 
   const setDay = (day, done, ask) =>
