@@ -20,9 +20,11 @@ async function findDistributor({ db, write }, caller, column, value) {
   if (user?.role !== 'distributor') return null;
   const connection = await findConnection(db, { retailerUid: caller.uid, distributorUid: user.uid });
   const { uid, businessName, area } = user;
-  return column === 'email'
-    ? { uid, businessName, area, connection, key: user.email, verified: user.googleSub !== null }
-    : { uid, businessName, area, connection, key: user.phone, verified: isPhoneVerified(user) };
+  const match = { uid, businessName, area, connection };
+  if (column === 'email') return { ...match, key: value, verified: user.googleSub !== null };
+  // A uid is no secret, so it opens the phone only to a shop that may see it anyway.
+  const key = column === 'uid' ? (connection?.distributorPhone ?? null) : value;
+  return { ...match, key, verified: isPhoneVerified(user) };
 }
 
 /** The one distributor with that email or phone, read in the region of the searcher's own phone. */

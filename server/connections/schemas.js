@@ -35,7 +35,7 @@ export const matchSchema = object({
   uid: string,
   businessName: string,
   area: nullable(string),
-  key: string,
+  key: { ...nullable(string), description: 'What was searched for. For an invite, the phone once connected' },
   verified: boolean,
   connection: nullable(connectionSchema),
 });

@@ -1,6 +1,6 @@
 import { OPEN_STATUSES } from '../../rules/order-status.js';
 import { pageBytes, readPage } from '../db/paging.js';
-import { openSlotsOf, selectOrders, toOrder, unindexedDistributor } from './queries.js';
+import { openSlotsOf, selectShownOrders, toOrder, unindexedDistributor } from './queries.js';
 
 const BY = ['orders.deliveryDate', 'orders.id'];
 
@@ -22,12 +22,12 @@ function ofDistributor(query, uid, { retailerUid, date, status }) {
 }
 
 /** The JSON of a page of the caller's orders, latest delivery date first. */
-export async function readOrders(db, caller, { limit, cursor, ...asked }) {
+export async function readOrders({ db, clock }, caller, { limit, cursor, ...asked }) {
   const own = `${caller.role}Uid`;
   if ((asked[own] ?? caller.uid) !== caller.uid) return pageBytes({ data: [], next: null });
   const filters = { ...asked, [own]: caller.uid };
 
-  let query = selectOrders(db);
+  let query = selectShownOrders(db, caller, clock.now());
   if (filters.distributorUid) query = ofDistributor(query, filters.distributorUid, filters);
   for (const [name, comparison] of Object.entries(FILTERS)) {
     if (filters[name] !== undefined) query = query.where(...comparison, filters[name]);

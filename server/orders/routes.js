@@ -20,7 +20,7 @@ import { editOrder } from './edit.js';
 import { readOrders } from './lists.js';
 import { moveOrder, moveOrders } from './moves.js';
 import { createOrderDesk } from './place.js';
-import { findOrder, isPartyTo } from './queries.js';
+import { findOrder, findShownOrder, isPartyTo } from './queries.js';
 import { orderSchema, slot, status, version, wantedLines } from './schemas.js';
 import { checkLines } from './terms.js';
 
@@ -29,7 +29,7 @@ const note = nullable(text('note'));
 const reason = nullable(text('note'));
 
 export function orderRoutes(app, context) {
-  const { db, write } = context;
+  const { db, write, clock } = context;
   const place = createOrderDesk(context);
 
   app.post('/orders', {
@@ -39,7 +39,11 @@ export function orderRoutes(app, context) {
       headers: idempotencyHeaders,
       body: object(
         { distributorUid: id, deliveryDate: date, slot, lines: wantedLines },
-        { note, repeat: nullable(object({ weekdays: weekdaysSchema })), replacesRepetition: boolean },
+        {
+          note,
+          repeat: nullable(object({ weekdays: weekdaysSchema }, { lines: wantedLines })),
+          replacesRepetition: boolean,
+        },
       ),
       response: { 201: orderSchema },
     },
@@ -101,7 +105,7 @@ export function orderRoutes(app, context) {
   app.get('/orders/:id', {
     schema: { summary: 'Read an order', params: idParams, response: { 200: orderSchema } },
     async handler({ caller, params }) {
-      const order = await findOrder(db, params.id);
+      const order = await findShownOrder(db, caller, clock.now(), params.id);
       if (!isPartyTo(order, caller)) throw notFound('This order');
       return order;
     },
@@ -123,7 +127,7 @@ export function orderRoutes(app, context) {
     },
     handler: ({ caller, query }, reply) => {
       reply.type('application/json; charset=utf-8');
-      return readOrders(db, caller, query);
+      return readOrders(context, caller, query);
     },
   });
 }

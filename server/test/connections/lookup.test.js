@@ -65,9 +65,12 @@ onBothDatabases('Searching for a distributor', (server) => {
     assert.deepEqual(await ok(search(shop, dairy.phone)), { ...match, verified: true, connection });
     assert.deepEqual(await ok(shop.get(`/distributors/${dairy.uid}`)), {
       ...match,
+      key: null,
       verified: true,
       connection,
     });
+    await ok(dairy.patch(`/connections/${connection.id}`, { status: 'accepted' }));
+    assert.equal((await ok(shop.get(`/distributors/${dairy.uid}`))).key, dairy.phone);
     assert.equal((await ok(search(shop, dairy.email))).verified, false);
     assert.equal((await ok(search(await newShop(), dairy.phone))).connection, null);
   });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dateAfter } from '../../../rules/dates.js';
+import { DAY_MS, dateAfter } from '../../../rules/dates.js';
 import { ok, refused } from '../support/client.js';
-import { TODAY, TOMORROW } from '../support/clock.js';
+import { START, TODAY, TOMORROW } from '../support/clock.js';
 import { signUp } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';
 import { line, together, trade } from './support.js';
@@ -62,6 +62,36 @@ onBothDatabases('lists of orders', (server) => {
     for (const cursor of ['nonsense', ...forged]) {
       assert.equal((await refused(dairy.get(`/orders?cursor=${cursor}`), 400, 'invalid')).field, 'cursor');
     }
+  });
+
+  test('once the two have parted, only an order that is still to be delivered shows their phones', async (t) => {
+    const { dairy, shop, connection, place, move, orders } = await trade(server.url);
+    const [rejected, confirmed] = [await place(), await place({ slot: 'evening' })];
+    await ok(move(rejected, 'rejected', { reason: 'No van' }));
+    await ok(move(confirmed, 'confirmed'));
+    const [both, neither] = [
+      [shop.phone, dairy.phone],
+      [null, null],
+    ];
+    const phonesIn = (order) => [order.retailerPhone, order.distributorPhone];
+    async function phonesShown() {
+      const listed = await orders();
+      for (const order of listed) assert.deepEqual(await ok(shop.get(`/orders/${order.id}`)), order);
+      return listed.map(phonesIn);
+    }
+    assert.deepEqual(await phonesShown(), [both, both]);
+
+    await ok(shop.patch(`/connections/${connection.id}`, { status: 'disconnected' }));
+    assert.deepEqual(await phonesShown(), [both, neither]);
+    await ok(shop.post('/connections', { distributorUid: dairy.uid }));
+    assert.deepEqual(await phonesShown(), [both, neither]);
+    await ok(dairy.patch(`/connections/${connection.id}`, { status: 'rejected' }));
+    assert.deepEqual(await phonesShown(), [both, neither]);
+    t.after(() => server.clock.set(START));
+    server.clock.advance(3 * DAY_MS);
+    assert.deepEqual(await phonesShown(), [neither, neither]);
+    assert.deepEqual(phonesIn((await ok(dairy.get(`/connections/${connection.id}`))).lastOrder), neither);
+    assert.deepEqual(phonesIn(await ok(move(confirmed, 'delivered'))), neither);
   });
 
   test('an order shows the names of today, and "Deleted account" for a party that has gone', async () => {

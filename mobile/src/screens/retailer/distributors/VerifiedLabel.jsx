@@ -8,6 +8,11 @@ const WORDS = {
     verified: 'Number verified by SMS',
     unverified: 'Unverified number. Call to make sure.',
   },
+  // An invite does not show the number.
+  invite: {
+    verified: 'Their number is verified by SMS',
+    unverified: 'Not verified. Ask to make sure.',
+  },
   email: {
     verified: 'Email verified by Google',
     unverified: 'Unverified email. Ask to make sure.',
@@ -16,7 +21,7 @@ const WORDS = {
 
 /** How far a match can be trusted: anyone can type a number, but only its owner can verify it. */
 export function VerifiedLabel({ match: { key, verified } }) {
-  const words = WORDS[key?.includes('@') ? 'email' : 'phone'];
+  const words = key ? WORDS[key.includes('@') ? 'email' : 'phone'] : WORDS.invite;
   const color = verified ? 'success' : 'pending';
   return (
     <Row gap={6}>
