@@ -1,5 +1,6 @@
+import { COUNTED_STATUSES } from '../../rules/order-status.js';
 import { lockUser } from '../accounts/users.js';
-import { lockPair, ofPair } from '../connections/pairs.js';
+import { lockPair } from '../connections/pairs.js';
 import { inBatches } from '../db/batches.js';
 import { isUnavailable } from '../db/unavailable.js';
 import { Refusal, conflict } from '../http/errors.js';
@@ -19,32 +20,39 @@ const withParties = (
   { retailerName, retailerArea, retailerPhone, distributorName, distributorPhone },
 ) => Object.assign(order, { retailerName, retailerArea, retailerPhone, distributorName, distributorPhone });
 
+const inSlotOf =
+  ({ retailerUid, distributorUid, deliveryDate, slot }) =>
+  (query) =>
+    query.where((where) => where.and({ retailerUid, distributorUid, deliveryDate, slot }));
+
+const orderExists = ({ id }, message) => conflict('order_exists', message, { orderId: id });
+
+/** A delivered order leaves its slot free, but a replacement that comes so late would double it. */
+async function refuseIfDelivered(tx, wish) {
+  // The open ones are locked too, so that none is delivered between this look and the insert.
+  const counted = (query) => inSlotOf(wish)(query).where('orders.status', 'in', COUNTED_STATUSES);
+  const delivered = (await lockOrders(tx, counted)).find(({ status }) => status === 'delivered');
+  if (delivered) throw orderExists(delivered, 'Your order for this day and time has already been delivered');
+}
+
 /** The wish as an order that is not stored yet, or a Refusal. */
 async function draft(tx, wish, { refusal, pair, lines }) {
   if (refusal) return refusal;
-  const standingOrderId =
-    wish.repeat &&
-    (await startRepeating(tx, { ...wish, ...wish.repeat, lines, firstDate: wish.deliveryDate }));
+  if (wish.replacesRepetition) await refuseIfDelivered(tx, wish);
+  const standingOrderId = wish.repeat && (await startRepeating(tx, { ...wish, lines }));
   return newOrder(tx, { ...wish, lines, currency: pair.currency, standingOrderId });
 }
 
 /** What comes of an order whose slot was taken. */
 async function meetExisting(tx, wish, terms, order) {
-  const { deliveryDate, slot } = order;
-  const inSlot = (query) =>
-    query
-      .where(ofPair(order))
-      .where((where) => where.and({ deliveryDate, slot }))
-      .where(isOpen);
+  const inSlot = (query) => inSlotOf(order)(query).where(isOpen);
   const [existing] = await (wish.replacesRepetition ? lockOrders(tx, inSlot) : findOrders(tx.db, inSlot));
   // It has just been closed by someone else, so the slot is free after all.
   if (!existing) return (await storeAll(tx, [{ wish, terms, order }]))[0];
   if (wish.replacesRepetition && existing.standingOrderId && existing.status === 'pending') {
     return reviseOrder(tx, existing, order);
   }
-  return conflict('order_exists', 'You already have an order for this day and time', {
-    orderId: existing.id,
-  });
+  return orderExists(existing, 'You already have an order for this day and time');
 }
 
 async function storeAll(tx, entries) {

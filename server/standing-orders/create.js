@@ -6,7 +6,7 @@ import { calendarOf } from '../calendar/calendar.js';
 import { lockPair, ofPair } from '../connections/pairs.js';
 import { newId } from '../db/ids.js';
 import { conflict, notConnected } from '../http/errors.js';
-import { agreeLines, lockCatalogue } from './lines.js';
+import { agreeLines, linesToKeep, lockCatalogue } from './lines.js';
 import { DUE_AT_ONCE, announceChange, inOrderOnce, readDistributor, toRow } from './queries.js';
 
 /** The caller holds the pair's connection, so no other standing order of theirs can appear meanwhile. */
@@ -43,16 +43,19 @@ async function insert(tx, { weekdays, ...fields }) {
 }
 
 /** For an order placed with Repeat on, in that order's transaction. Returns the standing order's id. */
-export const startRepeating = (tx, { retailerUid, distributorUid, weekdays, slot, lines, firstDate }) =>
+export const startRepeating = async (
+  tx,
+  { retailerUid, distributorUid, deliveryDate, slot, lines, repeat },
+) =>
   insert(tx, {
     retailerUid,
     distributorUid,
-    weekdays,
+    weekdays: repeat.weekdays,
     slot,
-    lines: requestedLines(lines),
-    startsOn: firstDate,
-    decidedThrough: dateAfter(firstDate, -1),
-    lastGeneratedDate: firstDate,
+    lines: repeat.lines ? await linesToKeep(tx, distributorUid, repeat.lines) : requestedLines(lines),
+    startsOn: deliveryDate,
+    decidedThrough: dateAfter(deliveryDate, -1),
+    lastGeneratedDate: deliveryDate,
   });
 
 /** Returns the new standing order's id. The job makes its first order, for tomorrow at the earliest. */

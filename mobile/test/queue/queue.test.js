@@ -116,7 +116,7 @@ test('an entry whose discarding failed halfway is still sent', async () => {
 
 test('missing curd never costs the milk, and litres never become crates', async () => {
   loseSignal();
-  await place({ toned: 10, fullCream: 12, curd: 6 });
+  await place({ toned: 10, fullCream: 12, curd: 6 }, { repeat: { weekdays: [1] } });
   await ok(trade.dairy.patch(`/items/${trade.curd.id}`, { active: false }));
   await ok(trade.dairy.patch(`/items/${trade.fullCream.id}`, { unit: 'crate' }));
   await regainSignal();
@@ -124,6 +124,8 @@ test('missing curd never costs the milk, and litres never become crates', async 
   expect(queue()).toMatchObject([
     { state: 'changed', dropped: [{ name: 'Full cream' }, { name: 'Curd 400 g' }] },
   ]);
+  const [{ lines }] = (await ok(trade.shop.get('/standing-orders'))).data;
+  expect(lines.map(({ quantity, unit }) => `${quantity} ${unit}`)).toEqual(['10 L', '12 L', '6 ml-pack']);
 });
 
 test('a changed total stays on show until it is dismissed', async () => {

@@ -166,6 +166,23 @@ onBothDatabases('placing an order', (server) => {
     assert.equal((await orders()).length, 2);
   });
 
+  test("Repeat's own lines may be unavailable, but only those of this distributor are kept", async () => {
+    const { dairy, shop, toned, curd, post, place } = await trade(server.url);
+    const anothers = line((await tradingPair(server.url)).toned, 1);
+    await ok(dairy.patch(`/items/${curd.id}`, { active: false }));
+    for (const lines of [[anothers], [line(toned, 1), line(toned, 2)]]) {
+      await refused(post({ repeat: { weekdays: [1], lines } }), 400, 'invalid');
+    }
+    const order = await place({
+      repeat: { weekdays: [1], lines: [line(toned, 3), line(curd, 2), anothers] },
+    });
+    const { lines } = await ok(shop.get(`/standing-orders/${order.standingOrderId}`));
+    assert.deepEqual(
+      lines.map(({ quantity, unit }) => `${quantity} ${unit}`),
+      ['3 L', '2 ml-pack'],
+    );
+  });
+
   test('an order meant to replace a repetition does so only while that is pending', async () => {
     const { dairy, shop, toned, curd, post, place, move, orders } = await trade(server.url);
     const standing = {
@@ -185,6 +202,11 @@ onBothDatabases('placing an order', (server) => {
 
     await ok(move(replaced, 'confirmed'));
     await refused(post({ replacesRepetition: true }), 409, 'order_exists');
+    await ok(move(replaced, 'delivered'));
+    const late = await refused(post({ replacesRepetition: true }), 409, 'order_exists');
+    assert.deepEqual([late.orderId, (await orders()).length], [repetition.id, 1]);
+    assert.match(late.message, /already been delivered/);
+
     await place({ slot: 'evening', replacesRepetition: true });
     await refused(post({ slot: 'evening', replacesRepetition: true }), 409, 'order_exists');
   });

@@ -57,15 +57,21 @@ export const connectionRequestEntry = ({ uid, businessName, area }) => ({
 
 export const isUnsent = (entry) => entry.state !== 'changed';
 
-/** The entry without those items, or null when that would change nothing or leave nothing. */
+/**
+ * The entry without those items, or null when that would change nothing or leave nothing.
+ * With Repeat, they are left out of the first order alone.
+ */
 export function withoutItems(entry, itemIds) {
   const isGone = (line) => itemIds.includes(line.itemId);
   const lines = entry.order.lines.filter((line) => !isGone(line));
   if (lines.length === 0 || lines.length === entry.order.lines.length) return null;
+  const { body } = entry.request;
+  const whole = requestedLines([...entry.order.lines, ...entry.dropped]);
+  const repeating = body.repeat && { repeat: { lines: whole, ...body.repeat } };
   return {
     ...entry,
     dropped: [...entry.dropped, ...entry.order.lines.filter(isGone)],
     order: { ...entry.order, lines },
-    request: { ...entry.request, body: { ...entry.request.body, lines: requestedLines(lines) } },
+    request: { ...entry.request, body: { ...body, lines: requestedLines(lines), ...repeating } },
   };
 }

@@ -1,8 +1,10 @@
 /**
  * A draft is what the order form holds:
- * `{ party, date, slot, lines, note, repeat, editOrderId, version, entryIds, linesElsewhere, largeLines, touched }`.
+ * `{ party, date, slot, lines, note, repeat, editOrderId, version, entryIds, linesElsewhere, largeLines,
+ * lostRepeat, touched }`.
  * `entryIds` are the queue entries whose place it takes, `linesElsewhere` what was chosen from other
- * distributors, and `largeLines` the quantities that the shop has said are meant.
+ * distributors, and `largeLines` the quantities that the shop has said are meant. `lostRepeat` says that Repeat
+ * was on when the draft turned into an edit.
  */
 import { weekdayOf } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
@@ -92,6 +94,7 @@ export function replacing(draft, holder) {
     lines: draft.lines,
     note: draft.note.trim() || change.note,
     repeat: change.editOrderId ? null : (draft.repeat ?? change.repeat),
+    lostRepeat: Boolean(change.editOrderId && draft.repeat),
     entryIds: [...draft.entryIds, ...change.entryIds],
   };
 }

@@ -11,10 +11,13 @@ import { keepDraft } from './useSavedDrafts';
 
 const STORED = ['sent', 'waiting', 'refused'];
 
-function confirmationOf({ state, result }, { date, slot, editOrderId, repeat }) {
+function confirmationOf({ state, result }, { date, slot, editOrderId, repeat, lostRepeat }) {
   const when = slotLabel(date, slot);
-  if (state === 'waiting') return { kind: 'info', text: `Saved for ${when}. It will be sent by itself.` };
+  const once = editOrderId && lostRepeat ? ' An edit does not repeat.' : '';
+  if (state === 'waiting')
+    return { kind: 'info', text: `Saved for ${when}. It will be sent by itself.${once}` };
   const done = `${editOrderId ? 'Order changed' : 'Order placed'} for ${when} · ${money(result.total, result.currency)}`;
+  if (once) return { kind: 'info', text: `${done}.${once}` };
   return { text: repeat ? `${done}. It will repeat.` : done };
 }
 

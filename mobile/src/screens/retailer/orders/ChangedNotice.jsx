@@ -1,10 +1,22 @@
 import { linesLabel } from '@rules/order-lines';
 import { isSlotOpen, slotLabel } from '@rules/slots';
+import { listOf } from '@rules/text';
 import { Banner } from '@/components/Banner';
 import { useQueueActions } from '@/hooks/useQueue';
 import { useOpen } from '@/navigation/useOpen';
 import { useOrderMove } from '@/screens/common/orders/useOrderMove';
 import { money } from '@/services/deviceFormat';
+
+/** What the standing order that began with this order does about the lines that were left out. */
+function repeatRemarks(dropped, standingOrder) {
+  const isKept = ({ itemId }) => standingOrder.lines.some((line) => line.itemId === itemId);
+  const namesOf = (lines) => listOf(lines.map((line) => line.name));
+  const [kept, gone] = [dropped.filter(isKept), dropped.filter((line) => !isKept(line))];
+  return [
+    kept.length > 0 && `Your standing order keeps ${namesOf(kept)} for later days.`,
+    gone.length > 0 && `Your standing order is without ${namesOf(gone)} too.`,
+  ];
+}
 
 /** An order that was accepted, but at another total than the shop saw, or without some of its lines. */
 export function ChangedNotice({ supply, entry }) {
@@ -16,10 +28,12 @@ export function ChangedNotice({ supply, entry }) {
   const isPending = order?.status === 'pending';
   const isEditable =
     isPending && supply.calendar && isSlotOpen(supply.calendar, order.deliveryDate, order.slot);
+  const started = shown.repeat && supply.standingOrders.find(({ id }) => id === order?.standingOrderId);
 
   const sentences = [
     `${supply.name}, ${slotLabel(shown.deliveryDate, shown.slot)}.`,
     dropped.length > 0 && `Not available, so left out: ${linesLabel(dropped)}.`,
+    ...(started ? repeatRemarks(dropped, started) : []),
     `You saw ${money(shown.total, shown.currency)}. The total is ${money(accepted.total, shown.currency)}.`,
   ];
   const actions = [
