@@ -154,6 +154,16 @@ inBrowser("The distributor's Orders", (server) => {
       orders.map((order) => order.rejectReason ?? order.status),
       ['Out of stock', 'pending', 'pending'],
     );
+
+    await phone.tap('Select');
+    await phone.tap('Select all');
+    await trade.place(trade.shop);
+    await phone.waitForText('Asha Stores');
+    await phone.tap('Reject 2');
+    await phone.tap('Reject 1 order, leave 1');
+    await phone.tap(/^Out of stock/);
+    await phone.control('button', 'Confirm all 2').waitFor();
+    assert.equal((await trade.read(edited.order)).status, 'pending');
   });
 
   test('the sheet makes every move, and keeps a typed reason through a failure', async () => {

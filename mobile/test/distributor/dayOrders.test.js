@@ -1,4 +1,5 @@
 import { daysWaiting, slotNeedingAttention } from '@/screens/distributor/orders/attention';
+import { bulkQuestion } from '@/screens/distributor/orders/bulkWords';
 import { loadOf } from '@/screens/distributor/orders/load';
 
 const [YESTERDAY, TODAY, TOMORROW, LATER] = ['2027-01-05', '2027-01-06', '2027-01-07', '2027-01-09'];
@@ -54,4 +55,15 @@ test('a load keeps units and statuses apart, and leaves out what will not be del
   expect(load).toHaveLength(2);
   expect(load.find(({ unit }) => unit === 'L')).toMatchObject({ confirmed: 15, pending: 7, delivered: 0 });
   expect(load.find(({ unit }) => unit === 'crate')).toMatchObject({ confirmed: 0, pending: 2 });
+});
+
+test.each([
+  ['confirmed', 5, 2, ['Confirm 3 orders, leave 2', 'Confirm 5 orders']],
+  ['rejected', 5, 4, ['Reject 1 order, leave 4', 'Reject 5 orders']],
+  ['confirmed', 3, 3, ['Confirm 3 orders']],
+  ['confirmed', 4, 4, ['Look at them first', 'Confirm 4 orders']],
+])('the first choice leaves unseen orders alone: %s, %i with %i new', (status, count, unseen, labels) => {
+  const orders = Array.from({ length: count }, () => ({ total: 100, currency: 'INR' }));
+  const { choices } = bulkQuestion({ status, orders, news: orders.slice(0, unseen) });
+  expect(choices.map(({ label }) => label)).toEqual(labels);
 });

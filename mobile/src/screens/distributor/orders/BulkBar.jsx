@@ -16,10 +16,10 @@ const SHORT_VERBS = { confirmed: 'Confirm', delivered: 'Deliver' };
 
 function useMoveButton({ moving, run }) {
   const offline = useIsOffline();
-  const propsFor = (status, selected) => ({
+  const propsFor = (status, selection) => ({
     busy: moving === status,
     disabled: offline || Boolean(moving && moving !== status),
-    onPress: () => run(status, selected),
+    onPress: () => run(status, selection),
   });
   return { offline, propsFor };
 }
@@ -81,13 +81,13 @@ export function SelectionBar({ selection, bulk }) {
               style={styles.half}
               variant="neutral"
               title={`${MOVES[ending].verb} ${count}`}
-              {...propsFor(ending, orders)}
+              {...propsFor(ending, selection)}
             />
             <Button
               compact
               style={styles.half}
               title={`${SHORT_VERBS[onward]} ${count}`}
-              {...propsFor(onward, orders)}
+              {...propsFor(onward, selection)}
             />
           </Row>
         ) : null;

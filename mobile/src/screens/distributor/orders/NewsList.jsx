@@ -2,16 +2,16 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { linesLabel } from '@rules/order-lines';
+import { NEWS_NAMED } from './bulkWords';
 
-const SHOPS_NAMED = 3;
 const ITEMS_NAMED = 3;
 
 // An edited order is named first: it is the one whose old quantities were seen.
 const mostEditedFirst = (a, b) => b.version - a.version;
 
-/** The orders that a confirmation would take although the list has not shown them as they are now. */
+/** The orders that a move would take although the list has not shown them as they are now. */
 export function NewsList({ orders }) {
-  const named = [...orders].sort(mostEditedFirst).slice(0, SHOPS_NAMED);
+  const named = [...orders].sort(mostEditedFirst).slice(0, NEWS_NAMED);
   return (
     <Card dashed>
       <Text variant="chip" color="pending">

@@ -8,24 +8,36 @@ export const worthOf = (orders) =>
     orders[0].currency,
   );
 
-const actOn = (status, count) =>
-  status === 'confirmed' ? `Confirm ${countOf(count, 'order')}` : `Mark ${countOf(count, 'order')} delivered`;
+/** How many of the new or changed orders a question shows. */
+export const NEWS_NAMED = 3;
 
-/** The second tap of a confirmation or a delivery. Each choice's value is the orders that it moves. */
+const actOn = (status, count) =>
+  status === 'delivered'
+    ? `Mark ${countOf(count, 'order')} delivered`
+    : `${MOVES[status].verb} ${countOf(count, 'order')}`;
+
+function warningOf({ status, slotIsOpen, isDue }) {
+  if (status === 'confirmed') {
+    return slotIsOpen && 'This slot is still open. Shops can no longer change confirmed orders.';
+  }
+  const isEarly = status === 'delivered' && !isDue;
+  return `${isEarly ? 'Their day of delivery has not come yet. ' : ''}This cannot be undone.`;
+}
+
+/** The second tap of a move. Each choice's value is the orders that it moves. The first never moves one unseen. */
 export function bulkQuestion({ status, orders, news, slotIsOpen, isDue, about }) {
   const isNews = new Set(news);
   const seen = orders.filter((order) => !isNews.has(order));
   const everything = { label: actOn(status, orders.length), value: orders };
-  const choices =
-    seen.length > 0 && news.length > 0
-      ? [{ label: `${actOn(status, seen.length)}, leave ${news.length}`, value: seen }, everything]
-      : [everything];
-  const warning =
-    status === 'confirmed'
-      ? slotIsOpen && 'This slot is still open. Shops can no longer change confirmed orders.'
-      : `${isDue ? '' : 'Their day of delivery has not come yet. '}This cannot be undone.`;
-  const parts = [`${about} · ${worthOf(orders)}`, warning];
-  return { title: `${everything.label}?`, message: parts.filter(Boolean).join('\n\n'), choices };
+  const parts = [`${about} · ${worthOf(orders)}`, warningOf({ status, slotIsOpen, isDue })];
+  const question = { title: `${everything.label}?`, message: parts.filter(Boolean).join('\n\n') };
+  if (seen.length > 0 && news.length > 0) {
+    const onlySeen = { label: `${actOn(status, seen.length)}, leave ${news.length}`, value: seen };
+    return { ...question, choices: [onlySeen, everything] };
+  }
+  return news.length > NEWS_NAMED
+    ? { ...question, choices: [{ label: 'Look at them first', value: null }, everything], cancelLabel: null }
+    : { ...question, choices: [everything] };
 }
 
 export const movedSentence = (status, count) => `${countOf(count, 'order')} ${MOVES[status].done}`;

@@ -30,37 +30,42 @@ export function useBulkMove({ matching, newsOf, slotIsOpen, isDue, view, onMoved
   const [moveOrders, { isLoading, originalArgs }] = useMoveOrders();
   const [last, setLast] = useState(null);
 
-  async function askAndSend(status, orders, news) {
-    const about = deliveryLabel(orders[0]);
-    if (MOVES[status].reasons) {
-      const message = `${about} · ${worthOf(orders)}. The shops will see your reason.`;
-      const send = (reason) => moveOrders({ status, reason, orders });
-      return withReason({ status, count: orders.length, message, send });
-    }
+  function choose(status, orders, news) {
     const content = (
       <>
         {news.length > 0 ? <NewsList orders={news} /> : null}
         <TapShield />
       </>
     );
-    const chosen = await confirm({
-      ...bulkQuestion({ status, orders, news, slotIsOpen, isDue, about }),
-      content,
-    });
-    return chosen && moveOrders({ status, orders: chosen });
+    const about = deliveryLabel(orders[0]);
+    return confirm({ ...bulkQuestion({ status, orders, news, slotIsOpen, isDue, about }), content });
   }
 
-  async function run(status, selected) {
-    const orders = movableTo(selected ?? matching, status);
+  async function askAndSend(status, offered, news) {
+    const needsReason = Boolean(MOVES[status].reasons);
+    // Giving a reason is the second tap, unless there are unseen orders to point out first.
+    const orders = needsReason && news.length === 0 ? offered : await choose(status, offered, news);
+    if (!orders) return null;
+    if (!needsReason) return moveOrders({ status, orders });
+
+    const message = `${deliveryLabel(orders[0])} · ${worthOf(orders)}. The shops will see your reason.`;
+    const send = (reason) => moveOrders({ status, reason, orders });
+    return withReason({ status, count: orders.length, message, send });
+  }
+
+  /** Moves those of a `selection` that can make the move, or else all that match. */
+  async function run(status, selection) {
+    const orders = movableTo(selection?.orders ?? matching, status);
     // Orders ticked one by one have been looked at. "Select all" also takes those that joined out of sight.
-    const takesAll = orders.length === movableTo(matching, status).length;
-    const outcome = await askAndSend(status, orders, takesAll ? orders.filter(newsOf) : []);
+    const news = !selection || selection.tookAll ? orders.filter(newsOf) : [];
+    const ofAll = orders.length === movableTo(matching, status).length;
+    const outcome = await askAndSend(status, orders, news);
     if (outcome?.error) showToast({ kind: 'error', text: outcome.error.message });
     if (!outcome?.data) return;
 
     const { moved, skipped } = outcome.data;
     if (moved.length > 0) showToast({ text: movedSentence(status, moved.length) });
-    setLast({ view, status, moved: new Set(moved), skipped, ofAll: !selected || takesAll });
+    setLast({ view, status, moved: new Set(moved), skipped, ofAll });
     onMoved();
   }
 
