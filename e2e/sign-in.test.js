@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ok } from '../server/test/support/client.js';
-import { signUp } from '../server/test/support/people.js';
+import { clientFor, ok } from '../server/test/support/client.js';
+import { PASSWORD, signUp } from '../server/test/support/people.js';
 import { enterSmsCode, fillRoleSetup, signInByEmail, signUpByEmail } from './support/account.js';
 import { inBrowser } from './support/suite.js';
 
@@ -18,6 +18,19 @@ inBrowser('Signing in', (server) => {
 
     await signInByEmail(phone, shop.email);
     await phone.waitForText('Search for your distributor to start ordering');
+  });
+
+  test("a browser's currency comes from its time zone, whatever its language", async () => {
+    for (const [timezoneId, currency] of [
+      ['Africa/Nairobi', 'KES'],
+      ['Asia/Kathmandu', 'NPR'],
+    ]) {
+      const account = { email: `${currency}@example.com`, password: PASSWORD };
+      const newcomer = await ok(clientFor(server.url).post('/auth/register', account));
+      const phone = await server.openPhone(newcomer, { timezoneId, locale: 'en-US' });
+      await phone.tap(/^Distributor/);
+      assert.equal(await phone.page.getByLabel('Currency').inputValue(), currency);
+    }
   });
 
   test('an unreachable server asks to try again', async () => {
@@ -47,6 +60,11 @@ inBrowser('Signing in', (server) => {
     await fillRoleSetup(phone, { role: 'Retailer', businessName: 'आशा स्टोअर्स' });
     await phone.openTab('Profile');
     await phone.waitForText('Number verified');
+
+    await phone.tap('Business details');
+    await phone.type('Contact phone', '98200 55002');
+    await phone.tap('Save');
+    await phone.waitForText('Signs in with +91 98200 55001');
   });
 
   test('a number listed by an email account is offered for linking', async () => {

@@ -51,6 +51,6 @@ export const signInByGoogle = ({ write }, identity) =>
   write(async (tx) => {
     await takeTurn(tx, 'google', identity.googleSub);
     const user = (await lockUser(tx, 'googleSub', identity.googleSub)) ?? (await insertUser(tx, identity));
-    if (!user) throw emailTaken();
+    if (!user) throw await emailTaken(tx.db, identity.email, 'It was made with another Google account');
     return { token: await startSession(tx, user.uid, 'google'), user: profileOf(user) };
   });

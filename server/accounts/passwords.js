@@ -11,8 +11,12 @@ const JUST_SIGNED_IN_MS = 15 * MINUTE_MS;
 const RESET_ALPHABET = 'acdefhjkmnpqrtuvwxy34679';
 const RESET_LENGTH = 14;
 
-export const emailTaken = () =>
-  conflict('email_taken', 'This email already has an account. Sign in with its password');
+/** Names the way into the account that has this email. `byGoogle` is for one that has no password. */
+export async function emailTaken(db, email, byGoogle = 'Sign in with Google') {
+  const holder = await findUser(db, 'email', email);
+  const wayIn = holder?.passwordHash === null ? byGoogle : 'Sign in with its password';
+  return conflict('email_taken', `This email already has an account. ${wayIn}`);
+}
 
 function wrongPasswordQuotas(email, address) {
   const shared = { windowMs: 15 * MINUTE_MS, message: 'Too many wrong passwords. Please wait 15 minutes' };
@@ -41,7 +45,7 @@ export async function register({ write }, { email, password }) {
   const passwordHash = await hashPassword(password);
   return write(async (tx) => {
     const user = await insertUser(tx, { email, passwordHash });
-    if (!user) throw emailTaken();
+    if (!user) throw await emailTaken(tx.db, email);
     return { token: await startSession(tx, user.uid, 'password'), user: null };
   });
 }

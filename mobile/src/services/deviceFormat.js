@@ -8,9 +8,6 @@ const [locale] = getLocales();
 
 export const deviceRegion = locale.regionCode;
 
-/** Browsers do not tell it. */
-export const deviceCurrency = locale.currencyCode;
-
 export const deviceTimeZone = currentZoneName(getCalendars()[0].timeZone);
 
 export const decimalMark = locale.decimalSeparator ?? '.';

@@ -51,11 +51,18 @@ onBothDatabases(
       assert.equal((await ok(shop.get('/lookup?key=gokul@example.com'))).verified, true);
       const byPassword = { email: 'gokul@example.com', password: PASSWORD };
       await refused(clientFor(server.url).post('/auth/login', byPassword), 401, 'unauthorized');
+      const again = await refused(
+        clientFor(server.url).post('/auth/register', byPassword),
+        409,
+        'email_taken',
+      );
+      assert.match(again.message, /Sign in with Google$/);
     });
 
     it('never opens a password account by its email', async () => {
       const { email } = await signUp(server.url, 'retailer');
-      await refused(signIn(server, tokenOf('someone', { email })), 409, 'email_taken');
+      const { message } = await refused(signIn(server, tokenOf('someone', { email })), 409, 'email_taken');
+      assert.match(message, /Sign in with its password$/);
     });
 
     it('refuses a token with anything wrong', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '@/components/Button';
@@ -8,7 +8,8 @@ import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/theme';
-import { deviceCurrency, deviceTimeZone } from '@/services/deviceFormat';
+import { deviceCurrency } from '@/services/deviceCurrency';
+import { deviceTimeZone } from '@/services/deviceFormat';
 import { keptInvite } from '@/services/invites';
 import { signOut } from '@/store/session/actions';
 import { selectSession } from '@/store/session/slice';
@@ -34,10 +35,11 @@ const ROLE_CARDS = [
 export function RoleSetupScreen() {
   const dispatch = useDispatch();
   const { phone } = useSelector(selectSession);
+  const [currency] = useState(deviceCurrency);
   const form = useBusinessForm({
     phone,
     timeZone: deviceTimeZone ?? DEFAULT_LOCALE.timeZone,
-    currency: deviceCurrency ?? DEFAULT_LOCALE.currency,
+    currency: currency ?? DEFAULT_LOCALE.currency,
   });
 
   // Only shops are sent invites.

@@ -61,6 +61,13 @@ export function ProfileScreen({ notificationRows }) {
       {user.role === 'distributor' && !user.foundByPhone && (
         <Banner text="Shops cannot find you by phone: another distributor verified your number. Change it, or verify it yourself." />
       )}
+      {user.signInPhone && !user.phoneVerified ? (
+        <Banner
+          title={`Signs in with ${formatPhone(user.signInPhone)}`}
+          text="Whoever has that number can open this account. Verify your contact phone to sign in with it instead."
+          action={{ label: 'Verify', onPress: () => open('VerifyPhone') }}
+        />
+      ) : null}
       <Card rows>
         {rowsFor(user).map(({ screen, ...row }, place) => (
           <Fragment key={screen}>

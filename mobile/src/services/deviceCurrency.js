@@ -1,0 +1,3 @@
+import { getLocales } from 'expo-localization';
+
+export const deviceCurrency = () => getLocales()[0].currencyCode;
