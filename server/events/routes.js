@@ -1,9 +1,12 @@
 import { identify } from '../http/access.js';
 import { unavailable } from '../http/errors.js';
 import { string } from '../http/schemas.js';
+import { limitStreams } from './open-streams.js';
 import { openStream } from './stream.js';
 
 export function eventRoutes(app, context) {
+  const admit = limitStreams();
+
   app.get('/events', {
     exposeHeadRoute: false,
     schema: {
@@ -17,6 +20,7 @@ export function eventRoutes(app, context) {
       reply.hijack();
       // A caller who has already left would never be seen to close.
       if (reply.raw.destroyed) return;
+      admit(caller.uid, reply.raw);
       openStream(context, {
         uid: caller.uid,
         isSignedIn: async () => (await identify(context, authorization)) !== null,

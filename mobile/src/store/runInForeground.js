@@ -19,10 +19,14 @@ import { SESSION_SECRET, selectSession, selectToken, selectUid } from './session
 const selectLiveToken = (state) => selectUid(state) && selectToken(state);
 const selectIsAnyWaiting = (state) => selectQueue(state).some((entry) => entry.state === 'waiting');
 
+// iOS is "inactive" under a permission dialog or the notification shade, where the app is still in view.
+const isHidden = () => AppState.currentState === 'background';
+
 /** Ties a ready store to the device: its signal, clock, other tabs and visibility. Returns a way to stop. */
 export function runInForeground({ store: { dispatch, getState }, persistor }) {
   let stopLive;
   let minuteTimer;
+  let wasHidden = isHidden();
 
   const onChange = (select, effect) =>
     dispatch(
@@ -42,7 +46,7 @@ export function runInForeground({ store: { dispatch, getState }, persistor }) {
   function restartLive() {
     stopLive?.();
     const token = selectLiveToken(getState());
-    stopLive = token && AppState.currentState !== 'background' ? dispatch(keepLive(token)) : undefined;
+    stopLive = token && !isHidden() ? dispatch(keepLive(token)) : undefined;
   }
 
   function onSignal(present) {
@@ -52,7 +56,8 @@ export function runInForeground({ store: { dispatch, getState }, persistor }) {
 
   function onVisibility() {
     keepTime();
-    restartLive();
+    if (isHidden() !== wasHidden) restartLive();
+    wasHidden = isHidden();
     dispatch(sendQueue());
     persistor.flush();
   }

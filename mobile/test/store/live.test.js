@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { api } from '@/store/api/base';
 import '@/store/api/orders';
 import { selectAnswer } from '@/store/cache/slice';
@@ -53,6 +54,23 @@ test('a change comes by polling when the stream cannot open', async () => {
   await openApp();
   await orderElsewhere();
   await waitFor(() => expect(totalsShown()).toEqual([56000]));
+});
+
+test("the stream stops in the background, and outlasts iOS's inactive state", async () => {
+  const calls = jest.spyOn(globalThis, 'fetch');
+  await openApp();
+  const streams = () => calls.mock.calls.filter(([url]) => String(url).endsWith('/events'));
+  function become(...states) {
+    for (const state of states) {
+      AppState.currentState = state;
+      AppState.addEventListener.mock.lastCall[1](state);
+    }
+    return streams().map(([, { signal }]) => (signal.aborted ? 'closed' : 'open'));
+  }
+  expect(become('inactive', 'active')).toEqual(['open']);
+  expect(become('inactive', 'background')).toEqual(['closed']);
+  expect(become('active')).toEqual(['closed', 'open']);
+  calls.mockRestore();
 });
 
 test('when the signal returns, the queue is sent and lists catch up', async () => {

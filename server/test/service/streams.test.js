@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { DEFAULT_HOURS } from '../../../rules/slots.js';
 import { endSessions } from '../../accounts/sessions.js';
 import { openContext } from '../../context.js';
+import { MOST_STREAMS_PER_ACCOUNT } from '../../events/open-streams.js';
 import { MOST_UNREAD_BYTES } from '../../events/stream.js';
 import { insertOrders } from '../../orders/insert.js';
 import { line, trade } from '../orders/support.js';
@@ -112,6 +113,17 @@ onBothDatabases('the live stream', (server) => {
       await command.write((tx) => endSessions(tx, shop.uid));
     });
     await stream.end();
+  });
+
+  test("a stream past an account's limit ends its oldest, and nobody else's", async () => {
+    const { dairy, shop } = await trade(server.url);
+    const streams = [await follow(server.url, dairy)];
+    for (let count = 0; count <= MOST_STREAMS_PER_ACCOUNT; count += 1)
+      streams.push(await follow(server.url, shop));
+    await streams[1].end();
+    await namesOn(streams.at(-1), shop);
+    assert.equal(streams.filter(({ ended }) => ended).length, 1);
+    for (const stream of streams) stream.close();
   });
 
   test('a reader that has stopped reading is cut off', async () => {
