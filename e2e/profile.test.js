@@ -40,7 +40,9 @@ inBrowser('Profile', (server) => {
     await phone.assertAccessible();
     await phone.type('Current password', PASSWORD);
     await phone.tap('Save password');
-    await phone.waitForText('Password saved');
+    const toast = await phone.text('Password saved').boundingBox();
+    const title = await phone.page.getByRole('heading', { level: 1 }).boundingBox();
+    assert.ok(toast.y > title.y + title.height, 'A message leaves the header free');
     await ok(shop.post('/auth/login', { email: shop.email, password: 'warm milk at five' }));
   });
 

@@ -51,7 +51,7 @@ export function ScreenHeader({ title, back, action }) {
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
   tab: {
-    minHeight: 64,
+    minHeight: size.header,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { colors, radius, shadows, size, space } from '@/constants/theme';
@@ -24,13 +24,13 @@ function Message({ text, kind, action, hide }) {
   }
 
   return (
-    <View role="status" style={styles.toast}>
+    <Pressable role="status" accessible={false} tabIndex={-1} onPress={() => hide()} style={styles.toast}>
       <Icon size={22} {...ICONS[kind]} />
       <Text variant="label" style={styles.text}>
         {text}
       </Text>
       {action ? <Button variant="link" title={action.label} onPress={act} style={styles.action} /> : null}
-    </View>
+    </Pressable>
   );
 }
 
@@ -39,9 +39,10 @@ const CONFIG = {
   message: ({ isVisible, props, hide }) => (isVisible ? <Message {...props} hide={hide} /> : null),
 };
 
+/** Messages come under the header, so that Back and the screen's action stay within reach. A tap clears one. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={CONFIG} type="message" topOffset={top + space.sm} />;
+  return <Toast config={CONFIG} type="message" topOffset={top + size.header + space.xs} />;
 }
 
 const styles = StyleSheet.create({
