@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { createTransform, persistReducer, persistStore } from 'redux-persist';
 import { api } from './api/base';
-import { answersWithinBudget } from './cache/budget';
+import { answersFromDisk, answersWithinBudget } from './cache/budget';
 import { cacheReducer } from './cache/slice';
 import { clockSlice, tick } from './clock';
 import { linkSlice } from './link';
@@ -32,7 +32,7 @@ export function createStore() {
       cache: persisted('cache', ownedByAccount(cacheReducer), {
         whitelist: ['ownerUid', 'answers'],
         throttle: CACHE_WRITE_EVERY_MS,
-        transforms: [createTransform(answersWithinBudget, null, { whitelist: ['answers'] })],
+        transforms: [createTransform(answersWithinBudget, answersFromDisk, { whitelist: ['answers'] })],
       }),
     },
     // The development checks walk the whole state on every action, which thousands of orders make slow.

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
-import { answersWithinBudget } from '@/store/cache/budget';
+import { answersFromDisk, answersWithinBudget } from '@/store/cache/budget';
 import { provisionallyMoved } from '@/store/cache/orders';
+import { pack, unpack } from '@/store/cache/packing';
 import { cacheReducer, ordersChanged, selectAnswer, selectKnownOrder } from '@/store/cache/slice';
 
 const DAY = '2027-01-07';
@@ -70,6 +71,31 @@ test('the newest answers that fit are stored, measured in bytes', () => {
     huge: answer('a', 2e6),
   };
   expect(Object.keys(answersWithinBudget(answers))).toEqual(['small', 'new']);
+});
+
+const throughDisk = (value) => JSON.parse(JSON.stringify(value));
+
+test('a packed answer comes back as it was', () => {
+  const key = fc.constantFrom('id', 'lines', 'note', 'total');
+  const answers = fc.anything({ key, values: [fc.string(), fc.integer(), fc.boolean(), fc.constant(null)] });
+  fc.assert(
+    fc.property(answers, (answer) => expect(unpack(throughDisk(pack(answer)))).toEqual(answer)),
+    { seed: 11 },
+  );
+});
+
+test('a day too large to store as it is fits once packed, beside answers that are not', () => {
+  const lines = Array.from({ length: 10 }, (_, place) => ({
+    itemId: `${place}`.repeat(36),
+    name: 'दूध',
+    quantity: 9,
+  }));
+  const data = Array.from({ length: 2000 }, (_, place) => ({ ...order(`id${place}`, 1), lines }));
+  const answers = { small: { data: [order('a', 1)] }, day: { endpointName: 'dayOrders', arg: DAY, data } };
+  expect(JSON.stringify(answers).length).toBeGreaterThan(1_500_000);
+  const stored = answersWithinBudget(answers);
+  expect(stored.small).toBe(answers.small);
+  expect(JSON.stringify(answersFromDisk(throughDisk(stored)))).toBe(JSON.stringify(answers));
 });
 
 test('looking through many orders never pushes out the lists that screens are showing', () => {
