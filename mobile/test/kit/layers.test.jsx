@@ -1,11 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import Toast from 'react-native-toast-message';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/toast';
 import { useConfirm } from '@/components/useConfirm';
+import { size } from '@/constants/theme';
 import { pressBack } from '../support/system';
 import { renderInFrame } from './renderInFrame';
 
@@ -74,4 +76,12 @@ test("a toast's action can be taken once", () => {
   press('Undo');
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(button('Undo')).not.toBeOnTheScreen();
+});
+
+test('a message leaves the header free, and a tap clears it', () => {
+  renderInFrame(<Screen title="Orders" />);
+  act(() => showToast({ text: 'Saved' }));
+  expect(screen.UNSAFE_getByType(Toast).props.topOffset).toBeGreaterThan(size.header);
+  fireEvent.press(screen.getByText('Saved'));
+  expect(screen.queryByText('Saved')).toBeNull();
 });
