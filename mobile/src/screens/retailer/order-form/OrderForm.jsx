@@ -117,6 +117,7 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
                 slot={slot}
                 order={heldOrder}
                 entry={heldEntry}
+                repeats={Boolean(repeat)}
                 onEdit={edit}
               />
             ) : null}
