@@ -1,5 +1,3 @@
-const { join } = require('node:path');
-
 // Packages that publish code which Node cannot run as it is.
 const UNCOMPILED = [
   'react-native',
@@ -28,15 +26,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/setup/patience.js'],
   // The status bar would pass a fake immediate to Node's real clearImmediate, after which Node runs none.
   fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        configFile: join(__dirname, 'babel.config.js'),
-        caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
-      },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/test/setup/transform.js', { platform }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

@@ -1,40 +1,38 @@
 // npm test [part...]
 import { rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import { exitOnSignals } from '../server/operations/terminal.js';
 import { findChromium } from './lib/chromium.js';
 import { buildWebApp, exportApp, exportedSize, inAppPackage } from './lib/expo.js';
 import { findPostgres, startCluster } from './lib/postgres.js';
-import { filesUnder, inProject, main, runNode, say } from './lib/project.js';
+import { HALF_THE_CORES, filesUnder, inProject, main, runNode, say } from './lib/project.js';
 import { installProgram } from './lib/system-packages.js';
 
 // Only so that a hung file cannot hold the run for ever.
 const FILE_TIMEOUT_MS = 8 * 60_000;
 const LARGEST_ANDROID_MB = 8;
 
-function runTestsUnder(folder, env) {
+function runTestsUnder(folder, { filesAtOnce = HALF_THE_CORES, env } = {}) {
   const files = filesUnder(folder).filter((file) => file.endsWith('.test.js'));
-  const flags = [`--test-concurrency=${availableParallelism()}`, `--test-timeout=${FILE_TIMEOUT_MS}`];
-  return runNode(['--test', '--test-reporter=spec', ...flags, ...files], { env });
+  const flags = [`--test-concurrency=${filesAtOnce}`, `--test-timeout=${FILE_TIMEOUT_MS}`];
+  // Each file is over before V8's optimiser has paid for itself.
+  return runNode(['--no-opt', '--test', '--test-reporter=spec', ...flags, ...files], { env });
 }
 
 const PARTS = {
   rules: () => runTestsUnder('rules/test'),
 
   async server() {
-    if (!findPostgres()) await installProgram('PostgreSQL');
     const cluster = await startCluster();
-    await runTestsUnder('server/test', { TEST_POSTGRES_URL: cluster.url }).finally(cluster.stop);
+    await runTestsUnder('server/test', { env: { TEST_POSTGRES_URL: cluster.url } }).finally(cluster.stop);
   },
 
   app: () =>
-    runNode([inAppPackage('jest/bin/jest'), `--maxWorkers=${availableParallelism()}`], {
-      cwd: inProject('mobile'),
-    }),
+    runNode([inAppPackage('jest/bin/jest'), `--maxWorkers=${HALF_THE_CORES}`], { cwd: inProject('mobile') }),
 
   async browser() {
-    if (!findChromium()) await installProgram('Chromium');
     await buildWebApp();
-    await runTestsUnder('e2e');
+    await runTestsUnder('e2e', { filesAtOnce: availableParallelism() });
   },
 
   async bundles() {
@@ -48,6 +46,12 @@ const PARTS = {
   },
 };
 
+// Jest and Metro warm up anew in every worker, so two lanes end sooner than each part on all the cores.
+const LANES = [
+  ['rules', 'server', 'browser'],
+  ['app', 'bundles'],
+];
+
 async function runPart(name) {
   say(`Testing: ${name}`);
   const startedAt = performance.now();
@@ -56,16 +60,25 @@ async function runPart(name) {
   return { name, passed: !error, seconds: Math.round((performance.now() - startedAt) / 1000) };
 }
 
-// Leaving through process.exit lets the cluster remove itself.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+async function runLane(names) {
+  const results = [];
+  for (const name of names) results.push(await runPart(name));
+  return results;
+}
+
+exitOnSignals();
 
 await main(async () => {
   const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(PARTS);
   const unknown = names.find((name) => !Object.hasOwn(PARTS, name));
   if (unknown) throw new Error(`"${unknown}" is not one of the parts: ${Object.keys(PARTS).join(', ')}`);
 
-  const results = [];
-  for (const name of names) results.push(await runPart(name));
+  // First, so that a question for a password is not lost among the tests' output.
+  if (names.includes('server') && !findPostgres()) await installProgram('PostgreSQL');
+  if (names.includes('browser') && !findChromium()) await installProgram('Chromium');
+
+  const lanes = LANES.map((lane) => runLane(lane.filter((name) => names.includes(name))));
+  const results = (await Promise.all(lanes)).flat();
 
   say('Results');
   for (const { name, passed, seconds } of results) {

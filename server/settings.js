@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import envPaths from 'env-paths';
 import envSchema from 'env-schema';
-import { isSupportedCountry } from 'libphonenumber-js';
+import { isSupportedCountry } from 'libphonenumber-js/min';
 
 const text = (fallback = '') => ({ type: 'string', default: fallback });
 

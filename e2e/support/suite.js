@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, afterEach, before, beforeEach, describe } from 'node:test';
 import { fileURLToPath } from 'node:url';
-import { launchChromium } from '../../scripts/lib/chromium.js';
+import { launchLightChromium } from '../../scripts/lib/chromium.js';
 import { START } from '../../server/test/support/clock.js';
 import { startTestServer } from '../../server/test/support/server.js';
 import { openPhone } from './phone.js';
@@ -34,7 +34,7 @@ export function inBrowser(name, declareTests, serverOptions) {
     before(async () => {
       if (!existsSync(join(webDir, 'index.html'))) throw new Error('Run "npm test browser", or set WEB_DIR');
       Object.assign(server, await startTestServer({ webDir, ...serverOptions }));
-      server.browser = await launchChromium();
+      server.browser = await launchLightChromium();
     });
     beforeEach(() => server.clock.set(START));
     afterEach(async (test) => {

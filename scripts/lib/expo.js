@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
-import { filesUnder, inProject, runNode, say } from './project.js';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { HALF_THE_CORES, filesUnder, inProject, runNode, say } from './project.js';
 
 const WEB = inProject('web');
 const STAMP = inProject('web/.built-from');
@@ -21,7 +22,8 @@ export const runExpo = (args, { env, ...options }) =>
 export async function exportApp(platforms, flags = []) {
   const folder = inProject('mobile/.expo', `export-${platforms.join('-')}`);
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
-  await runExpo(['export', ...platformFlags, '--output-dir', folder, ...flags], {
+  const workers = `--max-workers=${HALF_THE_CORES}`;
+  await runExpo(['export', ...platformFlags, workers, '--output-dir', folder, ...flags], {
     env: { EXPO_OFFLINE: '1' },
     // "npm pack" gives its tarball's name on standard output, so nothing else may go there.
     stdio: ['ignore', process.stderr, process.stderr],
@@ -53,12 +55,22 @@ function sourcesDigest() {
   return hash.update(JSON.stringify(settings.sort())).digest('hex');
 }
 
+// Packed once and hard, the script is smaller on a poor signal and costs the server nothing to send.
+function packScripts(folder) {
+  for (const file of filesUnder(relative(inProject(), join(folder, '_expo')))) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes));
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  }
+}
+
 /** Builds the web app into web/, unless what is there was built from these sources and settings. */
 export async function buildWebApp() {
   const digest = sourcesDigest();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === digest) return;
   say('Building the web app. The first time, this takes a minute or two.');
   const folder = await exportApp(['web']);
+  packScripts(folder);
   rmSync(WEB, { recursive: true, force: true });
   renameSync(folder, WEB);
   writeFileSync(STAMP, digest);

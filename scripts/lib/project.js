@@ -2,8 +2,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+
+export const HALF_THE_CORES = Math.ceil(availableParallelism() / 2);
 
 export const inProject = (...parts) => join(fileURLToPath(new URL('../..', import.meta.url)), ...parts);
 

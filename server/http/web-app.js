@@ -39,7 +39,7 @@ export async function webAppRoutes(app, { settings, webDir }) {
   const root = resolve(webDir);
   const route = { config: { access: 'public', rateLimit: false }, schema: { hide: true } };
   await app.register(helmet, protections(settings.PUBLIC_URL.startsWith('https:')));
-  await app.register(fastifyStatic, { serve: false, cacheControl: false });
+  await app.register(fastifyStatic, { serve: false, cacheControl: false, preCompressed: true });
 
   for (const path of ['/', '/app']) app.get(path, route, (request, reply) => reply.redirect('/app/'));
 

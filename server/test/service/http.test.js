@@ -3,6 +3,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
+import { brotliCompressSync } from 'node:zlib';
 import { readSettings } from '../../settings.js';
 import { trade } from '../orders/support.js';
 import { clientFor, ok, refused } from '../support/client.js';
@@ -53,6 +54,16 @@ test('the web app is served under /app/, with only its hashed files cached for g
 
   const script = await fetch(`${url}/app/_expo/static/app-1a2b.js`);
   assert.deepEqual([script.headers.get('content-encoding'), await script.text()], ['gzip', SCRIPT]);
+});
+
+test('a script that the build has packed is sent as it lies', async (t) => {
+  const webDir = await builtWebApp(t);
+  await writeFile(join(webDir, '_expo/static/app-1a2b.js.br'), brotliCompressSync('packed ahead'));
+  const { url } = await start(t, { webDir });
+  const script = await fetch(`${url}/app/_expo/static/app-1a2b.js`, { headers: { 'accept-encoding': 'br' } });
+  assert.equal(await script.text(), 'packed ahead');
+  assert.match(script.headers.get('content-type'), /javascript/);
+  assert.match(script.headers.get('vary'), /accept-encoding/i);
 });
 
 test('pages run only their own scripts, and insist on HTTPS only where there is some', async (t) => {

@@ -9,7 +9,8 @@ const BIN = fileURLToPath(new URL('../../../bin/milk-orders.js', import.meta.url
 /** `milk-orders` in a process of its own, with only the given settings. `fileLimitKb` caps each file it writes. */
 function spawnCommand(args, settings, { fileLimitKb } = {}) {
   const env = { PORT: 0, REQUESTS_PER_MINUTE: 1_000_000, ...settings };
-  const command = [process.execPath, BIN, ...args];
+  // Without V8's optimiser it starts sooner.
+  const command = [process.execPath, '--no-opt', BIN, ...args];
   // A POSIX shell counts in blocks of 512 bytes.
   if (fileLimitKb) command.unshift('/bin/sh', '-c', `ulimit -f ${fileLimitKb * 2} && exec "$@"`, 'sh');
   return spawn(command[0], command.slice(1), { env });
