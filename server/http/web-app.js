@@ -50,6 +50,7 @@ export async function webAppRoutes(app, { settings, webDir }) {
     const hashed = HASHED.test(path);
     if (hashed && !found) throw notFound('This file');
     reply.header('cache-control', hashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+    reply.header('vary', 'accept-encoding');
     return reply.sendFile(found ? path : 'index.html', root);
   });
 }
