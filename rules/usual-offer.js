@@ -37,13 +37,27 @@ function isSettled(supply, date, slot) {
 }
 
 /**
+ * The usual slots of those orders. Moving a standing order moves the habit: until the shop takes the old slot
+ * again, an offer for it would double the day's milk.
+ */
+function slotsNowUsual({ orders: all, standingOrders }, orders) {
+  const slotsNow = new Map(standingOrders.map(({ id, slot }) => [id, slot]));
+  const left = all.filter(({ standingOrderId, slot }) => (slotsNow.get(standingOrderId) ?? slot) !== slot);
+  const moved = (order) => {
+    const later = left.find((each) => each.slot === order.slot && each.deliveryDate >= order.deliveryDate);
+    return later ? { ...order, slot: slotsNow.get(later.standingOrderId) } : order;
+  };
+  return usualSlots(orders.map(moved));
+}
+
+/**
  * For each usual slot that is open and empty on that date, its last order at today's prices:
  * `{ deliveryDate, slot, closesAt, fromOrderId, lines, dropped, total }`.
  */
 export function offersOn(supply, date) {
   if (!supply.connected) return [];
   const earlier = supply.orders.filter((order) => order.deliveryDate < date);
-  const usual = usualSlots(earlier);
+  const usual = slotsNowUsual(supply, earlier);
   return SLOTS.filter((slot) => usual.includes(slot))
     .filter((slot) => isSlotOpen(supply.calendar, date, slot) && !isSettled(supply, date, slot))
     .map((slot) => {
@@ -64,7 +78,7 @@ export const tomorrowOf = ({ calendar }) => dateAfter(calendar.today, 1);
 
 /** The slot on which a form for that date opens: a usual one, open and empty if there is such. */
 export function likelySlot(supply, date) {
-  const usual = usualSlots(supply.orders);
+  const usual = slotsNowUsual(supply, supply.orders);
   const isOpen = (slot) => supply.connected && isSlotOpen(supply.calendar, date, slot);
   const open = (usual.length > 0 ? usual : SLOTS).filter(isOpen);
   const empty = usual.length > 0 ? open.find((slot) => !isSettled(supply, date, slot)) : undefined;

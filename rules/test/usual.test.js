@@ -150,6 +150,22 @@ describe('The one-tap offer', () => {
     );
   });
 
+  test('leaves the slot that a standing order has left, until the shop takes it again', () => {
+    const repeated = (days, status) => ({
+      ...order(days, 'morning', undefined, status),
+      standingOrderId: 'standing',
+    });
+    const standingOrders = [everyMorning({ slot: 'evening' })];
+    const moved = supplyAt(10, [order(-2, 'morning'), order(-1, 'morning'), repeated(0)], { standingOrders });
+    assert.deepEqual([slotsOffered(moved), remindersFor(moved, 60)], [[], []]);
+    assert.equal(likelySlot(moved, TOMORROW), 'evening');
+
+    const movedAtOnce = supplyAt(10, [...history, repeated(1, 'cancelled')], { standingOrders });
+    assert.deepEqual(slotsOffered(movedAtOnce), []);
+    const takenAgain = supplyAt(10, [repeated(-2), ...history], { standingOrders });
+    assert.deepEqual(slotsOffered(takenAgain), ['morning']);
+  });
+
   test('is what the reminder is set for, and only in the future', () => {
     const supply = supplyAt(5.5, [...history, order(1, 'morning', undefined, 'pending')]);
     assert.deepEqual(
