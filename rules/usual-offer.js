@@ -37,17 +37,17 @@ function isSettled(supply, date, slot) {
 }
 
 /**
- * The usual slots of those orders. Moving a standing order moves the habit: until the shop takes the old slot
- * again, an offer for it would double the day's milk.
+ * The usual slots of those orders. A slot that a standing order has left starts afresh, since an offer for it
+ * would double the day's milk. The earlier days still count, but for neither slot.
  */
-function slotsNowUsual({ orders: all, standingOrders }, orders) {
-  const slotsNow = new Map(standingOrders.map(({ id, slot }) => [id, slot]));
-  const left = all.filter(({ standingOrderId, slot }) => (slotsNow.get(standingOrderId) ?? slot) !== slot);
-  const moved = (order) => {
-    const later = left.find((each) => each.slot === order.slot && each.deliveryDate >= order.deliveryDate);
-    return later ? { ...order, slot: slotsNow.get(later.standingOrderId) } : order;
-  };
-  return usualSlots(orders.map(moved));
+function slotsNowUsual(supply, orders) {
+  const slotsNow = new Map(supply.standingOrders.map(({ id, slot }) => [id, slot]));
+  const left = supply.orders.filter(
+    ({ standingOrderId, slot }) => (slotsNow.get(standingOrderId) ?? slot) !== slot,
+  );
+  const isOldHabit = (order) =>
+    left.some((each) => each.slot === order.slot && each.deliveryDate >= order.deliveryDate);
+  return usualSlots(orders.map((order) => (isOldHabit(order) ? { ...order, slot: '' } : order)));
 }
 
 /**
