@@ -29,7 +29,11 @@ function namesOf(lines) {
   return listOf(lines.length > MOST_NAMED ? [...names, `${lines.length - MOST_NAMED} more`] : names);
 }
 
-const DROP_CAUSES = { inactive: 'not available', unit: 'now sold in another unit' };
+const DROP_CAUSES = {
+  inactive: 'not available',
+  unit: 'now sold in another unit',
+  back: 'available again, but not in this order',
+};
 
 /** "Curd is not available. Toned milk is now sold in another unit" */
 export const droppedReason = (dropped) =>

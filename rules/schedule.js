@@ -35,10 +35,13 @@ export function pricedOn(standingOrder, date, itemsById) {
   return { ...priced, dropped: priced.dropped.map(named) };
 }
 
-function madeOrder(order, outcome) {
+function madeOrder(order, outcome, itemsById) {
   const { lines = [], total } = order;
   const isStillMissing = ({ itemId }) => !lines.some((line) => line.itemId === itemId);
-  return { state: 'ordered', order, lines, total, dropped: outcome?.dropped.filter(isStillMissing) ?? [] };
+  const asItIsNow = (line) =>
+    line.why === 'inactive' && itemsById.get(line.itemId)?.active ? { ...line, why: 'back' } : line;
+  const dropped = outcome?.dropped.filter(isStillMissing).map(asItIsNow) ?? [];
+  return { state: 'ordered', order, lines, total, dropped };
 }
 
 function decide(standingOrder, date, { calendar, itemsById, orders, connected }) {
@@ -47,7 +50,8 @@ function decide(standingOrder, date, { calendar, itemsById, orders, connected })
     (order) => order.deliveryDate === date && (order.slot === standingOrder.slot || isOwn(order)),
   );
   const outcome = standingOrder.outcomes.find((decided) => decided.date === date);
-  const takenBy = (order) => (isOwn(order) ? madeOrder(order, outcome) : { state: 'replaced', order });
+  const takenBy = (order) =>
+    isOwn(order) ? madeOrder(order, outcome, itemsById) : { state: 'replaced', order };
 
   // Milk that is on its way is shown whatever has changed since.
   const counted = inTheWay.filter(isCountedOrder);

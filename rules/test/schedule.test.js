@@ -102,6 +102,24 @@ test('a date that the job has decided stays so when the item comes back', () => 
   assert.equal(nextDelivery(told, facts()), day(2));
 });
 
+test('an order made without an item says so when the item is back', () => {
+  const dropped = [{ ...litres(12)[0], why: 'inactive' }];
+  const shrunk = standing({
+    decidedThrough: day(1),
+    outcomes: [{ date: day(1), state: 'ordered', dropped }],
+  });
+  const reasonWith = (items) =>
+    repetitionReason(
+      repetitionOn(
+        shrunk,
+        day(1),
+        facts({ orders: [{ ...order(1, 'pending', 'mine'), lines: [] }], itemsById: indexItems(items) }),
+      ),
+    );
+  assert.equal(reasonWith([]), 'Toned milk is not available');
+  assert.equal(reasonWith([MILK]), 'Toned milk is available again, but not in this order');
+});
+
 test('the next delivery looks past skips, pauses and the calendar', () => {
   const mondays = standing({ weekdays: [1], skipDates: [day(5), day(12)] });
   assert.equal(outlookOf(mondays, facts()), 'Next delivery Mon 25 Jan');
