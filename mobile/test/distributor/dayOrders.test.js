@@ -5,7 +5,11 @@ import { loadOf } from '@/screens/distributor/orders/load';
 const [YESTERDAY, TODAY, TOMORROW, LATER] = ['2027-01-05', '2027-01-06', '2027-01-07', '2027-01-09'];
 
 const day = (date, slot, pending, confirmed = 0) => ({ date, slot, pending, confirmed });
-const calendar = (open) => ({ today: TODAY, days: [{ date: TODAY, morning: { open } }] });
+const calendar = (open, time = '10:00') => ({
+  now: `${TODAY}T${time}+05:30`,
+  today: TODAY,
+  days: [{ date: TODAY, endsAt: `${TOMORROW}T00:00+05:30`, morning: { open } }],
+});
 
 test.each([
   ['morning before evening', [day(TOMORROW, 'evening', 1), day(TOMORROW, 'morning', 1)], TOMORROW, 'morning'],
@@ -24,6 +28,13 @@ test.each([
   ['never a past day', [day(YESTERDAY, 'evening', 2)], TOMORROW, 'morning'],
 ])('Orders opens on %s', (_, openDays, date, slot) => {
   expect(slotNeedingAttention(openDays, calendar(false))).toMatchObject({ date, slot });
+});
+
+test("until noon, Orders opens on this morning's confirmed round, whatever is pending later", () => {
+  const openDays = [day(TOMORROW, 'morning', 150), day(TODAY, 'evening', 29), day(TODAY, 'morning', 0, 267)];
+  const slotAt = (time) => slotNeedingAttention(openDays, calendar(false, time));
+  expect(slotAt('11:59')).toMatchObject({ date: TODAY, slot: 'morning' });
+  expect(slotAt('12:00')).toMatchObject({ date: TODAY, slot: 'evening' });
 });
 
 test('with nothing open, Orders opens on this morning while that takes orders', () => {

@@ -1,16 +1,23 @@
-import { dateAfter } from '@rules/dates';
+import { HOUR_MS, dateAfter } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
 import { SLOTS, inDeliveryOrder, isSlotOpen } from '@rules/slots';
 
 const earliestFirst = inDeliveryOrder((day) => day.date);
 
-/** The `{ date, slot }` to open on: what must be confirmed soon, then delivered, then the next morning. */
+const isBeforeNoon = ({ now, days }) => Date.parse(days[0].endsAt) - Date.parse(now) > 12 * HOUR_MS;
+
+/**
+ * The `{ date, slot }` to open on: what must be confirmed soon, then delivered, then the next morning.
+ * Until noon this morning's round comes first, since standing orders leave tomorrow pending from midnight on.
+ */
 export function slotNeedingAttention(openDays, calendar) {
   const { today } = calendar;
   const tomorrow = dateAfter(today, 1);
   const ahead = openDays.filter(({ date }) => date >= today).sort(earliestFirst);
   const nextMorning = { date: isSlotOpen(calendar, today, 'morning') ? today : tomorrow, slot: 'morning' };
-  return ahead.find(({ date, pending }) => date <= tomorrow && pending > 0) ?? ahead[0] ?? nextMorning;
+  const isUrgent = ({ date, slot, pending }) =>
+    (date <= tomorrow && pending > 0) || (date === today && slot === 'morning' && isBeforeNoon(calendar));
+  return ahead.find(isUrgent) ?? ahead[0] ?? nextMorning;
 }
 
 /** The slot of a day's orders to show first: one with that status, or else with most left to do. */
