@@ -20,5 +20,5 @@ export function QuickAdd({ name, onStep, style }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end' },
-  key: { borderRadius: radius.round },
+  key: { borderRadius: radius.round, outlineOffset: 2 },
 });

@@ -42,7 +42,7 @@ export function StepButton({ label, plus, onStep, repeats }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', borderRadius: radius.round },
+  button: { alignItems: 'center', borderRadius: radius.round, outlineOffset: -4 },
   across: { width: 14, height: 2 },
   upright: { position: 'absolute', width: 2, height: 14 },
 });

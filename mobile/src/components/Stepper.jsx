@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { LIMITS } from '@rules/limits';
 import { readQuantity } from '@rules/order-lines';
-import { colors, fonts, radius, size, space, type } from '@/constants/theme';
+import { colors, fonts, radius, space, type } from '@/constants/theme';
 import { useAccent } from './Accent';
 import { FieldError } from './FieldError';
 import { Input } from './Input';
@@ -12,6 +12,8 @@ import { StepKey } from './StepKey';
 import { Text } from './Text';
 import { useTextScale } from './useTextScale';
 
+const BORDER = 2;
+
 /**
  * The quantity of the item called `name`. Typing that is no quantity stays on show with its message and
  * counts as 0, reported as `onChange(0, problem)`: "1.5" never becomes 15, nor "1000" 100.
@@ -19,7 +21,9 @@ import { useTextScale } from './useTextScale';
  */
 export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
   const accent = useAccent();
-  const width = 98 + 40 * useTextScale();
+  const scale = useTextScale();
+  const width = 98 + 40 * scale;
+  const minHeight = 26 + 18 * scale;
   const input = useRef(null);
   // Both carry the name, because a long list reuses one stepper for many items.
   const [typed, setTyped] = useState(null);
@@ -70,7 +74,11 @@ export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
 
   if (value === 0 && !typing && !draft?.problem) {
     return (
-      <StepKey label={`Add ${name}`} onPress={add} style={[frame, styles.add]}>
+      <StepKey
+        label={`Add ${name}`}
+        onPress={add}
+        style={[frame, styles.add, { minHeight: minHeight + 2 * BORDER }]}
+      >
         <Text variant={draft ? 'section' : 'strong'} color={draft ? 'text' : 'accent'}>
           {draft?.text ?? 'ADD'}
         </Text>
@@ -98,7 +106,7 @@ export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
             autoComplete="off"
             autoCorrect={false}
             enterKeyHint="done"
-            style={styles.input}
+            style={[styles.input, { minHeight }]}
           />
           <View style={styles.underline} />
         </View>
@@ -116,10 +124,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.control,
-    borderWidth: 2,
+    borderWidth: BORDER,
     backgroundColor: colors.card,
   },
-  add: { minHeight: size.control },
+  add: { outlineOffset: 2 },
   // In a block, a browser lays a new number out without going over the whole page.
   number: { flex: 1, flexDirection: 'row', ...Platform.select({ web: { display: 'block' } }) },
   input: { width: '100%', ...fonts.bold, fontSize: type.section.fontSize, textAlign: 'center' },
