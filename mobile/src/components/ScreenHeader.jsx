@@ -6,6 +6,8 @@ import { colors, size, space } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const LARGEST_TITLE = 1.5;
+
 export function ScreenHeader({ title, back, action }) {
   const navigation = use(NavigationContext);
   const { top } = useSafeAreaInsets();
@@ -24,6 +26,7 @@ export function ScreenHeader({ title, back, action }) {
             aria-level={1}
             align="center"
             numberOfLines={2}
+            maxFontSizeMultiplier={LARGEST_TITLE}
             style={styles.innerTitle}
           >
             {title}
@@ -36,7 +39,7 @@ export function ScreenHeader({ title, back, action }) {
             variant="title"
             role="heading"
             aria-level={1}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={LARGEST_TITLE}
             style={styles.tabTitle}
           >
             {title}

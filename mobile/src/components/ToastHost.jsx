@@ -6,6 +6,7 @@ import { colors, radius, shadows, size, space } from '@/constants/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useTextScale } from './useTextScale';
 
 const ICONS = {
   success: { name: 'checkmark-circle', color: 'success' },
@@ -42,7 +43,9 @@ const CONFIG = {
 /** Messages come under the header, so that Back and the screen's action stay within reach. A tap clears one. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={CONFIG} type="message" topOffset={top + size.header + space.xs} />;
+  // In large text a header takes a second line.
+  const header = size.header + size.touch * (useTextScale() - 1);
+  return <Toast config={CONFIG} type="message" topOffset={top + header + space.xs} />;
 }
 
 const styles = StyleSheet.create({
