@@ -4,6 +4,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 
 const ICONS = {
   notice: 'alert-circle-outline',
@@ -25,6 +26,7 @@ export function Banner({
   style,
 }) {
   const { color, tint } = tones[kind];
+  const hasRoom = !useLargeText();
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}
@@ -36,7 +38,7 @@ export function Banner({
         style,
       ]}
     >
-      {icon ? <Icon name={icon} size={18} color={color} style={styles.icon} /> : null}
+      {icon && hasRoom ? <Icon name={icon} size={18} color={color} style={styles.icon} /> : null}
       <View style={styles.middle}>
         <View style={styles.words}>
           {title ? (
@@ -49,8 +51,8 @@ export function Banner({
         {actions.length > 0 ? (
           <View style={styles.actions}>
             {actions.map(({ label, onPress }) => (
-              <Touchable key={label} onPress={onPress}>
-                <Text variant="strong" color={color} style={styles.action}>
+              <Touchable key={label} onPress={onPress} style={styles.action}>
+                <Text variant="strong" color={color} style={styles.link}>
                   {label}
                 </Text>
               </Touchable>
@@ -99,6 +101,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     columnGap: space.xl,
   },
-  action: { textDecorationLine: 'underline' },
+  action: { maxWidth: '100%', paddingVertical: space.md },
+  link: { textDecorationLine: 'underline' },
   dismiss: { marginRight: -space.md },
 });

@@ -4,9 +4,10 @@ import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
 import { useTextScale } from './useTextScale';
 
-const NARROWEST_WORDS = 96;
+const NARROWEST_WORDS = 116;
 
 export function ListRow({
   title,
@@ -22,10 +23,12 @@ export function ListRow({
   ...rest
 }) {
   const flexBasis = NARROWEST_WORDS * useTextScale();
+  // Large text needs the picture's room, or its words break in two.
+  const hasRoom = !useLargeText();
   const Box = onPress ? Touchable : View;
   return (
     <Box style={[styles.row, style]} {...(onPress && { onPress })} {...rest}>
-      {icon ? <IconCircle icon={icon} tone={tone} /> : left}
+      {hasRoom && (icon ? <IconCircle icon={icon} tone={tone} /> : left)}
       <View style={styles.middle}>
         <View style={[mainPart, { flexBasis }]}>
           {typeof title === 'string' ? <Text variant="cardTitle">{title}</Text> : title}

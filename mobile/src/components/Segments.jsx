@@ -26,6 +26,7 @@ export function Segments({ label, options, value, onChange, style }) {
                 variant="label"
                 color={selected ? 'onAccent' : 'secondary'}
                 align="center"
+                maxFontSizeMultiplier={1.5}
                 style={styles.word}
               >
                 {option.label}

@@ -1,13 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, mainPart, radius, space } from '@/constants/theme';
 import { useAccent } from './Accent';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useLargeText } from './useLargeText';
+import { useTextScale } from './useTextScale';
+
+const NARROWEST_WORDS = 104;
 
 /** A switch. With a `title` it is a whole row, all of which takes the tap. */
 export function Toggle({ value, onChange, title, subtitle, icon, left, label = title, disabled, style }) {
   const accent = useAccent();
+  const hasRoom = !useLargeText();
+  const flexBasis = NARROWEST_WORDS * useTextScale();
   return (
     <Touchable
       role="switch"
@@ -19,9 +25,9 @@ export function Toggle({ value, onChange, title, subtitle, icon, left, label = t
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
     >
-      {icon ? <Icon name={icon} size={22} /> : left}
+      {hasRoom && (icon ? <Icon name={icon} size={22} /> : left)}
       {title ? (
-        <View style={styles.words}>
+        <View style={[mainPart, { flexBasis }]}>
           <Text variant="cardTitle">{title}</Text>
           {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
         </View>
@@ -40,8 +46,14 @@ export function Toggle({ value, onChange, title, subtitle, icon, left, label = t
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
-  words: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
   track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: colors.switchOff },
   on: { alignItems: 'flex-end' },
   disabled: { opacity: 0.4 },

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
+import { useLargeText } from '@/components/useLargeText';
 import { useTextScale } from '@/components/useTextScale';
 import { colors, space } from '@/constants/theme';
-import { useLargeText } from '@/hooks/useLargeText';
 import { unitLabel } from '@rules/order-lines';
 
 /**

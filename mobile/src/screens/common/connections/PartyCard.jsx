@@ -3,17 +3,14 @@ import { Avatar } from '@/components/Avatar';
 import { CallButton } from '@/components/CallButton';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { useLargeText } from '@/hooks/useLargeText';
 import { areaAndContact } from './words';
 
 /** The head of a page about the other party: who they are, and a way to ring them. */
 export function PartyCard({ name, area, phone, children }) {
-  // In large text the phone number needs the avatar's room.
-  const hasRoom = !useLargeText();
   return (
     <Card>
       <ListRow
-        left={hasRoom && <Avatar name={name} size={48} />}
+        left={<Avatar name={name} size={48} />}
         title={name}
         subtitle={areaAndContact(area, phone)}
         right={<CallButton name={name} phone={phone} />}

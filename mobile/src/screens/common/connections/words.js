@@ -5,7 +5,7 @@ import { formatPhone } from '@rules/contact';
 import { MINUTE_MS } from '@rules/dates';
 import { countOf } from '@rules/text';
 
-const unbrokenPhone = (phone) => formatPhone(phone).replaceAll(' ', '\u00a0');
+export const unbrokenPhone = (phone) => formatPhone(phone).replaceAll(' ', '\u00a0');
 
 /** "Baner · +91 98200 12345", with whichever of the two is known. `contact` is a phone or an email. */
 export const areaAndContact = (area, contact) =>

@@ -5,8 +5,8 @@ import { Icon } from '@/components/Icon';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useLargeText } from '@/components/useLargeText';
 import { colors, space } from '@/constants/theme';
-import { useLargeText } from '@/hooks/useLargeText';
 import { money } from '@/services/deviceFormat';
 import { linesLabel } from '@rules/order-lines';
 import { deliveryLabel, otherParty } from './orderWords';
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   stacked: { ...padded, gap: space.xs },
   words: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   figures: { minWidth: WIDEST_CHIP, alignItems: 'flex-end', gap: 1 },
   figuresBelow: {
     flexDirection: 'row',

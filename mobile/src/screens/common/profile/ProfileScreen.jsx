@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useUser } from '@/hooks/useUser';
 import { useOpen } from '@/navigation/useOpen';
-import { formatPhone } from '@rules/contact';
+import { unbrokenPhone } from '@/screens/common/connections/words';
 import { LeaveButtons } from './LeaveButtons';
 import { NotificationSettings } from './NotificationSettings';
 
@@ -32,7 +32,7 @@ function rowsFor({ role, phone, phoneVerified, email, hasPassword }) {
   return [
     { screen: 'BusinessDetails', title: 'Business details', icon: 'create-outline' },
     ...(role === 'distributor' ? DISTRIBUTOR_ROWS : []),
-    { screen: 'VerifyPhone', subtitle: formatPhone(phone), ...phoneRow },
+    { screen: 'VerifyPhone', subtitle: unbrokenPhone(phone), ...phoneRow },
     email && {
       screen: 'ChangePassword',
       title: hasPassword ? 'Change password' : 'Set a password',
@@ -63,7 +63,7 @@ export function ProfileScreen({ notificationRows }) {
       )}
       {user.signInPhone && !user.phoneVerified ? (
         <Banner
-          title={`Signs in with ${formatPhone(user.signInPhone)}`}
+          title={`Signs in with ${unbrokenPhone(user.signInPhone)}`}
           text="Whoever has that number can open this account. Verify your contact phone to sign in with it instead."
           action={{ label: 'Verify', onPress: () => open('VerifyPhone') }}
         />

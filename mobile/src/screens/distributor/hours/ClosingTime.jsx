@@ -7,7 +7,7 @@ import { Select } from '@/components/Select';
 import { TimePicker } from '@/components/TimePicker';
 import { useTextScale } from '@/components/useTextScale';
 import { SLOT_LOOKS } from '@/constants/slotLooks';
-import { space } from '@/constants/theme';
+import { mainPart, space } from '@/constants/theme';
 import { DEFAULT_HOURS, closingProblem } from '@rules/slots';
 
 const END_OF_DAY = '24:00';
@@ -34,7 +34,7 @@ export function ClosingTime({ slot, value, onChange }) {
   const { label, icon } = SLOT_LOOKS[slot];
   const closing =
     value.daysBefore === 1 && value.time === END_OF_DAY ? { daysBefore: 0, time: '00:00' } : value;
-  const field = { flexGrow: 1, flexBasis: NARROWEST_FIELD * useTextScale() };
+  const field = { ...mainPart, flexBasis: NARROWEST_FIELD * useTextScale() };
   const choice = choiceOf(closing);
   const options = CHOICES.filter((option) => option.value !== 'endOfDay' || slot === 'evening');
   const until = choice === 'endOfDay' ? 'the end of' : `${closing.time} on`;

@@ -3,7 +3,7 @@ import { DatePill } from '@/components/DatePill';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
-import { useLargeText } from '@/hooks/useLargeText';
+import { useLargeText } from '@/components/useLargeText';
 import { useOpen } from '@/navigation/useOpen';
 import { deliveryLabel } from '@/screens/common/orders/orderWords';
 import { isOpenOrder } from '@rules/order-status';

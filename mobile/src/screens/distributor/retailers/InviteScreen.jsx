@@ -10,8 +10,8 @@ import { colors, space } from '@/constants/theme';
 import { useUser } from '@/hooks/useUser';
 import { useOpen } from '@/navigation/useOpen';
 import { copyText, shareText } from '@/screens/common/connections/sharing';
+import { unbrokenPhone } from '@/screens/common/connections/words';
 import { inviteLink } from '@/services/invites';
-import { formatPhone } from '@rules/contact';
 import { linkReach } from './linkReach';
 
 const CODE_SIZE = 208;
@@ -32,7 +32,7 @@ export function InviteScreen() {
   const open = useOpen();
   const link = inviteLink(uid);
   const warning = REACH_WARNINGS[linkReach(link)];
-  const searchKeys = [foundByPhone && formatPhone(phone), email].filter(Boolean);
+  const searchKeys = [foundByPhone && unbrokenPhone(phone), email].filter(Boolean);
   const share = () => shareText(`Order your milk from ${businessName} on Milk Orders: ${link}`);
 
   return (

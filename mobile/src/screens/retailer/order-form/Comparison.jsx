@@ -3,16 +3,21 @@ import { amountLabel } from '@rules/order-lines';
 import { comparedLines } from '@rules/usual-lines';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useLargeText } from '@/components/useLargeText';
 import { colors, space } from '@/constants/theme';
 
 const amount = (quantity, unit) => (quantity > 0 ? amountLabel(quantity, unit) : '–');
 
 /** Two sets of quantities side by side, under two `titles`. */
 export function Comparison({ before, after, titles }) {
+  // In large text the name takes a line of its own, so that both figures stay in view.
+  const stacked = useLargeText();
+  const rowStyle = [styles.row, stacked && styles.stacked];
+  const nameStyle = stacked ? styles.nameAbove : styles.name;
   return (
     <View role="table" aria-label="Quantities">
-      <Row role="row" style={styles.row}>
-        <Text role="columnheader" variant="meta" style={styles.name}>
+      <Row role="row" style={rowStyle}>
+        <Text role="columnheader" variant="meta" style={nameStyle}>
           Item
         </Text>
         {titles.map((title) => (
@@ -22,8 +27,8 @@ export function Comparison({ before, after, titles }) {
         ))}
       </Row>
       {comparedLines(before, after).map((row) => (
-        <Row key={row.key} role="row" style={styles.row}>
-          <Text role="cell" style={styles.name}>
+        <Row key={row.key} role="row" style={rowStyle}>
+          <Text role="cell" style={nameStyle}>
             {row.name}
           </Text>
           <Text role="cell" style={styles.figure}>
@@ -40,6 +45,8 @@ export function Comparison({ before, after, titles }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.divider },
-  name: { flex: 7 },
+  stacked: { flexWrap: 'wrap', rowGap: 0 },
+  name: { flex: 7, minWidth: 0 },
+  nameAbove: { width: '100%' },
   figure: { flex: 4, textAlign: 'right' },
 });

@@ -83,7 +83,9 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { flexGrow: 1 },
   tile: {
+    flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'space-around',
     paddingVertical: 6,
     borderRadius: radius.button,
     borderWidth: 1,

@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { TotalBar } from '@/components/TotalBar';
-import { useLargeText } from '@/hooks/useLargeText';
+import { useLargeText } from '@/components/useLargeText';
 import { useOpen } from '@/navigation/useOpen';
 import { money } from '@/services/deviceFormat';
 import { weekdayLabel } from '../slotWords';

@@ -5,8 +5,8 @@ import { repriced } from '@rules/usual-lines';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useLargeText } from '@/components/useLargeText';
 import { space } from '@/constants/theme';
-import { useLargeText } from '@/hooks/useLargeText';
 import { useChosenLines } from './chosenLines';
 
 function TakeButton({ lines, onUse }) {
