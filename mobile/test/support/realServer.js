@@ -8,7 +8,10 @@ const COMMAND = join(__dirname, '../../../server/bin/milk-orders.js');
 
 async function serve(DATA_DIR, PORT) {
   const env = { PATH: process.env.PATH, DATA_DIR, PORT, REQUESTS_PER_MINUTE: 1_000_000 };
-  const child = spawn(process.execPath, ['--no-opt', COMMAND, 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const child = spawn(process.execPath, ['--no-opt', COMMAND, 'serve'], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exited = once(child, 'exit');
   const url = await new Promise((resolve, reject) => {
     exited.then(() => reject(new Error('The server did not start')));
