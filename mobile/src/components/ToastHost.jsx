@@ -6,6 +6,7 @@ import { colors, radius, shadows, size, space } from '@/constants/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useLargeText } from './useLargeText';
 import { useTextScale } from './useTextScale';
 
 const ICONS = {
@@ -15,6 +16,9 @@ const ICONS = {
 };
 
 function Message({ text, kind, action, hide }) {
+  // Beside an icon and a button, large text would run a word a line down half the screen.
+  const stacked = useLargeText();
+
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
@@ -25,12 +29,25 @@ function Message({ text, kind, action, hide }) {
   }
 
   return (
-    <Pressable role="status" accessible={false} tabIndex={-1} onPress={() => hide()} style={styles.toast}>
-      <Icon size={22} {...ICONS[kind]} />
-      <Text variant="label" style={styles.text}>
+    <Pressable
+      role="status"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => hide()}
+      style={[styles.toast, !stacked && styles.row]}
+    >
+      {stacked ? null : <Icon size={22} {...ICONS[kind]} />}
+      <Text variant="label" style={[styles.text, !stacked && styles.textBeside]}>
         {text}
       </Text>
-      {action ? <Button variant="link" title={action.label} onPress={act} style={styles.action} /> : null}
+      {action ? (
+        <Button
+          variant="link"
+          title={action.label}
+          onPress={act}
+          style={stacked ? styles.actionBelow : styles.actionBeside}
+        />
+      ) : null}
     </Pressable>
   );
 }
@@ -53,14 +70,14 @@ const styles = StyleSheet.create({
     ...shadows.raised,
     alignSelf: 'stretch',
     minHeight: size.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
     marginHorizontal: space.md,
     paddingHorizontal: 14,
     borderRadius: radius.button,
     backgroundColor: colors.card,
   },
-  text: { flex: 1, paddingVertical: space.md },
-  action: { maxWidth: '40%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  text: { paddingVertical: space.md },
+  textBeside: { flex: 1 },
+  actionBeside: { maxWidth: '40%' },
+  actionBelow: { alignSelf: 'flex-end', marginTop: -space.md },
 });

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: space.md,
     paddingVertical: space.sm,
   },
