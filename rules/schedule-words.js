@@ -75,10 +75,18 @@ export function moveObstacle({ deliveryDate, status }, slot, { calendar, orders 
   return orders.some(holdsSlot) ? `The ${slot} has another order` : null;
 }
 
-/** What ending an order means for the shop's standing orders, or null. A distributor's app passes none. */
-export function cancelRemark(order, standingOrders) {
+/**
+ * What ending an order means for the shop's standing orders, or null. A distributor's app passes none.
+ * `orders` are the shop's upcoming ones: a repetition that came, or is coming, has not been replaced.
+ */
+export function cancelRemark(order, standingOrders, orders = []) {
   if (!order.standingOrderId) {
-    return standingOrders?.some((standing) => takesPlaceOf(order, standing))
+    const sameDay = orders.filter(
+      (other) => other.deliveryDate === order.deliveryDate && isCountedOrder(other),
+    );
+    const isReplaced = (standing) =>
+      takesPlaceOf(order, standing) && !sameDay.some((other) => other.standingOrderId === standing.id);
+    return standingOrders?.some(isReplaced)
       ? 'This order takes the place of your standing order, so nothing will come in that slot. Other days go on.'
       : null;
   }

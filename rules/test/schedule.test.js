@@ -81,6 +81,13 @@ test('a cancelled order takes the place of a repetition only on a day that wants
   assert.equal(takesPlaceOf(cancelled, standing({ distributorUid: 'another' })), false);
 });
 
+test('a second order beside a delivered repetition does not take its place', () => {
+  const remarkBeside = (other) => cancelRemark(order(1, 'pending'), [standing()], [other]);
+  assert.equal(remarkBeside(order(1, 'delivered', 'mine')), null);
+  assert.match(remarkBeside(order(1, 'cancelled', 'mine')), /takes the place/);
+  assert.match(remarkBeside(order(2, 'pending', 'mine')), /takes the place/);
+});
+
 test('cancelling a repetition promises other days only while its standing order runs', () => {
   const own = { ...order(1, 'pending'), standingOrderId: standing().id };
   assert.match(cancelRemark(own, [standing()]), /It goes on for other days\.$/);

@@ -2,7 +2,7 @@ import { showToast } from '@/components/toast';
 import { useConfirm } from '@/components/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
-import { useMoveOrder } from '@/store/api/orders';
+import { useMoveOrder, useUpcomingOrders } from '@/store/api/orders';
 import { useStandingOrders } from '@/store/api/standingOrders';
 import { linesLabel } from '@rules/order-lines';
 import { cancelRemark } from '@rules/schedule-words';
@@ -22,6 +22,7 @@ export function useOrderMove() {
   const confirm = useConfirm();
   const withReason = useReason();
   const { data: standingOrders } = useStandingOrders(undefined, { skip: !isShop });
+  const { data: orders } = useUpcomingOrders(undefined, { skip: !isShop });
   const [moveOrder, { isLoading, originalArgs }] = useMoveOrder();
 
   async function askAndSend(order, status) {
@@ -30,7 +31,7 @@ export function useOrderMove() {
 
     const contents = linesLabel(order.lines, ITEMS_NAMED);
     const about = `${otherParty(order, role).name}, ${deliveryLabel(order)}: ${contents}.`;
-    const message = [about, cancelRemark(order, standingOrders)].filter(Boolean).join('\n\n');
+    const message = [about, cancelRemark(order, standingOrders, orders)].filter(Boolean).join('\n\n');
     if (!isShop) return withReason({ status, message, send });
 
     const sure = await confirm({
