@@ -4,20 +4,12 @@ import { availableParallelism } from 'node:os';
 import { exitOnSignals } from '../server/operations/terminal.js';
 import { findChromium } from './lib/chromium.js';
 import { buildWebApp, exportApp, exportedSize, inAppPackage } from './lib/expo.js';
+import { runTestsUnder } from './lib/node-tests.js';
 import { findPostgres, startCluster } from './lib/postgres.js';
-import { HALF_THE_CORES, filesUnder, inProject, main, runNode, say } from './lib/project.js';
+import { HALF_THE_CORES, inProject, main, runNode, say } from './lib/project.js';
 import { installProgram } from './lib/system-packages.js';
 
-// Only so that a hung file cannot hold the run for ever.
-const FILE_TIMEOUT_MS = 8 * 60_000;
 const LARGEST_ANDROID_MB = 8;
-
-function runTestsUnder(folder, { filesAtOnce = HALF_THE_CORES, env } = {}) {
-  const files = filesUnder(folder).filter((file) => file.endsWith('.test.js'));
-  const flags = [`--test-concurrency=${filesAtOnce}`, `--test-timeout=${FILE_TIMEOUT_MS}`];
-  // Each file is over before V8's optimiser has paid for itself.
-  return runNode(['--no-opt', '--test', '--test-reporter=spec', ...flags, ...files], { env });
-}
 
 const PARTS = {
   rules: () => runTestsUnder('rules/test'),
@@ -32,7 +24,7 @@ const PARTS = {
 
   async browser() {
     await buildWebApp();
-    await runTestsUnder('e2e', { filesAtOnce: availableParallelism() });
+    await runTestsUnder('e2e', { atOnce: availableParallelism() });
   },
 
   async bundles() {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { after, before, test } from 'node:test';
 import { DEFAULT_HOURS } from '../../../rules/slots.js';
 import { ok, refused } from '../support/client.js';
 import { START, TODAY, TOMORROW } from '../support/clock.js';
@@ -7,7 +7,7 @@ import { onBothDatabases } from '../support/server.js';
 import { trade } from './support.js';
 
 // Neither the server's zone nor the shop's may have a say.
-process.env.TZ = 'Pacific/Honolulu';
+const SERVER_ZONE = 'Pacific/Honolulu';
 const SHOP = { timeZone: 'Asia/Tokyo' };
 
 const CLOSINGS = [
@@ -22,6 +22,10 @@ const CLOSINGS = [
 ];
 
 onBothDatabases('cut-offs', (server) => {
+  const { TZ = Intl.DateTimeFormat().resolvedOptions().timeZone } = process.env;
+  before(() => void (process.env.TZ = SERVER_ZONE));
+  after(() => void (process.env.TZ = TZ));
+
   for (const [timeZone, deliveryDate, slot, closesAt] of CLOSINGS) {
     test(`in ${timeZone}, the ${slot} of ${deliveryDate} closes at ${closesAt} sharp`, async () => {
       server.clock.set(closesAt);
