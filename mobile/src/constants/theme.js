@@ -41,7 +41,7 @@ export const tones = {
 // A browser needs the weight, for the scripts that Inter lacks and while Inter loads.
 const face = (family, fontWeight) =>
   Platform.select({
-    web: { fontFamily: `${family}, system-ui, sans-serif`, fontWeight },
+    web: { fontFamily: `${family}, system-ui, "Noto Sans Devanagari", sans-serif`, fontWeight },
     default: { fontFamily: family },
   });
 

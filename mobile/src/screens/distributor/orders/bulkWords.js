@@ -33,6 +33,7 @@ export function bulkQuestion({ status, orders, news, slotIsOpen, isDue, about })
   const question = { title: `${everything.label}?`, message: parts.filter(Boolean).join('\n\n') };
   if (seen.length > 0 && news.length > 0) {
     const onlySeen = { label: `${actOn(status, seen.length)}, leave ${news.length}`, value: seen };
+    if (MOVES[status].reasons) onlySeen.variant = 'danger';
     return { ...question, choices: [onlySeen, everything] };
   }
   return news.length > NEWS_NAMED
