@@ -7,16 +7,16 @@ import { expand } from './expand.js';
 import { sendSummaries } from './summary.js';
 
 // Small enough that requests waiting behind a chunk hardly notice.
-const CHUNK = 300;
-// One chunk is planned while PostgreSQL works on the other. On SQLite they share a commit.
-const CHUNKS_AT_ONCE = 2;
+const CHUNK = 200;
+// One chunk is planned while PostgreSQL works on the others. On SQLite they share a commit.
+const CHUNKS_AT_ONCE = 4;
 // On SQLite, other writers get their turn only between two transactions.
 const REST_MS = 2;
 const LONGEST_REST_MS = 50;
 
 const BEFORE_ALL = { dueAt: '', distributorUid: '', id: '' };
 
-const readDue = prepared((db, { now, dueAt, distributorUid, id }) =>
+const readDue = prepared((db, { now, most, dueAt, distributorUid, id }) =>
   db
     .selectFrom('standingOrders')
     .select(['dueAt', 'distributorUid', 'id'])
@@ -25,7 +25,7 @@ const readDue = prepared((db, { now, dueAt, distributorUid, id }) =>
     .orderBy('dueAt')
     .orderBy('distributorUid')
     .orderBy('id')
-    .limit(sql.lit(CHUNK * CHUNKS_AT_ONCE)),
+    .limit(most),
 );
 
 /** Rests until the requests that piled up behind a chunk have been answered. */
@@ -61,16 +61,17 @@ async function expandApart(context, keys, tally) {
  * Runs every due standing order, and resolves to `{ made, failed }`: orders made, and rows left for the
  * next run. Any number of runs may overlap, and `signal` ends this one between two chunks.
  */
-export async function runStandingOrders(context, signal) {
+export async function runStandingOrders(context, { signal, chunksAtOnce = CHUNKS_AT_ONCE } = {}) {
   const now = new Date(context.clock.now()).toISOString();
+  const most = CHUNK * chunksAtOnce;
   const tally = { made: 0, failed: 0 };
-  let due = await readDue(context.db, { now, ...BEFORE_ALL });
+  let due = await readDue(context.db, { now, most, ...BEFORE_ALL });
   while (due.length > 0 && !signal?.aborted) {
     const chunks = [];
     for (let start = 0; start < due.length; start += CHUNK) chunks.push(due.slice(start, start + CHUNK));
     await Promise.all(chunks.map((chunk) => expandApart(context, chunk, tally)));
     await giveWay();
-    due = await readDue(context.db, { now, ...due.at(-1) });
+    due = await readDue(context.db, { now, most, ...due.at(-1) });
   }
   await sendSummaries(context);
   return tally;
@@ -81,7 +82,7 @@ export function startStandingOrderJob(context) {
   const stopping = new AbortController();
   let running;
   const cron = new Cron('* * * * *', { protect: true }, () => {
-    running = runStandingOrders(context, stopping.signal).catch((error) =>
+    running = runStandingOrders(context, { signal: stopping.signal }).catch((error) =>
       context.log.error({ err: error }, 'The standing orders could not be run'),
     );
     return running;

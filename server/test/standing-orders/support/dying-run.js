@@ -15,4 +15,4 @@ const write = (work) =>
     return result;
   });
 
-await runStandingOrders({ ...context, write });
+await runStandingOrders({ ...context, write }, { chunksAtOnce: 2 });
