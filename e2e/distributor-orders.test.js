@@ -46,11 +46,11 @@ inBrowser("The distributor's Orders", (server) => {
     assert.deepEqual([toDeliver, (await dashboard()).delivered], [2, 30]);
 
     await card(phone, 'Shop 10').focus();
-    for (let shop = 11; shop < 28; shop += 1) {
+    for (let shop = 11; shop < 40; shop += 1) {
       await phone.text(`Shop ${shop}`).waitFor();
       await phone.page.keyboard.press('Tab');
     }
-    assert.match(await phone.page.locator(':focus').innerText(), /^Shop 27/, 'Tab passes every row in turn');
+    assert.match(await phone.page.locator(':focus').innerText(), /^Shop 39/, 'Tab passes every row in turn');
   });
 
   test('orders edited, cancelled or placed between the two taps are left, and the list says so', async () => {
