@@ -27,10 +27,12 @@ export const takesPlaceOf = (order, standingOrder) =>
 
 export const overrideOn = ({ overrides }, date) => overrides.find((override) => override.date === date);
 
+/** That day's own lines, or else the usual ones. */
+export const wantedOn = (standingOrder, date) => (overrideOn(standingOrder, date) ?? standingOrder).lines;
+
 /** The day's wanted lines at today's prices. Each dropped line says why: "inactive" or "unit". */
 export function pricedOn(standingOrder, date, itemsById) {
-  const wanted = (overrideOn(standingOrder, date) ?? standingOrder).lines;
-  const priced = repriced(wanted, itemsById);
+  const priced = repriced(wantedOn(standingOrder, date), itemsById);
   const named = (line) => ({ ...line, name: itemsById.get(line.itemId)?.name ?? line.name });
   return { ...priced, dropped: priced.dropped.map(named) };
 }

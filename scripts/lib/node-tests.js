@@ -8,7 +8,7 @@ const FEWEST_GROUPS = 4;
 // Only so that a hung test cannot hold the run for ever.
 const GROUP_TIMEOUT_MS = 20 * 60_000;
 
-/** Runs a folder's tests in a few processes. With one for each file, a third of the time went on starting up. */
+/** Runs a folder's tests in a few processes. One for each file would load and warm up the same code anew. */
 export async function runTestsUnder(folder, { atOnce = HALF_THE_CORES, env } = {}) {
   const files = filesUnder(folder).filter((file) => file.endsWith('.test.js'));
   const scratch = mkdtempSync(join(tmpdir(), 'milk-orders-tests-'));

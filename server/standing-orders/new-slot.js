@@ -2,7 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { dateLabel } from '../../rules/dates.js';
 import { isCountedOrder } from '../../rules/order-status.js';
-import { bringsMilk, isToBeOrdered, overrideOn, pricedOn, repetitionOn } from '../../rules/schedule.js';
+import { bringsMilk, isToBeOrdered, pricedOn, repetitionOn, wantedOn } from '../../rules/schedule.js';
 import { droppedReason, moveObstacle, nothingComes, staysAsItIs } from '../../rules/schedule-words.js';
 import { slotLabel } from '../../rules/slots.js';
 import { repriced } from '../../rules/usual-lines.js';
@@ -21,10 +21,7 @@ export async function moveToNewSlot(tx, order, { before, after, facts }) {
   if (obstacle) return staysAsItIs(order, obstacle);
 
   // What the shop has edited into the order moves with it, unless it has just given other quantities.
-  const hasNewLines = !isDeepStrictEqual(
-    (overrideOn(before, date) ?? before).lines,
-    (overrideOn(after, date) ?? after).lines,
-  );
+  const hasNewLines = !isDeepStrictEqual(wantedOn(before, date), wantedOn(after, date));
   const { lines, dropped } = hasNewLines
     ? pricedOn(after, date, facts.itemsById)
     : repriced(order.lines, facts.itemsById);

@@ -1,22 +1,12 @@
-import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { tabThroughRows } from './tabThroughRows';
+import { useStableCallback } from './useStableCallback';
 
 /**
  * react-native-web reports a layout a moment late, to the handler that it had before. If the list has
  * shrunk by then, that handler names a row that is gone and FlashList throws, so the newest is called.
  */
 export function ListCell({ index, onLayout, ...rest }) {
-  const newest = useRef(onLayout);
-  useLayoutEffect(() => {
-    newest.current = onLayout;
-  });
-  return (
-    <View
-      dataSet={{ index }}
-      onKeyDownCapture={tabThroughRows}
-      onLayout={(event) => newest.current(event)}
-      {...rest}
-    />
-  );
+  const reportLayout = useStableCallback(onLayout);
+  return <View dataSet={{ index }} onKeyDownCapture={tabThroughRows} onLayout={reportLayout} {...rest} />;
 }

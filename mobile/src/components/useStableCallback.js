@@ -6,5 +6,5 @@ export function useStableCallback(callback) {
   useLayoutEffect(() => {
     newest.current = callback;
   });
-  return useCallback(() => newest.current(), []);
+  return useCallback((...args) => newest.current(...args), []);
 }

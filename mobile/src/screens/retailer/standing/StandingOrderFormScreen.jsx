@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { dateLabel } from '@rules/dates';
 import { linesProblem, requestedLines } from '@rules/order-lines';
-import { overrideOn, repetitionOn } from '@rules/schedule';
+import { repetitionOn, wantedOn } from '@rules/schedule';
 import { countOf } from '@rules/text';
 import { farAboveUsual } from '@rules/usual';
 import { chosenLinesProblem, repriced } from '@rules/usual-lines';
@@ -33,7 +33,7 @@ const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
 function startingLines(standingOrder, date, facts) {
   if (!date) return standingOrder.lines;
   const { state, order } = repetitionOn(standingOrder, date, facts) ?? {};
-  return state === 'ordered' ? order.lines : (overrideOn(standingOrder, date) ?? standingOrder).lines;
+  return state === 'ordered' ? order.lines : wantedOn(standingOrder, date);
 }
 
 function Form({ standingOrder, facts, date }) {
