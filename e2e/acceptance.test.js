@@ -8,12 +8,12 @@ import { signUp, tradingPair } from '../server/test/support/people.js';
 import { pushesTo } from '../server/test/support/pushes.js';
 import { fillRoleSetup, signUpByEmail } from './support/account.js';
 import { enterQuantities, orderElsewhere, ordersOn, placeOrder } from './support/order-form.js';
-import { inBrowser } from './support/suite.js';
+import { inBrowserOnBothDatabases } from './support/suite.js';
 
 const SUNDAY = '2027-01-10T04:30:00Z';
 const MONDAY = '2027-01-11';
 
-inBrowser('Acceptance checks', (server) => {
+inBrowserOnBothDatabases('Acceptance checks', (server) => {
   async function pendingOrder() {
     const trade = await tradingPair(server.url);
     return { ...trade, order: await orderElsewhere(trade, TOMORROW, [[trade.toned, 10]]) };

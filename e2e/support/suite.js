@@ -4,6 +4,8 @@ import { after, afterEach, before, beforeEach, describe } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { launchLightChromium } from '../../scripts/lib/chromium.js';
 import { START } from '../../server/test/support/clock.js';
+import { DIALECTS } from '../../server/test/support/databases.js';
+import { IS_LONG_RUN } from '../../server/test/support/length.js';
 import { startTestServer } from '../../server/test/support/server.js';
 import { openPhone } from './phone.js';
 
@@ -52,4 +54,11 @@ export function inBrowser(name, declareTests, serverOptions) {
 
     declareTests(server);
   });
+}
+
+/** `inBrowser` on SQLite, and under `npm run test:long` on PostgreSQL too. */
+export function inBrowserOnBothDatabases(name, declareTests) {
+  for (const dialect of IS_LONG_RUN ? DIALECTS : ['sqlite']) {
+    inBrowser(`${name} (${dialect})`, declareTests, { dialect });
+  }
 }

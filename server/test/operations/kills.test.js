@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DIALECTS, createDatabase } from '../support/databases.js';
+import { IS_LONG_RUN } from '../support/length.js';
 import { serveInChild } from './support/command.js';
 import { assertNoneLostOrDoubled, openMarket, startLoad } from './support/load.js';
 
-const KILLS = 50;
+const KILLS = IS_LONG_RUN ? 50 : 4;
 
 describe('A server that is killed under load', { concurrency: true }, () => {
   for (const dialect of DIALECTS) {
