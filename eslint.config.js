@@ -22,7 +22,11 @@ const ZONES = [
   zone(inApp('hooks', 'store', 'services', 'constants'), inApp('components', 'navigation'), APP_WAY),
   zone(inApp('store', 'services', 'constants'), inApp('hooks'), APP_WAY),
   zone(inApp('services', 'constants'), inApp('store'), APP_WAY),
-  zone('mobile/src/components/*', inApp('hooks', 'store', 'navigation'), 'Only connected/ reads the store.'),
+  zone(
+    'mobile/src/components/!(connected)/**',
+    inApp('hooks', 'store', 'navigation'),
+    'Only connected/ reads the store.',
+  ),
   zone(inApp('screens/common', 'screens/distributor'), inApp('screens/retailer'), ROLES_APART),
   zone(inApp('screens/common', 'screens/retailer'), inApp('screens/distributor'), ROLES_APART),
 ];

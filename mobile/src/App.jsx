@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
-import { AppFrame } from '@/components/AppFrame';
+import { AppFrame } from '@/components/frame/AppFrame';
 import { OfflineBanner } from '@/components/connected/OfflineBanner';
-import { ScreenBannerContext } from '@/components/Screen';
+import { ScreenBannerContext } from '@/components/layout/Screen';
+import { RouterContext } from '@/hooks/useOpen';
 import { useUser } from '@/hooks/useUser';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { router } from '@/navigation/router';
 import { keepIfInvite } from '@/services/invites';
 import { readLaunchLink } from '@/services/launchLink';
 import { runInForeground } from '@/store/runInForeground';
@@ -37,7 +39,9 @@ export function App({ state }) {
 
   return (
     <Provider store={state.store}>
-      <FramedNavigation ready={ready} />
+      <RouterContext value={router}>
+        <FramedNavigation ready={ready} />
+      </RouterContext>
     </Provider>
   );
 }

@@ -1,15 +1,11 @@
-import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { colors } from '@/constants/theme';
-import { RoleSetupScreen } from '@/screens/auth/RoleSetupScreen';
-import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { useFreshProfile } from '@/store/api/profile';
 import { selectSession } from '@/store/session/slice';
-import { DistributorNavigator } from './DistributorNavigator';
 import { linkingFor } from './linking';
-import { NO_HEADER, Stack } from './navigators';
-import { RetailerNavigator } from './RetailerNavigator';
+import { RoleNavigator, SignedOutNavigator } from './navigators';
 import { useInviteLinks } from './useInviteLinks';
 import { useNoticeToasts } from './useNoticeToasts';
 import { usePhoneToLink } from './usePhoneToLink';
@@ -18,20 +14,8 @@ import { usePushes } from './usePushes';
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const DOCUMENT_TITLE = { formatter: () => 'Milk Orders' };
 
-function SignedOutNavigator({ needsProfile }) {
-  return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
-      {needsProfile ? (
-        <Stack.Screen name="RoleSetup" component={RoleSetupScreen} />
-      ) : (
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-      )}
-    </Stack.Navigator>
-  );
-}
-
 function InviteLinks({ role }) {
-  useInviteLinks(useNavigation(), role);
+  useInviteLinks(role);
   return null;
 }
 
@@ -54,9 +38,7 @@ function Navigation({ token, role }) {
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setReady(true)}
     >
-      {role === 'retailer' && <RetailerNavigator />}
-      {role === 'distributor' && <DistributorNavigator />}
-      {!role && <SignedOutNavigator needsProfile={Boolean(token)} />}
+      {role ? <RoleNavigator role={role} /> : <SignedOutNavigator needsProfile={Boolean(token)} />}
       {ready && <InviteLinks role={role} />}
       {ready && role && <AccountListeners />}
     </NavigationContainer>

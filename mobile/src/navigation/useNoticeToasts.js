@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { addListener } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDispatch } from 'react-redux';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/feedback/toast';
 import { useUser } from '@/hooks/useUser';
 import { noticeArrived } from '@/store/live/applyEvents';
 import { MINUTE_MS } from '@rules/dates';
-import { useOpenTarget } from './useOpen';
+import { useOpenTarget } from '@/hooks/useOpen';
 
 /** While the app is open, shows what a push would say. */
 export function useNoticeToasts() {

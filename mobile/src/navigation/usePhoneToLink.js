@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useSaved } from '@/hooks/useSaved';
-import { useOpen } from './useOpen';
+import { useOpen } from '@/hooks/useOpen';
 
 /** Carries on with "Sign in by email and link this number" once the sign-in is done. */
 export function usePhoneToLink() {

@@ -6,7 +6,7 @@ import { createPushGateway } from '@/services/push/pushGateway';
 import { callServer } from '@/store/callServer';
 import { selectIsOnline } from '@/store/link';
 import { selectUid } from '@/store/session/slice';
-import { useOpenTarget } from './useOpen';
+import { useOpenTarget } from '@/hooks/useOpen';
 
 /** Has this phone receive the signed-in account's pushes, and opens what a tapped one is about. */
 export function usePushes() {

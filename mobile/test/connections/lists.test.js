@@ -1,7 +1,7 @@
 import { askAgainLabel, waitingLabel } from '@/screens/common/connections/words';
 import { linkReach } from '@/screens/distributor/retailers/linkReach';
 import { REJECTED_HEADING, requestRows } from '@/screens/distributor/retailers/requestRows';
-import { relationsOf, statusOf } from '@/screens/retailer/distributors/relations';
+import { relationsOf, statusOf } from '@/screens/common/connections/relations';
 import { withConnectionChange } from '@/store/cache/connections';
 import { connectionRequestEntry } from '@/store/queue/entries';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rules/dates';

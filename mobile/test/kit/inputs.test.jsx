@@ -2,11 +2,11 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { CodeBoxes } from '@/components/CodeBoxes';
-import { DatePicker } from '@/components/DatePicker';
-import { Select } from '@/components/Select';
-import { Stepper } from '@/components/Stepper';
-import { TimePicker } from '@/components/TimePicker';
+import { CodeBoxes } from '@/components/forms/CodeBoxes';
+import { DatePicker } from '@/components/pickers/DatePicker';
+import { Select } from '@/components/pickers/Select';
+import { Stepper } from '@/components/forms/Stepper';
+import { TimePicker } from '@/components/pickers/TimePicker';
 import { renderInFrame } from './renderInFrame';
 
 const button = (name) => screen.getByRole('button', { name });

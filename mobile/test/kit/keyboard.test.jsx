@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/buttons/Button';
+import { Screen } from '@/components/layout/Screen';
 import { renderInFrame } from './renderInFrame';
 
 const KEYBOARD = { endCoordinates: { screenY: 508, height: 336 } };

@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
 import Toast from 'react-native-toast-message';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
-import { Screen } from '@/components/Screen';
-import { Sheet } from '@/components/Sheet';
-import { showToast } from '@/components/toast';
-import { useConfirm } from '@/components/useConfirm';
+import { Button } from '@/components/buttons/Button';
+import { Field } from '@/components/forms/Field';
+import { Screen } from '@/components/layout/Screen';
+import { Sheet } from '@/components/overlays/Sheet';
+import { showToast } from '@/components/feedback/toast';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { size } from '@/constants/theme';
 import { pressBack } from '../support/system';
 import { renderInFrame } from './renderInFrame';

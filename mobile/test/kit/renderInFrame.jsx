@@ -1,5 +1,5 @@
 import { render } from '@testing-library/react-native';
-import { AppFrame } from '@/components/AppFrame';
+import { AppFrame } from '@/components/frame/AppFrame';
 
 const Frame = ({ children }) => <AppFrame role="retailer">{children}</AppFrame>;
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { SlotRemark } from '@/screens/retailer/order-form/SlotRemark';
-import { askAboutHolder } from '@/screens/retailer/order-form/questions';
+import { SlotRemark } from '@/screens/common/order-form/SlotRemark';
+import { askAboutHolder } from '@/screens/common/order-form/questions';
 import { renderInFrame } from '../kit/renderInFrame';
 
-jest.mock('@/navigation/useOpen', () => ({ useOpen: () => jest.fn() }));
+jest.mock('@/hooks/useOpen', () => ({ useOpen: () => jest.fn() }));
 
 const when = { date: '2027-01-07', slot: 'evening' };
 const lines = [{ name: 'Toned milk', quantity: 12 }];

@@ -1,4 +1,4 @@
-import { ordersLeftBehind, questionAbout } from '@/screens/retailer/standing/madeOrders';
+import { ordersLeftBehind, questionAbout } from '@/screens/common/standing/madeOrders';
 
 const TODAY = '2027-01-06';
 const TOMORROW = '2027-01-07';

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { useOpenTarget } from '@/navigation/useOpen';
+import { useOpenTarget } from '@/hooks/useOpen';
 import { useDismissNotice, useNotices } from '@/store/api/notices';
 import { countOf } from '@rules/text';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { Row } from '../Row';
-import { showToast } from '../toast';
+import { Banner } from '../feedback/Banner';
+import { Button } from '../buttons/Button';
+import { Row } from '../layout/Row';
+import { showToast } from '../feedback/toast';
 
 // More would push the day's orders off the screen.
 const SHOWN_AT_FIRST = 2;

@@ -1,7 +1,7 @@
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useQueue } from '@/hooks/useQueue';
 import { countOf } from '@rules/text';
-import { Banner } from '../Banner';
+import { Banner } from '../feedback/Banner';
 
 export function OfflineBanner() {
   const offline = useIsOffline();

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { Button } from '@/components/Button';
-import { Field } from '@/components/Field';
-import { FieldError } from '@/components/FieldError';
-import { useConfirm } from '@/components/useConfirm';
+import { Button } from '@/components/buttons/Button';
+import { Field } from '@/components/forms/Field';
+import { FieldError } from '@/components/forms/FieldError';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { useForm } from '@/hooks/useForm';
 import { useLogIn, useRegister } from '@/store/api/auth';
 import { readEmail } from '@rules/contact';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
+import { Button } from '@/components/buttons/Button';
+import { FieldError } from '@/components/forms/FieldError';
 import { askGoogleForIdToken, googleClientId } from '@/services/google';
 import { useSignInByGoogle, useSignInOptions } from '@/store/api/auth';
 

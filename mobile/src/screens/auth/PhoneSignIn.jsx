@@ -1,4 +1,4 @@
-import { useConfirm } from '@/components/useConfirm';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { useSignInByCode } from '@/store/api/auth';
 import { formatPhone } from '@rules/contact';
 import { PhoneByCode } from '../common/account/PhoneByCode';

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '@/components/Button';
-import { ChoiceCard } from '@/components/ChoiceCard';
-import { FieldError } from '@/components/FieldError';
-import { Screen } from '@/components/Screen';
-import { SectionTitle } from '@/components/SectionTitle';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/buttons/Button';
+import { ChoiceCard } from '@/components/forms/ChoiceCard';
+import { FieldError } from '@/components/forms/FieldError';
+import { Screen } from '@/components/layout/Screen';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Text } from '@/components/base/Text';
 import { space } from '@/constants/theme';
 import { deviceCurrency } from '@/services/deviceCurrency';
 import { deviceTimeZone } from '@/services/deviceFormat';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { Logo } from '@/components/Logo';
+import { Logo } from '@/components/display/Logo';
 import { accents, colors, radius, shadows, space } from '@/constants/theme';
 
 const TILE = 128;

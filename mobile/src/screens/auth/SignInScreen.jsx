@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner } from '@/components/Banner';
-import { Screen } from '@/components/Screen';
-import { Segments } from '@/components/Segments';
-import { Text } from '@/components/Text';
+import { Banner } from '@/components/feedback/Banner';
+import { Screen } from '@/components/layout/Screen';
+import { Segments } from '@/components/forms/Segments';
+import { Text } from '@/components/base/Text';
 import { colors, radius, space } from '@/constants/theme';
 import { useSaved } from '@/hooks/useSaved';
 import { openSession } from '@/store/session/actions';

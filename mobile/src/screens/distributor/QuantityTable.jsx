@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/Text';
-import { useLargeText } from '@/components/useLargeText';
-import { useTextScale } from '@/components/useTextScale';
+import { Text } from '@/components/base/Text';
+import { useLargeText } from '@/components/base/useLargeText';
+import { useTextScale } from '@/components/base/useTextScale';
 import { colors, space } from '@/constants/theme';
 import { unitLabel } from '@rules/order-lines';
 

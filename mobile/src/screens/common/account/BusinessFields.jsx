@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Field } from '@/components/Field';
-import { Select } from '@/components/Select';
-import { Sheet } from '@/components/Sheet';
-import { showToast } from '@/components/toast';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/layout/Card';
+import { Field } from '@/components/forms/Field';
+import { Select } from '@/components/pickers/Select';
+import { Sheet } from '@/components/overlays/Sheet';
+import { showToast } from '@/components/feedback/toast';
 import { useSignInOptions } from '@/store/api/auth';
 import { formatPhone } from '@rules/contact';
 import { PhoneField } from './PhoneField';

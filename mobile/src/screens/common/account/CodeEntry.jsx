@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Button } from '@/components/Button';
-import { CodeBoxes } from '@/components/CodeBoxes';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { Button } from '@/components/buttons/Button';
+import { CodeBoxes } from '@/components/forms/CodeBoxes';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/base/Text';
+import { showToast } from '@/components/feedback/toast';
 import { useRequestCode } from '@/store/api/auth';
 import { formatPhone } from '@rules/contact';
 import { LIMITS } from '@rules/limits';

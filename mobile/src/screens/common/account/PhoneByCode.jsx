@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
 import { useForm } from '@/hooks/useForm';
 import { useRequestCode } from '@/store/api/auth';
 import { formatPhone, readPhone } from '@rules/contact';

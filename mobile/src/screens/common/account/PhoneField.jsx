@@ -1,10 +1,10 @@
 import { getCountries, getCountryCallingCode } from 'libphonenumber-js/min';
 import { StyleSheet } from 'react-native';
-import { Field } from '@/components/Field';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import { Select } from '@/components/Select';
-import { Text } from '@/components/Text';
+import { Field } from '@/components/forms/Field';
+import { Icon } from '@/components/base/Icon';
+import { Row } from '@/components/layout/Row';
+import { Select } from '@/components/pickers/Select';
+import { Text } from '@/components/base/Text';
 import { size, space } from '@/constants/theme';
 import { deviceRegion } from '@/services/deviceFormat';
 import { useSignInOptions } from '@/store/api/auth';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
-import { useConfirm } from '@/components/useConfirm';
+import { Button } from '@/components/buttons/Button';
+import { Text } from '@/components/base/Text';
+import { showToast } from '@/components/feedback/toast';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { useFetchConnection } from '@/store/api/connections';
 import { useConnectionMove } from './useConnectionMove';
 import { endingEffects } from './words';

@@ -1,4 +1,4 @@
-import { Button } from '@/components/Button';
+import { Button } from '@/components/buttons/Button';
 import { invitedBy } from '@/services/invites';
 
 // Read as the bundle loads, before navigation rewrites the browser's address.

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { CallButton } from '@/components/CallButton';
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
+import { Avatar } from '@/components/display/Avatar';
+import { CallButton } from '@/components/display/CallButton';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
 import { areaAndContact } from './words';
 
 /** The head of a page about the other party: who they are, and a way to ring them. */

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/feedback/toast';
 
 export async function copyText(text, confirmation) {
   if (await setStringAsync(text)) showToast({ text: confirmation });

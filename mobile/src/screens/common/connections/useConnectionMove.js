@@ -1,4 +1,4 @@
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/feedback/toast';
 import { useMoveConnection } from '@/store/api/connections';
 
 /** `move(connection, status)` resolves to the changed connection, or to undefined after saying why not. */

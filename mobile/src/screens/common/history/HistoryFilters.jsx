@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { ChipRow } from '@/components/ChipRow';
-import { DatePicker } from '@/components/DatePicker';
-import { FilterChip } from '@/components/FilterChip';
-import { Pill } from '@/components/Pill';
-import { Sheet } from '@/components/Sheet';
+import { ChipRow } from '@/components/layout/ChipRow';
+import { DatePicker } from '@/components/pickers/DatePicker';
+import { FilterChip } from '@/components/forms/FilterChip';
+import { Pill } from '@/components/forms/Pill';
+import { Sheet } from '@/components/overlays/Sheet';
 import { dayAndMonth } from '@rules/dates';
 import { PartyChoices } from './PartyChoices';
 

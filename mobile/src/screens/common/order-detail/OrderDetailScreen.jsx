@@ -1,8 +1,8 @@
-import { CallButton } from '@/components/CallButton';
-import { Card } from '@/components/Card';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { CallButton } from '@/components/display/CallButton';
+import { Card } from '@/components/layout/Card';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/base/Text';
 import { useQueue } from '@/hooks/useQueue';
 import { useUser } from '@/hooks/useUser';
 import { useOrder } from '@/store/api/orders';

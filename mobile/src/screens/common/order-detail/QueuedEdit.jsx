@@ -1,7 +1,7 @@
-import { Card } from '@/components/Card';
-import { Row } from '@/components/Row';
-import { StatusChip } from '@/components/StatusChip';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/layout/Card';
+import { Row } from '@/components/layout/Row';
+import { StatusChip } from '@/components/display/StatusChip';
+import { Text } from '@/components/base/Text';
 import { OrderLines } from '../orders/OrderLines';
 
 /** The shop's change to an order, while the distributor does not have it. */

@@ -1,9 +1,9 @@
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { CallButton } from '@/components/CallButton';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { CallButton } from '@/components/display/CallButton';
+import { Text } from '@/components/base/Text';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 import { useCalendar } from '@/store/api/calendar';
 import { isSlotOpen } from '@rules/slots';
 import { useOrderMove } from '../orders/useOrderMove';

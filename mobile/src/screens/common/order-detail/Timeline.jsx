@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/base/Icon';
+import { Text } from '@/components/base/Text';
 import { STATUS_LOOKS } from '@/constants/statusLooks';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';

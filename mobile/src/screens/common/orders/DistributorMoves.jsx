@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Text } from '@/components/Text';
-import { useConfirm } from '@/components/useConfirm';
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { Text } from '@/components/base/Text';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { orderMovesFor } from '@rules/order-status';
 import { OrderLines } from './OrderLines';

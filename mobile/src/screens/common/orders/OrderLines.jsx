@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/Text';
-import { useTextScale } from '@/components/useTextScale';
+import { Text } from '@/components/base/Text';
+import { useTextScale } from '@/components/base/useTextScale';
 import { colors, mainPart, space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
 import { amountLabel, totalOf } from '@rules/order-lines';

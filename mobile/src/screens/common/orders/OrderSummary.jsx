@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { Banner } from '@/components/Banner';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
-import { StatusChip } from '@/components/StatusChip';
-import { Text } from '@/components/Text';
+import { Avatar } from '@/components/display/Avatar';
+import { Banner } from '@/components/feedback/Banner';
+import { Icon } from '@/components/base/Icon';
+import { ListRow } from '@/components/layout/ListRow';
+import { Row } from '@/components/layout/Row';
+import { StatusChip } from '@/components/display/StatusChip';
+import { Text } from '@/components/base/Text';
 import { STATUS_LOOKS } from '@/constants/statusLooks';
 import { OrderLines } from './OrderLines';
 import { deliveryLabel, otherParty } from './orderWords';

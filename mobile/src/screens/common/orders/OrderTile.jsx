@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { StatusChip } from '@/components/StatusChip';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { useLargeText } from '@/components/useLargeText';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/layout/Card';
+import { Icon } from '@/components/base/Icon';
+import { StatusChip } from '@/components/display/StatusChip';
+import { Text } from '@/components/base/Text';
+import { Touchable } from '@/components/base/Touchable';
+import { useLargeText } from '@/components/base/useLargeText';
 import { colors, space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
 import { linesLabel } from '@rules/order-lines';

@@ -1,13 +1,13 @@
 import { Fragment, useState } from 'react';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
-import { Field } from '@/components/Field';
-import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { useConfirm } from '@/components/useConfirm';
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { Field } from '@/components/forms/Field';
+import { ListRow } from '@/components/layout/ListRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import { Text } from '@/components/base/Text';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { readText } from '@rules/text-fields';
 import { TapShield } from './TapShield';
 

@@ -1,5 +1,5 @@
-import { showToast } from '@/components/toast';
-import { useConfirm } from '@/components/useConfirm';
+import { showToast } from '@/components/feedback/toast';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
 import { useMoveOrder, useUpcomingOrders } from '@/store/api/orders';

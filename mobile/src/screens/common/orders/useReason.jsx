@@ -1,4 +1,4 @@
-import { useLayers } from '@/components/Layers';
+import { useLayers } from '@/components/overlays/Layers';
 import { countOf } from '@rules/text';
 import { MOVES } from './orderWords';
 import { ReasonSheet } from './ReasonSheet';

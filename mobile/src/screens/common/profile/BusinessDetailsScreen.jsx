@@ -1,8 +1,8 @@
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
-import { Screen } from '@/components/Screen';
-import { showToast } from '@/components/toast';
-import { useLeaveGuard } from '@/components/useLeaveGuard';
+import { Button } from '@/components/buttons/Button';
+import { FieldError } from '@/components/forms/FieldError';
+import { Screen } from '@/components/layout/Screen';
+import { showToast } from '@/components/feedback/toast';
+import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
 import { useUser } from '@/hooks/useUser';
 import { BusinessFields } from '../account/BusinessFields';
 import { useBusinessForm } from '../account/useBusinessForm';

@@ -1,10 +1,10 @@
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Field } from '@/components/Field';
-import { FieldError } from '@/components/FieldError';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/layout/Card';
+import { Field } from '@/components/forms/Field';
+import { FieldError } from '@/components/forms/FieldError';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/base/Text';
+import { showToast } from '@/components/feedback/toast';
 import { useForm } from '@/hooks/useForm';
 import { useUser } from '@/hooks/useUser';
 import { useChangePassword } from '@/store/api/auth';

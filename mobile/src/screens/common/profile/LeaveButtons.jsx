@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
-import { useConfirm } from '@/components/useConfirm';
+import { Button } from '@/components/buttons/Button';
+import { FieldError } from '@/components/forms/FieldError';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueue } from '@/hooks/useQueue';
 import { useUser } from '@/hooks/useUser';
 import { isUnsent } from '@/store/queue/entries';

@@ -1,9 +1,9 @@
 import { Linking } from 'react-native';
-import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
-import { IconCircle } from '@/components/IconCircle';
-import { showToast } from '@/components/toast';
-import { Toggle } from '@/components/Toggle';
+import { Banner } from '@/components/feedback/Banner';
+import { Card } from '@/components/layout/Card';
+import { IconCircle } from '@/components/base/IconCircle';
+import { showToast } from '@/components/feedback/toast';
+import { Toggle } from '@/components/forms/Toggle';
 import { useMayAlert } from '@/hooks/useMayAlert';
 import { useUser } from '@/hooks/useUser';
 import { useSaveProfile } from '@/store/api/profile';

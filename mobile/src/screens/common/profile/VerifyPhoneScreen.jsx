@@ -1,7 +1,7 @@
-import { Card } from '@/components/Card';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { Card } from '@/components/layout/Card';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/base/Text';
+import { showToast } from '@/components/feedback/toast';
 import { useUser } from '@/hooks/useUser';
 import { PhoneVerification } from '../account/PhoneVerification';
 

@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
 import { linesLabel } from '@rules/order-lines';
 import { weekdaysLabel } from '@rules/schedule-words';
-import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { ListRow } from '@/components/layout/ListRow';
+import { Text } from '@/components/base/Text';
 import { SLOT_LOOKS } from '@/constants/slotLooks';
 
 const NAMED_LINES = 3;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { ButtonRow } from '@/components/ButtonRow';
-import { StatTile } from '@/components/StatTile';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { StatTile } from '@/components/display/StatTile';
 import { STATUS_LOOKS } from '@/constants/statusLooks';
 import { space } from '@/constants/theme';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 
 /** A date's five counters. Each opens the orders that it counts. */
 export function Counters({ date, counts }) {

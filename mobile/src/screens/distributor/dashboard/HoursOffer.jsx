@@ -1,6 +1,6 @@
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useSaved } from '@/hooks/useSaved';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 import { useOrderingHours } from '@/store/api/calendar';
 
 /** Offers a new distributor their ordering hours, until they look or say no. */

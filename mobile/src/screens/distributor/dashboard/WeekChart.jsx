@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { useAccent } from '@/components/Accent';
-import { Text } from '@/components/Text';
+import { useAccent } from '@/components/base/Accent';
+import { Text } from '@/components/base/Text';
 import { colors, space } from '@/constants/theme';
 import { dateLabel, shortWeekdayName, weekdayOf } from '@rules/dates';
 

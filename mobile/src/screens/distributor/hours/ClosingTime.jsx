@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/Card';
-import { FieldError } from '@/components/FieldError';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
-import { Select } from '@/components/Select';
-import { TimePicker } from '@/components/TimePicker';
-import { useTextScale } from '@/components/useTextScale';
+import { Card } from '@/components/layout/Card';
+import { FieldError } from '@/components/forms/FieldError';
+import { ListRow } from '@/components/layout/ListRow';
+import { Row } from '@/components/layout/Row';
+import { Select } from '@/components/pickers/Select';
+import { TimePicker } from '@/components/pickers/TimePicker';
+import { useTextScale } from '@/components/base/useTextScale';
 import { SLOT_LOOKS } from '@/constants/slotLooks';
 import { mainPart, space } from '@/constants/theme';
 import { DEFAULT_HOURS, closingProblem } from '@rules/slots';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
-import { useLeaveGuard } from '@/components/useLeaveGuard';
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/buttons/Button';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/base/Text';
+import { showToast } from '@/components/feedback/toast';
+import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
 import { useUser } from '@/hooks/useUser';
 import { useCalendar, useOrderingHours, useSaveOrderingHours } from '@/store/api/calendar';
 import { SLOTS, closingProblem } from '@rules/slots';

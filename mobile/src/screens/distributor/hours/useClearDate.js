@@ -1,4 +1,4 @@
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/feedback/toast';
 import { useReason } from '@/screens/common/orders/useReason';
 import { useFetchDayOrders, useMoveOrders } from '@/store/api/orders';
 import { dateLabel } from '@rules/dates';

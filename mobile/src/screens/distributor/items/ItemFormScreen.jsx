@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Screen } from '@/components/layout/Screen';
 import { useUser } from '@/hooks/useUser';
 import { useItem, useItems } from '@/store/api/items';
 import { ItemForm } from './ItemForm';

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
-import { TotalBar } from '@/components/TotalBar';
+import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/base/Text';
+import { TotalBar } from '@/components/layout/TotalBar';
 import { space } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { MOVES } from '@/screens/common/orders/orderWords';

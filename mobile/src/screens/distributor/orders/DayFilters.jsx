@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { ChipRow } from '@/components/ChipRow';
-import { FilterChip } from '@/components/FilterChip';
-import { SearchField } from '@/components/SearchField';
-import { Segments } from '@/components/Segments';
+import { ChipRow } from '@/components/layout/ChipRow';
+import { FilterChip } from '@/components/forms/FilterChip';
+import { SearchField } from '@/components/forms/SearchField';
+import { Segments } from '@/components/forms/Segments';
 import { SLOT_LOOKS } from '@/constants/slotLooks';
 import { STATUS_LOOKS } from '@/constants/statusLooks';
 import { OPEN_STATUSES, ORDER_STATUSES, isCountedOrder } from '@rules/order-status';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { List } from '@/components/List';
+import { List } from '@/components/layout/List';
 import { space } from '@/constants/theme';
 import { OrderTile } from '@/screens/common/orders/OrderTile';
 import { isOpenOrder } from '@rules/order-status';

@@ -1,10 +1,10 @@
-import { Banner } from '@/components/Banner';
-import { DatePill } from '@/components/DatePill';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
-import { useLargeText } from '@/components/useLargeText';
-import { useOpen } from '@/navigation/useOpen';
+import { Banner } from '@/components/feedback/Banner';
+import { DatePill } from '@/components/pickers/DatePill';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Screen } from '@/components/layout/Screen';
+import { useLargeText } from '@/components/base/useLargeText';
+import { useOpen } from '@/hooks/useOpen';
 import { deliveryLabel } from '@/screens/common/orders/orderWords';
 import { isOpenOrder } from '@rules/order-status';
 import { daysWaiting } from './attention';

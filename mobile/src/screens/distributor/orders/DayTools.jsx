@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { ChipRow } from '@/components/ChipRow';
-import { Pill } from '@/components/Pill';
-import { Select } from '@/components/Select';
-import { Sheet } from '@/components/Sheet';
+import { Button } from '@/components/buttons/Button';
+import { ChipRow } from '@/components/layout/ChipRow';
+import { Pill } from '@/components/forms/Pill';
+import { Select } from '@/components/pickers/Select';
+import { Sheet } from '@/components/overlays/Sheet';
 import { space } from '@/constants/theme';
 import { isOpenOrder } from '@rules/order-status';
 import { VanLoad } from './VanLoad';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/layout/Card';
+import { Text } from '@/components/base/Text';
 import { linesLabel } from '@rules/order-lines';
 import { NEWS_NAMED } from './bulkWords';
 

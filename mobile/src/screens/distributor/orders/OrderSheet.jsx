@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { CallButton } from '@/components/CallButton';
-import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
-import { useOpen } from '@/navigation/useOpen';
+import { Button } from '@/components/buttons/Button';
+import { CallButton } from '@/components/display/CallButton';
+import { Row } from '@/components/layout/Row';
+import { Sheet } from '@/components/overlays/Sheet';
+import { useOpen } from '@/hooks/useOpen';
 import { DistributorMoves } from '@/screens/common/orders/DistributorMoves';
 import { OrderSummary } from '@/screens/common/orders/OrderSummary';
 

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Icon } from '@/components/base/Icon';
+import { ListRow } from '@/components/layout/ListRow';
+import { Sheet } from '@/components/overlays/Sheet';
+import { Text } from '@/components/base/Text';
+import { Touchable } from '@/components/base/Touchable';
 import { SLOT_LOOKS } from '@/constants/slotLooks';
 import { colors, space } from '@/constants/theme';
 import { deliveryLabel } from '@/screens/common/orders/orderWords';

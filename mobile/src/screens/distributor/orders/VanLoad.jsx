@@ -1,4 +1,4 @@
-import { Text } from '@/components/Text';
+import { Text } from '@/components/base/Text';
 import { isCountedOrder } from '@rules/order-status';
 import { countOf } from '@rules/text';
 import { QuantityTable } from '../QuantityTable';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { showToast } from '@/components/toast';
-import { useConfirm } from '@/components/useConfirm';
+import { showToast } from '@/components/feedback/toast';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { MOVES, deliveryLabel } from '@/screens/common/orders/orderWords';
 import { TapShield } from '@/screens/common/orders/TapShield';
 import { useReason } from '@/screens/common/orders/useReason';

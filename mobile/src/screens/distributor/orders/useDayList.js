@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useBackButton } from '@/components/useBackButton';
+import { useBackButton } from '@/components/base/useBackButton';
 import { isSlotOpen } from '@rules/slots';
 import { areasOf, narrowed, withStatus } from './filters';
 import { useBulkMove } from './useBulkMove';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChipRow } from '@/components/ChipRow';
-import { EmptyState } from '@/components/EmptyState';
-import { FilterChip } from '@/components/FilterChip';
-import { List } from '@/components/List';
-import { QueryState } from '@/components/QueryState';
-import { SearchField } from '@/components/SearchField';
+import { ChipRow } from '@/components/layout/ChipRow';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { FilterChip } from '@/components/forms/FilterChip';
+import { List } from '@/components/layout/List';
+import { QueryState } from '@/components/feedback/QueryState';
+import { SearchField } from '@/components/forms/SearchField';
 import { space } from '@/constants/theme';
 import { useSettledText } from '@/hooks/useSettledText';
 import { useUser } from '@/hooks/useUser';

@@ -1,5 +1,5 @@
-import { EmptyState } from '@/components/EmptyState';
-import { useOpen } from '@/navigation/useOpen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { useOpen } from '@/hooks/useOpen';
 
 export function NoShops({ title }) {
   const open = useOpen();

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { CallButton } from '@/components/CallButton';
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
-import { StatusChip } from '@/components/StatusChip';
-import { Text } from '@/components/Text';
+import { Avatar } from '@/components/display/Avatar';
+import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { CallButton } from '@/components/display/CallButton';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
+import { Row } from '@/components/layout/Row';
+import { StatusChip } from '@/components/display/StatusChip';
+import { Text } from '@/components/base/Text';
 import { size } from '@/constants/theme';
 import { areaAndContact, undoUntilLabel, waitingLabel } from '@/screens/common/connections/words';
 

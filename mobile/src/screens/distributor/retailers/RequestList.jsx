@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { List } from '@/components/List';
-import { QueryState } from '@/components/QueryState';
-import { SectionTitle } from '@/components/SectionTitle';
+import { List } from '@/components/layout/List';
+import { QueryState } from '@/components/feedback/QueryState';
+import { SectionTitle } from '@/components/layout/SectionTitle';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useConnectionMove } from '@/screens/common/connections/useConnectionMove';
 import { useConnectionPages, useConnections } from '@/store/api/connections';

@@ -1,7 +1,7 @@
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
-import { Segments } from '@/components/Segments';
-import { useOpen } from '@/navigation/useOpen';
+import { Button } from '@/components/buttons/Button';
+import { Screen } from '@/components/layout/Screen';
+import { Segments } from '@/components/forms/Segments';
+import { useOpen } from '@/hooks/useOpen';
 import { useSummary } from '@/store/api/orders';
 import { ConnectedList } from './ConnectedList';
 import { RequestList } from './RequestList';

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { CallButton } from '@/components/CallButton';
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
+import { Avatar } from '@/components/display/Avatar';
+import { CallButton } from '@/components/display/CallButton';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
+import { Text } from '@/components/base/Text';
 import { space } from '@/constants/theme';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 
 export function ShopRow({ connection }) {
   const { id, retailerName: name, retailerArea, retailerPhone, hasOrdered } = connection;

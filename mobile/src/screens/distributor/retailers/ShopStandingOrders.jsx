@@ -1,10 +1,10 @@
 import { dayAndMonth } from '@rules/dates';
 import { pauseLabel } from '@rules/schedule-words';
 import { listOf } from '@rules/text';
-import { Card } from '@/components/Card';
-import { QueryState } from '@/components/QueryState';
-import { SectionTitle } from '@/components/SectionTitle';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/layout/Card';
+import { QueryState } from '@/components/feedback/QueryState';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Text } from '@/components/base/Text';
 import { useUser } from '@/hooks/useUser';
 import { StandingOrderRows } from '@/screens/common/standing/StandingOrderRows';
 import { useCalendar } from '@/store/api/calendar';

@@ -1,19 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
-import { StatusChip } from '@/components/StatusChip';
+import { Avatar } from '@/components/display/Avatar';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
+import { Row } from '@/components/layout/Row';
+import { StatusChip } from '@/components/display/StatusChip';
 import { space } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 import { areaAndContact } from '@/screens/common/connections/words';
 import { momentLabel } from '@/services/deviceFormat';
 import { useRecentOrders } from '@/store/api/orders';
 import { useStandingOrders } from '@/store/api/standingOrders';
 import { countOf } from '@rules/text';
-import { statusOf } from './relations';
+import { statusOf } from '@/screens/common/connections/relations';
 import { RequestActions } from './RequestActions';
 import { VerifiedLabel } from './VerifiedLabel';
 

@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
-import { SectionTitle } from '@/components/SectionTitle';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Screen } from '@/components/layout/Screen';
+import { SectionTitle } from '@/components/layout/SectionTitle';
 import { useQueue } from '@/hooks/useQueue';
 import { OpenInAppOffer } from '@/screens/common/connections/OpenInAppOffer';
 import { useConnections } from '@/store/api/connections';
 import { DistributorCard } from './DistributorCard';
-import { relationWithMatch, relationsOf } from './relations';
+import { relationWithMatch, relationsOf } from '@/screens/common/connections/relations';
 import { SearchBox } from './SearchBox';
 import { SearchMessage } from './SearchMessage';
 import { useDistributorSearch } from './useDistributorSearch';

@@ -1,21 +1,21 @@
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/buttons/Button';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Screen } from '@/components/layout/Screen';
 import { useQueue } from '@/hooks/useQueue';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 import { EndConnectionButton } from '@/screens/common/connections/EndConnectionButton';
 import { PartyCard } from '@/screens/common/connections/PartyCard';
 import { useCalendar } from '@/store/api/calendar';
 import { useConnections } from '@/store/api/connections';
 import { useItems } from '@/store/api/items';
 import { countOf } from '@rules/text';
-import { StandingOrderList } from '../standing/StandingOrderList';
+import { StandingOrderList } from '@/screens/common/standing/StandingOrderList';
 import { OrderingHours } from './OrderingHours';
 import { PriceList } from './PriceList';
-import { relationsOf } from './relations';
+import { relationsOf } from '@/screens/common/connections/relations';
 import { RequestActions } from './RequestActions';
 
 function HistoryButton({ distributorUid }) {

@@ -1,8 +1,8 @@
-import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
-import { ListRow } from '@/components/ListRow';
-import { QueryState } from '@/components/QueryState';
-import { SectionTitle } from '@/components/SectionTitle';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { ListRow } from '@/components/layout/ListRow';
+import { QueryState } from '@/components/feedback/QueryState';
+import { SectionTitle } from '@/components/layout/SectionTitle';
 import { SLOT_LOOKS } from '@/constants/slotLooks';
 import { dateLabel } from '@rules/dates';
 import { listOf } from '@rules/text';

@@ -1,11 +1,11 @@
 import { Fragment, useState } from 'react';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Divider } from '@/components/Divider';
-import { ListRow } from '@/components/ListRow';
-import { QueryState } from '@/components/QueryState';
-import { SectionTitle } from '@/components/SectionTitle';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { ListRow } from '@/components/layout/ListRow';
+import { QueryState } from '@/components/feedback/QueryState';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Text } from '@/components/base/Text';
 import { money } from '@/services/deviceFormat';
 import { unitLabel } from '@rules/order-lines';
 

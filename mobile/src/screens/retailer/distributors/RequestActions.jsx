@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/buttons/Button';
+import { Text } from '@/components/base/Text';
 import { space } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
 import { askAgainLabel } from '@/screens/common/connections/words';
 import { requestObstacle } from '@rules/connection-status';
-import { statusOf } from './relations';
+import { statusOf } from '@/screens/common/connections/relations';
 import { useRequestActions } from './useRequestActions';
 
 /** The one thing to do about a request. `prominent` makes asking a full button. */

@@ -1,9 +1,9 @@
 import { getStringAsync } from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { Row } from '@/components/Row';
-import { SearchField } from '@/components/SearchField';
-import { showToast } from '@/components/toast';
+import { Button } from '@/components/buttons/Button';
+import { Row } from '@/components/layout/Row';
+import { SearchField } from '@/components/forms/SearchField';
+import { showToast } from '@/components/feedback/toast';
 import { radius } from '@/constants/theme';
 
 export function SearchBox({ ref, text, onChange, onSubmit }) {

@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useAccent } from '@/components/Accent';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
+import { useAccent } from '@/components/base/Accent';
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
+import { Text } from '@/components/base/Text';
 import { useUser } from '@/hooks/useUser';
 import { shareText } from '@/screens/common/connections/sharing';
 import { serverAddress } from '@/services/serverAddress';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
+import { Icon } from '@/components/base/Icon';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/base/Text';
 
 const WORDS = {
   phone: {

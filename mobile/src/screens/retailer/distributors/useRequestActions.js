@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { showToast } from '@/components/toast';
-import { useConfirm } from '@/components/useConfirm';
+import { showToast } from '@/components/feedback/toast';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueueActions } from '@/hooks/useQueue';
 import { useConnectionMove } from '@/screens/common/connections/useConnectionMove';
 import { connectionRequestEntry } from '@/store/queue/entries';

@@ -1,9 +1,9 @@
 import { linesLabel } from '@rules/order-lines';
 import { isSlotOpen, slotLabel } from '@rules/slots';
 import { listOf } from '@rules/text';
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/feedback/Banner';
 import { useQueueActions } from '@/hooks/useQueue';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 import { useOrderMove } from '@/screens/common/orders/useOrderMove';
 import { money } from '@/services/deviceFormat';
 

@@ -1,11 +1,11 @@
 import { Fragment } from 'react';
 import { dateLabel, fromLocalTime } from '@rules/dates';
-import { Card } from '@/components/Card';
+import { Card } from '@/components/layout/Card';
 import { NoticeList } from '@/components/connected/NoticeList';
-import { SectionTitle } from '@/components/SectionTitle';
-import { Text } from '@/components/Text';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Text } from '@/components/base/Text';
 import { useServerNow } from '@/hooks/useServerNow';
-import { NoDistributor } from '../NoDistributor';
+import { NoDistributor } from '@/screens/common/connections/NoDistributor';
 import { arrangeDays } from './days';
 import { DraftList } from './DraftList';
 import { SupplyCard } from './SupplyCard';

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { slotLabel } from '@rules/slots';
-import { Banner } from '@/components/Banner';
-import { useOpen } from '@/navigation/useOpen';
+import { Banner } from '@/components/feedback/Banner';
+import { useOpen } from '@/hooks/useOpen';
 import { supplyFor } from '@/store/api/supplies';
-import { holderOf } from '../order-form/draft';
-import { isOfUse, originOf, useSavedDrafts } from '../order-form/useSavedDrafts';
+import { holderOf } from '@/screens/common/order-form/draft';
+import { isOfUse, originOf, useSavedDrafts } from '@/screens/common/order-form/useSavedDrafts';
 
 function Drafts({ supplies }) {
   const open = useOpen();

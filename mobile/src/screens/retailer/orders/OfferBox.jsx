@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { linesLabel } from '@rules/order-lines';
 import { droppedReason } from '@rules/schedule-words';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
-import { useTextScale } from '@/components/useTextScale';
+import { Button } from '@/components/buttons/Button';
+import { Card } from '@/components/layout/Card';
+import { Icon } from '@/components/base/Icon';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/base/Text';
+import { useTextScale } from '@/components/base/useTextScale';
 import { mainPart, size } from '@/constants/theme';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 import { money } from '@/services/deviceFormat';
-import { weekdayLabel } from '../slotWords';
+import { weekdayLabel } from '@/screens/common/slots/slotWords';
 
 const NARROWEST = { main: 170, side: 92 };
 

@@ -1,11 +1,11 @@
 import { linesLabel, totalOf } from '@rules/order-lines';
 import { slotLabel } from '@rules/slots';
 import { countOf } from '@rules/text';
-import { ListRow } from '@/components/ListRow';
-import { StatusChip } from '@/components/StatusChip';
-import { Text } from '@/components/Text';
+import { ListRow } from '@/components/layout/ListRow';
+import { StatusChip } from '@/components/display/StatusChip';
+import { Text } from '@/components/base/Text';
 import { money } from '@/services/deviceFormat';
-import { SlotTitle } from '../SlotTitle';
+import { SlotTitle } from '@/screens/common/slots/SlotTitle';
 
 /** An order, placed or still on the phone, under a `status` of STATUS_LOOKS. `warning` goes beneath it. */
 export function OrderRow({ order, status, dated, warning, onPress }) {

@@ -1,8 +1,8 @@
 import { Linking, StyleSheet, View } from 'react-native';
-import { IconCircle } from '@/components/IconCircle';
-import { Select } from '@/components/Select';
-import { showToast } from '@/components/toast';
-import { Toggle } from '@/components/Toggle';
+import { IconCircle } from '@/components/base/IconCircle';
+import { Select } from '@/components/pickers/Select';
+import { showToast } from '@/components/feedback/toast';
+import { Toggle } from '@/components/forms/Toggle';
 import { space } from '@/constants/theme';
 import { askToAlert } from '@/services/alertPermission';
 import { REMINDER_LEADS, useReminderLead } from './useReminders';

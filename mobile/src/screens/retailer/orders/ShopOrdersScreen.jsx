@@ -1,8 +1,8 @@
 import { useDispatch } from 'react-redux';
-import { FloatingButton } from '@/components/FloatingButton';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
-import { useOpen } from '@/navigation/useOpen';
+import { FloatingButton } from '@/components/buttons/FloatingButton';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Screen } from '@/components/layout/Screen';
+import { useOpen } from '@/hooks/useOpen';
 import { useSupplies, useSupplyQueries } from '@/store/api/supplies';
 import { refreshEverything } from '@/store/live/keepLive';
 import { sendQueue } from '@/store/queue/sender';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Row } from '@/components/Row';
+import { Button } from '@/components/buttons/Button';
+import { Row } from '@/components/layout/Row';
 import { space } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
-import { useOpen } from '@/navigation/useOpen';
+import { useOpen } from '@/hooks/useOpen';
 import { OrderRow } from './OrderRow';
 import { useDiscard } from './useDiscard';
 

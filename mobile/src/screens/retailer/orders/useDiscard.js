@@ -1,7 +1,7 @@
 import { linesLabel } from '@rules/order-lines';
 import { slotLabel } from '@rules/slots';
-import { showToast } from '@/components/toast';
-import { useConfirm } from '@/components/useConfirm';
+import { showToast } from '@/components/feedback/toast';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueueActions } from '@/hooks/useQueue';
 
 const ITEMS_NAMED = 3;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 import { isOpenOrder } from '@rules/order-status';
 import { isFor } from '@rules/usual-offer';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/components/feedback/toast';
 import { useQueueActions } from '@/hooks/useQueue';
 import { useMoveOrder } from '@/store/api/orders';
 import { selectAnswer } from '@/store/cache/slice';

@@ -1,9 +1,0 @@
-import { Text } from './Text';
-
-export function FieldError({ children, ...rest }) {
-  return children ? (
-    <Text variant="meta" color="danger" role="alert" aria-live="polite" {...rest}>
-      {children}
-    </Text>
-  ) : null;
-}

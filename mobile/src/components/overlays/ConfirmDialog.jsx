@@ -1,0 +1,55 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, shadows, space } from '@/constants/theme';
+import { Button } from '../buttons/Button';
+import { ModalFrame } from './ModalFrame';
+import { Text } from '../base/Text';
+
+export function ConfirmDialog({ title, message, content, choices, cancelLabel = 'Go back', onAnswer }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ModalFrame label={title} onClose={() => onAnswer(null)} style={styles.frame}>
+      <View
+        style={[
+          styles.dialog,
+          { marginTop: insets.top + space.xxl, marginBottom: insets.bottom + space.xxl },
+        ]}
+      >
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text variant="section" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {message ? <Text color="secondary">{message}</Text> : null}
+          {content}
+          <View style={styles.choices}>
+            {choices.map(({ label, value = true, variant }, place) => (
+              <Button
+                key={label}
+                title={label}
+                variant={variant ?? (place === 0 ? 'primary' : 'outline')}
+                onPress={() => onAnswer(value)}
+              />
+            ))}
+            {cancelLabel ? (
+              <Button title={cancelLabel} variant="neutral" onPress={() => onAnswer(null)} />
+            ) : null}
+          </View>
+        </ScrollView>
+      </View>
+    </ModalFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xxl },
+  dialog: {
+    ...shadows.raised,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 400,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { gap: space.sm, padding: space.xl },
+  choices: { gap: space.sm, marginTop: space.md },
+});

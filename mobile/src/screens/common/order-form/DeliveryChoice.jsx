@@ -1,0 +1,40 @@
+import { isSlotOpen, slotLabel } from '@rules/slots';
+import { closesInFull } from '../slots/slotWords';
+import { DateStrip } from './DateStrip';
+import { DistributorChoice } from './DistributorChoice';
+import { withSupply } from './draft';
+import { SlotChoice } from './SlotChoice';
+
+const NONE = [];
+
+/** From whom and for when. Once the order exists these are `fixed`, and only shown. */
+export function DeliveryChoice({ supply, supplies, date, slot, fixed, onEdit }) {
+  const { calendar } = supply;
+  if (fixed) {
+    const closing = calendar && isSlotOpen(calendar, date, slot) && closesInFull(calendar, date, slot);
+    const subtitle = [slotLabel(date, slot), closing].filter(Boolean).join(' · ');
+    return <DistributorChoice supply={supply} supplies={NONE} subtitle={subtitle} />;
+  }
+
+  const change = (part) => onEdit((draft) => ({ ...draft, ...part }));
+  return (
+    <>
+      <DistributorChoice
+        supply={supply}
+        supplies={supplies}
+        onChange={(other) => onEdit((draft) => withSupply(draft, other))}
+      />
+      {calendar ? (
+        <>
+          <DateStrip calendar={calendar} value={date} onChange={(next) => change({ date: next })} />
+          <SlotChoice
+            calendar={calendar}
+            date={date}
+            value={slot}
+            onChange={(next) => change({ slot: next })}
+          />
+        </>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { droppedReason } from '@rules/schedule-words';
+import { countOf } from '@rules/text';
+import { useAfterFrame } from '@/components/base/afterFrame';
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/buttons/Button';
+import { FieldError } from '@/components/forms/FieldError';
+import { TotalBar } from '@/components/layout/TotalBar';
+import { useLargeText } from '@/components/base/useLargeText';
+import { useOpen } from '@/hooks/useOpen';
+import { money } from '@/services/deviceFormat';
+import { weekdayLabel } from '../slots/slotWords';
+
+function Obstacle({ obstacle, onEdit }) {
+  const open = useOpen();
+  const actions = obstacle.ways.map(({ label, change, orderId }) => ({
+    label,
+    onPress: () => (change ? onEdit((draft) => ({ ...draft, ...change })) : open('OrderDetail', { orderId })),
+  }));
+  return <Banner kind="error" text={obstacle.text} actions={actions} />;
+}
+
+/** The total and the main button, under whatever the shop must see however far it has scrolled. */
+export function FormFooter({ date, slot, priced, currency, obstacle, error, button, onEdit }) {
+  const { lines, dropped, total } = useAfterFrame(priced);
+  const isTextLarge = useLargeText();
+  // Together with a button that cannot be used, it would leave no room for the form.
+  if (obstacle && isTextLarge) return <Obstacle obstacle={obstacle} onEdit={onEdit} />;
+  return (
+    <>
+      {obstacle ? <Obstacle obstacle={obstacle} onEdit={onEdit} /> : null}
+      {dropped.length > 0 && !obstacle ? <Banner text={`Left out: ${droppedReason(dropped)}`} /> : null}
+      {obstacle ? null : <FieldError>{error}</FieldError>}
+      <TotalBar
+        caption={`${countOf(lines.length, 'item')} · ${weekdayLabel(date)} ${slot}`}
+        total={money(total, currency)}
+      >
+        <Button {...button} />
+      </TotalBar>
+    </>
+  );
+}

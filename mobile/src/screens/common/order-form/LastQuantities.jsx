@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+import { linesLabel } from '@rules/order-lines';
+import { lastOrder, ordersUpTo } from '@rules/usual';
+import { repriced } from '@rules/usual-lines';
+import { Button } from '@/components/buttons/Button';
+import { Row } from '@/components/layout/Row';
+import { Text } from '@/components/base/Text';
+import { useLargeText } from '@/components/base/useLargeText';
+import { space } from '@/constants/theme';
+import { useChosenLines } from '../quantities/chosenLines';
+
+function TakeButton({ lines, onUse }) {
+  const chosen = useChosenLines();
+  const isTaken = lines.every(({ itemId, quantity, unit }) => {
+    const line = chosen.get(itemId);
+    return line?.quantity === quantity && line.unit === unit;
+  });
+  return (
+    <Button
+      variant="link"
+      icon={isTaken ? 'checkmark' : 'refresh'}
+      title={isTaken ? 'Filled in' : 'Same as last time'}
+      disabled={isTaken}
+      onPress={() => onUse(lines)}
+    />
+  );
+}
+
+/** Offers the last order's quantities. It stays once they are taken, so that the rows below do not move. */
+export function LastQuantities({ supply, date, slot, onUse }) {
+  const hasRoom = !useLargeText();
+  const last = lastOrder(ordersUpTo(supply.orders, date), slot);
+  const { lines } = repriced(last?.lines ?? [], supply.itemsById);
+  if (lines.length === 0) return null;
+  return (
+    <Row style={styles.row}>
+      {hasRoom ? (
+        <Text variant="meta" numberOfLines={1} style={styles.words}>
+          {`Last: ${linesLabel(lines)}`}
+        </Text>
+      ) : null}
+      <TakeButton lines={lines} onUse={onUse} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginVertical: -space.md, paddingHorizontal: space.xs },
+  words: { flex: 1 },
+});

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { dateAfter, fromLocalTime } from '@rules/dates';
+import { likelySupply } from '@rules/usual-offer';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Screen } from '@/components/layout/Screen';
+import { useQueue } from '@/hooks/useQueue';
+import { useServerNow } from '@/hooks/useServerNow';
+import { useOrder } from '@/store/api/orders';
+import { supplyFor, useSupplies, useSupplyQueries } from '@/store/api/supplies';
+import { isUnsent } from '@/store/queue/entries';
+import { NoDistributor } from '../connections/NoDistributor';
+import { firstDraft } from './draft';
+import { OrderForm } from './OrderForm';
+import { isOfUse, keepDraft, originOf, useDraftReader } from './useSavedDrafts';
+
+const NO_PARAMS = {};
+const NONE = [];
+
+/** Waits for what the first draft is made from. From then on the form stays, whatever comes and goes. */
+function Opening({ params, onStartAgain }) {
+  const readDraft = useDraftReader();
+  const all = useSupplies();
+  const [saved] = useState(() => {
+    const draft = readDraft(params);
+    return draft && (!all.data || isOfUse(draft, all.data)) ? draft : undefined;
+  });
+  const [first, setFirst] = useState(saved);
+  const ownTomorrow = dateAfter(fromLocalTime(useServerNow()), 1);
+  const orderId = first ? undefined : (params.editOrderId ?? params.fromOrderId);
+  const order = useOrder(orderId, { skip: !orderId });
+  const entry = useQueue().find((each) => each.id === params.entryKey && isUnsent(each));
+
+  const supplies = all.data ?? NONE;
+  const source = entry?.order ?? order.data;
+  const asked = supplies.find(({ uid }) => uid === params.distributorUid);
+  const supply = source ? supplyFor(supplies, source) : (asked ?? likelySupply(supplies));
+  const chosen = useSupplyQueries(first ? undefined : supply);
+
+  if (first && all.data) {
+    return (
+      <OrderForm params={params} supplies={supplies} first={first} onStartAgain={saved && onStartAgain} />
+    );
+  }
+  const awaited = [all, orderId && order, supply && chosen].find((query) => query && !query.data);
+  if (!awaited && supply) setFirst(firstDraft(params, supply, { order: order.data, entry }, ownTomorrow));
+  return (
+    <Screen title={params.editOrderId ? 'Edit order' : 'New order'} back scroll>
+      {awaited ? <QueryState query={awaited} rows={5} /> : <NoDistributor />}
+    </Screen>
+  );
+}
+
+export function OrderFormScreen({ route: { params = NO_PARAMS } }) {
+  const dispatch = useDispatch();
+  const [round, setRound] = useState(0);
+
+  function startAgain() {
+    dispatch(keepDraft(params));
+    setRound(round + 1);
+  }
+
+  return <Opening key={`${round} ${originOf(params)}`} params={params} onStartAgain={startAgain} />;
+}

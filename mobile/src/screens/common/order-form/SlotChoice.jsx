@@ -1,0 +1,29 @@
+import { View } from 'react-native';
+import { SLOTS, isSlotOpen } from '@rules/slots';
+import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { ChoiceCard } from '@/components/forms/ChoiceCard';
+import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { closesBriefly } from '../slots/slotWords';
+
+export function SlotChoice({ calendar, date, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label="Delivery time">
+      <ButtonRow>
+        {SLOTS.map((slot) => {
+          const isOpen = isSlotOpen(calendar, date, slot);
+          return (
+            <ChoiceCard
+              key={slot}
+              icon={SLOT_LOOKS[slot].icon}
+              title={SLOT_LOOKS[slot].label}
+              subtitle={isOpen ? closesBriefly(calendar, date, slot) : 'Closed'}
+              selected={slot === value}
+              disabled={!isOpen}
+              onPress={() => onChange(slot)}
+            />
+          );
+        })}
+      </ButtonRow>
+    </View>
+  );
+}

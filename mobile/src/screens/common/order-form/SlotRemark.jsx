@@ -1,0 +1,44 @@
+import { linesLabel } from '@rules/order-lines';
+import { awaitsRepetition, isFor } from '@rules/usual-offer';
+import { Banner } from '@/components/feedback/Banner';
+import { useOpen } from '@/hooks/useOpen';
+import { contentsOf, joining } from './draft';
+import { NO_REPEAT_ON_EDIT } from './questions';
+
+const ITEMS_NAMED = 2;
+
+const already = (done, { lines }) => `Already ${done} for then: ${linesLabel(lines, ITEMS_NAMED)}`;
+
+/**
+ * Says early what else is in the chosen slot: its holder's `order` and `entry`, a delivered order or a standing
+ * order. `repeats` says that Repeat is on.
+ */
+export function SlotRemark({ supply, date, slot, order, entry, repeats, onEdit }) {
+  const open = useOpen();
+  const see = ({ id }) => ({ label: 'See it', onPress: () => open('OrderDetail', { orderId: id }) });
+  if (order || entry) {
+    const holder = { order, entry };
+    if (order?.status === 'confirmed') {
+      return <Banner kind="info" text={already('confirmed', contentsOf(holder))} action={see(order)} />;
+    }
+    const text = already('ordered', contentsOf(holder));
+    return (
+      <Banner
+        kind="info"
+        text={order && repeats ? `${text}. ${NO_REPEAT_ON_EDIT}` : text}
+        action={{ label: 'Edit it', onPress: () => onEdit((draft) => joining(draft, holder)) }}
+      />
+    );
+  }
+  const delivered = supply.orders.filter(isFor(date, slot)).find(({ status }) => status === 'delivered');
+  if (delivered) {
+    return (
+      <Banner
+        text={`${already('delivered', delivered)}. This would be a second order.`}
+        action={see(delivered)}
+      />
+    );
+  }
+  if (!supply.complete || !awaitsRepetition(supply, date, slot)) return null;
+  return <Banner kind="info" text="This takes the place of your standing order, for that day only." />;
+}

@@ -1,0 +1,46 @@
+import { dateLabel } from '@rules/dates';
+import { isOpenOrder } from '@rules/order-status';
+import { SLOTS, dayOf, isSlotOpen, slotLabel } from '@rules/slots';
+import { weekdayLabel } from '../slots/slotWords';
+import { editedOrder } from './draft';
+
+/** The nearest open choices: the day's other slot, and the same slot on a later day. */
+function waysOn(calendar, { date, slot }) {
+  const later = calendar.days.find((day) => day.date > date && day[slot].open);
+  const sameDay = SLOTS.filter((other) => isSlotOpen(calendar, date, other));
+  return [
+    ...sameDay.map((other) => ({ date, slot: other })),
+    ...(later ? [{ date: later.date, slot }] : []),
+  ].map((change) => ({ label: `Use ${weekdayLabel(change.date)} ${change.slot}`, change }));
+}
+
+function closedReason({ calendar, name }, { date, slot }) {
+  const day = dayOf(calendar, date);
+  if (!day) return `${dateLabel(date)} ${date < calendar.today ? 'has passed' : 'is too far ahead'}.`;
+  return day.closed
+    ? `${name} is closed on ${dateLabel(date)}.`
+    : `Ordering has closed for ${slotLabel(date, slot)}.`;
+}
+
+/**
+ * What keeps a draft from being sent whatever its lines, or null: `{ text, ways }`. A way on is a `label` with a
+ * `change` to the draft or an `orderId` to open. The date never moves unless the shop takes one.
+ */
+export function obstacleOf(draft, supply) {
+  const order = editedOrder(draft, supply);
+  const openOrder = { label: 'Open order', orderId: draft.editOrderId };
+  const orderAnew = { label: 'Make it a new order', change: { editOrderId: undefined } };
+
+  if (!supply.connected) return { text: `You are not connected to ${supply.name}.`, ways: [] };
+  if (order && order.status !== 'pending') {
+    const text = `This order is ${order.status}, so it cannot be changed.`;
+    return isOpenOrder(order)
+      ? { text: `${text} You can call ${supply.name} from the order.`, ways: [openOrder] }
+      : { text, ways: [orderAnew] };
+  }
+  if (!supply.calendar || isSlotOpen(supply.calendar, draft.date, draft.slot)) return null;
+  const text = closedReason(supply, draft);
+  return draft.editOrderId
+    ? { text: `${text} The order can no longer be changed.`, ways: [openOrder] }
+    : { text, ways: waysOn(supply.calendar, draft) };
+}

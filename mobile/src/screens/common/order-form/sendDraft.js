@@ -1,0 +1,44 @@
+import { dayOf, slotLabel } from '@rules/slots';
+import { repriced } from '@rules/usual-lines';
+import { awaitsRepetition } from '@rules/usual-offer';
+import { showToast } from '@/components/feedback/toast';
+import { money } from '@/services/deviceFormat';
+import { discard, submit } from '@/store/queue/actions';
+import { isUnsent } from '@/store/queue/entries';
+import { selectQueue } from '@/store/queue/slice';
+import { entryFor, ownEntries } from './draft';
+import { keepDraft } from './useSavedDrafts';
+
+const STORED = ['sent', 'waiting', 'refused'];
+
+function confirmationOf({ state, result }, { date, slot, editOrderId, repeat, lostRepeat }) {
+  const when = slotLabel(date, slot);
+  const once = editOrderId && lostRepeat ? ' An edit does not repeat.' : '';
+  if (state === 'waiting')
+    return { kind: 'info', text: `Saved for ${when}. It will be sent by itself.${once}` };
+  const done = `${editOrderId ? 'Order changed' : 'Order placed'} for ${when} · ${money(result.total, result.currency)}`;
+  if (once) return { kind: 'info', text: `${done}.${once}` };
+  return { text: repeat ? `${done}. It will repeat.` : done };
+}
+
+/** Hands the draft of the form opened with `params` to the queue, and resolves to the queue's outcome. */
+export const sendDraft = (params, draft, supply) => async (dispatch, getState) => {
+  const entry = entryFor(draft, {
+    lines: repriced(draft.lines, supply.itemsById).lines,
+    closesAt: dayOf(supply.calendar, draft.date)[draft.slot].closesAt,
+    replacesRepetition: awaitsRepetition(supply, draft.date, draft.slot),
+  });
+  const queue = selectQueue(getState());
+  const own = ownEntries(draft, queue);
+  const rivals = entry.kind === 'edit' ? queue.filter(isUnsent) : own;
+  const replaced = rivals.find(({ subject }) => subject === entry.subject) ?? own[0];
+  const outcome = await dispatch(submit(entry, { replaces: replaced?.id }));
+  if (!STORED.includes(outcome.state)) return outcome;
+
+  // The queue has it now, so earlier forms of it, and news of an earlier total, are of no more use.
+  dispatch(keepDraft(params));
+  const oldNews = queue.filter(({ accepted }) => accepted && accepted.id === draft.editOrderId);
+  for (const other of [...own, ...oldNews]) if (other !== replaced) dispatch(discard(other.id));
+  if (outcome.state !== 'refused') showToast(confirmationOf(outcome, draft));
+  return outcome;
+};

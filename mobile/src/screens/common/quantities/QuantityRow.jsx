@@ -1,0 +1,88 @@
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { unitLabel } from '@rules/order-lines';
+import { withQuantity } from '@rules/usual-lines';
+import { QuickAdd } from '@/components/forms/QuickAdd';
+import { Stepper } from '@/components/forms/Stepper';
+import { Text } from '@/components/base/Text';
+import { useTextScale } from '@/components/base/useTextScale';
+import { colors, mainPart, radius, space } from '@/constants/theme';
+import { money } from '@/services/deviceFormat';
+
+const NARROWEST_WORDS = 100;
+
+const unbroken = (words) => words.replaceAll(' ', '\u00a0');
+
+// A line in another unit than the item's says nothing about this item any more.
+const inUnitOf = (item, line) => (line?.unit === item.unit ? line : undefined);
+
+export const QuantityRow = memo(function QuantityRow({
+  item,
+  line,
+  earlier,
+  earlierLabel,
+  currency,
+  isFirst,
+  isLast,
+  showsQuickAdd,
+  onChange,
+  onActivate,
+}) {
+  const stepper = useRef(null);
+  const flexBasis = NARROWEST_WORDS * useTextScale();
+  const { quantity, unitPrice } = inUnitOf(item, line) ?? { quantity: 0, unitPrice: item.price };
+  const earlierQuantity = inUnitOf(item, earlier)?.quantity;
+  const price = `${money(item.price, currency)} / ${unitLabel(item.unit)}`;
+  const set = (next, problem) => onChange((lines) => withQuantity(lines, item, next, problem));
+
+  return (
+    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
+      <View style={[styles.row, !isFirst && styles.divided]}>
+        <View style={[styles.words, { flexBasis }]}>
+          <Text variant="cardTitle">{item.name}</Text>
+          <Text variant="meta">
+            {earlierQuantity ? `${price} · ${unbroken(`${earlierLabel} ${earlierQuantity}`)}` : price}
+          </Text>
+          {unitPrice === item.price ? null : (
+            <Text variant="meta" color="notice">{`Price was ${money(unitPrice, currency)}`}</Text>
+          )}
+        </View>
+        <Stepper
+          ref={stepper}
+          name={item.name}
+          value={quantity}
+          first={earlierQuantity}
+          onChange={set}
+          onActivate={(how) => onActivate(item.id, how)}
+        />
+      </View>
+      {showsQuickAdd ? (
+        <QuickAdd name={item.name} onStep={(by) => stepper.current?.step(by)} style={styles.quickAdd} />
+      ) : null}
+    </View>
+  );
+});
+
+// The list is virtualised, so each row draws its own slice of the card.
+const styles = StyleSheet.create({
+  slice: {
+    paddingHorizontal: space.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
+  divided: { borderTopWidth: 1, borderColor: colors.divider },
+  words: { ...mainPart, paddingTop: 3 },
+  quickAdd: { marginTop: -space.xs, marginBottom: space.xs },
+});

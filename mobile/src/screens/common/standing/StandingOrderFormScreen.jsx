@@ -1,0 +1,135 @@
+import { useState } from 'react';
+import { dateLabel } from '@rules/dates';
+import { linesProblem, requestedLines } from '@rules/order-lines';
+import { repetitionOn, wantedOn } from '@rules/schedule';
+import { countOf } from '@rules/text';
+import { farAboveUsual } from '@rules/usual';
+import { chosenLinesProblem, repriced } from '@rules/usual-lines';
+import { Banner } from '@/components/feedback/Banner';
+import { Button } from '@/components/buttons/Button';
+import { FieldError } from '@/components/forms/FieldError';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Screen } from '@/components/layout/Screen';
+import { TotalBar } from '@/components/layout/TotalBar';
+import { useConfirm } from '@/components/overlays/useConfirm';
+import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
+import { money } from '@/services/deviceFormat';
+import { useRecentOrders } from '@/store/api/orders';
+import { QuantityList } from '../quantities/QuantityList';
+import { askOnceIfMeant } from '../quantities/largeQuantities';
+import { GoneState } from './GoneState';
+import { RhythmFields } from './RhythmFields';
+import { UnavailableLines } from './UnavailableLines';
+import { useSchedule } from './useSchedules';
+import { useStandingActions } from './useStandingActions';
+
+const titleFor = (date) => (date ? `Change ${dateLabel(date)}` : 'Edit standing order');
+
+const toSend = (lines) => requestedLines(lines.filter((line) => line.quantity > 0));
+
+const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
+
+/** A day whose order is made starts from that order, which the shop may have edited since. */
+function startingLines(standingOrder, date, facts) {
+  if (!date) return standingOrder.lines;
+  const { state, order } = repetitionOn(standingOrder, date, facts) ?? {};
+  return state === 'ordered' ? order.lines : wantedOn(standingOrder, date);
+}
+
+function Form({ standingOrder, facts, date }) {
+  const { slot, weekdays, currency } = standingOrder;
+  const [start] = useState(() => ({
+    rhythm: { slot, weekdays },
+    lines: startingLines(standingOrder, date, facts),
+  }));
+  const [rhythm, setRhythm] = useState(start.rhythm);
+  const [lines, setLines] = useState(start.lines);
+  const [hasTried, setTried] = useState(false);
+  const [largeLines, setLargeLines] = useState([]);
+  const confirm = useConfirm();
+  const { data: recentOrders = facts.orders } = useRecentOrders(standingOrder.distributorUid);
+  const actions = useStandingActions({ standingOrder, facts });
+
+  const wanted = toSend(lines);
+  const linesChanged = differ(wanted, toSend(start.lines));
+  const rhythmChanged = differ(rhythm, start.rhythm);
+  const leave = useLeaveGuard(linesChanged || rhythmChanged);
+
+  const priced = repriced(lines, facts.itemsById);
+  // Unavailable lines may be all that is left: they must not block a change of days.
+  const isMistyped = lines.some((line) => line.problem);
+  const problem = date || isMistyped ? chosenLinesProblem(lines, facts.itemsById) : linesProblem(lines);
+
+  async function save() {
+    setTried(true);
+    if (problem) return;
+    if (!linesChanged && !rhythmChanged) return leave();
+    const agreed = date ? [...standingOrder.lines, ...start.lines] : start.lines;
+    const meant = await askOnceIfMeant(
+      confirm,
+      farAboveUsual(priced.lines, recentOrders, agreed),
+      largeLines,
+    );
+    if (!meant) return;
+    setLargeLines(meant);
+    const fields = { ...(rhythmChanged && rhythm), ...(linesChanged && { lines: wanted }) };
+    if (await (date ? actions.changeDay(date, wanted) : actions.edit(fields))) leave();
+  }
+
+  return (
+    <Screen
+      title={titleFor(date)}
+      back
+      footer={
+        <>
+          <FieldError>{hasTried ? problem : null}</FieldError>
+          <TotalBar
+            caption={`${countOf(priced.lines.length, 'item')} · today's prices`}
+            total={money(priced.total, currency)}
+          >
+            <Button title="Save" busy={Boolean(actions.busy)} onPress={save} />
+          </TotalBar>
+        </>
+      }
+    >
+      <QuantityList
+        items={[...facts.itemsById.values()]}
+        lines={lines.map((line) => ({ ...line, unitPrice: facts.itemsById.get(line.itemId)?.price }))}
+        onChange={setLines}
+        currency={currency}
+        earlier={standingOrder.lines}
+        earlierLabel={date ? 'usually' : 'now'}
+        header={
+          <>
+            {date ? (
+              <Banner
+                kind="info"
+                text={`For the ${slot} of ${dateLabel(date)} only. Other days stay the same.`}
+              />
+            ) : (
+              <RhythmFields value={rhythm} onChange={setRhythm} />
+            )}
+            <UnavailableLines
+              lines={priced.dropped}
+              onRemove={(itemId) => setLines(lines.filter((line) => line.itemId !== itemId))}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+/** Edits a standing order or, given a `date`, that one day's quantities. */
+export function StandingOrderFormScreen({ route }) {
+  const { standingOrderId, date } = route.params;
+  const query = useSchedule(standingOrderId);
+  if (query.data) return <Form key={`${standingOrderId} ${date}`} {...query.data} date={date} />;
+  return (
+    <Screen title={titleFor(date)} back scroll>
+      <QueryState query={query}>
+        <GoneState />
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,9 +1,0 @@
-import { WeekdayChips } from '@/components/WeekdayChips';
-import { showToast } from '@/components/toast';
-
-/** Weekday chips that always keep at least one day. */
-export function WeekdayChoice({ value, onChange }) {
-  const choose = (weekdays) =>
-    weekdays.length > 0 ? onChange(weekdays) : showToast({ kind: 'info', text: 'Keep at least one day' });
-  return <WeekdayChips value={value} onChange={choose} />;
-}
