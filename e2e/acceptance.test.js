@@ -8,6 +8,7 @@ import { signUp, tradingPair } from '../server/test/support/people.js';
 import { pushesTo } from '../server/test/support/pushes.js';
 import { fillRoleSetup, signUpByEmail } from './support/account.js';
 import { enterQuantities, orderElsewhere, ordersOn, placeOrder } from './support/order-form.js';
+import { waitUntilReadyForOffline } from './support/storage.js';
 import { inBrowserOnBothDatabases } from './support/suite.js';
 
 const SUNDAY = '2027-01-10T04:30:00Z';
@@ -169,9 +170,7 @@ inBrowserOnBothDatabases('Acceptance checks', (server) => {
     const { shop, dairy } = await tradingPair(server.url);
     const dairyPhone = await tomorrowsOrders(dairy);
     const phone = await server.openPhone(shop);
-    await phone.page.waitForFunction(() =>
-      /Toned milk.*closesAt|closesAt.*Toned milk/.test(localStorage['persist:cache']),
-    );
+    await waitUntilReadyForOffline(phone);
     await phone.goOffline();
     await placeOrder(phone, { 'Toned milk': 10 });
     await phone.waitForText('Waiting to sync');

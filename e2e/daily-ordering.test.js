@@ -3,14 +3,8 @@ import { test } from 'node:test';
 import { ok } from '../server/test/support/client.js';
 import { TODAY, TOMORROW } from '../server/test/support/clock.js';
 import { connect, signUp, tradingPair } from '../server/test/support/people.js';
-import {
-  EVERY_DAY,
-  enterQuantities,
-  orderElsewhere,
-  ordersOn,
-  placeOrder,
-  waitUntilStored,
-} from './support/order-form.js';
+import { EVERY_DAY, enterQuantities, orderElsewhere, ordersOn, placeOrder } from './support/order-form.js';
+import { waitUntilStored } from './support/storage.js';
 import { inBrowser } from './support/suite.js';
 
 const USUAL = '10 Toned milk, 24 Full cream, 6 Curd 400 g';

@@ -4,23 +4,15 @@ import { runStandingOrders } from '../server/standing-orders/job.js';
 import { ok } from '../server/test/support/client.js';
 import { TODAY, TOMORROW } from '../server/test/support/clock.js';
 import { tradingPair } from '../server/test/support/people.js';
-import {
-  EVERY_DAY,
-  enterQuantities,
-  orderElsewhere,
-  ordersOn,
-  placeOrder,
-  waitUntilStored,
-} from './support/order-form.js';
+import { EVERY_DAY, enterQuantities, orderElsewhere, ordersOn, placeOrder } from './support/order-form.js';
+import { waitUntilReadyForOffline } from './support/storage.js';
 import { inBrowser } from './support/suite.js';
-
-const CACHED = ['connections', 'upcomingOrders', 'standingOrders', 'calendar', 'items', 'recentOrders'];
 
 inBrowser('Ordering offline', (server) => {
   /** A phone that has shown the Orders tab and nothing else, and then lost its signal. */
   async function phoneWithoutSignal(shop, options) {
     const phone = await server.openPhone(shop, options);
-    await waitUntilStored(phone, ...CACHED.map((query) => `"${query} `));
+    await waitUntilReadyForOffline(phone);
     if (options?.serviceWorkers) await phone.page.evaluate(() => navigator.serviceWorker.ready);
     await phone.goOffline();
     await phone.waitForText('Offline');

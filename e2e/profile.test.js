@@ -5,7 +5,8 @@ import { TOMORROW } from '../server/test/support/clock.js';
 import { PASSWORD, signUp, tradingPair } from '../server/test/support/people.js';
 import { eventually } from '../server/test/support/pushes.js';
 import { signInByEmail } from './support/account.js';
-import { orderElsewhere, ordersOn, placeOrder, waitUntilStored } from './support/order-form.js';
+import { orderElsewhere, ordersOn, placeOrder } from './support/order-form.js';
+import { waitUntilErased, waitUntilReadyForOffline } from './support/storage.js';
 import { inBrowser } from './support/suite.js';
 
 inBrowser('Profile', (server) => {
@@ -49,9 +50,10 @@ inBrowser('Profile', (server) => {
     const phone = await server.openPhone(shop);
     const otherTab = await phone.context.newPage();
     await otherTab.goto(`${server.url}/app/`);
+    await otherTab.getByText('No orders for this day').first().waitFor();
     // A tab in the background draws a frame a second, and each tap waits for several.
     await phone.page.bringToFront();
-    await waitUntilStored(phone, 'Toned milk', 'closesAt');
+    await waitUntilReadyForOffline(phone);
     await phone.goOffline();
     await placeOrder(phone, { 'Toned milk': 10 });
     await otherTab.getByText('Waiting to sync').waitFor();
@@ -60,13 +62,13 @@ inBrowser('Profile', (server) => {
     await phone.tap('Sign out');
     await phone.tap('Delete and sign out');
     await otherTab.getByRole('button', { name: 'Send code' }).waitFor();
-    await phone.page.waitForFunction(() => !/Toned milk/.test(Object.values(localStorage).join()));
+    await waitUntilErased(phone, 'Toned milk');
   });
 
   test('an order queued before the session ended is sent after signing in again', async () => {
     const { shop, dairy } = await tradingPair(server.url);
     const phone = await server.openPhone(shop);
-    await waitUntilStored(phone, 'Toned milk', 'closesAt');
+    await waitUntilReadyForOffline(phone);
     await phone.goOffline();
     await placeOrder(phone, { 'Toned milk': 10 });
     await phone.waitForText('Waiting to sync');

@@ -5,6 +5,7 @@ import { runStandingOrders } from '../server/standing-orders/job.js';
 import { day, line, openShop } from '../server/test/standing-orders/support/shop.js';
 import { ok } from '../server/test/support/client.js';
 import { enterQuantities } from './support/order-form.js';
+import { waitUntilReadyForOffline } from './support/storage.js';
 import { inBrowser } from './support/suite.js';
 
 const PENDING = '01-07 pending 12 Toned milk';
@@ -35,6 +36,7 @@ inBrowser('Standing orders', (server) => {
     await phone.waitForText(/^Every day, in the morning\..* It repeats from Fri 8 Jan/);
     await phone.assertAccessible();
 
+    await waitUntilReadyForOffline(phone);
     await phone.goOffline();
     await phone.tap(/^Place order/);
     await phone.waitForText('Waiting to sync');

@@ -37,10 +37,3 @@ export async function ordersOn(person, date) {
   const { data } = await ok(person.get(`/orders?date=${date}`));
   return data.map(({ slot, status, lines }) => `${slot} ${status}: ${linesSummary(lines)}`).sort();
 }
-
-/** Waits until the app has stored each of these texts, which a restart would otherwise lose. */
-export const waitUntilStored = (phone, ...texts) =>
-  phone.page.waitForFunction((wanted) => {
-    const stored = Object.values(localStorage).join();
-    return wanted.every((text) => stored.includes(text));
-  }, texts);
