@@ -10,7 +10,7 @@ const CHANNELS = {
 
 export const mayAlert = async () => (await Notifications.getPermissionsAsync()).granted;
 
-/** Asks for leave to show alerts unless the phone has decided already, and resolves to whether it is given. */
+/** Asks for permission to show alerts unless the phone has decided already, and resolves to whether it is given. */
 export async function askToAlert() {
   // Android 13 shows no prompt until the app has a channel.
   for (const [id, channel] of Object.entries(CHANNELS))

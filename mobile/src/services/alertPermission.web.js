@@ -1,4 +1,4 @@
-// In a browser, alerts are shown inside the page, which needs nobody's leave.
+// In a browser, alerts are shown inside the page, which needs no permission.
 export const mayAlert = async () => true;
 
 export const askToAlert = mayAlert;

@@ -20,8 +20,8 @@ const change = (wanted) =>
 let lastChange = Promise.resolve();
 
 /** Asks the system to run that work from time to time, or to stop. */
-export function wantBackgroundWork(wanted) {
-  // In turn: each first looks whether the task is registered, so one that overtook another would do nothing.
+export function setBackgroundWork(wanted) {
+  // One after another, because each first checks whether the task is registered.
   lastChange = lastChange.then(() => change(wanted)).catch(console.warn);
   return lastChange;
 }

@@ -1,4 +1,4 @@
 // A browser sends the queue only while the page is open.
 export function defineBackgroundWork() {}
 
-export const wantBackgroundWork = async () => {};
+export const setBackgroundWork = async () => {};

@@ -6,8 +6,11 @@ const FIRST_EVENT_MS = 10_000;
 // The server sends a ping every 15 seconds.
 const SILENCE_MS = 25_000;
 
-/** Opens the live stream. `onEnd` is called once if it fails or falls silent. Returns a way to close it. */
-export function openEventStream(token, { onEvent, onEnd }) {
+/**
+ * Opens the live stream, and calls `onEvent(name, data)` for each event named in `names`. A newer server may send
+ * others, which are not read. `onEnd` is called once if the stream fails or falls silent. Returns a way to close it.
+ */
+export function openEventStream(token, { names, onEvent, onEnd }) {
   const connection = new AbortController();
   let watchdog = setTimeout(end, FIRST_EVENT_MS);
 
@@ -28,7 +31,7 @@ export function openEventStream(token, { onEvent, onEnd }) {
       headers: { Authorization: `Bearer ${token}`, Accept: 'text/event-stream' },
     });
     if (!response.ok) return;
-    const parser = createParser({ onEvent: ({ event, data }) => onEvent(event, JSON.parse(data)) });
+    const parser = createParser({ onEvent: ({ event, data }) => names.includes(event) && onEvent(event, JSON.parse(data)) });
     const decoder = new TextDecoder();
     const reader = response.body.getReader();
     for (;;) {

@@ -1,6 +1,24 @@
 import { serverAddress } from './serverAddress';
 import { withinTimeLimit } from './timeLimit';
 
+/**
+ * @typedef {object} Call
+ * @property {string} path
+ * @property {string} [method] GET unless given.
+ * @property {object} [params] The query string. Empty values are left out.
+ * @property {any} [body]
+ * @property {string} [token]
+ * @property {string} [idempotencyKey]
+ */
+
+/**
+ * @typedef {object} ApiError The server's `error` with all its fields, or "unreachable".
+ * @property {string} code
+ * @property {string} message A sentence to show.
+ * @property {boolean} temporary Whether the same call may work later. A write that failed so may have happened.
+ * @property {number} [status] The HTTP status, when the server itself answered.
+ */
+
 const UNREACHABLE = {
   code: 'unreachable',
   message: 'No connection. Check your signal and try again.',
@@ -37,7 +55,7 @@ async function exchange({ method = 'GET', path, params, body, token, idempotency
 }
 
 /**
- * One call to the API. Resolves to `{ data }` or `{ error: { code, message, temporary, ... } }`,
+ * One call to the API. Resolves to `{ data }` or `{ error }`,
  * with `clockOffset` (the server's clock less ours) whenever the server itself answered.
  */
 export const request = (call) =>

@@ -2,7 +2,7 @@ const TIME_LIMIT_MS = 10_000;
 
 /**
  * Runs `work(signal)` for ten seconds at most. It then rejects without waiting for the work to notice:
- * a phone's fetch stops heeding its signal once the reply is in, and one stuck call would hold up the queue.
+ * a phone's fetch ignores its abort signal once the headers have come, and one stuck call would hold up the queue.
  */
 export function withinTimeLimit(work) {
   const limit = new AbortController();

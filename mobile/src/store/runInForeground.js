@@ -1,19 +1,19 @@
 import { addListener } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
-import { wantBackgroundWork } from '@/services/backgroundWork';
+import { setBackgroundWork } from '@/services/backgroundWork';
 import { watchOtherTabs } from '@/services/otherTabs';
 import { isQueueKey } from '@/services/queueStorage';
 import { watchSignal } from '@/services/signal';
 import { api } from './api/base';
-import { probeServer } from './callServer';
-import { msUntilNextMinute, selectClockOffset, tick } from './clock';
-import { selectIsOffline, selectIsOnline, serverSilent } from './link';
+import { probeServer } from './server/callServer';
+import { msUntilNextMinute, selectClockOffset, tick } from './server/clock';
+import { selectIsOffline, selectIsOnline, serverSilent } from './server/reachability';
 import { keepLive, refreshEverything } from './live/keepLive';
 import { sendQueue } from './queue/sender';
 import { selectQueue } from './queue/slice';
 import { loadQueue } from './queue/stored';
 import { scheduleUnsentWarnings } from './queue/warnings';
-import { endLeftSessions, restoreSession } from './session/actions';
+import { endLeftSessions, restoreSession } from './account';
 import { SESSION_SECRET, selectSession, selectToken, selectUid } from './session/slice';
 
 const selectLiveToken = (state) => selectUid(state) && selectToken(state);
@@ -76,7 +76,7 @@ export function runInForeground({ store: { dispatch, getState }, persistor }) {
   }
 
   function onWaiting(waiting) {
-    wantBackgroundWork(waiting);
+    setBackgroundWork(waiting);
     if (waiting) dispatch(sendQueue());
   }
 

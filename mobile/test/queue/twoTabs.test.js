@@ -1,7 +1,6 @@
 // Two browser tabs are two stores over one storage.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { api } from '@/store/api/base';
-import '@/store/api/items';
+import { itemQueries } from '@/store/api/items';
 import { discard, submit } from '@/store/queue/actions';
 import { sendQueue } from '@/store/queue/sender';
 import { selectQueue } from '@/store/queue/slice';
@@ -44,11 +43,12 @@ test.each([
 test("signing out in one tab leaves none of the account's lists for the other to store", async () => {
   const trade = await startTrade(network.server.url);
   const staying = await launchStore(trade.shop);
-  await staying.dispatch(api.endpoints.items.initiate(trade.dairy.uid));
+  await staying.dispatch(itemQueries.items.initiate(trade.dairy.uid));
   const leaving = await launchStore();
   await leaving.dispatch(signOut());
   await staying.dispatch(restoreSession());
   await leaving.persistor.flush();
   await staying.persistor.flush();
-  expect(await AsyncStorage.getItem('persist:cache')).not.toContain('Toned milk');
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(stored)).not.toContain('Toned milk');
 });

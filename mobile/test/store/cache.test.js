@@ -1,117 +1,172 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import * as fc from 'fast-check';
-import { answersFromDisk, answersWithinBudget } from '@/store/cache/budget';
-import { provisionallyMoved } from '@/store/cache/orders';
-import { pack, unpack } from '@/store/cache/packing';
-import { cacheReducer, ordersChanged, selectAnswer, selectKnownOrder } from '@/store/cache/slice';
+import { request } from '@/services/http';
+import { itemQueries } from '@/store/api/items';
+import { orderQueries, selectKnownOrder } from '@/store/api/orders';
+import { provisionallyMoved } from '@/store/api/orderVersions';
+import { ordersChanged } from '@/store/cache/changes';
+import { closeApps, launchStore } from '../support/device';
 
+// These tests are about what is kept, so they choose each reply. live.test.js has the real server.
+jest.mock('@/services/http', () => ({ request: jest.fn() }));
+
+const { dayOrders } = orderQueries;
 const DAY = '2027-01-07';
+const DAIRY = { uid: 'dairy', token: 'token' };
 const order = (id, version, deliveryDate = DAY) => ({ id, version, deliveryDate });
-const about = (endpointName, originalArgs) => ({ arg: { endpointName, originalArgs } });
-const fetchedDay = (orders) => ({
-  type: 'api/executeQuery/fulfilled',
-  meta: about('dayOrders', DAY),
-  payload: orders,
-});
-const failedDay = (temporary) => ({
-  type: 'api/executeQuery/rejected',
-  meta: about('dayOrders', DAY),
-  payload: { temporary },
-});
-const after = (...actions) => ({ cache: actions.reduce(cacheReducer, undefined) });
-const dayIn = (state) => selectAnswer(state, 'dayOrders', DAY);
+const numbered = (length, make) => Array.from({ length }, (_, number) => make(number));
 
-test('the newest version of each order shows, in whatever order answers and events arrive', () => {
-  const actions = [
-    fetchedDay([order('a', 1)]),
-    ordersChanged([order('a', 2)]),
-    ordersChanged([order('a', 3), order('b', 1)]),
-    ordersChanged([order('b', 2), order('c', 1, '2027-01-08')]),
+let app;
+beforeEach(async () => void (app = await launchStore(DAIRY)));
+afterEach(closeApps);
+
+/** Subscribes to a query as a screen does, and has the server reply so. Resolves to the way to leave it. */
+async function view(query, arg, reply) {
+  request.mockResolvedValue({ clockOffset: 0, ...reply });
+  const subscription = app.dispatch(query.initiate(arg, { forceRefetch: true }));
+  await subscription;
+  return async () => {
+    subscription.unsubscribe();
+    await waitFor(() => expect(query.select(arg)(app.getState()).isUninitialized).toBe(true), { interval: 1 });
+  };
+}
+
+const listOf = (rows) => ({ data: { data: rows } });
+const viewDay = (orders, date = DAY) => view(dayOrders, date, listOf(orders));
+const hear = (...orders) => app.dispatch(ordersChanged(orders));
+const day = (date = DAY) => dayOrders.selectAnswer(app.getState(), date);
+
+async function restart() {
+  await app.persistor.flush();
+  app.kill();
+  app = await launchStore();
+}
+
+async function startAfresh() {
+  await closeApps();
+  app = await launchStore(DAIRY);
+}
+
+test('the newest version of each order shows, in whatever order answers and events arrive', async () => {
+  const steps = [
+    () => viewDay([order('a', 1)]),
+    () => hear(order('a', 2)),
+    () => hear(order('a', 3), order('b', 1)),
+    () => hear(order('b', 2), order('c', 1, '2027-01-08')),
   ];
-  const shuffled = fc.shuffledSubarray(actions, { minLength: actions.length });
-  fc.assert(
-    fc.property(shuffled, (arrivals) =>
-      expect(dayIn(after(...arrivals))).toEqual([order('b', 2), order('a', 3)]),
-    ),
-    { seed: 11 },
+  await fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray(steps, { minLength: steps.length }), async (arrivals) => {
+      await startAfresh();
+      for (const step of arrivals) await step();
+      expect(day()).toEqual([order('b', 2), order('a', 3)]);
+    }),
+    { seed: 11, numRuns: 50 },
   );
 });
 
-test("a bulk move shows its reason at once, and gives way to the server's copy whichever comes first", () => {
-  const fetched = fetchedDay([order('a', 1)]);
-  const moved = ordersChanged([provisionallyMoved(order('a', 1), { status: 'rejected', reason: 'No van' })]);
-  expect(dayIn(after(fetched, moved))).toMatchObject([{ version: 2, rejectReason: 'No van' }]);
-
+test("a bulk move shows its reason at once, and gives way to the server's copy whichever comes first", async () => {
   const real = { ...order('a', 2), history: ['pending', 'rejected'] };
-  for (const news of [ordersChanged([real]), fetchedDay([real])]) {
-    expect(dayIn(after(fetched, moved, news))).toEqual([real]);
-    expect(dayIn(after(fetched, news, moved))).toEqual([real]);
+  const move = () => hear(provisionallyMoved(order('a', 1), { status: 'rejected', reason: 'No van' }));
+  for (const news of [() => hear(real), () => viewDay([real])]) {
+    await startAfresh();
+    await viewDay([order('a', 1)]);
+    move();
+    expect(day()).toMatchObject([{ version: 2, rejectReason: 'No van' }]);
+    await news();
+    expect(day()).toEqual([real]);
+    move();
+    expect(day()).toEqual([real]);
   }
 });
 
-test('an unchanged answer keeps its identity, so nothing is drawn again', () => {
-  const { cache } = after(fetchedDay([order('a', 1)]));
-  expect(dayIn({ cache: cacheReducer(cache, fetchedDay([order('a', 1)])) })).toBe(dayIn({ cache }));
+test('an unchanged answer keeps its identity, so nothing is drawn again', async () => {
+  await viewDay([order('a', 1)]);
+  const first = day();
+  await viewDay([order('a', 1)]);
+  expect(day()).toBe(first);
 });
 
-test('a lost signal keeps an answer, and a refusal forgets it', () => {
-  expect(dayIn(after(fetchedDay([order('a', 1)]), failedDay(true)))).toEqual([order('a', 1)]);
-  expect(dayIn(after(fetchedDay([order('a', 1)]), failedDay(false)))).toBeUndefined();
+test('a lost signal keeps an answer, and a refusal forgets it', async () => {
+  await viewDay([order('a', 1)]);
+  await view(dayOrders, DAY, { error: { temporary: true } });
+  expect(day()).toEqual([order('a', 1)]);
+  await view(dayOrders, DAY, { error: { temporary: false } });
+  expect(day()).toBeUndefined();
 });
 
-test('an order seen in a list is known without being fetched', () => {
-  expect(selectKnownOrder(after(fetchedDay([order('a', 4)])), 'a')).toEqual(order('a', 4));
+test('an order seen in a list is known without being fetched', async () => {
+  await viewDay([order('a', 4)]);
+  expect(selectKnownOrder(app.getState(), 'a')).toEqual(order('a', 4));
 });
 
-test('the newest answers that fit are stored, measured in bytes', () => {
-  const answer = (letter, length) => ({ data: letter.repeat(length) });
-  const answers = {
-    small: answer('a', 10),
-    old: answer('द', 300_000),
-    new: answer('द', 300_000),
-    huge: answer('a', 2e6),
-  };
-  expect(Object.keys(answersWithinBudget(answers))).toEqual(['small', 'new']);
+test('the working day stays while 25 other dates are viewed, and the oldest of those go', async () => {
+  const leaveWorkingDay = await viewDay([order('a', 1)]);
+  const dates = numbered(25, (number) => `2026-12-${String(number + 1).padStart(2, '0')}`);
+  for (const date of dates) await (await viewDay([], date))();
+  expect(day()).toEqual([order('a', 1)]);
+  expect(dates.filter((date) => day(date))).toEqual(dates.slice(-20));
+
+  await leaveWorkingDay();
+  await restart();
+  expect(day()).toEqual([order('a', 1)]);
+  expect(dates.filter((date) => day(date))).toEqual(dates.slice(-19));
 });
 
-const throughDisk = (value) => JSON.parse(JSON.stringify(value));
-
-test('a packed answer comes back as it was', () => {
-  const key = fc.constantFrom('id', 'lines', 'note', 'total');
-  const answers = fc.anything({ key, values: [fc.string(), fc.integer(), fc.boolean(), fc.constant(null)] });
-  fc.assert(
-    fc.property(answers, (answer) => expect(unpack(throughDisk(pack(answer)))).toEqual(answer)),
-    { seed: 11 },
-  );
+test("a shop keeps every distributor's items", async () => {
+  for (const uid of numbered(25, String)) await (await view(itemQueries.items, uid, listOf([])))();
+  expect(itemQueries.items.selectAnswer(app.getState(), '0')).toEqual([]);
 });
 
-test('a day too large to store as it is fits once packed, beside answers that are not', () => {
-  const lines = Array.from({ length: 10 }, (_, place) => ({
-    itemId: `${place}`.repeat(36),
-    name: 'दूध',
-    quantity: 9,
-  }));
-  const data = Array.from({ length: 2000 }, (_, place) => ({ ...order(`id${place}`, 1), lines }));
-  const answers = { small: { data: [order('a', 1)] }, day: { endpointName: 'dayOrders', arg: DAY, data } };
-  expect(JSON.stringify(answers).length).toBeGreaterThan(1_500_000);
-  const stored = answersWithinBudget(answers);
-  expect(stored.small).toBe(answers.small);
-  expect(JSON.stringify(answersFromDisk(throughDisk(stored)))).toBe(JSON.stringify(answers));
-});
+describe('on disk', () => {
+  const dayOfBytes = (bytes, date) =>
+    numbered(bytes / 1000, (number) => ({ ...order(`${number}`, 1, date), note: 'दूध🥛'.repeat(72) }));
+  const rows = async () => AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
 
-test('looking through many orders never pushes out the lists that screens are showing', () => {
-  const fetched = (endpointName, arg, payload) => ({
-    type: 'api/executeQuery/fulfilled',
-    meta: about(endpointName, arg),
-    payload,
+  test('a change rewrites only the answer that it touches', async () => {
+    await viewDay([order('a', 1)]);
+    await viewDay([], '2027-01-08');
+    await restart();
+    await app.persistor.flush();
+    AsyncStorage.multiSet.mockClear();
+    hear(order('a', 2));
+    await app.persistor.flush();
+    const written = AsyncStorage.multiSet.mock.calls.flatMap(([pairs]) => pairs.map(([key]) => key));
+    expect(written).toEqual([`cache/dairy/dayOrders "${DAY}"`]);
   });
-  const ids = Array.from({ length: 200 }, (_, number) => `id${number}`);
-  const state = after(
-    fetchedDay([order('a', 1)]),
-    ...ids.map((id) => fetched('items', id, [])),
-    ...ids.map((id) => fetched('order', id, order(id, 1))),
-  );
-  expect(dayIn(state)).toEqual([order('a', 1)]);
-  expect(selectAnswer(state, 'items', 'id0')).toEqual([]);
-  expect(selectAnswer(state, 'order', 'id0')).toBeUndefined();
-  expect(selectAnswer(state, 'order', 'id199')).toBeDefined();
+
+  test('a day of nearly 4 MB outlasts a restart, in rows that Android can read', async () => {
+    const orders = dayOfBytes(3_900_000);
+    await viewDay(orders);
+    await restart();
+    expect(JSON.stringify(day()) === JSON.stringify(orders)).toBe(true);
+    for (const [, text] of await rows()) {
+      expect(Buffer.byteLength(text)).toBeLessThan(2_000_000);
+      expect(text.isWellFormed()).toBe(true);
+    }
+
+    await viewDay([order('a', 1)]);
+    await restart();
+    expect(day()).toEqual([order('a', 1)]);
+  });
+
+  test('when not all fits, what is on screen is stored first, then the most recently used', async () => {
+    const dates = [DAY, '2027-01-08', '2027-01-09'];
+    await viewDay(dayOfBytes(1_500_000));
+    for (const date of dates.slice(1)) await (await viewDay(dayOfBytes(1_500_000, date), date))();
+    await restart();
+    expect(dates.filter((date) => day(date))).toEqual([DAY, '2027-01-09']);
+  });
+
+  test("an unreadable answer and the former release's cache are cleared, and the rest opens", async () => {
+    await viewDay([order('a', 1)]);
+    await app.persistor.flush();
+    app.kill();
+    await AsyncStorage.setItem('persist:cache', '{"answers":"{}"}');
+    await AsyncStorage.setItem('cache/dairy/summary null', '{"storedAt":1,"ans');
+    app = await launchStore();
+    await app.persistor.flush();
+    expect(day()).toEqual([order('a', 1)]);
+    expect((await rows()).map(([key]) => key).filter((key) => key.includes('cache'))).toHaveLength(1);
+  });
 });

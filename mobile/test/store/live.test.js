@@ -1,9 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { api } from '@/store/api/base';
-import '@/store/api/orders';
-import { selectAnswer } from '@/store/cache/slice';
+import { orderQueries } from '@/store/api/orders';
 import { selectIsOffline } from '@/store/link';
 import { submit } from '@/store/queue/actions';
 import { runInForeground } from '@/store/runInForeground';
@@ -19,14 +17,14 @@ let trade;
 let app;
 let stop;
 
-const totalsShown = () => selectAnswer(app.getState(), 'upcomingOrders')?.map((order) => order.total);
+const totalsShown = () => orderQueries.upcomingOrders.selectAnswer(app.getState())?.map((order) => order.total);
 const orderElsewhere = () => ok(trade.shop.post('/orders', trade.draft({ toned: 10 }).request.body));
 
 async function openApp() {
   trade = await startTrade(network.server.url);
   app = await launchStore(trade.shop);
   stop = runInForeground(app);
-  await app.dispatch(api.endpoints.upcomingOrders.initiate());
+  await app.dispatch(orderQueries.upcomingOrders.initiate());
 }
 
 function setSignal(present) {
@@ -47,6 +45,30 @@ test('a change comes by the stream alone', async () => {
     );
     expect(totalsShown()).toEqual([11200]);
   });
+});
+
+test('events from a newer server are passed over, and the stream goes on', async () => {
+  trade = await startTrade(network.server.url);
+  const order = await orderElsewhere();
+  const events = [
+    'event: route\ndata: not JSON',
+    'event: constructor\ndata: {}',
+    'data: nameless',
+    `event: order\ndata: ${JSON.stringify({ ...order, version: 2, total: 1 })}`,
+  ];
+  const realFetch = globalThis.fetch;
+  const calls = jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation((url, options) =>
+      url.endsWith('/events')
+        ? realFetch(`data:text/event-stream,${encodeURIComponent(`${events.join('\n\n')}\n\n`)}`)
+        : realFetch(url, options),
+    );
+  app = await launchStore(trade.shop);
+  stop = runInForeground(app);
+  await app.dispatch(orderQueries.upcomingOrders.initiate());
+  await waitFor(() => expect(totalsShown()).toEqual([1]));
+  calls.mockRestore();
 });
 
 test('a change comes by polling when the stream cannot open', async () => {

@@ -1,32 +1,29 @@
-import { api, whenAnswered } from './base';
-import { cachedQuery } from './cachedHooks';
-import { adoptProfile } from '../session/actions';
+import { adoptProfile } from '../session/adoptProfile';
+import { whenAnswered } from './base';
+import { defineQueries, defineWrites } from './define';
 
-const { endpoints } = api.injectEndpoints({
-  endpoints: (build) => {
-    const post = (path, options) =>
-      build.mutation({ query: (body) => ({ method: 'POST', path, body }), ...options });
-    return {
-      signInOptions: build.query({ query: () => ({ path: '/auth/options' }) }),
-      register: post('/auth/register'),
-      logIn: post('/auth/login'),
-      requestCode: post('/auth/sms/request'),
-      signInByCode: post('/auth/sms/verify'),
-      signInByGoogle: post('/auth/google'),
-      verifyPhone: post('/me/phone', { onQueryStarted: whenAnswered(adoptProfile) }),
-      changePassword: build.mutation({
-        query: (body) => ({ method: 'PUT', path: '/me/password', body }),
-        invalidatesTags: ['Me'],
-      }),
-    };
+const queries = defineQueries({ signInOptions: { query: () => ({ path: '/auth/options' }) } });
+
+const post = (path) => (body) => ({ method: 'POST', path, body });
+
+const writes = defineWrites({
+  register: { query: post('/auth/register') },
+  logIn: { query: post('/auth/login') },
+  requestCode: { query: post('/auth/sms/request') },
+  signInByCode: { query: post('/auth/sms/verify') },
+  signInByGoogle: { query: post('/auth/google') },
+  verifyPhone: { query: post('/me/phone'), onQueryStarted: whenAnswered(adoptProfile) },
+  changePassword: {
+    query: (body) => ({ method: 'PUT', path: '/me/password', body }),
+    invalidatesTags: ['Me'],
   },
 });
 
-export const useSignInOptions = cachedQuery(endpoints.signInOptions);
-export const useRegister = endpoints.register.useMutation;
-export const useLogIn = endpoints.logIn.useMutation;
-export const useRequestCode = endpoints.requestCode.useMutation;
-export const useSignInByCode = endpoints.signInByCode.useMutation;
-export const useSignInByGoogle = endpoints.signInByGoogle.useMutation;
-export const useVerifyPhone = endpoints.verifyPhone.useMutation;
-export const useChangePassword = endpoints.changePassword.useMutation;
+export const useSignInOptions = queries.signInOptions.useAnswer;
+export const useRegister = writes.register.useMutation;
+export const useLogIn = writes.logIn.useMutation;
+export const useRequestCode = writes.requestCode.useMutation;
+export const useSignInByCode = writes.signInByCode.useMutation;
+export const useSignInByGoogle = writes.signInByGoogle.useMutation;
+export const useVerifyPhone = writes.verifyPhone.useMutation;
+export const useChangePassword = writes.changePassword.useMutation;

@@ -1,6 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { LIMITS } from '@rules/limits';
-import { callServer } from '../callServer';
+import { callServer } from '../server/callServer';
 
 /**
  * "Orders" are the lists that single changes are patched into, so they are refetched only in bulk.
@@ -20,7 +20,7 @@ export const ALL_TAGS = [
 export const api = createApi({
   baseQuery: (call, { dispatch }) => dispatch(callServer(call)),
   tagTypes: ALL_TAGS,
-  // What screens show lives in the cache slice, which outlasts these entries.
+  // An entry lasts only while something is subscribed to it. What screens show is kept in store/cache/.
   keepUnusedDataFor: 0,
   structuralSharing: false,
   endpoints: () => ({}),

@@ -1,27 +1,29 @@
 import { useSelector } from 'react-redux';
 import { calendarAt } from '@rules/slots';
-import { selectServerMinute } from '../clock';
-import { api } from './base';
-import { cachedQuery } from './cachedHooks';
+import { selectServerMinute } from '../server/clock';
+import { defineQueries, defineWrites } from './define';
 
-const { endpoints } = api.injectEndpoints({
-  endpoints: (build) => ({
-    calendar: build.query({
-      query: (distributorUid) => ({ path: `/distributors/${encodeURIComponent(distributorUid)}/calendar` }),
-      providesTags: ['Calendar'],
-    }),
-    orderingHours: build.query({ query: () => ({ path: '/me/ordering' }), providesTags: ['Calendar'] }),
-    saveOrderingHours: build.mutation({
-      query: (body) => ({ method: 'PUT', path: '/me/ordering', body }),
-      invalidatesTags: ['Calendar'],
-    }),
-  }),
+export const calendarQueries = defineQueries({
+  calendar: {
+    query: (distributorUid) => ({ path: `/distributors/${encodeURIComponent(distributorUid)}/calendar` }),
+    providesTags: ['Calendar'],
+    // A shop needs every distributor's to order without a signal.
+    keep: Infinity,
+  },
+  orderingHours: { query: () => ({ path: '/me/ordering' }), providesTags: ['Calendar'] },
 });
 
-export const useOrderingHours = cachedQuery(endpoints.orderingHours);
-export const useSaveOrderingHours = endpoints.saveOrderingHours.useMutation;
+const writes = defineWrites({
+  saveOrderingHours: {
+    query: (body) => ({ method: 'PUT', path: '/me/ordering', body }),
+    invalidatesTags: ['Calendar'],
+  },
+});
 
-const useFetchedCalendar = cachedQuery(endpoints.calendar);
+export const useOrderingHours = calendarQueries.orderingHours.useAnswer;
+export const useSaveOrderingHours = writes.saveOrderingHours.useMutation;
+
+const useFetchedCalendar = calendarQueries.calendar.useAnswer;
 
 /** A distributor's calendar as of this minute: it follows cut-offs and midnight, offline too. */
 export function useCalendar(distributorUid, options) {

@@ -1,43 +1,62 @@
 import { useDispatch } from 'react-redux';
-import { connectionChanged } from '../cache/slice';
-import { callServer } from '../callServer';
-import { api, pagedList, whenAnswered, wholeList } from './base';
-import { cachedPages, cachedQuery } from './cachedHooks';
+import { connectionChanged } from '../cache/changes';
+import { callServer } from '../server/callServer';
+import { pagedList, whenAnswered, wholeList } from './base';
+import { defineQueries, defineWrites } from './define';
 
 const oneConnection = (id) => ({ path: `/connections/${encodeURIComponent(id)}` });
 
-const { endpoints } = api.injectEndpoints({
-  endpoints: (build) => ({
-    connections: build.query({
-      queryFn: wholeList((status) => ({ path: '/connections', params: { status } })),
-      providesTags: ['Connections'],
-    }),
-    connectionPages: build.infiniteQuery({
-      ...pagedList('/connections'),
-      providesTags: ['Connections'],
-    }),
-    connection: build.query({
-      query: oneConnection,
-      providesTags: ['Connections', 'OrderViews', 'StandingOrders'],
-    }),
-    // A mutation, because a search is rate-limited: it is neither cached nor refreshed unasked.
-    findDistributor: build.mutation({
-      query: ({ key, uid }) =>
-        uid ? { path: `/distributors/${encodeURIComponent(uid)}` } : { path: '/lookup', params: { key } },
-    }),
-    moveConnection: build.mutation({
-      query: ({ id, status }) => ({ method: 'PATCH', path: `/connections/${id}`, body: { status } }),
-      onQueryStarted: whenAnswered((connection) => connectionChanged(connection)),
-      invalidatesTags: ['Connections', 'Items', 'Orders', 'OrderViews', 'StandingOrders'],
-    }),
-  }),
+const updated = (row, changed) => (row.id === changed.id ? { ...row, ...changed } : row);
+
+/** The rows after a change, without any that no longer have the status that the list is for. */
+const updatedRows = (rows, changed, status) =>
+  rows.map((row) => updated(row, changed)).filter((row) => !status || row.status === status);
+
+export const connectionQueries = defineQueries({
+  connections: {
+    queryFn: wholeList((status) => ({ path: '/connections', params: { status } })),
+    providesTags: ['Connections'],
+    patches: {
+      [connectionChanged.type]: (rows, changed, status) =>
+        updatedRows(rows.some(({ id }) => id === changed.id) ? rows : [...rows, changed], changed, status),
+    },
+  },
+  connectionPages: {
+    ...pagedList('/connections'),
+    providesTags: ['Connections'],
+    patches: {
+      // A new connection is not added: only the server knows on which page it belongs.
+      [connectionChanged.type]: (data, changed, { status }) => ({
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, data: updatedRows(page.data, changed, status) })),
+      }),
+    },
+  },
+  connection: {
+    query: oneConnection,
+    providesTags: ['Connections', 'OrderViews', 'StandingOrders'],
+    patches: { [connectionChanged.type]: updated },
+  },
 });
 
-export const useConnections = cachedQuery(endpoints.connections);
-export const useConnectionPages = cachedPages(endpoints.connectionPages);
-export const useConnection = cachedQuery(endpoints.connection);
-export const useFindDistributor = endpoints.findDistributor.useMutation;
-export const useMoveConnection = endpoints.moveConnection.useMutation;
+const writes = defineWrites({
+  // Not a query, because a search is rate-limited: it is neither cached nor refreshed unasked.
+  findDistributor: {
+    query: ({ key, uid }) =>
+      uid ? { path: `/distributors/${encodeURIComponent(uid)}` } : { path: '/lookup', params: { key } },
+  },
+  moveConnection: {
+    query: ({ id, status }) => ({ method: 'PATCH', path: `/connections/${id}`, body: { status } }),
+    onQueryStarted: whenAnswered((connection) => connectionChanged(connection)),
+    invalidatesTags: ['Connections', 'Items', 'Orders', 'OrderViews', 'StandingOrders'],
+  },
+});
+
+export const useConnections = connectionQueries.connections.useAnswer;
+export const useConnectionPages = connectionQueries.connectionPages.useAnswer;
+export const useConnection = connectionQueries.connection.useAnswer;
+export const useFindDistributor = writes.findDistributor.useMutation;
+export const useMoveConnection = writes.moveConnection.useMutation;
 
 /** `fetchConnection(id)` asks the server, never the cache, and resolves to `{ data }` or `{ error }`. */
 export function useFetchConnection() {

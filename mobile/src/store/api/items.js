@@ -1,29 +1,32 @@
-import { api, wholeList } from './base';
-import { cachedQuery } from './cachedHooks';
+import { wholeList } from './base';
+import { defineQueries, defineWrites } from './define';
 
-const { endpoints } = api.injectEndpoints({
-  endpoints: (build) => ({
-    items: build.query({
-      queryFn: wholeList((distributorUid) => ({ path: '/items', params: { distributorUid } })),
-      providesTags: ['Items'],
-    }),
-    item: build.query({
-      query: (id) => ({ path: `/items/${encodeURIComponent(id)}` }),
-      providesTags: ['Items', 'StandingOrders'],
-    }),
-    saveItem: build.mutation({
-      query: ({ id, ...body }) =>
-        id ? { method: 'PATCH', path: `/items/${id}`, body } : { method: 'POST', path: '/items', body },
-      invalidatesTags: ['Items'],
-    }),
-    deleteItem: build.mutation({
-      query: (id) => ({ method: 'DELETE', path: `/items/${id}` }),
-      invalidatesTags: ['Items'],
-    }),
-  }),
+export const itemQueries = defineQueries({
+  items: {
+    queryFn: wholeList((distributorUid) => ({ path: '/items', params: { distributorUid } })),
+    providesTags: ['Items'],
+    // A shop needs every distributor's to order without a signal.
+    keep: Infinity,
+  },
+  item: {
+    query: (id) => ({ path: `/items/${encodeURIComponent(id)}` }),
+    providesTags: ['Items', 'StandingOrders'],
+  },
 });
 
-export const useItems = cachedQuery(endpoints.items);
-export const useItem = cachedQuery(endpoints.item);
-export const useSaveItem = endpoints.saveItem.useMutation;
-export const useDeleteItem = endpoints.deleteItem.useMutation;
+const writes = defineWrites({
+  saveItem: {
+    query: ({ id, ...body }) =>
+      id ? { method: 'PATCH', path: `/items/${id}`, body } : { method: 'POST', path: '/items', body },
+    invalidatesTags: ['Items'],
+  },
+  deleteItem: {
+    query: (id) => ({ method: 'DELETE', path: `/items/${id}` }),
+    invalidatesTags: ['Items'],
+  },
+});
+
+export const useItems = itemQueries.items.useAnswer;
+export const useItem = itemQueries.item.useAnswer;
+export const useSaveItem = writes.saveItem.useMutation;
+export const useDeleteItem = writes.deleteItem.useMutation;

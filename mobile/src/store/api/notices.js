@@ -1,19 +1,19 @@
-import { api } from './base';
-import { cachedQuery } from './cachedHooks';
+import { defineQueries, defineWrites } from './define';
 
-const { endpoints } = api.injectEndpoints({
-  endpoints: (build) => ({
-    notices: build.query({
-      query: () => ({ path: '/notices' }),
-      transformResponse: (page) => page.data,
-      providesTags: ['Notices'],
-    }),
-    dismissNotice: build.mutation({
-      query: (id) => ({ method: 'DELETE', path: `/notices/${id}` }),
-      invalidatesTags: ['Notices'],
-    }),
-  }),
+const queries = defineQueries({
+  notices: {
+    query: () => ({ path: '/notices' }),
+    transformResponse: (page) => page.data,
+    providesTags: ['Notices'],
+  },
 });
 
-export const useNotices = cachedQuery(endpoints.notices);
-export const useDismissNotice = endpoints.dismissNotice.useMutation;
+const writes = defineWrites({
+  dismissNotice: {
+    query: (id) => ({ method: 'DELETE', path: `/notices/${id}` }),
+    invalidatesTags: ['Notices'],
+  },
+});
+
+export const useNotices = queries.notices.useAnswer;
+export const useDismissNotice = writes.dismissNotice.useMutation;

@@ -3,11 +3,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { earliestToday } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
-import { newer, provisionallyMoved } from '../cache/orders';
-import { ordersChanged, selectKnownOrder } from '../cache/slice';
-import { selectServerMinute } from '../clock';
+import { ordersChanged } from '../cache/changes';
+import { selectAnswers } from '../cache/slice';
+import { callServer } from '../server/callServer';
+import { selectServerMinute } from '../server/clock';
 import { api, pagedList, whenAnswered, wholeList } from './base';
-import { cachedPages, cachedQuery } from './cachedHooks';
+import { defineQueries, defineWrites } from './define';
+import { newer, provisionallyMoved, withOrders } from './orderVersions';
 
 const RECENT_ORDERS = 60;
 
@@ -34,62 +36,86 @@ function showAsMoved({ moved }, { orders, ...move }) {
   return ordersChanged(changed.map((order) => provisionallyMoved(order, move)));
 }
 
-const { endpoints } = api.injectEndpoints({
-  endpoints: (build) => ({
-    upcomingOrders: build.query({
-      queryFn: wholeList((_, state) => ({
-        path: '/orders',
-        params: { from: earliestToday(selectServerMinute(state)) },
-      })),
-      providesTags: ['Orders'],
-    }),
-    recentOrders: build.query({
-      query: (distributorUid) => ({ path: '/orders', params: { distributorUid, limit: RECENT_ORDERS } }),
-      transformResponse: (page) => page.data,
-      providesTags: ['Orders'],
-    }),
-    dayOrders: build.query({
-      queryFn: wholeList((date) => ({ path: '/orders', params: { date } })),
-      providesTags: ['Orders'],
-    }),
-    order: build.query({
-      query: (id) => ({ path: `/orders/${encodeURIComponent(id)}` }),
-      providesTags: ['Orders'],
-    }),
-    history: build.infiniteQuery({ ...pagedList('/orders'), providesTags: ['OrderViews'] }),
-    dashboard: build.query({
-      query: (date) => ({ path: '/dashboard', params: { date } }),
-      providesTags: ['OrderViews', 'StandingOrders', 'Items', 'Calendar'],
-    }),
-    summary: build.query({
-      query: () => ({ path: '/summary' }),
-      providesTags: ['OrderViews', 'Connections'],
-    }),
+const oneOrder = (id) => ({ path: `/orders/${encodeURIComponent(id)}` });
 
-    moveOrder: build.mutation({
-      query: ({ id, ...body }) => ({ method: 'PATCH', path: `/orders/${id}/status`, body }),
-      onQueryStarted: whenAnswered((order) => ordersChanged([order])),
-      invalidatesTags: (_, error) => (error ? ['Orders', 'OrderViews'] : ['OrderViews']),
-    }),
-    moveOrders: build.mutation({
-      queryFn: moveInBatches,
-      onQueryStarted: whenAnswered(showAsMoved),
-      invalidatesTags: (outcome) =>
-        outcome?.skipped.length === 0 ? ['OrderViews'] : ['Orders', 'OrderViews'],
-    }),
-  }),
+/** The options of a list that holds each order for which `belongs(order, arg)`. An order never leaves such a list. */
+const orderList = (belongs) => ({
+  providesTags: ['Orders'],
+  ordersIn: (list) => list,
+  patches: {
+    [ordersChanged.type]: (list, orders, arg) =>
+      withOrders(
+        list,
+        orders.filter((order) => belongs(order, arg)),
+      ),
+  },
 });
 
-export const useUpcomingOrders = cachedQuery(endpoints.upcomingOrders);
-export const useRecentOrders = cachedQuery(endpoints.recentOrders);
-export const useDayOrders = cachedQuery(endpoints.dayOrders);
-export const useKeepDayOrders = endpoints.dayOrders.useQuerySubscription;
-export const useFetchDayOrders = endpoints.dayOrders.useLazyQuery;
-export const useHistory = cachedPages(endpoints.history);
-export const useDashboard = cachedQuery(endpoints.dashboard);
-export const useSummary = cachedQuery(endpoints.summary);
-export const useMoveOrder = endpoints.moveOrder.useMutation;
-export const useMoveOrders = endpoints.moveOrders.useMutation;
+// `ordersIn(data)` gives the orders that an answer holds, for `selectKnownOrder`.
+const QUERIES = {
+  upcomingOrders: {
+    queryFn: wholeList((_, state) => ({
+      path: '/orders',
+      params: { from: earliestToday(selectServerMinute(state)) },
+    })),
+    ...orderList(() => true),
+  },
+  recentOrders: {
+    query: (distributorUid) => ({ path: '/orders', params: { distributorUid, limit: RECENT_ORDERS } }),
+    transformResponse: (page) => page.data,
+    ...orderList((order, distributorUid) => order.distributorUid === distributorUid),
+    // A shop needs every distributor's to order without a signal.
+    keep: Infinity,
+  },
+  dayOrders: {
+    queryFn: wholeList((date) => ({ path: '/orders', params: { date } })),
+    ...orderList((order, date) => order.deliveryDate === date),
+  },
+  order: {
+    query: oneOrder,
+    providesTags: ['Orders'],
+    ordersIn: (order) => [order],
+    patches: {
+      [ordersChanged.type]: (known, orders) => orders.filter(({ id }) => id === known.id).reduce(newer, known),
+    },
+  },
+  history: {
+    ...pagedList('/orders'),
+    providesTags: ['OrderViews'],
+    ordersIn: ({ pages }) => pages.flatMap((page) => page.data),
+  },
+  dashboard: {
+    query: (date) => ({ path: '/dashboard', params: { date } }),
+    providesTags: ['OrderViews', 'StandingOrders', 'Items', 'Calendar'],
+  },
+  summary: { query: () => ({ path: '/summary' }), providesTags: ['OrderViews', 'Connections'] },
+};
+
+export const orderQueries = defineQueries(QUERIES);
+
+const writes = defineWrites({
+  moveOrder: {
+    query: ({ id, ...body }) => ({ method: 'PATCH', path: `/orders/${id}/status`, body }),
+    onQueryStarted: whenAnswered((order) => ordersChanged([order])),
+    invalidatesTags: (_, error) => (error ? ['Orders', 'OrderViews'] : ['OrderViews']),
+  },
+  moveOrders: {
+    queryFn: moveInBatches,
+    onQueryStarted: whenAnswered(showAsMoved),
+    invalidatesTags: (outcome) => (outcome?.skipped.length === 0 ? ['OrderViews'] : ['Orders', 'OrderViews']),
+  },
+});
+
+export const useUpcomingOrders = orderQueries.upcomingOrders.useAnswer;
+export const useRecentOrders = orderQueries.recentOrders.useAnswer;
+export const useDayOrders = orderQueries.dayOrders.useAnswer;
+export const useKeepDayOrders = orderQueries.dayOrders.useQuerySubscription;
+export const useFetchDayOrders = orderQueries.dayOrders.useLazyQuery;
+export const useHistory = orderQueries.history.useAnswer;
+export const useDashboard = orderQueries.dashboard.useAnswer;
+export const useSummary = orderQueries.summary.useAnswer;
+export const useMoveOrder = writes.moveOrder.useMutation;
+export const useMoveOrders = writes.moveOrders.useMutation;
 
 const isOrderChange = (action) =>
   api.util.invalidateTags.match(action) && action.payload.includes('OrderViews');
@@ -101,7 +127,21 @@ export function useOnOrderChange(callback) {
   useEffect(() => dispatch(addListener({ predicate: isOrderChange, effect: () => onChange() })), [dispatch]);
 }
 
-const useFetchedOrder = cachedQuery(endpoints.order);
+/** Fetches an order into every cached list that it belongs in. Resolves to the order, if it came. */
+export const fetchOrder = (id) => async (dispatch) => {
+  const { data } = await dispatch(callServer(oneOrder(id)));
+  if (data) dispatch(ordersChanged([data]));
+  return data;
+};
+
+/** The newest copy of an order in any cached answer, so that its detail opens at once and offline. */
+export const selectKnownOrder = (state, id) =>
+  Object.values(selectAnswers(state))
+    .map(({ endpointName, data }) => QUERIES[endpointName]?.ordersIn?.(data).find((order) => order.id === id))
+    .filter(Boolean)
+    .reduce(newer, undefined);
+
+const useFetchedOrder = orderQueries.order.useAnswer;
 
 export function useOrder(id, options) {
   const query = useFetchedOrder(id, options);

@@ -1,21 +1,19 @@
-import { adoptProfile } from '../session/actions';
-import { api, whenAnswered } from './base';
+import { adoptProfile } from '../session/adoptProfile';
+import { whenAnswered } from './base';
+import { defineQueries, defineWrites } from './define';
 
-const { endpoints } = api.injectEndpoints({
-  endpoints: (build) => ({
-    me: build.query({
-      query: () => ({ path: '/me' }),
-      onQueryStarted: whenAnswered(adoptProfile),
-      providesTags: ['Me'],
-    }),
-    saveProfile: build.mutation({
-      query: (body) => ({ method: 'PUT', path: '/me', body }),
-      onQueryStarted: whenAnswered(adoptProfile),
-      invalidatesTags: ['Calendar'],
-    }),
-  }),
+const queries = defineQueries({
+  me: { query: () => ({ path: '/me' }), onQueryStarted: whenAnswered(adoptProfile), providesTags: ['Me'] },
+});
+
+const writes = defineWrites({
+  saveProfile: {
+    query: (body) => ({ method: 'PUT', path: '/me', body }),
+    onQueryStarted: whenAnswered(adoptProfile),
+    invalidatesTags: ['Calendar'],
+  },
 });
 
 /** Keeps the session's user in step with changes made on other devices. */
-export const useFreshProfile = endpoints.me.useQuerySubscription;
-export const useSaveProfile = endpoints.saveProfile.useMutation;
+export const useFreshProfile = queries.me.useQuerySubscription;
+export const useSaveProfile = writes.saveProfile.useMutation;

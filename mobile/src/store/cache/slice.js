@@ -3,70 +3,102 @@ import { createAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { MINUTE_MS } from '@rules/dates';
 import { sessionClosed } from '../session/slice';
-import { withConnectionChange } from './connections';
-import { findOrder, withOrderChanges } from './orders';
 
-const MOST_OF_A_KIND = 20;
-// A shop has one of each for every distributor, and needs them all to order without a signal.
-const ALWAYS_KEPT = ['calendar', 'items', 'recentOrders'];
-const EMPTY = { answers: {}, lateChanges: [] };
+/** @typedef {{ endpointName: string, arg: any, data: any }} Answer */
 
-export const ordersChanged = createAction('cache/ordersChanged', (orders) => ({
-  payload: { orders, at: Date.now() },
-}));
+/**
+ * @typedef {object} CachePolicy How one query's answers are kept.
+ * @property {object} endpoint Its RTK Query endpoint.
+ * @property {number} keep How many answers stay once no screen is subscribed to them.
+ * @property {Record<string, (data: any, payload: any, arg: any) => any>} patches By action type: the data after that
+ *   action, or the same data if it is not affected.
+ */
 
-export const connectionChanged = createAction('cache/connectionChanged');
+/** @type {Map<string, CachePolicy>} */
+const policies = new Map();
+
+export const registerPolicy = (policy) => policies.set(policy.endpoint.name, policy);
+
+/** `answers` are by key, least recently used first. */
+const EMPTY = { answers: {}, recentChanges: [] };
+
+export const answersLoaded = createAction('cache/answersLoaded');
+const answerReleased = createAction('cache/answerReleased');
 
 const keyOf = (endpointName, arg) => `${endpointName} ${JSON.stringify(arg ?? null)}`;
 
-// Answers are kept oldest first. One pushes out only its own kind, so browsing never empties another screen.
-function withRoomFor(endpointName, answers) {
-  if (ALWAYS_KEPT.includes(endpointName)) return answers;
-  const ofKind = Object.keys(answers).filter((key) => answers[key].endpointName === endpointName);
-  const surplus = ofKind.slice(0, 1 - MOST_OF_A_KIND);
-  return Object.fromEntries(Object.entries(answers).filter(([key]) => !surplus.includes(key)));
+const without = (answers, keys) =>
+  Object.fromEntries(Object.entries(answers).filter(([key]) => !keys.includes(key)));
+
+const withLatest = (answers, key, answer) => ({ ...without(answers, [key]), [key]: answer });
+
+function patched(answer, action) {
+  const patch = policies.get(answer.endpointName)?.patches[action.type];
+  const data = patch ? patch(answer.data, action.payload, answer.arg) : answer.data;
+  return data === answer.data ? answer : { ...answer, data };
 }
 
-function withAnswer(cache, { endpointName, originalArgs: arg }, fetched) {
+function withFetched(cache, { endpointName, originalArgs: arg }, fetched) {
   const key = keyOf(endpointName, arg);
-  const { [key]: known, ...others } = cache.answers;
-  if (fetched === undefined) return { ...cache, answers: others };
-
+  const known = cache.answers[key];
   // A slow answer may be older than a change that was heard of meanwhile.
-  const lateChanges = cache.lateChanges.flatMap((change) => change.orders);
-  const fresh = withOrderChanges({ endpointName, arg, data: fetched }, lateChanges);
-  const data = copyWithStructuralSharing(known?.data, fresh);
-  return { ...cache, answers: { ...withRoomFor(endpointName, others), [key]: { endpointName, arg, data } } };
+  const fresh = cache.recentChanges.reduce(patched, { endpointName, arg, data: fetched });
+  const data = copyWithStructuralSharing(known?.data, fresh.data);
+  const answer = known && data === known.data ? known : { ...fresh, data };
+  return { ...cache, answers: withLatest(cache.answers, key, answer) };
 }
 
-function withEachAnswer(cache, dataFor) {
-  const answers = Object.entries(cache.answers).map(([key, answer]) => {
-    const data = dataFor(answer);
-    return [key, data === answer.data ? answer : { ...answer, data }];
-  });
-  return { ...cache, answers: Object.fromEntries(answers) };
+function withPatches(cache, action) {
+  let { answers } = cache;
+  for (const [key, answer] of Object.entries(cache.answers)) {
+    const changed = patched(answer, action);
+    if (changed !== answer) answers = { ...answers, [key]: changed };
+  }
+  return answers === cache.answers ? cache : { ...cache, answers };
 }
 
-function withOrders(cache, change) {
-  const lateChanges = [...cache.lateChanges.filter(({ at }) => at > change.at - MINUTE_MS), change];
-  return withEachAnswer({ ...cache, lateChanges }, (answer) => withOrderChanges(answer, change.orders));
+function withRecentChange(cache, change) {
+  const isRecent = ({ meta }) => meta.heardAt > change.meta.heardAt - MINUTE_MS;
+  return { ...cache, recentChanges: [...cache.recentChanges.filter(isRecent), change] };
 }
 
 // A plain reducer: drafting thousands of orders through Immer would cost more than all the rest.
 export function cacheReducer(cache = EMPTY, action) {
   // A tab cannot tell why another has ended the session, so no ending leaves the account's lists behind.
   if (sessionClosed.match(action)) return { ...cache, ...EMPTY };
-  if (ordersChanged.match(action)) return withOrders(cache, action.payload);
-  if (connectionChanged.match(action)) {
-    return withEachAnswer(cache, (answer) => withConnectionChange(answer, action.payload));
+  if (answersLoaded.match(action)) return { ...cache, answers: { ...action.payload, ...cache.answers } };
+  if (answerReleased.match(action)) {
+    const { key, evicted } = action.payload;
+    return { ...cache, answers: withLatest(without(cache.answers, evicted), key, cache.answers[key]) };
   }
-  if (action.type === 'api/executeQuery/fulfilled') return withAnswer(cache, action.meta.arg, action.payload);
-  if (action.type === 'api/executeQuery/rejected' && action.payload?.temporary === false) {
-    return withAnswer(cache, action.meta.arg, undefined);
+
+  const call = action.meta?.arg;
+  const endpoint = policies.get(call?.endpointName)?.endpoint;
+  if (endpoint?.matchFulfilled(action)) return withFetched(cache, call, action.payload);
+  // A refusal means that the answer is no longer this account's to see. A lost signal means nothing.
+  if (endpoint?.matchRejected(action) && action.payload?.temporary === false) {
+    return { ...cache, answers: without(cache.answers, [keyOf(call.endpointName, call.originalArgs)]) };
   }
-  return cache;
+  return withPatches(action.meta?.heardAt ? withRecentChange(cache, action) : cache, action);
 }
 
-export const selectAnswer = (state, endpointName, arg) => state.cache.answers[keyOf(endpointName, arg)]?.data;
+/** @returns {Record<string, Answer>} */
+export const selectAnswers = (state) => state.cache.answers;
 
-export const selectKnownOrder = (state, id) => findOrder(state.cache.answers, id);
+export const dataIn = (answers, endpoint, arg) => answers[keyOf(endpoint.name, arg)]?.data;
+
+/** RTK Query holds an entry for just as long as something is subscribed to it. */
+export const isSubscribedTo = (state, { endpointName, arg }) =>
+  policies.get(endpointName)?.endpoint.select(arg)(state).isUninitialized === false;
+
+/** Marks an answer as just used, and evicts the oldest unused ones of the same query beyond its `keep`. */
+export const releaseAnswer = (endpointName, arg) => (dispatch, getState) => {
+  const state = getState();
+  const answers = selectAnswers(state);
+  const key = keyOf(endpointName, arg);
+  if (!answers[key]) return;
+  const isUnused = (answer) => answer.endpointName === endpointName && !isSubscribedTo(state, answer);
+  const others = Object.keys(answers).filter((each) => each !== key && isUnused(answers[each]));
+  const evicted = others.reverse().slice(policies.get(endpointName).keep - 1);
+  dispatch(answerReleased({ key, evicted }));
+};

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { api } from '../api/base';
-import { ordersChanged } from '../cache/slice';
+import { ordersChanged } from '../cache/changes';
 
 export const noticeArrived = createAction('live/noticeArrived');
 
@@ -8,6 +8,7 @@ const GATHER_MS = 30;
 // A busy stream must not keep lists refetching without end.
 const REST_MS = 500;
 
+/** The tags that each event makes stale. */
 const STALE_AFTER = {
   order: ['OrderViews'],
   orders: ['Orders', 'OrderViews'],
@@ -16,7 +17,10 @@ const STALE_AFTER = {
   'standing-order': ['StandingOrders'],
   calendar: ['Calendar'],
   profile: ['Me'],
+  notice: [],
 };
+
+export const EVENT_NAMES = Object.keys(STALE_AFTER);
 
 /** Applies the stream's events to the store in batches. Returns `{ apply, stop }`. */
 export function createEventApplier(dispatch) {
@@ -35,7 +39,7 @@ export function createEventApplier(dispatch) {
   }
 
   function apply(name, data) {
-    for (const tag of STALE_AFTER[name] ?? []) staleTags.add(tag);
+    for (const tag of STALE_AFTER[name]) staleTags.add(tag);
     if (name === 'order') orders.push(data);
     if (name === 'notice') {
       if (data.stored) staleTags.add('Notices');

@@ -1,9 +1,9 @@
 import { openEventStream } from '@/services/eventStream';
 import { ALL_TAGS, api } from '../api/base';
-import { probeServer } from '../callServer';
-import { noteClockOffset } from '../clock';
-import { selectIsOffline, serverAnswered } from '../link';
-import { createEventApplier } from './applyEvents';
+import { probeServer } from '../server/callServer';
+import { noteClockOffset } from '../server/clock';
+import { selectIsOffline, serverAnswered } from '../server/reachability';
+import { EVENT_NAMES, createEventApplier } from './applyEvents';
 
 const POLL_MS = 5000;
 const FIRST_RECONNECT_MS = 1000;
@@ -23,7 +23,7 @@ export const keepLive = (token) => (dispatch, getState) => {
     if (name !== 'ping') return events.apply(name, data);
     dispatch(noteClockOffset(new Date(data.now) - Date.now()));
     dispatch(serverAnswered());
-    // Whatever changed before the stream was listening came by no event.
+    // No event tells of what changed while the stream was down.
     if (!streaming) dispatch(refreshEverything());
     streaming = true;
     failures = 0;
@@ -38,7 +38,7 @@ export const keepLive = (token) => (dispatch, getState) => {
   }
 
   function connect() {
-    closeStream = openEventStream(token, { onEvent, onEnd });
+    closeStream = openEventStream(token, { names: ['ping', ...EVENT_NAMES], onEvent, onEnd });
   }
 
   function poll() {

@@ -1,6 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
 import { v4 as newKey } from 'uuid';
-import { selectIsOffline } from '../link';
+import { selectIsOffline } from '../server/reachability';
 import { selectUid } from '../session/slice';
 import { settle } from './delivery';
 import { isUnsent } from './entries';

@@ -2,8 +2,8 @@
 // `{ state: 'sent', result }`, `{ state: 'refused', error }` or `{ state: 'waiting', error }`.
 import { v4 as newKey } from 'uuid';
 import { api } from '../api/base';
-import { connectionChanged, ordersChanged } from '../cache/slice';
-import { callServer } from '../callServer';
+import { connectionChanged, ordersChanged } from '../cache/changes';
+import { callServer } from '../server/callServer';
 import { selectUid } from '../session/slice';
 import { withoutItems } from './entries';
 import { dropEntry, isStillStored, storeEntry } from './stored';

@@ -1,9 +1,21 @@
+// What can be queued, as plain values.
+
 /**
- * What can be queued, as plain values. Stored, an entry also has:
- * - `id`, `uid` (its account), `position` and `key` (for Idempotency-Key);
- * - `state`: "waiting"; "refused", with `refusal`; or "changed": sent, but not as it was shown, with `accepted`;
- * - `doubtful`: an attempt may have reached the server without its answer reaching us;
- * - `dropped`: lines left out because their items had become unavailable.
+ * @typedef {object} QueueEntry A write that is kept on the phone until the server has answered it.
+ * @property {'order' | 'edit' | 'request'} kind A new order, a change to one, or a connection request.
+ * @property {string} subject What it is about. Two unsent entries never share a subject.
+ * @property {{ method: string, path: string, body: object }} request
+ * @property {object} [order] The order as it was shown.
+ * @property {{ uid: string, businessName: string, area: ?string }} [distributor] Whom a request goes to.
+ * @property {string} id
+ * @property {string} uid The account that it belongs to.
+ * @property {number} position Entries are sent in this order.
+ * @property {string} key Its Idempotency-Key.
+ * @property {'waiting' | 'refused' | 'changed'} state "changed" was sent, but not as it was shown.
+ * @property {boolean} doubtful An attempt may have reached the server without its answer reaching us.
+ * @property {object[]} dropped Lines left out because their items had become unavailable.
+ * @property {object} [refusal] The server's error, when refused.
+ * @property {{ id: string, total: number }} [accepted] What the server stored, when changed.
  */
 import { requestedLines, totalOf } from '@rules/order-lines';
 

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
-import { probeServer } from '../callServer';
-import { selectIsOnline } from '../link';
+import { probeServer } from '../server/callServer';
+import { selectIsOnline } from '../server/reachability';
 import { deliver } from './delivery';
 import { selectQueue } from './slice';
 import { withEntry } from './stored';
@@ -47,4 +47,4 @@ export const sendQueue =
   };
 
 /** What one store's sender keeps between thunks. */
-export const createQueueWork = () => ({ turns: new Map(), subjects: new Set(), sending: null, failures: 0 });
+export const createQueueWork = () => ({ locks: new Map(), subjects: new Set(), sending: null, failures: 0 });

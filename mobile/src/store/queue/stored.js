@@ -34,14 +34,14 @@ export const isStillStored = async ({ uid, id, key }) => (await readEntry(uid, i
 export const withEntry =
   ({ uid, id }, work) =>
   (dispatch, _getState, { queueWork }) => {
-    const turn = Promise.resolve(queueWork.turns.get(id)).then(async () => {
+    const result = Promise.resolve(queueWork.locks.get(id)).then(async () => {
       const entry = await readEntry(uid, id);
       dispatch(showTo(uid, entry ? entryStored(entry) : entryRemoved(id)));
       return work(entry);
     });
-    const over = Promise.allSettled([turn]).then(() => {
-      if (queueWork.turns.get(id) === over) queueWork.turns.delete(id);
+    const released = Promise.allSettled([result]).then(() => {
+      if (queueWork.locks.get(id) === released) queueWork.locks.delete(id);
     });
-    queueWork.turns.set(id, over);
-    return turn;
+    queueWork.locks.set(id, released);
+    return result;
   };

@@ -1,7 +1,7 @@
 import { setLocalAlerts } from '@/services/localAlerts';
 import { MINUTE_MS } from '@rules/dates';
 import { slotLabel } from '@rules/slots';
-import { selectClockOffset } from '../clock';
+import { selectClockOffset } from '../server/clock';
 import { isUnsent } from './entries';
 import { selectQueue } from './slice';
 

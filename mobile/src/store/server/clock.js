@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@rules/dates';
 
 const startOfMinute = (instant) => instant - (instant % MINUTE_MS);
 
-/** The server's clock as last known. Slots close and dates turn on whole minutes, so screens need no more. */
+/** The server's clock as last known. Slots close and dates change on whole minutes, so screens need no more. */
 export const clockSlice = createSlice({
   name: 'clock',
   initialState: { offset: 0, minute: 0 },

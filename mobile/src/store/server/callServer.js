@@ -1,14 +1,15 @@
 import { request } from '@/services/http';
 import { removeSecret } from '@/services/secrets';
 import { noteClockOffset } from './clock';
-import { selectIsOnline, serverAnswered, serverSilent } from './link';
-import { SESSION_SECRET, selectToken, sessionClosed } from './session/slice';
+import { selectIsOnline, serverAnswered, serverSilent } from './reachability';
+import { SESSION_SECRET, selectToken, sessionClosed } from '../session/slice';
 
-const OTHER_ACCOUNT = { code: 'signed_out', message: 'You have been signed out.', temporary: true };
+const SIGNED_OUT = { code: 'signed_out', message: 'You have been signed out.', temporary: true };
 
 /**
  * Every call to the API goes through here, so that each one also tells whether we are online,
- * what time it is and whether the session still holds. Resolves to `{ data }` or `{ error }`.
+ * what time it is and whether the session still holds. Takes a `Call` without its token, and resolves to
+ * `{ data }` or `{ error }` with an `ApiError`. services/http.js describes both.
  */
 export const callServer = (call) => async (dispatch, getState) => {
   const token = selectToken(getState());
@@ -21,11 +22,11 @@ export const callServer = (call) => async (dispatch, getState) => {
     if (!selectIsOnline(getState())) dispatch(serverAnswered());
   }
 
-  if (token !== selectToken(getState())) return { error: OTHER_ACCOUNT };
+  if (token !== selectToken(getState())) return { error: SIGNED_OUT };
   if (token && error?.status === 401) {
     dispatch(sessionClosed('expired'));
     await removeSecret(SESSION_SECRET);
-    return { error: OTHER_ACCOUNT };
+    return { error: SIGNED_OUT };
   }
   return error ? { error } : { data };
 };

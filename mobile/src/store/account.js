@@ -1,8 +1,9 @@
+// Signing in and out: what spans the session and the queue.
 import { request } from '@/services/http';
 import { removeEntries } from '@/services/queueStorage';
 import { readSecret, removeSecret, writeSecret } from '@/services/secrets';
-import { loadQueue } from '../queue/stored';
-import { SESSION_SECRET, selectSession, sessionClosed, sessionOpened } from './slice';
+import { loadQueue } from './queue/stored';
+import { SESSION_SECRET, selectSession, sessionClosed, sessionOpened } from './session/slice';
 
 const LEFT_SESSIONS_SECRET = 'left-sessions';
 
@@ -22,14 +23,6 @@ export const openSession =
     dispatch(sessionOpened({ token, user, phone }));
     await dispatch(loadQueue());
   };
-
-export const adoptProfile = (user) => async (dispatch, getState) => {
-  const { token, user: known } = selectSession(getState());
-  if (!token || JSON.stringify(user) === JSON.stringify(known)) return;
-  // Nothing is awaited first, or this could undo a sign-out.
-  dispatch(sessionOpened({ token, user }));
-  await writeSecret(SESSION_SECRET, { token, user });
-};
 
 /** Forgets the account on this device: its session, queue, cache and drafts. */
 const forgetAccount = (user) => async (dispatch) => {

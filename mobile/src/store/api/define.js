@@ -1,0 +1,80 @@
+// How endpoints are declared. docs/architecture.md has an example of a query and of a write.
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useSelector } from 'react-redux';
+import { dataIn, registerPolicy, releaseAnswer, selectAnswers } from '../cache/slice';
+import { api } from './base';
+
+const USUALLY_KEPT = 20;
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([name, value]) => [name, change(value, name)]));
+
+function inject(declarations, define) {
+  const { endpoints } = api.injectEndpoints({
+    endpoints: (build) => mapValues(declarations, (declaration, name) => define(build, declaration, name)),
+  });
+  return mapValues(declarations, (_, name) => endpoints[name]);
+}
+
+// Leaving out the fetching flags spares a render on every background refresh.
+const onlyError = ({ error }) => ({ error });
+
+function answerHook({ useQuery }, selectAnswer) {
+  return function useAnswer(arg, { skip = false } = {}) {
+    const { error, refetch } = useQuery(skip ? skipToken : arg, { selectFromResult: onlyError });
+    const data = useSelector((state) => (skip ? undefined : selectAnswer(state, arg)));
+    return { data, error, refetch };
+  };
+}
+
+const errorAndPaging = ({ error, hasNextPage, isFetchingNextPage }) => ({
+  error,
+  hasNextPage,
+  isFetchingNextPage,
+});
+
+function pagesHook({ useInfiniteQuery }, selectAnswer) {
+  return function usePages(filters) {
+    const query = useInfiniteQuery(filters, { selectFromResult: errorAndPaging });
+    const pages = useSelector((state) => selectAnswer(state, filters))?.pages;
+    return {
+      data: pages?.flatMap((page) => page.data),
+      error: query.error,
+      refetch: query.refetch,
+      hasMore: Boolean(pages?.at(-1).next),
+      loadMore: () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage(),
+    };
+  };
+}
+
+function buildQuery(build, declaration, name) {
+  const define = declaration.infiniteQueryOptions ? build.infiniteQuery : build.query;
+  return define({
+    ...declaration,
+    async onCacheEntryAdded(arg, { dispatch, cacheEntryRemoved }) {
+      await cacheEntryRemoved;
+      dispatch(releaseAnswer(name, arg));
+    },
+  });
+}
+
+/**
+ * Declares queries by name. Each takes RTK Query's options, and `keep` and `patches` from `CachePolicy`.
+ * It gives back their endpoints, each with two more members:
+ * - `useAnswer(arg, { skip })` keeps the answer fresh and gives `{ data, error, refetch }`. For a `pagedList`,
+ *   `data` is the rows so far, beside `hasMore` and `loadMore`;
+ * - `selectAnswer(state, arg)` gives the last known data.
+ */
+export function defineQueries(declarations) {
+  return mapValues(inject(declarations, buildQuery), (endpoint, name) => {
+    const { keep = USUALLY_KEPT, patches = {}, infiniteQueryOptions } = declarations[name];
+    registerPolicy({ endpoint, keep, patches });
+    const selectAnswer = (state, arg) => dataIn(selectAnswers(state), endpoint, arg);
+    const hookFor = infiniteQueryOptions ? pagesHook : answerHook;
+    return { ...endpoint, selectAnswer, useAnswer: hookFor(endpoint, selectAnswer) };
+  });
+}
+
+/** Declares writes by name, each with RTK Query's options for a mutation, and gives back their endpoints. */
+export const defineWrites = (declarations) =>
+  inject(declarations, (build, declaration) => build.mutation(declaration));

@@ -1,0 +1,115 @@
+// Gathers the cached answers and the queue into one `Partner` for each distributor that a shop deals with.
+import { createSelector } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
+import { indexItems } from '@rules/order-lines';
+import { calendarAt } from '@rules/slots';
+import { compareNames } from '@rules/sorting';
+import { calendarQueries, useCalendar } from './api/calendar';
+import { connectionQueries, useConnections } from './api/connections';
+import { itemQueries, useItems } from './api/items';
+import { orderQueries, useRecentOrders, useUpcomingOrders } from './api/orders';
+import { standingOrderQueries, useStandingOrders } from './api/standingOrders';
+import { dataIn, selectAnswers } from './cache/slice';
+import { isUnsent } from './queue/entries';
+import { selectQueue } from './queue/slice';
+import { selectServerMinute } from './server/clock';
+
+/**
+ * @typedef {object} Partner A trading partner, with all that this account has with it.
+ * @property {string} uid
+ * @property {string} name
+ * @property {?string} area
+ * @property {string} currency
+ * @property {boolean} connected Whether orders can be placed.
+ * @property {boolean} complete Whether every list has arrived. Nothing is offered until then.
+ * @property {object} [calendar] As of this minute.
+ * @property {object[]} [items]
+ * @property {Map<string, object>} itemsById
+ * @property {object[]} orders The recent and the upcoming ones.
+ * @property {object[]} standingOrders
+ * @property {import('./queue/entries').QueueEntry[]} entries Its orders and edits in the queue.
+ * @property {object[]} unsent The `order` of each entry that has not been sent.
+ */
+
+const NONE = [];
+
+function supplyOf(party, answers, queue, now) {
+  const { distributorUid: uid } = party;
+  const isTheirs = (each) => each.distributorUid === uid;
+  const connected = party.status === 'accepted';
+  const calendar = dataIn(answers, calendarQueries.calendar, uid);
+  const items = dataIn(answers, itemQueries.items, uid);
+  const recent = dataIn(answers, orderQueries.recentOrders, uid);
+  const upcoming = dataIn(answers, orderQueries.upcomingOrders);
+  const standingOrders = dataIn(answers, standingOrderQueries.standingOrders);
+  // Both lists may hold an order, and its newest version counts.
+  const orders = [...(recent ?? NONE), ...(upcoming ?? NONE).filter(isTheirs)].sort(
+    (a, b) => a.version - b.version,
+  );
+  const entries = queue.filter((entry) => entry.order && isTheirs(entry.order));
+  return {
+    uid,
+    name: party.distributorName,
+    area: party.distributorArea,
+    currency: party.currency,
+    connected,
+    complete: Boolean(calendar && upcoming && standingOrders && (!connected || (items && recent))),
+    calendar: calendar && calendarAt(calendar, now),
+    items,
+    itemsById: indexItems(items ?? NONE),
+    orders: [...new Map(orders.map((order) => [order.id, order])).values()],
+    standingOrders: (standingOrders ?? NONE).filter(isTheirs),
+    entries,
+    unsent: entries.filter(isUnsent).map((entry) => entry.order),
+  };
+}
+
+const selectSupplies = createSelector(
+  [selectAnswers, selectQueue, selectServerMinute],
+  (answers, queue, now) => {
+    const connections = dataIn(answers, connectionQueries.connections) ?? NONE;
+    // Orders and standing orders outlast a connection, and stay on show.
+    const ordered = [
+      ...(dataIn(answers, standingOrderQueries.standingOrders) ?? NONE),
+      ...queue.flatMap((entry) => entry.order ?? NONE),
+      ...(dataIn(answers, orderQueries.upcomingOrders) ?? NONE),
+    ];
+    const parties = new Map(ordered.map((each) => [each.distributorUid, each]));
+    for (const connection of connections) {
+      const { distributorUid, status } = connection;
+      if (status === 'accepted' || parties.has(distributorUid)) parties.set(distributorUid, connection);
+    }
+    return [...parties.values()]
+      .map((party) => supplyOf(party, answers, queue, now))
+      .sort((a, b) => compareNames(a.name, b.name));
+  },
+);
+
+/** Several queries as one, which has `data` once each has its own. */
+const together = (queries, data) => ({
+  data: queries.every((query) => query.data !== undefined) ? data : undefined,
+  error: queries.find((query) => query.error && query.data === undefined)?.error,
+  refetch: () => Promise.all(queries.map((query) => query.refetch())),
+});
+
+/** A shop's supplies by name. Their calendars, items and past orders are fetched by `useSupplyQueries`. */
+export function useSupplies() {
+  const queries = [useConnections(), useUpcomingOrders(), useStandingOrders()];
+  const supplies = useSelector(selectSupplies);
+  const query = together(queries, supplies);
+  // What waits in the queue is shown even if the lists have never arrived.
+  return supplies.some(({ entries }) => entries.length > 0) ? { ...query, data: supplies } : query;
+}
+
+/** The supply of a `{ distributorUid, distributorName, currency }`: an empty one if nothing is left with it. */
+export const supplyFor = (supplies, party) =>
+  supplies.find(({ uid }) => uid === party.distributorUid) ?? supplyOf(party, {}, NONE);
+
+/** Keeps one supply fresh, and gives it as a query. */
+export function useSupplyQueries(supply) {
+  const skip = !supply?.connected;
+  const calendar = useCalendar(supply?.uid, { skip: !supply });
+  const items = useItems(supply?.uid, { skip });
+  const recent = useRecentOrders(supply?.uid, { skip });
+  return together(skip ? NONE : [calendar, items, recent], supply);
+}
