@@ -1,4 +1,4 @@
 import { useSelector } from 'react-redux';
-import { selectIsOffline } from '@/store/link';
+import { selectIsOffline } from '@/store/server/reachability';
 
 export const useIsOffline = () => useSelector(selectIsOffline);

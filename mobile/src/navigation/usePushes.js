@@ -3,8 +3,8 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import { useUser } from '@/hooks/useUser';
 import { askToAlert } from '@/services/alertPermission';
 import { createPushGateway } from '@/services/push/pushGateway';
-import { callServer } from '@/store/callServer';
-import { selectIsOnline } from '@/store/link';
+import { callServer } from '@/store/server/callServer';
+import { selectIsOnline } from '@/store/server/reachability';
 import { selectUid } from '@/store/session/slice';
 import { useOpenTarget } from '@/hooks/useOpen';
 

@@ -31,7 +31,9 @@ export function openEventStream(token, { names, onEvent, onEnd }) {
       headers: { Authorization: `Bearer ${token}`, Accept: 'text/event-stream' },
     });
     if (!response.ok) return;
-    const parser = createParser({ onEvent: ({ event, data }) => names.includes(event) && onEvent(event, JSON.parse(data)) });
+    const parser = createParser({
+      onEvent: ({ event, data }) => names.includes(event) && onEvent(event, JSON.parse(data)),
+    });
     const decoder = new TextDecoder();
     const reader = response.body.getReader();
     for (;;) {

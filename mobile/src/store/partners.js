@@ -33,7 +33,7 @@ import { selectServerMinute } from './server/clock';
 
 const NONE = [];
 
-function supplyOf(party, answers, queue, now) {
+function partnerOf(party, answers, queue, now) {
   const { distributorUid: uid } = party;
   const isTheirs = (each) => each.distributorUid === uid;
   const connected = party.status === 'accepted';
@@ -64,7 +64,7 @@ function supplyOf(party, answers, queue, now) {
   };
 }
 
-const selectSupplies = createSelector(
+const selectPartners = createSelector(
   [selectAnswers, selectQueue, selectServerMinute],
   (answers, queue, now) => {
     const connections = dataIn(answers, connectionQueries.connections) ?? NONE;
@@ -80,7 +80,7 @@ const selectSupplies = createSelector(
       if (status === 'accepted' || parties.has(distributorUid)) parties.set(distributorUid, connection);
     }
     return [...parties.values()]
-      .map((party) => supplyOf(party, answers, queue, now))
+      .map((party) => partnerOf(party, answers, queue, now))
       .sort((a, b) => compareNames(a.name, b.name));
   },
 );
@@ -92,24 +92,24 @@ const together = (queries, data) => ({
   refetch: () => Promise.all(queries.map((query) => query.refetch())),
 });
 
-/** A shop's supplies by name. Their calendars, items and past orders are fetched by `useSupplyQueries`. */
-export function useSupplies() {
+/** A shop's partners by name. Their calendars, items and past orders are fetched by `usePartnerQueries`. */
+export function usePartners() {
   const queries = [useConnections(), useUpcomingOrders(), useStandingOrders()];
-  const supplies = useSelector(selectSupplies);
-  const query = together(queries, supplies);
+  const partners = useSelector(selectPartners);
+  const query = together(queries, partners);
   // What waits in the queue is shown even if the lists have never arrived.
-  return supplies.some(({ entries }) => entries.length > 0) ? { ...query, data: supplies } : query;
+  return partners.some(({ entries }) => entries.length > 0) ? { ...query, data: partners } : query;
 }
 
-/** The supply of a `{ distributorUid, distributorName, currency }`: an empty one if nothing is left with it. */
-export const supplyFor = (supplies, party) =>
-  supplies.find(({ uid }) => uid === party.distributorUid) ?? supplyOf(party, {}, NONE);
+/** The partner of a `{ distributorUid, distributorName, currency }`: an empty one if nothing is left with it. */
+export const partnerFor = (partners, party) =>
+  partners.find(({ uid }) => uid === party.distributorUid) ?? partnerOf(party, {}, NONE);
 
-/** Keeps one supply fresh, and gives it as a query. */
-export function useSupplyQueries(supply) {
-  const skip = !supply?.connected;
-  const calendar = useCalendar(supply?.uid, { skip: !supply });
-  const items = useItems(supply?.uid, { skip });
-  const recent = useRecentOrders(supply?.uid, { skip });
-  return together(skip ? NONE : [calendar, items, recent], supply);
+/** Keeps one partner fresh, and gives it as a query. */
+export function usePartnerQueries(partner) {
+  const skip = !partner?.connected;
+  const calendar = useCalendar(partner?.uid, { skip: !partner });
+  const items = useItems(partner?.uid, { skip });
+  const recent = useRecentOrders(partner?.uid, { skip });
+  return together(skip ? NONE : [calendar, items, recent], partner);
 }

@@ -1,5 +1,5 @@
 import * as BackgroundTask from 'expo-background-task';
-import { wantBackgroundWork } from '@/services/backgroundWork';
+import { setBackgroundWork } from '@/services/backgroundWork';
 import { request } from '@/services/http';
 import { serverAddress as addressOnTheWeb } from '@/services/serverAddress.web';
 import { expo as manifest } from '../../app.json';
@@ -31,7 +31,7 @@ test('the background task ends up as it was last wanted', async () => {
     await new Promise(setImmediate);
     registered = false;
   });
-  await Promise.all([wantBackgroundWork(false), wantBackgroundWork(true)]);
+  await Promise.all([setBackgroundWork(false), setBackgroundWork(true)]);
   expect(registered).toBe(true);
 });
 

@@ -16,8 +16,8 @@ function rowsWith(orderedQuantity, entryDetails) {
     order: { ...inSlot, lines: linesOf(10) },
     ...entryDetails,
   };
-  const supply = { uid: 'dairy', orders: [order], entries: [entry], unsent: [entry.order] };
-  return arrangeDays([supply], [], TODAY).days[0].cards[0].rows.map(({ key }) => key);
+  const partner = { uid: 'dairy', orders: [order], entries: [entry], unsent: [entry.order] };
+  return arrangeDays([partner], [], TODAY).days[0].cards[0].rows.map(({ key }) => key);
 }
 
 test('an order whose reply was lost shows once, not also as waiting', () => {
@@ -44,10 +44,10 @@ test('a distributor with an offer comes first, and a regular one that is closed 
     entries: [],
     unsent: [],
   });
-  const supplies = [regular('closed', [inSlot.deliveryDate]), regular('open', [])];
-  const [tomorrow] = arrangeDays(supplies, [], TODAY).days;
+  const partners = [regular('closed', [inSlot.deliveryDate]), regular('open', [])];
+  const [tomorrow] = arrangeDays(partners, [], TODAY).days;
   expect(tomorrow.cards).toMatchObject([
-    { supply: { uid: 'open' }, isClosed: false, offers: [{ offer: { total: 56000 } }] },
-    { supply: { uid: 'closed' }, isClosed: true, offers: [] },
+    { partner: { uid: 'open' }, isClosed: false, offers: [{ offer: { total: 56000 } }] },
+    { partner: { uid: 'closed' }, isClosed: true, offers: [] },
   ]);
 });

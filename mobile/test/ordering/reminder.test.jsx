@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setLocalAlerts } from '@/services/localAlerts';
-import { signOut } from '@/store/session/actions';
+import { signOut } from '@/store/account';
 import { HOUR_MS } from '@rules/dates';
 import { ok } from '../../../server/test/support/client';
 import { withRealServer } from '../support/device';

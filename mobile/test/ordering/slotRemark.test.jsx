@@ -16,7 +16,7 @@ test('with Repeat on, the offer to edit says that an edit does not repeat', () =
 
 test('a delivered order in the slot is pointed out, and never offered for editing', () => {
   const order = orderThatIs('delivered');
-  renderInFrame(<SlotRemark {...when} supply={{ orders: [order] }} />);
+  renderInFrame(<SlotRemark {...when} partner={{ orders: [order] }} />);
   expect(screen.getByText(/^Already delivered for then: 12 Toned milk/)).toBeTruthy();
   expect(askAboutHolder({ order }, when, lines).choices).toEqual([{ label: 'Open order', value: 'open' }]);
 });

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { serverSilent } from '@/store/link';
+import { serverSilent } from '@/store/server/reachability';
 import { submit } from '@/store/queue/actions';
 import { sendQueue } from '@/store/queue/sender';
 import { selectQueue } from '@/store/queue/slice';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { serverSilent } from '@/store/link';
+import { serverSilent } from '@/store/server/reachability';
 import { discard, submit } from '@/store/queue/actions';
 import { orderEditEntry } from '@/store/queue/entries';
 import { sendQueue } from '@/store/queue/sender';

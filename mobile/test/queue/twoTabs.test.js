@@ -4,7 +4,7 @@ import { itemQueries } from '@/store/api/items';
 import { discard, submit } from '@/store/queue/actions';
 import { sendQueue } from '@/store/queue/sender';
 import { selectQueue } from '@/store/queue/slice';
-import { restoreSession, signOut } from '@/store/session/actions';
+import { restoreSession, signOut } from '@/store/account';
 import { launchStore, withRealServer } from '../support/device';
 import { startTrade } from '../support/trade';
 

@@ -28,7 +28,9 @@ async function view(query, arg, reply) {
   await subscription;
   return async () => {
     subscription.unsubscribe();
-    await waitFor(() => expect(query.select(arg)(app.getState()).isUninitialized).toBe(true), { interval: 1 });
+    await waitFor(() => expect(query.select(arg)(app.getState()).isUninitialized).toBe(true), {
+      interval: 1,
+    });
   };
 }
 

@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { orderQueries } from '@/store/api/orders';
-import { selectIsOffline } from '@/store/link';
+import { selectIsOffline } from '@/store/server/reachability';
 import { submit } from '@/store/queue/actions';
 import { runInForeground } from '@/store/runInForeground';
 import { valueSaved } from '@/store/saved';
-import { signOut } from '@/store/session/actions';
+import { signOut } from '@/store/account';
 import { ok } from '../../../server/test/support/client';
 import { setConnected } from '../setup/netInfo';
 import { launchStore, withRealServer } from '../support/device';
@@ -17,7 +17,8 @@ let trade;
 let app;
 let stop;
 
-const totalsShown = () => orderQueries.upcomingOrders.selectAnswer(app.getState())?.map((order) => order.total);
+const totalsShown = () =>
+  orderQueries.upcomingOrders.selectAnswer(app.getState())?.map((order) => order.total);
 const orderElsewhere = () => ok(trade.shop.post('/orders', trade.draft({ toned: 10 }).request.body));
 
 async function openApp() {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api } from '@/store/api/base';
 import { createStore } from '@/store/createStore';
-import { openSession } from '@/store/session/actions';
+import { openSession } from '@/store/account';
 import { sessionClosed } from '@/store/session/slice';
 import { setConnected } from '../setup/netInfo';
 import { startFaultyProxy } from './faultyProxy';

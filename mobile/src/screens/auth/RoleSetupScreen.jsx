@@ -11,7 +11,7 @@ import { space } from '@/constants/theme';
 import { deviceCurrency } from '@/services/deviceCurrency';
 import { deviceTimeZone } from '@/services/deviceFormat';
 import { keptInvite } from '@/services/invites';
-import { signOut } from '@/store/session/actions';
+import { signOut } from '@/store/account';
 import { selectSession } from '@/store/session/slice';
 import { DEFAULT_LOCALE } from '@rules/zones';
 import { BusinessFields } from '../common/account/BusinessFields';

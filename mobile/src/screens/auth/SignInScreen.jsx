@@ -7,7 +7,7 @@ import { Segments } from '@/components/forms/Segments';
 import { Text } from '@/components/base/Text';
 import { colors, radius, space } from '@/constants/theme';
 import { useSaved } from '@/hooks/useSaved';
-import { openSession } from '@/store/session/actions';
+import { openSession } from '@/store/account';
 import { selectSession } from '@/store/session/slice';
 import { formatPhone } from '@rules/contact';
 import { OpenInAppOffer } from '../common/connections/OpenInAppOffer';

@@ -76,7 +76,8 @@ const QUERIES = {
     providesTags: ['Orders'],
     ordersIn: (order) => [order],
     patches: {
-      [ordersChanged.type]: (known, orders) => orders.filter(({ id }) => id === known.id).reduce(newer, known),
+      [ordersChanged.type]: (known, orders) =>
+        orders.filter(({ id }) => id === known.id).reduce(newer, known),
     },
   },
   history: {

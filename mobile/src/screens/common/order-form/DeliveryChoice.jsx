@@ -2,27 +2,27 @@ import { isSlotOpen, slotLabel } from '@rules/slots';
 import { closesInFull } from '../slots/slotWords';
 import { DateStrip } from './DateStrip';
 import { DistributorChoice } from './DistributorChoice';
-import { withSupply } from './draft';
+import { withPartner } from './draft';
 import { SlotChoice } from './SlotChoice';
 
 const NONE = [];
 
 /** From whom and for when. Once the order exists these are `fixed`, and only shown. */
-export function DeliveryChoice({ supply, supplies, date, slot, fixed, onEdit }) {
-  const { calendar } = supply;
+export function DeliveryChoice({ partner, partners, date, slot, fixed, onEdit }) {
+  const { calendar } = partner;
   if (fixed) {
     const closing = calendar && isSlotOpen(calendar, date, slot) && closesInFull(calendar, date, slot);
     const subtitle = [slotLabel(date, slot), closing].filter(Boolean).join(' · ');
-    return <DistributorChoice supply={supply} supplies={NONE} subtitle={subtitle} />;
+    return <DistributorChoice partner={partner} partners={NONE} subtitle={subtitle} />;
   }
 
   const change = (part) => onEdit((draft) => ({ ...draft, ...part }));
   return (
     <>
       <DistributorChoice
-        supply={supply}
-        supplies={supplies}
-        onChange={(other) => onEdit((draft) => withSupply(draft, other))}
+        partner={partner}
+        partners={partners}
+        onChange={(other) => onEdit((draft) => withPartner(draft, other))}
       />
       {calendar ? (
         <>

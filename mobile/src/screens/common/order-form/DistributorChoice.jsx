@@ -6,28 +6,28 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Select } from '@/components/pickers/Select';
 import { compareNames } from '@rules/sorting';
 
-/** The distributor that the order goes to. It is a picker when `supplies` holds another to go to. */
-export function DistributorChoice({ supply, supplies, subtitle, onChange }) {
-  const others = supplies.filter((each) => each.connected && each.uid !== supply.uid);
+/** The distributor that the order goes to. It is a picker when `partners` holds another to go to. */
+export function DistributorChoice({ partner, partners, subtitle, onChange }) {
+  const others = partners.filter((each) => each.connected && each.uid !== partner.uid);
   const face = (
     <Card rows style={styles.card}>
       <ListRow
-        left={<Avatar name={supply.name} />}
-        title={supply.name}
-        subtitle={subtitle ?? supply.area}
+        left={<Avatar name={partner.name} />}
+        title={partner.name}
+        subtitle={subtitle ?? partner.area}
         right={others.length > 0 ? <Icon name="chevron-down" /> : null}
       />
     </Card>
   );
   if (others.length === 0) return face;
 
-  const choices = [supply, ...others].sort((a, b) => compareNames(a.name, b.name));
+  const choices = [partner, ...others].sort((a, b) => compareNames(a.name, b.name));
   return (
     <Select
       label="Distributor"
       options={choices.map(({ uid, name }) => ({ value: uid, label: name }))}
-      value={supply.uid}
-      onChange={(uid) => uid !== supply.uid && onChange(choices.find((each) => each.uid === uid))}
+      value={partner.uid}
+      onChange={(uid) => uid !== partner.uid && onChange(choices.find((each) => each.uid === uid))}
     >
       {face}
     </Select>

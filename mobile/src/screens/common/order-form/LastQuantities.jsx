@@ -27,10 +27,10 @@ function TakeButton({ lines, onUse }) {
 }
 
 /** Offers the last order's quantities. It stays once they are taken, so that the rows below do not move. */
-export function LastQuantities({ supply, date, slot, onUse }) {
+export function LastQuantities({ partner, date, slot, onUse }) {
   const hasRoom = !useLargeText();
-  const last = lastOrder(ordersUpTo(supply.orders, date), slot);
-  const { lines } = repriced(last?.lines ?? [], supply.itemsById);
+  const last = lastOrder(ordersUpTo(partner.orders, date), slot);
+  const { lines } = repriced(last?.lines ?? [], partner.itemsById);
   if (lines.length === 0) return null;
   return (
     <Row style={styles.row}>

@@ -1,14 +1,14 @@
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryState } from '@/components/feedback/QueryState';
-import { useSupplyQueries } from '@/store/api/supplies';
+import { usePartnerQueries } from '@/store/partners';
 
 /** In place of a catalogue that is on its way, could not be fetched, or is empty. */
-export function NoItems({ supply }) {
+export function NoItems({ partner }) {
   return (
-    <QueryState query={useSupplyQueries(supply)}>
+    <QueryState query={usePartnerQueries(partner)}>
       <EmptyState
         icon="cube-outline"
-        title={`${supply.name} has no items yet`}
+        title={`${partner.name} has no items yet`}
         text="Ask them to add their products."
       />
     </QueryState>

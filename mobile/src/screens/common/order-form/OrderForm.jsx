@@ -6,7 +6,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { Field } from '@/components/forms/Field';
 import { Screen } from '@/components/layout/Screen';
 import { useStableCallback } from '@/components/base/useStableCallback';
-import { supplyFor } from '@/store/api/supplies';
+import { partnerFor } from '@/store/partners';
 import { RepeatCard } from '../standing/RepeatCard';
 import { DeliveryChoice } from './DeliveryChoice';
 import { editedOrder, holderOf, ownEntries } from './draft';
@@ -22,16 +22,16 @@ import { useDraftKeeping } from './useSavedDrafts';
 const NOTE = 'Note for the distributor';
 
 /** The form itself, from its `first` draft on. `onStartAgain` is given when that draft was a saved one. */
-export function OrderForm({ params, supplies, first, onStartAgain }) {
+export function OrderForm({ params, partners, first, onStartAgain }) {
   const [draft, setDraft] = useState(first);
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState(null);
   const { party, date, slot, lines, note, repeat, editOrderId } = draft;
-  const supply = supplyFor(supplies, party);
+  const partner = partnerFor(partners, party);
   // Nothing can be ordered without a calendar, so the items wait for it.
-  const items = supply.calendar && supply.items;
+  const items = partner.calendar && partner.items;
   const keepNow = useDraftKeeping(params, draft);
-  const { place, sending } = usePlacing({ params, supply, setDraft, keepNow, onFailure: setFailure });
+  const { place, sending } = usePlacing({ params, partner, setDraft, keepNow, onFailure: setFailure });
 
   function edit(update) {
     setFailure(null);
@@ -40,18 +40,18 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
   const editLines = (update) => edit((before) => ({ ...before, lines: update(before.lines) }));
 
   const isChange =
-    Boolean(editOrderId) || ownEntries(draft, supply.entries).some(({ state }) => state === 'waiting');
+    Boolean(editOrderId) || ownEntries(draft, partner.entries).some(({ state }) => state === 'waiting');
   // Left to the compiler, this is made anew at each step, and every row with it.
   const earlier = useMemo(
-    () => editedOrder({ editOrderId }, supply)?.lines ?? usualLines(ordersUpTo(supply.orders, date), slot),
-    [editOrderId, supply, date, slot],
+    () => editedOrder({ editOrderId }, partner)?.lines ?? usualLines(ordersUpTo(partner.orders, date), slot),
+    [editOrderId, partner, date, slot],
   );
-  const obstacle = obstacleOf(draft, supply);
+  const obstacle = obstacleOf(draft, partner);
   // Taken apart, because the parts stay the same from step to step, and so does the list's header.
-  const { order: heldOrder, entry: heldEntry } = holderOf(draft, supply) ?? {};
+  const { order: heldOrder, entry: heldEntry } = holderOf(draft, partner) ?? {};
   const showsRemark = !sending && !obstacle;
   const noteProblem = readText('note', note).problem;
-  const problem = chosenLinesProblem(lines, supply.itemsById) ?? (noteProblem && `Note: ${noteProblem}`);
+  const problem = chosenLinesProblem(lines, partner.itemsById) ?? (noteProblem && `Note: ${noteProblem}`);
 
   function startAgain() {
     keepNow();
@@ -71,8 +71,8 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
         <FormFooter
           date={date}
           slot={slot}
-          priced={repriced(items ? lines : [], supply.itemsById)}
-          currency={supply.currency}
+          priced={repriced(items ? lines : [], partner.itemsById)}
+          currency={partner.currency}
           obstacle={obstacle}
           error={failure ?? (tried ? problem : null)}
           onEdit={edit}
@@ -86,11 +86,11 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
       }
     >
       <QuantityList
-        key={`${supply.uid} ${isChange}`}
+        key={`${partner.uid} ${isChange}`}
         items={items}
         lines={lines}
         onChange={editLines}
-        currency={supply.currency}
+        currency={partner.currency}
         earlier={earlier}
         earlierLabel={editOrderId ? 'ordered' : 'last time'}
         header={
@@ -103,8 +103,8 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
               />
             ) : null}
             <DeliveryChoice
-              supply={supply}
-              supplies={supplies}
+              partner={partner}
+              partners={partners}
               date={date}
               slot={slot}
               fixed={isChange}
@@ -112,7 +112,7 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
             />
             {showsRemark ? (
               <SlotRemark
-                supply={supply}
+                partner={partner}
                 date={date}
                 slot={slot}
                 order={heldOrder}
@@ -123,7 +123,7 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
             ) : null}
             {isChange ? null : (
               <LastQuantities
-                supply={supply}
+                partner={partner}
                 date={date}
                 slot={slot}
                 onUse={(last) => editLines((before) => mergedLines(before, last))}
@@ -131,16 +131,16 @@ export function OrderForm({ params, supplies, first, onStartAgain }) {
             )}
           </>
         }
-        empty={supply.connected ? <NoItems supply={supply} /> : null}
+        empty={partner.connected ? <NoItems partner={partner} /> : null}
         footer={
           <>
-            {editOrderId || !supply.calendar ? null : (
+            {editOrderId || !partner.calendar ? null : (
               <RepeatCard
                 value={repeat}
                 onChange={(next) => edit((before) => ({ ...before, repeat: next }))}
                 date={date}
                 slot={slot}
-                today={supply.calendar.today}
+                today={partner.calendar.today}
               />
             )}
             <Field

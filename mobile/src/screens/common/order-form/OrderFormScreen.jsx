@@ -7,7 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useQueue } from '@/hooks/useQueue';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useOrder } from '@/store/api/orders';
-import { supplyFor, useSupplies, useSupplyQueries } from '@/store/api/supplies';
+import { partnerFor, usePartners, usePartnerQueries } from '@/store/partners';
 import { isUnsent } from '@/store/queue/entries';
 import { NoDistributor } from '../connections/NoDistributor';
 import { firstDraft } from './draft';
@@ -20,7 +20,7 @@ const NONE = [];
 /** Waits for what the first draft is made from. From then on the form stays, whatever comes and goes. */
 function Opening({ params, onStartAgain }) {
   const readDraft = useDraftReader();
-  const all = useSupplies();
+  const all = usePartners();
   const [saved] = useState(() => {
     const draft = readDraft(params);
     return draft && (!all.data || isOfUse(draft, all.data)) ? draft : undefined;
@@ -31,19 +31,19 @@ function Opening({ params, onStartAgain }) {
   const order = useOrder(orderId, { skip: !orderId });
   const entry = useQueue().find((each) => each.id === params.entryKey && isUnsent(each));
 
-  const supplies = all.data ?? NONE;
+  const partners = all.data ?? NONE;
   const source = entry?.order ?? order.data;
-  const asked = supplies.find(({ uid }) => uid === params.distributorUid);
-  const supply = source ? supplyFor(supplies, source) : (asked ?? likelySupply(supplies));
-  const chosen = useSupplyQueries(first ? undefined : supply);
+  const asked = partners.find(({ uid }) => uid === params.distributorUid);
+  const partner = source ? partnerFor(partners, source) : (asked ?? likelySupply(partners));
+  const chosen = usePartnerQueries(first ? undefined : partner);
 
   if (first && all.data) {
     return (
-      <OrderForm params={params} supplies={supplies} first={first} onStartAgain={saved && onStartAgain} />
+      <OrderForm params={params} partners={partners} first={first} onStartAgain={saved && onStartAgain} />
     );
   }
-  const awaited = [all, orderId && order, supply && chosen].find((query) => query && !query.data);
-  if (!awaited && supply) setFirst(firstDraft(params, supply, { order: order.data, entry }, ownTomorrow));
+  const awaited = [all, orderId && order, partner && chosen].find((query) => query && !query.data);
+  if (!awaited && partner) setFirst(firstDraft(params, partner, { order: order.data, entry }, ownTomorrow));
   return (
     <Screen title={params.editOrderId ? 'Edit order' : 'New order'} back scroll>
       {awaited ? <QueryState query={awaited} rows={5} /> : <NoDistributor />}

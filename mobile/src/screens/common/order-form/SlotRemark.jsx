@@ -13,7 +13,7 @@ const already = (done, { lines }) => `Already ${done} for then: ${linesLabel(lin
  * Says early what else is in the chosen slot: its holder's `order` and `entry`, a delivered order or a standing
  * order. `repeats` says that Repeat is on.
  */
-export function SlotRemark({ supply, date, slot, order, entry, repeats, onEdit }) {
+export function SlotRemark({ partner, date, slot, order, entry, repeats, onEdit }) {
   const open = useOpen();
   const see = ({ id }) => ({ label: 'See it', onPress: () => open('OrderDetail', { orderId: id }) });
   if (order || entry) {
@@ -30,7 +30,7 @@ export function SlotRemark({ supply, date, slot, order, entry, repeats, onEdit }
       />
     );
   }
-  const delivered = supply.orders.filter(isFor(date, slot)).find(({ status }) => status === 'delivered');
+  const delivered = partner.orders.filter(isFor(date, slot)).find(({ status }) => status === 'delivered');
   if (delivered) {
     return (
       <Banner
@@ -39,6 +39,6 @@ export function SlotRemark({ supply, date, slot, order, entry, repeats, onEdit }
       />
     );
   }
-  if (!supply.complete || !awaitsRepetition(supply, date, slot)) return null;
+  if (!partner.complete || !awaitsRepetition(partner, date, slot)) return null;
   return <Banner kind="info" text="This takes the place of your standing order, for that day only." />;
 }

@@ -21,8 +21,8 @@ const partyOf = ({ uid, name, currency }) => ({
 });
 
 /** What is in a slot: `{ order, entry }`, a placed order, an entry on the phone, or an order with its edit. */
-function holding(supply, order) {
-  const entry = supply.entries.find((each) => isUnsent(each) && each.order.id === order.id);
+function holding(partner, order) {
+  const entry = partner.entries.find((each) => isUnsent(each) && each.order.id === order.id);
   return { order, entry };
 }
 
@@ -44,16 +44,16 @@ function changeOf(holder) {
 }
 
 /** The draft on which the form opens. `order` and `entry` are those that its `params` name. */
-export function firstDraft(params, supply, { order, entry }, ownTomorrow) {
-  const blank = { ...BLANK, party: partyOf(supply) };
+export function firstDraft(params, partner, { order, entry }, ownTomorrow) {
+  const blank = { ...BLANK, party: partyOf(partner) };
   if (entry) return { ...blank, ...changeOf({ entry }) };
-  if (params.editOrderId) return { ...blank, ...changeOf(holding(supply, order)) };
+  if (params.editOrderId) return { ...blank, ...changeOf(holding(partner, order)) };
 
-  const date = params.date ?? (supply.calendar ? tomorrowOf(supply) : ownTomorrow);
+  const date = params.date ?? (partner.calendar ? tomorrowOf(partner) : ownTomorrow);
   return {
     ...blank,
     date,
-    slot: params.slot ?? order?.slot ?? likelySlot(supply, date),
+    slot: params.slot ?? order?.slot ?? likelySlot(partner, date),
     lines: order?.lines ?? [],
     repeat: params.repeat ? { weekdays: [weekdayOf(date)] } : null,
   };
@@ -61,25 +61,25 @@ export function firstDraft(params, supply, { order, entry }, ownTomorrow) {
 
 export const hasContent = ({ lines, note }) => note.trim() !== '' || lines.some((line) => line.quantity > 0);
 
-export const withSupply = (draft, supply) => ({
+export const withPartner = (draft, partner) => ({
   ...draft,
-  party: partyOf(supply),
-  lines: draft.linesElsewhere[supply.uid] ?? [],
+  party: partyOf(partner),
+  lines: draft.linesElsewhere[partner.uid] ?? [],
   linesElsewhere: { ...draft.linesElsewhere, [draft.party.distributorUid]: draft.lines },
 });
 
 export const ownEntries = (draft, entries) =>
   entries.filter((entry) => isUnsent(entry) && draft.entryIds.includes(entry.id));
 
-export const editedOrder = ({ editOrderId }, supply) => supply.orders.find(({ id }) => id === editOrderId);
+export const editedOrder = ({ editOrderId }, partner) => partner.orders.find(({ id }) => id === editOrderId);
 
 /** Whatever else holds the slot of a new order, if anything does. */
-export function holderOf(draft, supply) {
+export function holderOf(draft, partner) {
   if (draft.editOrderId) return undefined;
   const isInSlot = isFor(draft.date, draft.slot);
-  const order = supply.orders.find((each) => isInSlot(each) && isOpenOrder(each));
-  if (order) return holding(supply, order);
-  const entry = supply.entries.find(
+  const order = partner.orders.find((each) => isInSlot(each) && isOpenOrder(each));
+  if (order) return holding(partner, order);
+  const entry = partner.entries.find(
     (each) => each.state === 'waiting' && isInSlot(each.order) && !draft.entryIds.includes(each.id),
   );
   return entry && { entry };

@@ -26,21 +26,21 @@ function closedReason({ calendar, name }, { date, slot }) {
  * What keeps a draft from being sent whatever its lines, or null: `{ text, ways }`. A way on is a `label` with a
  * `change` to the draft or an `orderId` to open. The date never moves unless the shop takes one.
  */
-export function obstacleOf(draft, supply) {
-  const order = editedOrder(draft, supply);
+export function obstacleOf(draft, partner) {
+  const order = editedOrder(draft, partner);
   const openOrder = { label: 'Open order', orderId: draft.editOrderId };
   const orderAnew = { label: 'Make it a new order', change: { editOrderId: undefined } };
 
-  if (!supply.connected) return { text: `You are not connected to ${supply.name}.`, ways: [] };
+  if (!partner.connected) return { text: `You are not connected to ${partner.name}.`, ways: [] };
   if (order && order.status !== 'pending') {
     const text = `This order is ${order.status}, so it cannot be changed.`;
     return isOpenOrder(order)
-      ? { text: `${text} You can call ${supply.name} from the order.`, ways: [openOrder] }
+      ? { text: `${text} You can call ${partner.name} from the order.`, ways: [openOrder] }
       : { text, ways: [orderAnew] };
   }
-  if (!supply.calendar || isSlotOpen(supply.calendar, draft.date, draft.slot)) return null;
-  const text = closedReason(supply, draft);
+  if (!partner.calendar || isSlotOpen(partner.calendar, draft.date, draft.slot)) return null;
+  const text = closedReason(partner, draft);
   return draft.editOrderId
     ? { text: `${text} The order can no longer be changed.`, ways: [openOrder] }
-    : { text, ways: waysOn(supply.calendar, draft) };
+    : { text, ways: waysOn(partner.calendar, draft) };
 }

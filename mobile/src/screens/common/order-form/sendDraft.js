@@ -22,11 +22,11 @@ function confirmationOf({ state, result }, { date, slot, editOrderId, repeat, lo
 }
 
 /** Hands the draft of the form opened with `params` to the queue, and resolves to the queue's outcome. */
-export const sendDraft = (params, draft, supply) => async (dispatch, getState) => {
+export const sendDraft = (params, draft, partner) => async (dispatch, getState) => {
   const entry = entryFor(draft, {
-    lines: repriced(draft.lines, supply.itemsById).lines,
-    closesAt: dayOf(supply.calendar, draft.date)[draft.slot].closesAt,
-    replacesRepetition: awaitsRepetition(supply, draft.date, draft.slot),
+    lines: repriced(draft.lines, partner.itemsById).lines,
+    closesAt: dayOf(partner.calendar, draft.date)[draft.slot].closesAt,
+    replacesRepetition: awaitsRepetition(partner, draft.date, draft.slot),
   });
   const queue = selectQueue(getState());
   const own = ownEntries(draft, queue);

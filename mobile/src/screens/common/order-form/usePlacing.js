@@ -6,7 +6,7 @@ import { farAboveUsual } from '@rules/usual';
 import { repriced } from '@rules/usual-lines';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useOpen } from '@/hooks/useOpen';
-import { learnOfOrder } from '@/store/api/supplies';
+import { fetchOrder } from '@/store/api/orders';
 import { editedOrder, holderOf, joining, replacing } from './draft';
 import { askAboutHolder, askAboutStandingOrder, askToOverwrite } from './questions';
 import { askOnceIfMeant } from '../quantities/largeQuantities';
@@ -21,7 +21,7 @@ const TOO_LATE = {
  * Takes a sound draft through the questions that it raises, and on to the queue.
  * Gives `{ place, sending }`; `onFailure(message)` is for what the form should show.
  */
-export function usePlacing({ params, supply, setDraft, keepNow, onFailure }) {
+export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const open = useOpen();
@@ -30,7 +30,7 @@ export function usePlacing({ params, supply, setDraft, keepNow, onFailure }) {
   // State would be a render late for a double tap.
   const isSending = useRef(false);
 
-  const linesOf = (draft) => repriced(draft.lines, supply.itemsById).lines;
+  const linesOf = (draft) => repriced(draft.lines, partner.itemsById).lines;
 
   function leave() {
     if (!navigation.isFocused()) return;
@@ -43,10 +43,10 @@ export function usePlacing({ params, supply, setDraft, keepNow, onFailure }) {
     isSending.current = true;
     setSending(true);
     keepNow();
-    const { state, error, entryId } = await dispatch(sendDraft(params, draft, supply));
+    const { state, error, entryId } = await dispatch(sendDraft(params, draft, partner));
     if (state === 'sent' || state === 'waiting') return leave();
 
-    const order = error?.code === 'order_exists' && (await dispatch(learnOfOrder(error.orderId)));
+    const order = error?.code === 'order_exists' && (await dispatch(fetchOrder(error.orderId)));
     isSending.current = false;
     setSending(false);
     if (state !== 'refused') return onFailure(error?.message ?? TOO_LATE[state]);
@@ -66,7 +66,7 @@ export function usePlacing({ params, supply, setDraft, keepNow, onFailure }) {
   }
 
   async function meetStandingOrder(draft, standingOrderId) {
-    const standingOrder = supply.standingOrders.find(({ id }) => id === standingOrderId);
+    const standingOrder = partner.standingOrders.find(({ id }) => id === standingOrderId);
     const answer = await confirm(askAboutStandingOrder(standingOrder));
     if (answer === 'edit') open('StandingOrderForm', { standingOrderId });
     if (answer === 'once') await send({ ...draft, repeat: null });
@@ -74,7 +74,7 @@ export function usePlacing({ params, supply, setDraft, keepNow, onFailure }) {
 
   /** Resolves to the draft once its large quantities are known to be meant, or to null. */
   async function withLargeLinesMeant(draft) {
-    const large = farAboveUsual(linesOf(draft), supply.orders);
+    const large = farAboveUsual(linesOf(draft), partner.orders);
     const largeLines = await askOnceIfMeant(confirm, large, draft.largeLines);
     if (!largeLines) return null;
     if (largeLines === draft.largeLines) return draft;
@@ -87,14 +87,14 @@ export function usePlacing({ params, supply, setDraft, keepNow, onFailure }) {
     const draft = await withLargeLinesMeant(typed);
     if (!draft) return;
 
-    const holder = holderOf(draft, supply);
+    const holder = holderOf(draft, partner);
     if (holder) return meetHolder(draft, holder);
 
     const clash =
-      draft.repeat && clashingStandingOrder(supply.standingOrders, { ...draft.repeat, slot: draft.slot });
+      draft.repeat && clashingStandingOrder(partner.standingOrders, { ...draft.repeat, slot: draft.slot });
     if (clash) return meetStandingOrder(draft, clash.id);
 
-    const order = editedOrder(draft, supply);
+    const order = editedOrder(draft, partner);
     if (!order || order.version === draft.version) return send(draft);
     if (await confirm(askToOverwrite(order, linesOf(draft))))
       await send({ ...draft, version: order.version });

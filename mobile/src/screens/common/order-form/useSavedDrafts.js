@@ -46,8 +46,8 @@ export function useDraftKeeping(params, draft) {
 }
 
 /** A draft for a day that is over, or for a distributor that is gone, is neither shown nor taken up. */
-export const isOfUse = ({ party, date }, supplies) =>
-  supplies.some(({ uid, calendar }) => uid === party.distributorUid && !(date < calendar?.today));
+export const isOfUse = ({ party, date }, partners) =>
+  partners.some(({ uid, calendar }) => uid === party.distributorUid && !(date < calendar?.today));
 
 /** Every `{ params, draft }`, latest first, and a way to forget one. */
 export function useSavedDrafts() {

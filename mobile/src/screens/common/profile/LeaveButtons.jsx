@@ -6,7 +6,7 @@ import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueue } from '@/hooks/useQueue';
 import { useUser } from '@/hooks/useUser';
 import { isUnsent } from '@/store/queue/entries';
-import { deleteAccount, signOut } from '@/store/session/actions';
+import { deleteAccount, signOut } from '@/store/account';
 import { countOf } from '@rules/text';
 
 const DELETION_EFFECTS = {

@@ -19,19 +19,19 @@ function repeatRemarks(dropped, standingOrder) {
 }
 
 /** An order that was accepted, but at another total than the shop saw, or without some of its lines. */
-export function ChangedNotice({ supply, entry }) {
+export function ChangedNotice({ partner, entry }) {
   const open = useOpen();
   const { move } = useOrderMove();
   const { discard } = useQueueActions();
   const { order: shown, accepted, dropped } = entry;
-  const order = supply.orders.find(({ id }) => id === accepted.id);
+  const order = partner.orders.find(({ id }) => id === accepted.id);
   const isPending = order?.status === 'pending';
   const isEditable =
-    isPending && supply.calendar && isSlotOpen(supply.calendar, order.deliveryDate, order.slot);
-  const started = shown.repeat && supply.standingOrders.find(({ id }) => id === order?.standingOrderId);
+    isPending && partner.calendar && isSlotOpen(partner.calendar, order.deliveryDate, order.slot);
+  const started = shown.repeat && partner.standingOrders.find(({ id }) => id === order?.standingOrderId);
 
   const sentences = [
-    `${supply.name}, ${slotLabel(shown.deliveryDate, shown.slot)}.`,
+    `${partner.name}, ${slotLabel(shown.deliveryDate, shown.slot)}.`,
     dropped.length > 0 && `Not available, so left out: ${linesLabel(dropped)}.`,
     ...(started ? repeatRemarks(dropped, started) : []),
     `You saw ${money(shown.total, shown.currency)}. The total is ${money(accepted.total, shown.currency)}.`,

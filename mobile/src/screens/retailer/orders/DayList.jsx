@@ -8,36 +8,36 @@ import { useServerNow } from '@/hooks/useServerNow';
 import { NoDistributor } from '@/screens/common/connections/NoDistributor';
 import { arrangeDays } from './days';
 import { DraftList } from './DraftList';
-import { SupplyCard } from './SupplyCard';
+import { PartnerCard } from './PartnerCard';
 import { TroubledEntry } from './TroubledEntry';
 import { useOneTap } from './useOneTap';
 
-export function DayList({ supplies }) {
+export function DayList({ partners }) {
   const oneTap = useOneTap();
-  const { troubled, days, later } = arrangeDays(supplies, oneTap.justOrdered, fromLocalTime(useServerNow()));
-  const canOrder = supplies.some((supply) => supply.connected);
+  const { troubled, days, later } = arrangeDays(partners, oneTap.justOrdered, fromLocalTime(useServerNow()));
+  const canOrder = partners.some((partner) => partner.connected);
   const cards = days.flatMap((day) => day.cards);
-  const firstOfferOf = (supply) =>
-    cards.find((card) => card.supply === supply && card.offers.length > 0)?.offers[0].offer;
+  const firstOfferOf = (partner) =>
+    cards.find((card) => card.partner === partner && card.offers.length > 0)?.offers[0].offer;
 
   return (
     <>
-      {troubled.map(({ supply, entry }) => (
-        <TroubledEntry key={entry.id} supply={supply} entry={entry} />
+      {troubled.map(({ partner, entry }) => (
+        <TroubledEntry key={entry.id} partner={partner} entry={entry} />
       ))}
       <NoticeList />
-      <DraftList supplies={supplies} />
+      <DraftList partners={partners} />
       {days
         .filter((day) => canOrder || day.cards.length > 0)
         .map((day) => (
           <Fragment key={day.title}>
             <SectionTitle title={day.title} detail={day.date && dateLabel(day.date)} />
             {day.cards.map((card) => (
-              <SupplyCard
-                key={card.supply.uid}
+              <PartnerCard
+                key={card.partner.uid}
                 card={card}
                 showsDate={!day.date}
-                mainOffer={firstOfferOf(card.supply)}
+                mainOffer={firstOfferOf(card.partner)}
                 oneTap={oneTap}
               />
             ))}
@@ -52,7 +52,7 @@ export function DayList({ supplies }) {
         ))}
       {later.length > 0 ? <SectionTitle title="Later" /> : null}
       {later.map((card) => (
-        <SupplyCard key={card.supply.uid} card={card} />
+        <PartnerCard key={card.partner.uid} card={card} />
       ))}
       {canOrder ? null : <NoDistributor />}
     </>

@@ -18,9 +18,9 @@ const SENDING = { icon: 'ellipsis-horizontal-circle', color: 'secondary', words:
 const SAVED = { icon: 'cloud-upload-outline', color: 'neutral', words: 'Saved on this phone' };
 const NOT_SENT = { icon: 'alert-circle', color: 'danger', words: 'Could not be sent' };
 
-function progressOf({ offer, entryId }, supply) {
+function progressOf({ offer, entryId }, partner) {
   if (!entryId) return SENDING;
-  const state = supply.entries.find(({ id }) => id === entryId)?.state;
+  const state = partner.entries.find(({ id }) => id === entryId)?.state;
   const ordered = {
     icon: 'checkmark-circle',
     color: 'success',
@@ -29,8 +29,8 @@ function progressOf({ offer, entryId }, supply) {
   return { waiting: SAVED, refused: NOT_SENT }[state] ?? ordered;
 }
 
-function Progress({ taking, supply }) {
-  const { icon, color, words } = progressOf(taking, supply);
+function Progress({ taking, partner }) {
+  const { icon, color, words } = progressOf(taking, partner);
   return (
     <Row role="status" style={styles.progress}>
       <Icon name={icon} color={color} size={22} />
@@ -53,7 +53,7 @@ function Places({ main, side }) {
 }
 
 /** The last order again, in one tap. Once taken it stays in place, with Undo away from where the tap was. */
-export function OfferBox({ supply, offer, taking, isMain, onOrder, onUndo }) {
+export function OfferBox({ partner, offer, taking, isMain, onOrder, onUndo }) {
   const open = useOpen();
   const { deliveryDate: date, slot, fromOrderId, lines, dropped, total } = offer;
   return (
@@ -65,7 +65,7 @@ export function OfferBox({ supply, offer, taking, isMain, onOrder, onUndo }) {
       ) : null}
       {taking ? (
         <Places
-          main={<Progress taking={taking} supply={supply} />}
+          main={<Progress taking={taking} partner={partner} />}
           side={
             <Button
               variant="outline"
@@ -80,8 +80,8 @@ export function OfferBox({ supply, offer, taking, isMain, onOrder, onUndo }) {
           main={
             <Button
               variant={isMain ? 'primary' : 'outline'}
-              title={`Order ${weekdayLabel(date)} · ${money(total, supply.currency)}`}
-              onPress={() => onOrder(supply, offer)}
+              title={`Order ${weekdayLabel(date)} · ${money(total, partner.currency)}`}
+              onPress={() => onOrder(partner, offer)}
               style={styles.order}
             />
           }
@@ -89,7 +89,7 @@ export function OfferBox({ supply, offer, taking, isMain, onOrder, onUndo }) {
             <Button
               variant="outline"
               title="Change"
-              onPress={() => open('OrderForm', { distributorUid: supply.uid, date, slot, fromOrderId })}
+              onPress={() => open('OrderForm', { distributorUid: partner.uid, date, slot, fromOrderId })}
             />
           }
         />

@@ -3,24 +3,24 @@ import { FloatingButton } from '@/components/buttons/FloatingButton';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useOpen } from '@/hooks/useOpen';
-import { useSupplies, useSupplyQueries } from '@/store/api/supplies';
+import { usePartners, usePartnerQueries } from '@/store/partners';
 import { refreshEverything } from '@/store/live/keepLive';
 import { sendQueue } from '@/store/queue/sender';
 import { DayList } from './DayList';
 import { useReminders } from './useReminders';
 
 /** Keeps cached all that ordering from this distributor needs, so that the form works without a signal. */
-function KeepFresh({ supply }) {
-  useSupplyQueries(supply);
+function KeepFresh({ partner }) {
+  usePartnerQueries(partner);
   return null;
 }
 
 export function ShopOrdersScreen() {
   const dispatch = useDispatch();
   const open = useOpen();
-  const query = useSupplies();
-  const supplies = query.data;
-  useReminders(supplies);
+  const query = usePartners();
+  const partners = query.data;
+  useReminders(partners);
 
   function refresh() {
     dispatch(sendQueue());
@@ -34,15 +34,15 @@ export function ShopOrdersScreen() {
       scroll
       onRefresh={refresh}
       floating={
-        supplies?.some((supply) => supply.connected) ? (
+        partners?.some((partner) => partner.connected) ? (
           <FloatingButton title="New order" onPress={() => open('OrderForm')} />
         ) : null
       }
     >
-      {supplies?.map((supply) => (
-        <KeepFresh key={supply.uid} supply={supply} />
+      {partners?.map((partner) => (
+        <KeepFresh key={partner.uid} partner={partner} />
       ))}
-      <QueryState query={query}>{(all) => <DayList supplies={all} />}</QueryState>
+      <QueryState query={query}>{(all) => <DayList partners={all} />}</QueryState>
     </Screen>
   );
 }

@@ -29,13 +29,13 @@ function Refused({ entry }) {
 }
 
 /** A queue entry that was refused, was accepted with a difference, or still waits though its day is over. */
-export function TroubledEntry({ supply, entry }) {
-  if (entry.state === 'changed') return <ChangedNotice supply={supply} entry={entry} />;
+export function TroubledEntry({ partner, entry }) {
+  if (entry.state === 'changed') return <ChangedNotice partner={partner} entry={entry} />;
   return (
     <Card rows highlighted>
       <ListRow
-        left={<Avatar name={supply.name} />}
-        title={supply.name}
+        left={<Avatar name={partner.name} />}
+        title={partner.name}
         subtitle={entry.kind === 'edit' ? 'A change to your order' : 'Your order'}
       />
       <Divider />

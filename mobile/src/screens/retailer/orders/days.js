@@ -1,4 +1,4 @@
-// Sorts a shop's supplies into what the Orders tab shows.
+// Sorts a shop's partners into what the Orders tab shows.
 import { dateAfter } from '@rules/dates';
 import { isCountedOrder } from '@rules/order-status';
 import { isWithdrawn } from '@rules/schedule';
@@ -23,14 +23,14 @@ const hasArrived = ({ kind, doubtful, order: sent }, orders) =>
     .some((order) => isCountedOrder(order) && changedLines(sent.lines, order.lines).length === 0);
 
 /** Orders and waiting entries on those dates, as `{ order, entry }`. A waiting edit stands in for its order. */
-function rowsOf(supply, isShown) {
-  const waiting = supply.entries.filter(
-    (entry) => entry.state === 'waiting' && !hasArrived(entry, supply.orders),
+function rowsOf(partner, isShown) {
+  const waiting = partner.entries.filter(
+    (entry) => entry.state === 'waiting' && !hasArrived(entry, partner.orders),
   );
   const isBeingEdited = (order) => waiting.some((entry) => entry.order.id === order.id);
   const isOrderedAgain = (order) =>
-    isWithdrawn(order) && inForce(supply).some(isFor(order.deliveryDate, order.slot));
-  const orders = supply.orders
+    isWithdrawn(order) && inForce(partner).some(isFor(order.deliveryDate, order.slot));
+  const orders = partner.orders
     .filter((order) => !isBeingEdited(order) && !isOrderedAgain(order))
     .sort((a, b) => isCountedOrder(b) - isCountedOrder(a));
   return [
@@ -41,11 +41,11 @@ function rowsOf(supply, isShown) {
     .sort((a, b) => earliestFirst(a.order, b.order));
 }
 
-function dayCard(supply, date, justOrdered) {
+function dayCard(partner, date, justOrdered) {
   const taken = justOrdered
-    .filter(({ uid, offer }) => uid === supply.uid && offer.deliveryDate === date)
-    .filter(({ offer, entryId }) => !entryId || inForce(supply).some(isFor(date, offer.slot)));
-  const fresh = supply.complete ? offersOn(supply, date) : [];
+    .filter(({ uid, offer }) => uid === partner.uid && offer.deliveryDate === date)
+    .filter(({ offer, entryId }) => !entryId || inForce(partner).some(isFor(date, offer.slot)));
+  const fresh = partner.complete ? offersOn(partner, date) : [];
   // An offer that was just taken keeps its place, so that a second tap cannot land on the next one.
   const offers = SLOTS.flatMap((slot) => {
     const taking = taken.find(({ offer }) => offer.slot === slot);
@@ -53,17 +53,17 @@ function dayCard(supply, date, justOrdered) {
     return offer ? [{ offer, taking }] : [];
   });
   return {
-    supply,
+    partner,
     date,
     offers,
     // A regular distributor that vanished from the day without a word would look like a fault.
     isClosed:
-      supply.connected &&
-      supply.complete &&
-      dayOf(supply.calendar, date).closed &&
-      usualSlots(supply.orders).length > 0,
-    rows: rowsOf(supply, (shown) => shown === date),
-    repetitions: supply.complete ? repetitionsOn(supply, date).filter(needsRow) : [],
+      partner.connected &&
+      partner.complete &&
+      dayOf(partner.calendar, date).closed &&
+      usualSlots(partner.orders).length > 0,
+    rows: rowsOf(partner, (shown) => shown === date),
+    repetitions: partner.complete ? repetitionsOn(partner, date).filter(needsRow) : [],
   };
 }
 
@@ -77,11 +77,11 @@ const offersFirst = (a, b) => (b.offers.length > 0) - (a.offers.length > 0);
  * each distributor, and the orders after them. Each distributor has its own today; `ownToday` is for one
  * whose calendar is not known.
  */
-export function arrangeDays(supplies, justOrdered, ownToday) {
-  const todayOf = (supply) => supply.calendar?.today ?? ownToday;
+export function arrangeDays(partners, justOrdered, ownToday) {
+  const todayOf = (partner) => partner.calendar?.today ?? ownToday;
 
   function day(title, offset) {
-    const all = supplies.map((supply) => dayCard(supply, dateAfter(todayOf(supply), offset), justOrdered));
+    const all = partners.map((partner) => dayCard(partner, dateAfter(todayOf(partner), offset), justOrdered));
     const cards = all.filter(hasContent).sort(offersFirst);
     const dates = new Set((cards.length > 0 ? cards : all).map((card) => card.date));
     return { title, date: dates.size === 1 ? [...dates][0] : null, cards };
@@ -90,14 +90,14 @@ export function arrangeDays(supplies, justOrdered, ownToday) {
   const [today, tomorrow] = [day('Today', 0), day('Tomorrow', 1)];
   const isTodayDue = today.cards.some((card) => card.offers.length > 0);
   return {
-    troubled: supplies.flatMap((supply) =>
-      supply.entries
-        .filter((entry) => entry.state !== 'waiting' || entry.order.deliveryDate < todayOf(supply))
-        .map((entry) => ({ supply, entry })),
+    troubled: partners.flatMap((partner) =>
+      partner.entries
+        .filter((entry) => entry.state !== 'waiting' || entry.order.deliveryDate < todayOf(partner))
+        .map((entry) => ({ partner, entry })),
     ),
     days: isTodayDue ? [today, tomorrow] : [tomorrow, today],
-    later: supplies
-      .map((supply) => ({ supply, rows: rowsOf(supply, (date) => date > dateAfter(todayOf(supply), 1)) }))
+    later: partners
+      .map((partner) => ({ partner, rows: rowsOf(partner, (date) => date > dateAfter(todayOf(partner), 1)) }))
       .filter(({ rows }) => rows.length > 0),
   };
 }

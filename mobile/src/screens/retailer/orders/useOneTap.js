@@ -4,8 +4,7 @@ import { isOpenOrder } from '@rules/order-status';
 import { isFor } from '@rules/usual-offer';
 import { showToast } from '@/components/feedback/toast';
 import { useQueueActions } from '@/hooks/useQueue';
-import { useMoveOrder } from '@/store/api/orders';
-import { selectAnswer } from '@/store/cache/slice';
+import { orderQueries, useMoveOrder } from '@/store/api/orders';
 import { isUnsent, newOrderEntry } from '@/store/queue/entries';
 import { selectEntry } from '@/store/queue/slice';
 
@@ -51,7 +50,8 @@ export function useOneTap() {
       const { state, error } = await discard(entryId);
       if (state !== 'overtaken') return error?.message;
     }
-    const placed = selectAnswer(store.getState(), 'upcomingOrders')
+    const placed = orderQueries.upcomingOrders
+      .selectAnswer(store.getState())
       .filter(isFor(offer.deliveryDate, offer.slot))
       .find((each) => each.distributorUid === uid && isOpenOrder(each));
     if (!placed) return undefined;

@@ -5,7 +5,7 @@ import { remindersFor } from '@rules/usual-offer';
 import { useSaved } from '@/hooks/useSaved';
 import { useUser } from '@/hooks/useUser';
 import { setLocalAlerts } from '@/services/localAlerts';
-import { selectClockOffset } from '@/store/clock';
+import { selectClockOffset } from '@/store/server/clock';
 import { selectUid } from '@/store/session/slice';
 
 const GROUP = 'usual';
@@ -20,29 +20,29 @@ export const REMINDER_LEADS = [
 /** How many minutes before the cut-off the shop is reminded; undefined when it is not. */
 export const useReminderLead = () => useSaved('reminder lead');
 
-function alertsFor(supplies, lead, uid, clockOffset) {
+function alertsFor(partners, lead, uid, clockOffset) {
   const left = REMINDER_LEADS.find(({ value }) => value === lead).label;
-  return supplies
-    .filter((supply) => supply.complete)
-    .flatMap((supply) =>
-      remindersFor(supply, lead).map(({ deliveryDate, slot, at }) => ({
-        id: `${supply.uid} ${deliveryDate} ${slot}`,
+  return partners
+    .filter((partner) => partner.complete)
+    .flatMap((partner) =>
+      remindersFor(partner, lead).map(({ deliveryDate, slot, at }) => ({
+        id: `${partner.uid} ${deliveryDate} ${slot}`,
         at: at - clockOffset,
         title: 'You have not ordered yet',
-        body: `${supply.name}, ${slotLabel(deliveryDate, slot)}. Ordering closes in ${left}.`,
+        body: `${partner.name}, ${slotLabel(deliveryDate, slot)}. Ordering closes in ${left}.`,
         data: { uid, target: { type: 'day', id: deliveryDate } },
       })),
     );
 }
 
 /** Keeps the phone's reminders in step with the usual orders that are still to be placed. */
-export function useReminders(supplies) {
+export function useReminders(partners) {
   const store = useStore();
   const [lead] = useReminderLead();
   const uid = useUser()?.uid;
   const clockOffset = useSelector(selectClockOffset);
   // As text, so that the phone is asked again only when an alert has really changed.
-  const alerts = JSON.stringify(lead && supplies ? alertsFor(supplies, lead, uid, clockOffset) : []);
+  const alerts = JSON.stringify(lead && partners ? alertsFor(partners, lead, uid, clockOffset) : []);
 
   useEffect(() => {
     setLocalAlerts(GROUP, JSON.parse(alerts));

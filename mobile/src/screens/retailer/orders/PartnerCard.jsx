@@ -17,7 +17,7 @@ import { WaitingRow } from './WaitingRow';
 
 const NONE = [];
 
-function summaryOf({ supply: { connected, calendar }, date, isClosed, offers, rows }) {
+function summaryOf({ partner: { connected, calendar }, date, isClosed, offers, rows }) {
   if (!connected) return 'No longer connected';
   if (isClosed) return 'Closed on this day';
   const slot = offers[0]?.offer.slot;
@@ -26,21 +26,21 @@ function summaryOf({ supply: { connected, calendar }, date, isClosed, offers, ro
 }
 
 /** One distributor on one date or, with no `date`, on several. `showsDate` is for when the heading cannot. */
-export function SupplyCard({ card, showsDate, mainOffer, oneTap }) {
+export function PartnerCard({ card, showsDate, mainOffer, oneTap }) {
   const open = useOpen();
-  const { supply, date, offers = NONE, rows, repetitions = NONE } = card;
+  const { partner, date, offers = NONE, rows, repetitions = NONE } = card;
   const summary = summaryOf({ ...card, offers });
   return (
-    <Card rows role="group" aria-label={`${supply.name}, ${date ? dateLabel(date) : 'later'}`}>
+    <Card rows role="group" aria-label={`${partner.name}, ${date ? dateLabel(date) : 'later'}`}>
       <ListRow
-        left={<Avatar name={supply.name} />}
-        title={supply.name}
+        left={<Avatar name={partner.name} />}
+        title={partner.name}
         subtitle={showsDate ? `${dateLabel(date)} · ${summary}` : summary}
       />
       {offers.map(({ offer, taking }) => (
         <View key={offer.slot} style={styles.offer}>
           <OfferBox
-            supply={supply}
+            partner={partner}
             offer={offer}
             taking={taking}
             isMain={offer === mainOffer}
