@@ -6,6 +6,7 @@ import { itemQueries } from '@/store/api/items';
 import { orderQueries, selectKnownOrder } from '@/store/api/orders';
 import { provisionallyMoved } from '@/store/api/orderVersions';
 import { ordersChanged } from '@/store/cache/changes';
+import { refetchKeptAnswers } from '@/store/cache/slice';
 import { closeApps, launchStore } from '../support/device';
 
 // These tests are about what is kept, so they choose each reply. live.test.js has the real server.
@@ -118,6 +119,13 @@ test('the working day stays while 25 other dates are viewed, and the oldest of t
 test("a shop keeps every distributor's items", async () => {
   for (const uid of numbered(25, String)) await (await view(itemQueries.items, uid, listOf([])))();
   expect(itemQueries.items.selectAnswer(app.getState(), '0')).toEqual([]);
+});
+
+test('a kept answer that no screen is subscribed to can be fetched again', async () => {
+  await (await viewDay([order('a', 1)]))();
+  request.mockResolvedValue({ clockOffset: 0, ...listOf([order('b', 1)]) });
+  await app.dispatch(refetchKeptAnswers());
+  expect(day()).toEqual([order('b', 1)]);
 });
 
 describe('on disk', () => {

@@ -102,3 +102,11 @@ export const releaseAnswer = (endpointName, arg) => (dispatch, getState) => {
   const evicted = others.reverse().slice(policies.get(endpointName).keep - 1);
   dispatch(answerReleased({ key, evicted }));
 };
+
+/** Fetches every kept answer again, subscribed to or not. Without a signal they stay as they are. */
+export const refetchKeptAnswers = () => (dispatch, getState) => {
+  const refetch = ({ endpointName, arg }) =>
+    dispatch(policies.get(endpointName).endpoint.initiate(arg, { subscribe: false, forceRefetch: true }));
+  const declared = Object.values(selectAnswers(getState())).filter((each) => policies.has(each.endpointName));
+  return Promise.all(declared.map(refetch));
+};
