@@ -122,7 +122,9 @@ test("a shop keeps every distributor's items", async () => {
 });
 
 test('a kept answer that no screen is subscribed to can be fetched again', async () => {
-  await (await viewDay([order('a', 1)]))();
+  await (
+    await viewDay([order('a', 1)])
+  )();
   request.mockResolvedValue({ clockOffset: 0, ...listOf([order('b', 1)]) });
   await app.dispatch(refetchKeptAnswers());
   expect(day()).toEqual([order('b', 1)]);
