@@ -21,9 +21,6 @@
         display: flex;
         flex: 1;
       }
-      [data-step-key]:active {
-        opacity: 0.6;
-      }
     </style>
   </head>
   <body>

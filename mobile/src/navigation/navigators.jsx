@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CrashBoundary } from '@/components/feedback/CrashBoundary';
 import { TabBar } from '@/components/frame/TabBar';
 import { useQueue } from '@/hooks/useQueue';
 import { useSummary } from '@/store/api/orders';
@@ -11,9 +12,14 @@ const Tabs = createBottomTabNavigator();
 // Every screen draws its own header.
 const NO_HEADER = { headerShown: false };
 
+// New params start the screen afresh, so that one order that cannot be shown does not hide the next.
+const withCrashBoundary = ({ route, children }) => (
+  <CrashBoundary resetKeys={[route.params]}>{children}</CrashBoundary>
+);
+
 function StackNavigator({ routes }) {
   return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
+    <Stack.Navigator screenOptions={NO_HEADER} screenLayout={withCrashBoundary}>
       {routes.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
@@ -24,7 +30,11 @@ function StackNavigator({ routes }) {
 /** `badges` holds the count to show on a tab, by the tab's name. */
 function TabNavigator({ role, badges }) {
   return (
-    <Tabs.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar role={role} {...props} />}>
+    <Tabs.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={withCrashBoundary}
+      tabBar={(props) => <TabBar role={role} {...props} />}
+    >
       {tabsOf(role).map(({ name, component, stack, tab }) => (
         <Tabs.Screen
           key={name}

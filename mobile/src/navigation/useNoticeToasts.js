@@ -16,7 +16,7 @@ export function useNoticeToasts() {
   const openTarget = useOpenTarget();
   const lastRoutineAt = useRef(0);
 
-  // A distributor gets hundreds in an evening: one a minute will do, and none over the list that shows them.
+  // A distributor gets hundreds of routine notices an evening. Show one a minute, and none on Orders, which lists them.
   function mayShowRoutine() {
     if (role !== 'distributor') return true;
     const tooSoon = Date.now() - lastRoutineAt.current < MINUTE_MS;

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { accents, tones } from '@/constants/theme';
+import { accents, colors, tones } from '@/constants/theme';
 
 const AccentContext = createContext(accents.signedOut);
 
@@ -13,4 +13,10 @@ export const useAccent = () => use(AccentContext);
 export function useTone(name) {
   const accent = useAccent();
   return tones[name] ?? accent;
+}
+
+/** Takes "accent", the name of one of the theme's colours or tones, or a colour itself. */
+export function useColor(name) {
+  const accent = useAccent();
+  return name === 'accent' ? accent.color : (colors[name] ?? tones[name]?.color ?? name);
 }

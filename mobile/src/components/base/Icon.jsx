@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
-import { useColor } from './useColor';
+import { useColor } from './Accent';
 
 /** Decoration, unless it has a `label`. */
 export function Icon({ name, size = 20, color = 'text', label, style }) {

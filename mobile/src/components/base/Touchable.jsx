@@ -2,6 +2,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { size } from '@/constants/theme';
 import { tick } from './haptics';
 
+/** The base of every control: 44 points at least, and dimmed while pressed. `haptic` adds a tick on phones. */
 export function Touchable({ label, role = 'button', haptic, disabled, onPress, style, ...rest }) {
   function press() {
     if (haptic) tick();

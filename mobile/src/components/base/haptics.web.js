@@ -1,2 +1,2 @@
-// A browser can only buzz, which is too much for a tap.
+// Does nothing: a browser has only a full vibration, which is too strong for a tap.
 export function tick() {}

@@ -1,2 +1,2 @@
-/** A browser's Back belongs to its history. */
+/** Does nothing: a browser's Back button always moves through its history. */
 export function useBackButton() {}

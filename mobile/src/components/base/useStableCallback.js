@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-/** One function that always calls the newest `callback`, so that a new one has no button drawn again. */
+/** A function that never changes and calls the newest `callback`, so that what is given it does not re-render. */
 export function useStableCallback(callback) {
   const newest = useRef(callback);
   useLayoutEffect(() => {

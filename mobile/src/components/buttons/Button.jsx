@@ -18,6 +18,15 @@ const LOOKS = {
   dangerLink: () => ({ ink: colors.danger, box: styles.link }),
 };
 
+/**
+ * @param {object} props
+ * @param {string} props.title
+ * @param {keyof LOOKS} [props.variant]
+ * @param {string} [props.icon] An Ionicons name.
+ * @param {string} [props.label] What a screen reader says, where `title` is not enough.
+ * @param {boolean} [props.busy] Shows a spinner and ignores taps.
+ * @param {boolean} [props.compact] Smaller, for use inside a card.
+ */
 export function Button({ title, variant = 'primary', icon, busy, disabled, compact, label, style, ...rest }) {
   const accent = useAccent();
   const look = LOOKS[variant](accent.color);

@@ -3,6 +3,7 @@ import { colors, radius } from '@/constants/theme';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
 
+/** An icon alone. It needs a `label` for screen readers. */
 export function IconButton({ icon, color, size = 24, outlined, disabled, style, ...rest }) {
   return (
     <Touchable disabled={disabled} style={[styles.button, outlined && styles.outlined, style]} {...rest}>

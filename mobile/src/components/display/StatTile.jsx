@@ -5,6 +5,7 @@ import { Card } from '../layout/Card';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 
+/** A `value` over its `title`, in one of the theme's tones. With `onPress` it is a button. */
 export function StatTile({ title, value, icon, tone, onPress, style, ...rest }) {
   const { color } = useTone(tone);
   return (

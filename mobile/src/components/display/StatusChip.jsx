@@ -5,6 +5,7 @@ import { useTone } from '../base/Accent';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 
+/** Shows a `status` of `constants/statusLooks.js`, or else the `label`, `icon` and `tone` given. */
 export function StatusChip({ status, label, icon, tone, style }) {
   const look = STATUS_LOOKS[status];
   const { color, tint } = useTone(tone ?? look?.tone ?? 'neutral');

@@ -14,6 +14,14 @@ const ICONS = {
   neutral: 'information-circle-outline',
 };
 
+/**
+ * A message that stays on the screen.
+ * @param {object} props
+ * @param {'notice' | 'error' | 'info' | 'success' | 'neutral'} [props.kind]
+ * @param {{ label: string, onPress: Function }[]} [props.actions] Links under the text. `action` takes one alone.
+ * @param {Function} [props.onDismiss] Adds a close button.
+ * @param {boolean} [props.flush] Runs from edge to edge, as under the header.
+ */
 export function Banner({
   kind = 'notice',
   title,

@@ -4,6 +4,7 @@ import { Button } from '../buttons/Button';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 
+/** Says why there is nothing to show. `action` is `{ label, icon, onPress }`: what to do next. */
 export function EmptyState({ icon, title, text, action, children, style }) {
   return (
     <View style={[styles.empty, style]}>

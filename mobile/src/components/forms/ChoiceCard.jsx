@@ -5,6 +5,7 @@ import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 
+/** One large radio button. Put the choices in a View whose role is "radiogroup". */
 export function ChoiceCard({ title, subtitle, icon, selected = false, disabled, style, ...rest }) {
   const accent = useAccent();
   const ink = disabled ? 'secondary' : 'text';

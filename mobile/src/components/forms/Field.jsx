@@ -7,6 +7,15 @@ import { Input } from './Input';
 import { Text } from '../base/Text';
 import { useFocus } from './useFocus';
 
+/**
+ * A text input with its label and message. Other props go to the TextInput.
+ * @param {object} props
+ * @param {string} props.label Needed even with `hideLabel`, for screen readers.
+ * @param {string} [props.hint] Shows under the box until there is an `error`.
+ * @param {string} [props.error]
+ * @param {ReactNode} [props.prefix] Inside the box, before the text.
+ * @param {boolean} [props.password] Hides the text, and adds a button to show it.
+ */
 export function Field({
   label,
   hideLabel,

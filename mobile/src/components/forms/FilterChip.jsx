@@ -3,6 +3,7 @@ import { radius } from '@/constants/theme';
 import { Pill } from './Pill';
 import { Touchable } from '../base/Touchable';
 
+/** A chip that is `selected` or not. With an `icon` and no `title`, it needs a `label`. */
 export function FilterChip({ title, icon, chevron, selected, style, ...rest }) {
   return (
     <Touchable

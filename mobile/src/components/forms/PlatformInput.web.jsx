@@ -8,7 +8,7 @@ function selectAll(box) {
   setTimeout(() => box.matches(':focus') && box.value === value && box.select());
 }
 
-// The sheet library's own input throws on blur in a browser, which needs no help with its keyboard.
+// A plain TextInput: the sheet library's own input throws on blur in a browser.
 export function PlatformInput({ style, selectTextOnFocus, onFocus, ...rest }) {
   function focus(event) {
     if (selectTextOnFocus) selectAll(event.target);

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radius } from '@/constants/theme';
 import { Pill } from './Pill';
 import { Row } from '../layout/Row';
-import { StepKey } from './StepKey';
+import { QuantityButton } from './StepButton';
 
 const STEPS = [5, 10];
 
@@ -10,9 +10,9 @@ export function QuickAdd({ name, onStep, style }) {
   return (
     <Row style={[styles.row, style]}>
       {STEPS.map((step) => (
-        <StepKey key={step} label={`+${step} ${name}`} onPress={() => onStep(step)} style={styles.key}>
+        <QuantityButton key={step} label={`+${step} ${name}`} onPress={() => onStep(step)} style={styles.key}>
           <Pill title={`+${step}`} />
-        </StepKey>
+        </QuantityButton>
       ))}
     </Row>
   );

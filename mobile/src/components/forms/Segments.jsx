@@ -5,6 +5,7 @@ import { CountBadge, nameWithCount } from '../display/CountBadge';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 
+/** Tabs within a screen. Each of `options` is `{ value, label, badge }`, and `label` names the group. */
 export function Segments({ label, options, value, onChange, style }) {
   const accent = useAccent();
   return (

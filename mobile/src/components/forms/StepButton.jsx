@@ -2,11 +2,17 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius } from '@/constants/theme';
 import { useAccent } from '../base/Accent';
-import { StepKey } from './StepKey';
+import { Touchable } from '../base/Touchable';
 import { useStableCallback } from '../base/useStableCallback';
 
 const HOLD_MS = 350;
 const REPEAT_MS = 80;
+
+// A browser would take the focus from an emptied number, and ADD would replace the button before its click.
+const keepFocus = (event) => event.preventDefault();
+
+/** Any button that changes a quantity. */
+export const QuantityButton = (props) => <Touchable haptic onMouseDown={keepFocus} {...props} />;
 
 /** Steps once on a tap, and again and again while it is held and `repeats` allows. Its sign is − or, with `plus`, +. */
 export function StepButton({ label, plus, onStep, repeats }) {
@@ -27,17 +33,17 @@ export function StepButton({ label, plus, onStep, repeats }) {
 
   // Two bars cost far less to draw than an icon's glyph.
   return (
-    <StepKey
+    <QuantityButton
       label={label}
-      holdMs={HOLD_MS}
+      delayLongPress={HOLD_MS}
       onPress={step}
-      onHold={hold}
-      onLift={() => setHeld(false)}
+      onLongPress={hold}
+      onPressOut={() => setHeld(false)}
       style={styles.button}
     >
       <View style={[styles.across, { backgroundColor }]} />
       {plus ? <View style={[styles.upright, { backgroundColor }]} /> : null}
-    </StepKey>
+    </QuantityButton>
   );
 }
 

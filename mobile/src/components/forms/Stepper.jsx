@@ -1,23 +1,27 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { LIMITS } from '@rules/limits';
 import { readQuantity } from '@rules/order-lines';
 import { colors, fonts, radius, space, type } from '@/constants/theme';
 import { useAccent } from '../base/Accent';
 import { FieldError } from './FieldError';
 import { Input } from './Input';
-import { answerAdd, answerStep } from './stepAnswers';
-import { StepButton } from './StepButton';
-import { StepKey } from './StepKey';
+import { QuantityButton, StepButton } from './StepButton';
 import { Text } from '../base/Text';
 import { useTextScale } from '../base/useTextScale';
 
 const BORDER = 2;
 
 /**
- * The quantity of the item called `name`. Typing that is no quantity stays on show with its message and
- * counts as 0, reported as `onChange(0, problem)`: "1.5" never becomes 15, nor "1000" 100.
- * Its `ref` has `step(by)`, for buttons outside it.
+ * ADD at 0, and otherwise a number to type in, between − and +.
+ * @param {object} props
+ * @param {string} props.name The item, for the buttons' labels.
+ * @param {number} props.value
+ * @param {(quantity: number, problem?: string) => void} props.onChange Text that is no quantity stays on show
+ *   with its `problem` and counts as 0, so "1.5" never becomes 15.
+ * @param {number} [props.first] The quantity that ADD starts from.
+ * @param {(how?: 'typing') => void} [props.onActivate] Called on each step, and when typing starts.
+ * @param {object} [props.ref] Gets `step(by)`, for buttons outside it.
  */
 export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
   const accent = useAccent();
@@ -41,17 +45,15 @@ export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
   }
 
   function step(by) {
-    const next = Math.min(Math.max(value + by, 0), LIMITS.quantity);
-    answerStep(input, next, () => set(next));
+    // A browser's keyboard takes its room from the page, and steps do not need it.
+    if (Platform.OS === 'web') Keyboard.dismiss();
+    set(Math.min(Math.max(value + by, 0), LIMITS.quantity));
   }
   useImperativeHandle(ref, () => ({ step }));
 
   function add() {
-    setTyped({ name, text: String(first), value });
-    answerAdd(() => {
-      setTypingIn(name);
-      set(first);
-    });
+    setTypingIn(name);
+    set(first);
   }
 
   function type(text) {
@@ -74,15 +76,15 @@ export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
 
   if (value === 0 && !typing && !draft?.problem) {
     return (
-      <StepKey
+      <QuantityButton
         label={`Add ${name}`}
         onPress={add}
         style={[frame, styles.add, { minHeight: minHeight + 2 * BORDER }]}
       >
-        <Text variant={draft ? 'section' : 'strong'} color={draft ? 'text' : 'accent'}>
-          {draft?.text ?? 'ADD'}
+        <Text variant="strong" color="accent">
+          ADD
         </Text>
-      </StepKey>
+      </QuantityButton>
     );
   }
 

@@ -3,6 +3,10 @@ import { colors, radius, shadows, space } from '@/constants/theme';
 import { useAccent } from '../base/Accent';
 import { Touchable } from '../base/Touchable';
 
+/**
+ * A white panel, and a button when it has `onPress`. `rows` suits ListRows and Dividers, `highlighted` gives it
+ * the accent's border, and `dashed` marks something that is only proposed.
+ */
 export function Card({ rows, highlighted, dashed, onPress, style, ...rest }) {
   const accent = useAccent();
   const look = [

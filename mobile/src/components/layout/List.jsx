@@ -3,21 +3,26 @@ import { use } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useAccent } from '../base/Accent';
-import { FootClearanceContext } from './footClearance';
-import { KEYBOARD_MANNERS } from './keyboard';
+import { BottomClearanceContext } from './Screen';
+import { KEYBOARD_PROPS } from './keyboard';
 import { ListCell } from './ListCell';
 import { useRefreshControl } from './useRefreshControl';
 
-// Left to follow its first row, a list scrolls its search box away, and hides a new row that comes above.
-const STAY_PUT = { disabled: true };
+// By default FlashList holds its first row still, which scrolls the search box away and hides rows added above.
+const NO_SCROLL_ANCHOR = { disabled: true };
 
 const idOf = (item) => item.id;
 const Gap = () => <View style={styles.gap} />;
 
+/**
+ * A Screen's body for any number of rows, keyed by `id`. Other props go to FlashList.
+ * `header` and `footer` scroll with the rows, `empty` shows when there are none, `loadingMore` adds a spinner
+ * at the end, and `joined` leaves out the gap between rows.
+ */
 export function List({ header, footer, empty, onRefresh, loadingMore, joined, ...rest }) {
   const accent = useAccent();
   const refreshControl = useRefreshControl(onRefresh);
-  const clearance = use(FootClearanceContext);
+  const clearance = use(BottomClearanceContext);
   return (
     <FlashList
       keyExtractor={idOf}
@@ -34,9 +39,9 @@ export function List({ header, footer, empty, onRefresh, loadingMore, joined, ..
         ) : null
       }
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={STAY_PUT}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       onEndReachedThreshold={1}
-      {...KEYBOARD_MANNERS}
+      {...KEYBOARD_PROPS}
       contentContainerStyle={{
         paddingHorizontal: space.gutter,
         paddingTop: space.md,

@@ -9,6 +9,10 @@ import { useTextScale } from '../base/useTextScale';
 
 const NARROWEST_WORDS = 116;
 
+/**
+ * A row of a Card, and a button when it has `onPress`. From the left: `icon` in a circle of `tone` (or else
+ * `left`), then `title` over `subtitle` and `children`, then `right` and a `chevron`.
+ */
 export function ListRow({
   title,
   subtitle,

@@ -1,15 +1,45 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, use } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, shadows, size, space } from '@/constants/theme';
-import { FootClearanceContext } from './footClearance';
+import { KEYBOARD_PROPS } from './keyboard';
 import { ScreenHeader } from './ScreenHeader';
-import { ScrollBody } from './ScrollBody';
+import { useRefreshControl } from './useRefreshControl';
 
 /** Holds the node that every screen shows under its header, such as the Offline banner. */
 export const ScreenBannerContext = createContext(null);
 
+/** The room that a Screen's scrolling content leaves at its end, for the home bar and a floating button. */
+export const BottomClearanceContext = createContext(0);
+
+function ScrollBody({ onRefresh, contentStyle, children }) {
+  const refreshControl = useRefreshControl(onRefresh);
+  const clearance = use(BottomClearanceContext);
+  return (
+    <ScrollView
+      tabIndex={0}
+      refreshControl={refreshControl}
+      {...KEYBOARD_PROPS}
+      contentContainerStyle={[styles.content, { paddingBottom: space.gutter + clearance }, contentStyle]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
+ * The frame of every screen: header, banner, body and footer, clear of the keyboard and the system's bars.
+ * @param {object} props
+ * @param {string} [props.title] Without one there is no header.
+ * @param {boolean | Function} [props.back] Shows Back. A function replaces going back.
+ * @param {ReactNode} [props.action] At the right of the header.
+ * @param {ReactNode} [props.toolbar] Stays in place above the body.
+ * @param {boolean} [props.scroll] Scrolls `children`. Leave it off round a List.
+ * @param {Function} [props.onRefresh] With `scroll`, adds pull to refresh.
+ * @param {ReactNode} [props.footer] Stays in place below the body, and rises with the keyboard.
+ * @param {ReactNode} [props.floating] A FloatingButton, which the body leaves room for.
+ */
 export function Screen({
   title,
   back,
@@ -28,7 +58,7 @@ export function Screen({
   // A tab bar has already made room for the home bar.
   const homeBar = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const belowBody = footer ? 0 : homeBar;
-  // The room that a footer leaves for the home bar goes under the keyboard.
+  // An open keyboard covers the home bar, so the footer's padding for it may go behind the keyboard.
   const underKeyboard = homeBar - belowBody;
   return (
     <KeyboardAvoidingView
@@ -40,7 +70,7 @@ export function Screen({
       {banner ? <View style={title ? null : { paddingTop: insets.top }}>{banner}</View> : null}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <View style={styles.body}>
-        <FootClearanceContext value={belowBody + (floating ? size.floatingClearance : 0)}>
+        <BottomClearanceContext value={belowBody + (floating ? size.floatingClearance : 0)}>
           {scroll ? (
             <ScrollBody onRefresh={onRefresh} contentStyle={contentStyle}>
               {children}
@@ -48,7 +78,7 @@ export function Screen({
           ) : (
             children
           )}
-        </FootClearanceContext>
+        </BottomClearanceContext>
         {floating ? <View style={[styles.floating, { bottom: belowBody }]}>{floating}</View> : null}
       </View>
       {footer ? <View style={[styles.footer, { paddingBottom: space.md + homeBar }]}>{footer}</View> : null}
@@ -68,4 +98,5 @@ const styles = StyleSheet.create({
     paddingTop: space.md,
     backgroundColor: colors.card,
   },
+  content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.md },
 });

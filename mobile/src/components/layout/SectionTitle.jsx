@@ -3,6 +3,7 @@ import { space } from '@/constants/theme';
 import { Row } from './Row';
 import { Text } from '../base/Text';
 
+/** A heading, with a quiet `detail` after it and an `action` element at the right. */
 export function SectionTitle({ title, detail, action, style }) {
   return (
     <Row between style={style}>

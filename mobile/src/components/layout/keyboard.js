@@ -3,7 +3,7 @@ import { Keyboard, Platform, TextInput } from 'react-native';
 import { size, space } from '@/constants/theme';
 
 /** For whatever scrolls: a tap on a button counts at once, and on iOS a drag puts the keyboard away. */
-export const KEYBOARD_MANNERS = {
+export const KEYBOARD_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: Platform.select({ ios: 'on-drag' }),
 };

@@ -1,10 +1,29 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
+import { Text } from '../base/Text';
+import { IconButton } from '../buttons/IconButton';
+import { Row } from '../layout/Row';
 import { Layer } from './Layers';
 import { ModalFrame } from './ModalFrame';
-import { SheetHeading } from './SheetHeading';
 import { SheetPanel } from './SheetPanel';
 
+function SheetHeading({ title, onClose }) {
+  return (
+    <Row style={styles.heading}>
+      <Text variant="section" role="heading" aria-level={2} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close" color="secondary" size={22} onPress={onClose} />
+    </Row>
+  );
+}
+
+/**
+ * A panel that rises from the bottom while `visible`. Every way of closing it calls `onClose`.
+ * Without a `title` it needs a `label`. Set `draggable` to false when its content is dragged itself.
+ */
 export function Sheet({ visible, onClose, title, label = title, draggable, children }) {
   const navigation = use(NavigationContext);
 
@@ -27,3 +46,8 @@ export function Sheet({ visible, onClose, title, label = title, draggable, child
     </Layer>
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  heading: { marginRight: -10, marginBottom: -space.xs },
+  title: { flex: 1 },
+});

@@ -19,7 +19,7 @@ export function SheetPanel({ onClose, draggable = true, children }) {
   const sheet = useRef(null);
   const insets = useSafeAreaInsets();
 
-  // If the owner keeps the sheet (say, while it saves), it must come back up.
+  // `onClose` may decide to keep the sheet (say, while it saves), so it is raised again.
   function draggedAway() {
     onClose();
     sheet.current?.expand();

@@ -11,7 +11,7 @@ export function useModalKeys(onClose) {
 
   useEffect(() => {
     if (!ref.current.contains(document.activeElement)) ref.current.focus({ preventScroll: true });
-    // While capturing, because react-native-web's inputs keep their keys to themselves.
+    // In the capture phase, because react-native-web's inputs stop key events from bubbling.
     document.addEventListener('keydown', closeOnEscape, true);
     return () => {
       document.removeEventListener('keydown', closeOnEscape, true);

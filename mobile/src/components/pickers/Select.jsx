@@ -1,6 +1,10 @@
 import { OptionPicker } from './OptionPicker';
 import { PickerFace } from './PickerFace';
 
+/**
+ * Picks one of `options`, each `{ value, label }`, from the platform's own list.
+ * `children` are the trigger; without them it looks like a field.
+ */
 export function Select({ label, hideLabel, hint, error, options, value, children, ...rest }) {
   const chosen = options.find((option) => option.value === value);
   return (
