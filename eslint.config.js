@@ -10,25 +10,74 @@ const inProject = (path) => fileURLToPath(new URL(path, import.meta.url));
 const zone = (target, from, message) => ({ target, from, message });
 
 const inApp = (...folders) => folders.map((folder) => `mobile/src/${folder}`);
-const APP_WAY = 'Imports run one way: screens, components, hooks, store, services, rules.';
+const APP_WAY = 'Imports run one way: navigation, screens, components, hooks, store, services, rules.';
 const ROLES_APART = "A role's screens are its own: what both need goes in screens/common/.";
+
+/** Within the app's folder `parent`, each of `parts` may import only those listed before it. */
+const appPartsInOrder = (parent, parts) =>
+  parts.map((part, place) => ({
+    ...zone(
+      inApp(`${parent}/${part}`),
+      `mobile/src/${parent}`,
+      `See the order of ${parent}/ in eslint.config.js.`,
+    ),
+    except: parts.slice(0, place + 1),
+  }));
+
+const KIT = [
+  'base',
+  'buttons',
+  'layout',
+  'feedback',
+  'display',
+  'overlays',
+  'forms',
+  'pickers',
+  'frame',
+  'connected',
+];
+const COMMON_SCREENS = [
+  'account',
+  'connections',
+  'slots',
+  'quantities',
+  'orders',
+  'standing',
+  'order-form',
+  'order-detail',
+  'history',
+  'profile',
+];
+const DISTRIBUTOR_SCREENS = ['QuantityTable.jsx', 'hours', 'items', 'orders', 'retailers', 'dashboard'];
 
 const ZONES = [
   zone('rules', ['server', 'mobile', 'scripts', 'e2e', 'bench'], 'Rules stand alone.'),
   zone('server', ['mobile', 'e2e', 'bench'], 'The server shares only rules/ with the rest.'),
   zone(['mobile/src', 'mobile/index.js'], 'server', 'The app reaches the server over HTTP only.'),
   zone('mobile/src', 'rules/zoned-calendar.js', "Hermes lacks time zones: use the server's calendar."),
+  zone(
+    inApp('screens', 'components', 'hooks', 'store', 'services', 'constants'),
+    inApp('navigation'),
+    APP_WAY,
+  ),
   zone(inApp('components', 'hooks', 'store', 'services', 'constants'), inApp('screens'), APP_WAY),
-  zone(inApp('hooks', 'store', 'services', 'constants'), inApp('components', 'navigation'), APP_WAY),
+  zone(inApp('hooks', 'store', 'services', 'constants'), inApp('components'), APP_WAY),
   zone(inApp('store', 'services', 'constants'), inApp('hooks'), APP_WAY),
   zone(inApp('services', 'constants'), inApp('store'), APP_WAY),
-  zone(
-    'mobile/src/components/!(connected)/**',
-    inApp('hooks', 'store', 'navigation'),
-    'Only connected/ reads the store.',
-  ),
+  zone(inApp('constants'), inApp('services'), APP_WAY),
+  zone('mobile/src/components/!(connected)/**', inApp('hooks', 'store'), 'Only connected/ reads the store.'),
   zone(inApp('screens/common', 'screens/distributor'), inApp('screens/retailer'), ROLES_APART),
   zone(inApp('screens/common', 'screens/retailer'), inApp('screens/distributor'), ROLES_APART),
+  zone(inApp('screens/auth'), inApp('screens/retailer', 'screens/distributor'), ROLES_APART),
+  zone(
+    inApp('screens/common', 'screens/retailer', 'screens/distributor'),
+    inApp('screens/auth'),
+    ROLES_APART,
+  ),
+  ...appPartsInOrder('components', KIT),
+  ...appPartsInOrder('screens/common', COMMON_SCREENS),
+  ...appPartsInOrder('screens/distributor', DISTRIBUTOR_SCREENS),
+  ...appPartsInOrder('screens/retailer', ['distributors', 'orders']),
 ];
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
