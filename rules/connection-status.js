@@ -1,5 +1,24 @@
 import { DAY_MS } from './dates.js';
 
+/**
+ * A shop's link with a distributor. A pair has one, which every later request uses again.
+ * @typedef {object} Connection
+ * @property {string} id
+ * @property {string} retailerUid
+ * @property {string} distributorUid
+ * @property {'pending' | 'accepted' | 'rejected' | 'disconnected'} status
+ * @property {string} requestedAt
+ * @property {?string} decidedAt
+ * @property {string} retailerName
+ * @property {?string} retailerArea
+ * @property {?string} retailerPhone Shown while pending or accepted.
+ * @property {string} distributorName
+ * @property {?string} distributorArea
+ * @property {?string} distributorPhone Shown while accepted.
+ * @property {boolean} distributorDeleted
+ * @property {string} currency The distributor's.
+ */
+
 export const ROLES = ['retailer', 'distributor'];
 
 export const CONNECTION_STATUSES = ['pending', 'accepted', 'rejected', 'disconnected'];

@@ -4,7 +4,7 @@ export const DELETED_NAME = 'Deleted account';
 
 const REMOVED = '[removed]';
 const DIGIT_RUNS = /(?:\+\(?)?\p{Nd}(?:[\s.()\p{Pd}]*\p{Nd}){6,}/gu;
-// However a number is prefixed, it ends in these.
+// A number is recognised by its last digits, since people write its prefix in many ways.
 const TELLING_DIGITS = 7;
 
 const literal = (text) => text.replace(/[\\^$.*+?()[\]{}|/]/g, '\\$&');

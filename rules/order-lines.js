@@ -1,6 +1,26 @@
 import { LIMITS } from './limits.js';
 import { countOf, withAsciiDigits, withoutInvisibleMarks } from './text.js';
 
+/**
+ * @typedef {object} Item
+ * @property {string} id
+ * @property {string} distributorUid
+ * @property {string} name
+ * @property {string} unit One of UNITS.
+ * @property {number} price In minor units, such as paise.
+ * @property {?string} description
+ * @property {boolean} active Whether shops can order it.
+ * @property {boolean} everOrdered
+ * @property {string} updatedAt
+ */
+
+/**
+ * A line of an order. It keeps the name, unit and price that the item had when it was ordered.
+ * @typedef {{ itemId: string, name: string, unit: string, unitPrice: number, quantity: number }} OrderLine
+ */
+
+/** @typedef {{ itemId: string, quantity: number, unit?: string }} RequestedLine */
+
 export const UNITS = ['L', 'ml-pack', 'crate', 'kg'];
 
 export const unitLabel = (unit) => (unit === 'ml-pack' ? 'pack' : unit);

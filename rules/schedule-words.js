@@ -115,9 +115,9 @@ export function repeatSentence({ weekdays, slot, date, today }) {
 export const pauseLabel = ({ resumeOn }) => (resumeOn ? `Paused until ${dateLabel(resumeOn)}` : 'Paused');
 
 /** "Next delivery tomorrow, Thu 7 Jan", or why there is none. */
-export function outlookOf(standingOrder, facts) {
-  const date = nextDelivery(standingOrder, facts);
-  const next = date && `Next delivery ${spokenDate(date, facts.calendar.today)}`;
+export function outlookOf(standingOrder, inputs) {
+  const date = nextDelivery(standingOrder, inputs);
+  const next = date && `Next delivery ${spokenDate(date, inputs.calendar.today)}`;
   if (!standingOrder.paused) return next ?? 'No delivery is coming';
   // An order made before the pause still comes.
   return date && isPausedOn(standingOrder, date)

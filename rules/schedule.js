@@ -5,6 +5,35 @@ import { isCountedOrder } from './order-status.js';
 import { dayOf } from './slots.js';
 import { repriced } from './usual-lines.js';
 
+/**
+ * @typedef {object} StandingOrder
+ * @property {string} id
+ * @property {string} retailerUid
+ * @property {string} distributorUid
+ * @property {number[]} weekdays 0 is Sunday.
+ * @property {'morning' | 'evening'} slot
+ * @property {RequestedLine[]} lines Without prices: each order takes those of the day it is made.
+ * @property {boolean} paused
+ * @property {?string} resumeOn The first date after a pause that ends by itself.
+ * @property {string[]} skipDates
+ * @property {{ date: string, lines: RequestedLine[] }[]} overrides Other lines for single dates.
+ * @property {string} startsOn No earlier date is ordered.
+ * @property {string} decidedThrough The job has dealt with every date up to this one.
+ * @property {{ date: string, state: string, dropped: object[] }[]} outcomes Decided dates that fell short.
+ * @property {?string} lastGeneratedDate
+ * @property {?string} [dueAt] On the server: when the job next looks at it. Null while paused without an end.
+ * @property {string} createdAt
+ */
+
+/**
+ * What decides a standing order's repetitions, besides the standing order itself.
+ * @typedef {object} ScheduleInputs
+ * @property {object} calendar The distributor's.
+ * @property {Map<string, Item>} itemsById
+ * @property {Order[]} orders The shop's orders with that distributor.
+ * @property {boolean} connected
+ */
+
 const DAYS_SEARCHED_PAST_CALENDAR = 62;
 
 export const isPausedOn = ({ paused, resumeOn }, date) => paused && (!resumeOn || date < resumeOn);
@@ -18,7 +47,7 @@ function heldBackOn(standingOrder, date) {
   return standingOrder.skipDates.includes(date) ? 'skipped' : null;
 }
 
-/** Whether, but for this order, the standing order would want a delivery in its slot. */
+/** Whether this order fills a slot that the standing order would otherwise fill. */
 export const takesPlaceOf = (order, standingOrder) =>
   order.distributorUid === standingOrder.distributorUid &&
   order.slot === standingOrder.slot &&
@@ -55,7 +84,7 @@ function decide(standingOrder, date, { calendar, itemsById, orders, connected })
   const takenBy = (order) =>
     isOwn(order) ? madeOrder(order, outcome, itemsById) : { state: 'replaced', order };
 
-  // Milk that is on its way is shown whatever has changed since.
+  // An order already made is still shown after its weekday or slot is taken off the standing order.
   const counted = inTheWay.filter(isCountedOrder);
   if (counted.some(isOwn)) return takenBy(counted.find(isOwn));
   if (!isOnSchedule(standingOrder, date)) return null;
@@ -82,14 +111,13 @@ function decide(standingOrder, date, { calendar, itemsById, orders, connected })
  * The standing order's repetition on a date, or null when it has none:
  * `{ date, slot, state, lines, total, dropped, order }`.
  *
- * `facts` is `{ calendar, itemsById, orders, connected }`, where `orders` are the shop's with that
- * distributor. The state is one of:
+ * `inputs` are ScheduleInputs. The state is one of:
  * - still to be ordered: scheduled, changed;
  * - with an `order`, in any status: ordered (its own), replaced (another took the slot);
  * - stopped: skipped, paused, closed, missed, unavailable, disconnected.
  */
-export function repetitionOn(standingOrder, date, facts) {
-  const decision = decide(standingOrder, date, facts);
+export function repetitionOn(standingOrder, date, inputs) {
+  const decision = decide(standingOrder, date, inputs);
   if (!decision) return null;
   const slot = decision.order?.slot ?? standingOrder.slot;
   return { date, slot, lines: [], total: 0, dropped: [], order: null, ...decision };
@@ -101,19 +129,19 @@ export const bringsMilk = (repetition) =>
   repetition.order ? isCountedOrder(repetition.order) : isToBeOrdered(repetition);
 
 /** The repetitions of today and the 14 days after it. */
-export const repetitionsAhead = (standingOrder, facts) =>
-  facts.calendar.days.map(({ date }) => repetitionOn(standingOrder, date, facts)).filter(Boolean);
+export const repetitionsAhead = (standingOrder, inputs) =>
+  inputs.calendar.days.map(({ date }) => repetitionOn(standingOrder, date, inputs)).filter(Boolean);
 
 /** The date of the next delivery that is still to arrive, or null when none is in sight. */
-export function nextDelivery(standingOrder, facts) {
+export function nextDelivery(standingOrder, inputs) {
   const arrivesOn = (date) => {
-    const repetition = repetitionOn(standingOrder, date, facts);
+    const repetition = repetitionOn(standingOrder, date, inputs);
     return repetition && bringsMilk(repetition) && repetition.order?.status !== 'delivered';
   };
-  const soon = facts.calendar.days.find(({ date }) => arrivesOn(date));
+  const soon = inputs.calendar.days.find(({ date }) => arrivesOn(date));
   if (soon) return soon.date;
 
-  const pastCalendar = dateAfter(facts.calendar.today, LIMITS.daysAhead + 1);
+  const pastCalendar = dateAfter(inputs.calendar.today, LIMITS.daysAhead + 1);
   const from = standingOrder.resumeOn > pastCalendar ? standingOrder.resumeOn : pastCalendar;
   return datesFrom(from, DAYS_SEARCHED_PAST_CALENDAR).find(arrivesOn) ?? null;
 }
@@ -124,7 +152,7 @@ export const clashingStandingOrder = (standingOrders, { id, slot, weekdays }) =>
     (other) => other.id !== id && other.slot === slot && other.weekdays.some((day) => weekdays.includes(day)),
   );
 
-/** Cancelled before the distributor took it on. Undoing a skip, or resuming, may place such an order afresh. */
+/** Cancelled before it was confirmed. Undoing a skip, or resuming, may place such an order afresh. */
 export const isWithdrawn = (order) =>
   order.status === 'cancelled' && !order.history.some((entry) => entry.status === 'confirmed');
 

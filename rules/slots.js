@@ -64,7 +64,7 @@ export function calendarAt(calendar, now) {
   };
 }
 
-/** The next instant (milliseconds) at which a slot closes or the date turns. */
+/** The next instant (milliseconds) at which a slot closes or the date changes. */
 export function nextCalendarChange(calendar) {
   const now = Date.parse(calendar.now);
   const instants = calendar.days.flatMap((day) => [day.endsAt, day.morning.closesAt, day.evening.closesAt]);

@@ -1,32 +1,32 @@
 // What a shop usually orders from one distributor, read from its orders with them.
 import { isCountedOrder } from './order-status.js';
-import { SLOTS } from './slots.js';
-import { compareText } from './sorting.js';
+import { SLOTS, inDeliveryOrder } from './slots.js';
 
-const DAYS_OF_HABIT = 10;
+const RECENT_DAYS = 10;
 const USUAL_SHARE = 1 / 3;
 const FAR_ABOVE = { timesUsual: 3, unitsOverUsual: 10, timesMost: 1.5 };
 
-const latestFirst = (a, b) => compareText(b.deliveryDate, a.deliveryDate) || compareText(a.slot, b.slot);
+const earliestFirst = inDeliveryOrder((order) => order.deliveryDate);
+const latestFirst = (a, b) => earliestFirst(b, a);
 
-/** The orders that stood on the last few days with any, latest first. */
-function habitOf(orders) {
+/** The counted orders of the last ten dates that have any, latest first. */
+function recentOrders(orders) {
   const counted = orders.filter(isCountedOrder).sort(latestFirst);
-  const dates = [...new Set(counted.map((order) => order.deliveryDate))].slice(0, DAYS_OF_HABIT);
+  const dates = [...new Set(counted.map((order) => order.deliveryDate))].slice(0, RECENT_DAYS);
   return counted.filter((order) => dates.includes(order.deliveryDate));
 }
 
 /** The slots that the shop takes on more than a third of its days, the commonest first. */
 export function usualSlots(orders) {
-  const habit = habitOf(orders);
+  const recent = recentOrders(orders);
   const daysWith = (some) => new Set(some.map((order) => order.deliveryDate)).size;
-  const daysIn = (slot) => daysWith(habit.filter((order) => order.slot === slot));
-  return SLOTS.filter((slot) => daysIn(slot) > daysWith(habit) * USUAL_SHARE).sort(
+  const daysIn = (slot) => daysWith(recent.filter((order) => order.slot === slot));
+  return SLOTS.filter((slot) => daysIn(slot) > daysWith(recent) * USUAL_SHARE).sort(
     (a, b) => daysIn(b) - daysIn(a),
   );
 }
 
-/** The orders that are "last time" to one for that date: a feast booked for next week is not, while others are. */
+/** The orders up to that date, or all when there are none, so that one booked far ahead is not "last time". */
 export function ordersUpTo(orders, date) {
   const earlier = orders.filter((order) => order.deliveryDate <= date && isCountedOrder(order));
   return earlier.length > 0 ? earlier : orders;
@@ -34,15 +34,15 @@ export function ordersUpTo(orders, date) {
 
 /** The latest order in that slot, or else in the other. */
 export function lastOrder(orders, slot) {
-  const habit = habitOf(orders);
-  return habit.find((order) => order.slot === slot) ?? habit[0];
+  const recent = recentOrders(orders);
+  return recent.find((order) => order.slot === slot) ?? recent[0];
 }
 
 /** Each recently ordered item's last line: those of that slot first, and the latest first. */
 export function usualLines(orders, slot) {
   const inSlotFirst = (a, b) => (b.slot === slot) - (a.slot === slot);
   const lines = new Map();
-  for (const line of habitOf(orders)
+  for (const line of recentOrders(orders)
     .sort(inSlotFirst)
     .flatMap((order) => order.lines)) {
     if (!lines.has(line.itemId)) lines.set(line.itemId, line);
@@ -55,7 +55,7 @@ export function usualLines(orders, slot) {
  * `agreed` are lines that count as ordered before, such as a standing order's.
  */
 export function farAboveUsual(lines, orders, agreed = []) {
-  const earlier = [...habitOf(orders).flatMap((order) => order.lines), ...agreed];
+  const earlier = [...recentOrders(orders).flatMap((order) => order.lines), ...agreed];
   return lines.flatMap((line) => {
     const quantities = earlier
       .filter(({ itemId, unit }) => itemId === line.itemId && unit === line.unit)

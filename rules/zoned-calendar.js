@@ -10,7 +10,7 @@ const offsetAt = (timeZone, instant) => tzOffset(timeZone, new Date(instant)) * 
 /** The date in that zone at the instant `now` (milliseconds). */
 export const todayIn = (timeZone, now) => new Date(now + offsetAt(timeZone, now)).toISOString().slice(0, 10);
 
-/** A time that comes twice is its first coming. One that is skipped is read by the clock before the change. */
+/** When the clocks change, a time that occurs twice means the first, and a skipped time uses the old offset. */
 function instantOf(date, time, timeZone) {
   const shown = Date.parse(`${date}T${time}Z`);
   const offsets = [shown - DAY_MS, shown + DAY_MS].map((instant) => offsetAt(timeZone, instant));

@@ -38,7 +38,7 @@ const standing = (fields) => ({
   ...{ startsOn: day(1), decidedThrough: TODAY, ...fields },
 });
 
-const facts = (fields) => ({
+const inputs = (fields) => ({
   calendar: CALENDAR,
   itemsById: indexItems([MILK]),
   orders: [],
@@ -54,7 +54,7 @@ const order = (ahead, status, standingOrderId = null) => ({
 test('each day ahead has its state, total and reason', () => {
   const standingOrder = standing({ skipDates: [day(4)], overrides: [{ date: day(5), lines: litres(20) }] });
   const orders = [order(1, 'pending', 'mine'), order(2, 'confirmed'), order(3, 'cancelled')];
-  const days = repetitionsAhead(standingOrder, facts({ orders }));
+  const days = repetitionsAhead(standingOrder, inputs({ orders }));
   assert.equal(days.length, 14);
   assert.deepEqual(
     [...days.slice(0, 6), days[8]].map((each) => [each.state, each.total, repetitionReason(each)]),
@@ -74,7 +74,7 @@ test('a cancelled order takes the place of a repetition only on a day that wants
   const cancelled = order(2, 'cancelled');
   const others = [{ skipDates: [day(2)] }, { paused: true }, { weekdays: [1] }, { slot: 'evening' }];
   for (const [place, fields] of [{}, ...others].entries()) {
-    const state = repetitionOn(standing(fields), day(2), facts({ orders: [cancelled] }))?.state;
+    const state = repetitionOn(standing(fields), day(2), inputs({ orders: [cancelled] }))?.state;
     assert.equal(takesPlaceOf(cancelled, standing(fields)), place === 0);
     assert.equal(state === 'replaced', place === 0);
   }
@@ -105,8 +105,8 @@ test('a date that the job has decided stays so when the item comes back', () => 
     decidedThrough: day(1),
     outcomes: [{ date: day(1), state: 'unavailable', dropped }],
   });
-  assert.equal(repetitionReason(repetitionOn(told, day(1), facts())), 'Toned milk is not available');
-  assert.equal(nextDelivery(told, facts()), day(2));
+  assert.equal(repetitionReason(repetitionOn(told, day(1), inputs())), 'Toned milk is not available');
+  assert.equal(nextDelivery(told, inputs()), day(2));
 });
 
 test('an order made without an item says so when the item is back', () => {
@@ -120,7 +120,7 @@ test('an order made without an item says so when the item is back', () => {
       repetitionOn(
         shrunk,
         day(1),
-        facts({ orders: [{ ...order(1, 'pending', 'mine'), lines: [] }], itemsById: indexItems(items) }),
+        inputs({ orders: [{ ...order(1, 'pending', 'mine'), lines: [] }], itemsById: indexItems(items) }),
       ),
     );
   assert.equal(reasonWith([]), 'Toned milk is not available');
@@ -129,14 +129,14 @@ test('an order made without an item says so when the item is back', () => {
 
 test('the next delivery looks past skips, pauses and the calendar', () => {
   const mondays = standing({ weekdays: [1], skipDates: [day(5), day(12)] });
-  assert.equal(outlookOf(mondays, facts()), 'Next delivery Mon 25 Jan');
-  assert.equal(nextDelivery({ ...mondays, paused: true, resumeOn: '2027-06-01' }, facts()), '2027-06-07');
-  assert.equal(outlookOf(standing({ paused: true }), facts()), 'Paused');
+  assert.equal(outlookOf(mondays, inputs()), 'Next delivery Mon 25 Jan');
+  assert.equal(nextDelivery({ ...mondays, paused: true, resumeOn: '2027-06-01' }, inputs()), '2027-06-07');
+  assert.equal(outlookOf(standing({ paused: true }), inputs()), 'Paused');
   assert.equal(
-    outlookOf(standing({ paused: true }), facts({ orders: [order(1, 'confirmed', 'mine')] })),
+    outlookOf(standing({ paused: true }), inputs({ orders: [order(1, 'confirmed', 'mine')] })),
     'Paused. Next delivery tomorrow, Thu 7 Jan',
   );
-  assert.equal(outlookOf(standing(), facts({ itemsById: indexItems([]) })), 'No delivery is coming');
+  assert.equal(outlookOf(standing(), inputs({ itemsById: indexItems([]) })), 'No delivery is coming');
 });
 
 test('weekdays and Repeat read as a person says them', () => {
@@ -170,7 +170,7 @@ test('nothing is ordered on a day that anything stands against, and every empty 
   const holds = ({ date: asked, terms, item, orders: tuples, connected }) => {
     const orders = tuples.map((tuple) => order(...tuple));
     const itemsById = indexItems([{ ...MILK, ...item }]);
-    const repetition = repetitionOn(standing(terms), asked, facts({ orders, itemsById, connected }));
+    const repetition = repetitionOn(standing(terms), asked, inputs({ orders, itemsById, connected }));
     const obstacles = [
       asked <= TODAY || asked === day(9),
       !connected || !item.active || item.unit !== 'L',
