@@ -6,7 +6,7 @@ import { indexItems, totalOf } from '../order-lines.js';
 import { ORDER_STATUSES, isCountedOrder } from '../order-status.js';
 import { DEFAULT_HOURS, SLOTS, isSlotOpen } from '../slots.js';
 import { chosenLinesProblem, comparedLines, mergedLines, withQuantity } from '../usual-lines.js';
-import { isFor, likelySlot, likelySupply, offersOn, remindersFor } from '../usual-offer.js';
+import { isFor, likelySlot, likelyPartner, offersOn, remindersFor } from '../usual-offer.js';
 import { farAboveUsual, ordersUpTo, usualLines, usualSlots } from '../usual.js';
 import { calendarFor } from '../zoned-calendar.js';
 
@@ -27,7 +27,7 @@ const order = (days, slot, lines = [line('milk', 10)], status = 'delivered') => 
   history: [{ status: 'pending' }],
 });
 
-const supplierAt = (hour, orders, rest) => ({
+const partnerAt = (hour, orders, rest) => ({
   connected: true,
   calendar: calendarFor(
     { timeZone: 'Asia/Kolkata', hours: DEFAULT_HOURS, closedDates: [] },
@@ -97,7 +97,7 @@ describe('What is usual', () => {
 
 describe('The one-tap offer', () => {
   const history = [order(-1, 'morning')];
-  const slotsOffered = (supplier, date = TOMORROW) => offersOn(supplier, date).map(({ slot }) => slot);
+  const slotsOffered = (partner, date = TOMORROW) => offersOn(partner, date).map(({ slot }) => slot);
 
   test("is only ever for an open, empty slot, with an earlier order's lines at today's prices", () => {
     const anyUnsent = fc.array(fc.record({ deliveryDate: fc.constantFrom(TODAY, TOMORROW), slot: anySlot }), {
@@ -110,11 +110,11 @@ describe('The one-tap offer', () => {
       fc.nat(23),
       fc.constantFrom(TODAY, TOMORROW),
       (orders, unsent, hour, date) => {
-        const supplier = supplierAt(hour, orders, { unsent });
-        for (const { slot, lines, dropped, total, fromOrderId } of offersOn(supplier, date)) {
+        const partner = partnerAt(hour, orders, { unsent });
+        for (const { slot, lines, dropped, total, fromOrderId } of offersOn(partner, date)) {
           offersSeen += 1;
           const source = orders.find(({ id }) => id === fromOrderId);
-          assert.ok(isSlotOpen(supplier.calendar, date, slot));
+          assert.ok(isSlotOpen(partner.calendar, date, slot));
           assert.ok(![...unsent, ...orders.filter(isCountedOrder)].some(isFor(date, slot)));
           assert.ok(source.slot === slot && source.deliveryDate < date && isCountedOrder(source));
           const inLitres = source.lines.filter(({ unit }) => unit === 'L');
@@ -131,19 +131,19 @@ describe('The one-tap offer', () => {
   });
 
   test("covers today's slot until it closes", () => {
-    assert.deepEqual(slotsOffered(supplierAt(5.999, history), TODAY), ['morning']);
-    assert.deepEqual(slotsOffered(supplierAt(6, history), TODAY), []);
+    assert.deepEqual(slotsOffered(partnerAt(5.999, history), TODAY), ['morning']);
+    assert.deepEqual(slotsOffered(partnerAt(6, history), TODAY), []);
   });
 
   test("returns after the shop's own cancelling, but not after a rejection or a disconnect", () => {
-    const after = (status) => supplierAt(10, [...history, order(1, 'morning', undefined, status)]);
+    const after = (status) => partnerAt(10, [...history, order(1, 'morning', undefined, status)]);
     assert.deepEqual(slotsOffered(after('cancelled')), ['morning']);
     assert.deepEqual(slotsOffered(after('rejected')), []);
-    assert.deepEqual(slotsOffered(supplierAt(10, history, { connected: false })), []);
+    assert.deepEqual(slotsOffered(partnerAt(10, history, { connected: false })), []);
   });
 
   test('yields to a standing order, also on a skipped day, unless that is paused', () => {
-    const beside = (rest) => slotsOffered(supplierAt(10, history, { standingOrders: [everyMorning(rest)] }));
+    const beside = (rest) => slotsOffered(partnerAt(10, history, { standingOrders: [everyMorning(rest)] }));
     assert.deepEqual(
       [beside(), beside({ skipDates: [TOMORROW] }), beside({ paused: true })],
       [[], [], ['morning']],
@@ -156,21 +156,21 @@ describe('The one-tap offer', () => {
       standingOrderId: 'standing',
     });
     const standingOrders = [everyMorning({ slot: 'evening' })];
-    const moved = supplierAt(10, [order(-2, 'morning'), order(-1, 'morning'), repeated(0)], {
+    const moved = partnerAt(10, [order(-2, 'morning'), order(-1, 'morning'), repeated(0)], {
       standingOrders,
     });
     assert.deepEqual([slotsOffered(moved), remindersFor(moved, 60)], [[], []]);
 
-    const movedAtOnce = supplierAt(10, [...history, repeated(1, 'cancelled')], { standingOrders });
+    const movedAtOnce = partnerAt(10, [...history, repeated(1, 'cancelled')], { standingOrders });
     assert.deepEqual(slotsOffered(movedAtOnce), []);
-    const takenAgain = supplierAt(10, [repeated(-2), ...history], { standingOrders });
+    const takenAgain = partnerAt(10, [repeated(-2), ...history], { standingOrders });
     assert.deepEqual(slotsOffered(takenAgain), ['morning']);
   });
 
   test('is what the reminder is set for, and only in the future', () => {
-    const supplier = supplierAt(5.5, [...history, order(1, 'morning', undefined, 'pending')]);
+    const partner = partnerAt(5.5, [...history, order(1, 'morning', undefined, 'pending')]);
     assert.deepEqual(
-      remindersFor(supplier, 60).map(({ at }) => at),
+      remindersFor(partner, 60).map(({ at }) => at),
       ['2027-01-08T05:00+05:30', '2027-01-09T05:00+05:30'].map(Date.parse),
     );
   });
@@ -180,7 +180,7 @@ describe('Where the form opens', () => {
   test('on the usual slot that is still empty', () => {
     const both = [order(-1, 'morning'), order(-1, 'evening')];
     const placed = order(1, 'morning', undefined, 'pending');
-    const slotFor = (orders) => likelySlot(supplierAt(10, orders), TOMORROW);
+    const slotFor = (orders) => likelySlot(partnerAt(10, orders), TOMORROW);
     assert.deepEqual([[], [both[1]], both, [...both, placed], [placed]].map(slotFor), [
       'morning',
       'evening',
@@ -191,13 +191,13 @@ describe('Where the form opens', () => {
   });
 
   test("on the distributor whose order for tomorrow is missing, or else the last one's", () => {
-    const unused = supplierAt(10, []);
-    const done = supplierAt(10, [order(1, 'morning', undefined, 'pending')]);
-    const due = supplierAt(10, [order(-1, 'morning')]);
-    assert.equal(likelySupply([unused, done, due]), due);
-    assert.equal(likelySupply([unused, done, { ...due, connected: false }]), done);
-    const standing = supplierAt(10, [{ ...order(2, 'morning'), standingOrderId: 'daily' }]);
-    assert.equal(likelySupply([standing, done]), done);
+    const unused = partnerAt(10, []);
+    const done = partnerAt(10, [order(1, 'morning', undefined, 'pending')]);
+    const due = partnerAt(10, [order(-1, 'morning')]);
+    assert.equal(likelyPartner([unused, done, due]), due);
+    assert.equal(likelyPartner([unused, done, { ...due, connected: false }]), done);
+    const standing = partnerAt(10, [{ ...order(2, 'morning'), standingOrderId: 'daily' }]);
+    assert.equal(likelyPartner([standing, done]), done);
   });
 });
 

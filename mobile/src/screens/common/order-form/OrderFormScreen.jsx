@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { dateAfter, fromLocalTime } from '@rules/dates';
-import { likelySupply } from '@rules/usual-offer';
+import { likelyPartner } from '@rules/usual-offer';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useQueue } from '@/hooks/useQueue';
@@ -34,7 +34,7 @@ function Opening({ params, onStartAgain }) {
   const partners = all.data ?? NONE;
   const source = entry?.order ?? order.data;
   const asked = partners.find(({ uid }) => uid === params.distributorUid);
-  const partner = source ? partnerFor(partners, source) : (asked ?? likelySupply(partners));
+  const partner = source ? partnerFor(partners, source) : (asked ?? likelyPartner(partners));
   const chosen = usePartnerQueries(first ? undefined : partner);
 
   if (first && all.data) {
