@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useDispatch } from 'react-redux';
 import { CrashBoundary } from '@/components/feedback/CrashBoundary';
 import { TabBar } from '@/components/frame/TabBar';
 import { useQueue } from '@/hooks/useQueue';
 import { useSummary } from '@/store/api/orders';
+import { refetchKeptAnswers } from '@/store/cache/slice';
 import { ROUTES, screensOverTabsOf, tabsOf } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -12,10 +14,21 @@ const Tabs = createBottomTabNavigator();
 // Every screen draws its own header.
 const NO_HEADER = { headerShown: false };
 
-// New params start the screen afresh, so that one order that cannot be shown does not hide the next.
-const withCrashBoundary = ({ route, children }) => (
-  <CrashBoundary resetKeys={[route.params]}>{children}</CrashBoundary>
-);
+function ScreenBoundary({ route, children }) {
+  const dispatch = useDispatch();
+  return (
+    <CrashBoundary
+      // A screen that crashes on a kept answer never gets as far as fetching a newer one.
+      onError={() => dispatch(refetchKeptAnswers())}
+      // One order that cannot be shown must not hide the next that is opened.
+      resetKeys={[route.params]}
+    >
+      {children}
+    </CrashBoundary>
+  );
+}
+
+const withCrashBoundary = ({ route, children }) => <ScreenBoundary route={route}>{children}</ScreenBoundary>;
 
 function StackNavigator({ routes }) {
   return (

@@ -75,6 +75,6 @@ test.each([
   ['confirmed', 4, 4, ['Look at them first', 'Confirm 4 orders']],
 ])('the first choice leaves unseen orders alone: %s, %i with %i new', (status, count, unseen, labels) => {
   const orders = Array.from({ length: count }, () => ({ total: 100, currency: 'INR' }));
-  const { choices } = bulkQuestion({ status, orders, news: orders.slice(0, unseen) });
+  const { choices } = bulkQuestion({ status, orders, unseen: orders.slice(0, unseen) });
   expect(choices.map(({ label }) => label)).toEqual(labels);
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { SlotRemark } from '@/screens/common/order-form/SlotRemark';
-import { askAboutHolder } from '@/screens/common/order-form/questions';
+import { askAboutExistingOrder } from '@/screens/common/order-form/questions';
 import { renderInFrame } from '../kit/renderInFrame';
 
 jest.mock('@/hooks/useOpen', () => ({ useOpen: () => jest.fn() }));
@@ -18,5 +18,7 @@ test('a delivered order in the slot is pointed out, and never offered for editin
   const order = orderThatIs('delivered');
   renderInFrame(<SlotRemark {...when} partner={{ orders: [order] }} />);
   expect(screen.getByText(/^Already delivered for then: 12 Toned milk/)).toBeTruthy();
-  expect(askAboutHolder({ order }, when, lines).choices).toEqual([{ label: 'Open order', value: 'open' }]);
+  expect(askAboutExistingOrder({ order }, when, lines).choices).toEqual([
+    { label: 'Open order', value: 'open' },
+  ]);
 });

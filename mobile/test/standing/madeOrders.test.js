@@ -1,4 +1,4 @@
-import { ordersLeftBehind, questionAbout } from '@/screens/common/standing/madeOrders';
+import { outdatedOrders, questionAbout } from '@/screens/common/standing/madeOrders';
 
 const TODAY = '2027-01-06';
 const TOMORROW = '2027-01-07';
@@ -18,7 +18,7 @@ function ask(change, orders, { closedToday = false } = {}) {
     morning: { open: date > TODAY },
     evening: { open: !closedToday || date > TODAY },
   }));
-  const left = ordersLeftBehind(
+  const left = outdatedOrders(
     standing,
     { ...standing, ...change },
     { orders, calendar: { today: TODAY, days } },

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/theme';
-import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { statusLook } from '@/constants/looks';
 import { useTone } from '../base/Accent';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 
-/** Shows a `status` of `constants/statusLooks.js`, or else the `label`, `icon` and `tone` given. */
+/** Shows a `status` of `constants/looks.js`, or else the `label`, `icon` and `tone` given. */
 export function StatusChip({ status, label, icon, tone, style }) {
-  const look = STATUS_LOOKS[status];
+  const look = status && statusLook(status);
   const { color, tint } = useTone(tone ?? look?.tone ?? 'neutral');
   const iconName = icon ?? look?.icon;
   return (

@@ -21,7 +21,7 @@ export function useLikelyRegion() {
   );
 }
 
-/** A number under a country prefix, which steps aside for a number typed with its own. */
+/** A phone number after a country prefix, which is hidden when the number is typed with its own. */
 export function PhoneField({ region, onChangeRegion, value, ...rest }) {
   const prefix = (
     <Select label="Country code" options={REGIONS} value={region} onChange={onChangeRegion}>

@@ -1,4 +1,4 @@
-/** This is the installed app already. */
+/** Shows nothing: only a browser offers to open the installed app. */
 export function OpenInAppOffer() {
   return null;
 }

@@ -22,7 +22,7 @@ export function statusOf({ connection, entry }) {
 export function relationsOf(connections, queue) {
   const byUid = new Map(
     connections
-      // Its orders stay in History, but it cannot be asked again.
+      // A deleted distributor's orders stay in History, but it cannot be asked again.
       .filter((connection) => !connection.distributorDeleted)
       .map((connection) => [
         connection.distributorUid,

@@ -3,11 +3,12 @@ import { Row } from '@/components/layout/Row';
 import { StatusChip } from '@/components/display/StatusChip';
 import { Text } from '@/components/base/Text';
 import { OrderLines } from '../orders/OrderLines';
+import { orderToSend } from '../orders/orderWords';
 
 /** The shop's change to an order, while the distributor does not have it. */
 export function QueuedEdit({ entry }) {
   const refused = entry.state === 'refused';
-  const { lines, currency, note } = entry.order;
+  const { note } = entry.order;
   return (
     <Card highlighted>
       <Row between wrap>
@@ -19,7 +20,7 @@ export function QueuedEdit({ entry }) {
       <Text color={refused ? 'danger' : 'secondary'}>
         {refused ? entry.refusal.message : 'Until it is sent, the distributor sees the order below.'}
       </Text>
-      <OrderLines lines={lines} currency={currency} />
+      <OrderLines order={orderToSend(entry)} />
       {note ? <Text color="notice">{note}</Text> : null}
     </Card>
   );

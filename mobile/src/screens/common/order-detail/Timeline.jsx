@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
-import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { statusLook } from '@/constants/looks';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
 import { momentLabel } from '@/services/deviceFormat';
@@ -21,7 +21,7 @@ export function Timeline({ order, viewerUid }) {
   const now = useServerNow();
   const steps = [
     ...order.history.map((entry) => ({
-      ...STATUS_LOOKS[entry.status],
+      ...statusLook(entry.status),
       detail: `${momentLabel(entry.at, now)} · ${author(order, entry, viewerUid)}`,
     })),
     ...(STILL_TO_COME[order.status] ?? []).map((status) => ({ label: AWAITED[status] })),

@@ -12,7 +12,7 @@ import { weekdayLabel } from '../slots/slotWords';
 
 function Obstacle({ obstacle, onEdit }) {
   const open = useOpen();
-  const actions = obstacle.ways.map(({ label, change, orderId }) => ({
+  const actions = obstacle.options.map(({ label, change, orderId }) => ({
     label,
     onPress: () => (change ? onEdit((draft) => ({ ...draft, ...change })) : open('OrderDetail', { orderId })),
   }));

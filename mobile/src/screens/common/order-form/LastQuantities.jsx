@@ -7,26 +7,26 @@ import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/base/Text';
 import { useLargeText } from '@/components/base/useLargeText';
 import { space } from '@/constants/theme';
-import { useChosenLines } from '../quantities/chosenLines';
+import { useChosenLines } from '../quantities/QuantityList';
 
-function TakeButton({ lines, onUse }) {
+function FillButton({ lines, onUse }) {
   const chosen = useChosenLines();
-  const isTaken = lines.every(({ itemId, quantity, unit }) => {
+  const isFilledIn = lines.every(({ itemId, quantity, unit }) => {
     const line = chosen.get(itemId);
     return line?.quantity === quantity && line.unit === unit;
   });
   return (
     <Button
       variant="link"
-      icon={isTaken ? 'checkmark' : 'refresh'}
-      title={isTaken ? 'Filled in' : 'Same as last time'}
-      disabled={isTaken}
+      icon={isFilledIn ? 'checkmark' : 'refresh'}
+      title={isFilledIn ? 'Filled in' : 'Same as last time'}
+      disabled={isFilledIn}
       onPress={() => onUse(lines)}
     />
   );
 }
 
-/** Offers the last order's quantities. It stays once they are taken, so that the rows below do not move. */
+/** Offers the last order's quantities. It stays once they are filled in, so that the rows below do not move. */
 export function LastQuantities({ partner, date, slot, onUse }) {
   const hasRoom = !useLargeText();
   const last = lastOrder(ordersUpTo(partner.orders, date), slot);
@@ -39,7 +39,7 @@ export function LastQuantities({ partner, date, slot, onUse }) {
           {`Last: ${linesLabel(lines)}`}
         </Text>
       ) : null}
-      <TakeButton lines={lines} onUse={onUse} />
+      <FillButton lines={lines} onUse={onUse} />
     </Row>
   );
 }

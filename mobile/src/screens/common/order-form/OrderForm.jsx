@@ -9,7 +9,7 @@ import { useStableCallback } from '@/components/base/useStableCallback';
 import { partnerFor } from '@/store/partners';
 import { RepeatCard } from '../standing/RepeatCard';
 import { DeliveryChoice } from './DeliveryChoice';
-import { editedOrder, holderOf, ownEntries } from './draft';
+import { editedOrder, existingOrderFor, ownEntries } from './draft';
 import { FormFooter } from './FormFooter';
 import { LastQuantities } from './LastQuantities';
 import { NoItems } from './NoItems';
@@ -41,14 +41,14 @@ export function OrderForm({ params, partners, first, onStartAgain }) {
 
   const isChange =
     Boolean(editOrderId) || ownEntries(draft, partner.entries).some(({ state }) => state === 'waiting');
-  // Left to the compiler, this is made anew at each step, and every row with it.
+  // Memoised by hand: React Compiler recomputes this at each step, which re-renders every row.
   const earlier = useMemo(
     () => editedOrder({ editOrderId }, partner)?.lines ?? usualLines(ordersUpTo(partner.orders, date), slot),
     [editOrderId, partner, date, slot],
   );
   const obstacle = obstacleOf(draft, partner);
-  // Taken apart, because the parts stay the same from step to step, and so does the list's header.
-  const { order: heldOrder, entry: heldEntry } = holderOf(draft, partner) ?? {};
+  // Destructured, because the object is new at each step and would re-render the list's header.
+  const { order: existingOrder, entry: existingEntry } = existingOrderFor(draft, partner) ?? {};
   const showsRemark = !sending && !obstacle;
   const noteProblem = readText('note', note).problem;
   const problem = chosenLinesProblem(lines, partner.itemsById) ?? (noteProblem && `Note: ${noteProblem}`);
@@ -115,8 +115,8 @@ export function OrderForm({ params, partners, first, onStartAgain }) {
                 partner={partner}
                 date={date}
                 slot={slot}
-                order={heldOrder}
-                entry={heldEntry}
+                order={existingOrder}
+                entry={existingEntry}
                 repeats={Boolean(repeat)}
                 onEdit={edit}
               />

@@ -12,18 +12,18 @@ import { isUnsent } from '@/store/queue/entries';
 import { NoDistributor } from '../connections/NoDistributor';
 import { firstDraft } from './draft';
 import { OrderForm } from './OrderForm';
-import { isOfUse, keepDraft, originOf, useDraftReader } from './useSavedDrafts';
+import { isDraftUsable, keepDraft, originOf, useDraftReader } from './useSavedDrafts';
 
 const NO_PARAMS = {};
 const NONE = [];
 
-/** Waits for what the first draft is made from. From then on the form stays, whatever comes and goes. */
-function Opening({ params, onStartAgain }) {
+/** Waits for the data that the first draft needs. Once shown, the form stays even if that data changes or fails. */
+function FormLoader({ params, onStartAgain }) {
   const readDraft = useDraftReader();
   const all = usePartners();
   const [saved] = useState(() => {
     const draft = readDraft(params);
-    return draft && (!all.data || isOfUse(draft, all.data)) ? draft : undefined;
+    return draft && (!all.data || isDraftUsable(draft, all.data)) ? draft : undefined;
   });
   const [first, setFirst] = useState(saved);
   const ownTomorrow = dateAfter(fromLocalTime(useServerNow()), 1);
@@ -60,5 +60,5 @@ export function OrderFormScreen({ route: { params = NO_PARAMS } }) {
     setRound(round + 1);
   }
 
-  return <Opening key={`${round} ${originOf(params)}`} params={params} onStartAgain={startAgain} />;
+  return <FormLoader key={`${round} ${originOf(params)}`} params={params} onStartAgain={startAgain} />;
 }

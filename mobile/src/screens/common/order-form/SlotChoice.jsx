@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { SLOTS, isSlotOpen } from '@rules/slots';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { ChoiceCard } from '@/components/forms/ChoiceCard';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { slotLook } from '@/constants/looks';
 import { closesBriefly } from '../slots/slotWords';
 
 export function SlotChoice({ calendar, date, value, onChange }) {
@@ -14,8 +14,8 @@ export function SlotChoice({ calendar, date, value, onChange }) {
           return (
             <ChoiceCard
               key={slot}
-              icon={SLOT_LOOKS[slot].icon}
-              title={SLOT_LOOKS[slot].label}
+              icon={slotLook(slot).icon}
+              title={slotLook(slot).label}
               subtitle={isOpen ? closesBriefly(calendar, date, slot) : 'Closed'}
               selected={slot === value}
               disabled={!isOpen}

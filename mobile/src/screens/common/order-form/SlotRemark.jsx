@@ -10,23 +10,23 @@ const ITEMS_NAMED = 2;
 const already = (done, { lines }) => `Already ${done} for then: ${linesLabel(lines, ITEMS_NAMED)}`;
 
 /**
- * Says early what else is in the chosen slot: its holder's `order` and `entry`, a delivered order or a standing
+ * Says early what else is in the chosen slot: an existing `order` or `entry`, a delivered order or a standing
  * order. `repeats` says that Repeat is on.
  */
 export function SlotRemark({ partner, date, slot, order, entry, repeats, onEdit }) {
   const open = useOpen();
   const see = ({ id }) => ({ label: 'See it', onPress: () => open('OrderDetail', { orderId: id }) });
   if (order || entry) {
-    const holder = { order, entry };
+    const existing = { order, entry };
     if (order?.status === 'confirmed') {
-      return <Banner kind="info" text={already('confirmed', contentsOf(holder))} action={see(order)} />;
+      return <Banner kind="info" text={already('confirmed', contentsOf(existing))} action={see(order)} />;
     }
-    const text = already('ordered', contentsOf(holder));
+    const text = already('ordered', contentsOf(existing));
     return (
       <Banner
         kind="info"
         text={order && repeats ? `${text}. ${NO_REPEAT_ON_EDIT}` : text}
-        action={{ label: 'Edit it', onPress: () => onEdit((draft) => joining(draft, holder)) }}
+        action={{ label: 'Edit it', onPress: () => onEdit((draft) => joining(draft, existing)) }}
       />
     );
   }

@@ -1,10 +1,24 @@
 /**
- * A draft is what the order form holds:
- * `{ party, date, slot, lines, note, repeat, editOrderId, version, entryIds, linesElsewhere, largeLines,
- * lostRepeat, touched }`.
- * `entryIds` are the queue entries whose place it takes, `linesElsewhere` what was chosen from other
- * distributors, and `largeLines` the quantities that the shop has said are meant. `lostRepeat` says that Repeat
- * was on when the draft turned into an edit.
+ * What the order form holds. It is saved on the phone, so its fields keep their names.
+ * @typedef {object} Draft
+ * @property {{ distributorUid: string, distributorName: string, currency: string }} party
+ * @property {string} date
+ * @property {string} slot
+ * @property {object[]} lines
+ * @property {string} note
+ * @property {{ weekdays: number[] } | null} repeat
+ * @property {string} [editOrderId] The placed order that it changes, as that stood at `version`.
+ * @property {number} [version]
+ * @property {string[]} entryIds The queue entries that it replaces.
+ * @property {Record<string, object[]>} linesElsewhere What was chosen from other distributors, by uid.
+ * @property {string[]} largeLines The unusually large quantities that the shop has already confirmed.
+ * @property {boolean} [lostRepeat] Repeat was on when the draft became an edit, which cannot repeat.
+ * @property {boolean} [touched] The shop has changed it, so it is worth saving.
+ */
+
+/**
+ * The order that a slot already has: a placed `order`, an unsent queue `entry`, or an order with its unsent edit.
+ * @typedef {{ order?: object, entry?: object }} ExistingOrder
  */
 import { weekdayOf } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
@@ -20,17 +34,17 @@ const partyOf = ({ uid, name, currency }) => ({
   currency,
 });
 
-/** What is in a slot: `{ order, entry }`, a placed order, an entry on the phone, or an order with its edit. */
-function holding(partner, order) {
+/** A placed order as an ExistingOrder, with its unsent edit if it has one. */
+function withUnsentEdit(partner, order) {
   const entry = partner.entries.find((each) => isUnsent(each) && each.order.id === order.id);
   return { order, entry };
 }
 
 export const contentsOf = ({ order, entry }) => entry?.order ?? order;
 
-function changeOf(holder) {
-  const { order, entry } = holder;
-  const { deliveryDate: date, slot, lines, note, repeat = null, id } = contentsOf(holder);
+function editFieldsOf(existing) {
+  const { order, entry } = existing;
+  const { deliveryDate: date, slot, lines, note, repeat = null, id } = contentsOf(existing);
   return {
     date,
     slot,
@@ -46,8 +60,8 @@ function changeOf(holder) {
 /** The draft on which the form opens. `order` and `entry` are those that its `params` name. */
 export function firstDraft(params, partner, { order, entry }, ownTomorrow) {
   const blank = { ...BLANK, party: partyOf(partner) };
-  if (entry) return { ...blank, ...changeOf({ entry }) };
-  if (params.editOrderId) return { ...blank, ...changeOf(holding(partner, order)) };
+  if (entry) return { ...blank, ...editFieldsOf({ entry }) };
+  if (params.editOrderId) return { ...blank, ...editFieldsOf(withUnsentEdit(partner, order)) };
 
   const date = params.date ?? (partner.calendar ? tomorrowOf(partner) : ownTomorrow);
   return {
@@ -73,21 +87,21 @@ export const ownEntries = (draft, entries) =>
 
 export const editedOrder = ({ editOrderId }, partner) => partner.orders.find(({ id }) => id === editOrderId);
 
-/** Whatever else holds the slot of a new order, if anything does. */
-export function holderOf(draft, partner) {
+/** The ExistingOrder in a new order's slot, if there is one. */
+export function existingOrderFor(draft, partner) {
   if (draft.editOrderId) return undefined;
   const isInSlot = isFor(draft.date, draft.slot);
   const order = partner.orders.find((each) => isInSlot(each) && isOpenOrder(each));
-  if (order) return holding(partner, order);
+  if (order) return withUnsentEdit(partner, order);
   const entry = partner.entries.find(
     (each) => each.state === 'waiting' && isInSlot(each.order) && !draft.entryIds.includes(each.id),
   );
   return entry && { entry };
 }
 
-/** The draft as a change to what holds its slot, with the draft's own quantities in place of the holder's. */
-export function replacing(draft, holder) {
-  const change = changeOf(holder);
+/** The draft as an edit of the existing order, whose lines give way to the draft's. */
+export function replacing(draft, existing) {
+  const change = editFieldsOf(existing);
   return {
     ...draft,
     ...change,
@@ -99,16 +113,16 @@ export function replacing(draft, holder) {
   };
 }
 
-/** As `replacing`, but keeping the holder's other items: a forgotten paneer must not cost the milk. */
-export const joining = (draft, holder) => ({
-  ...replacing(draft, holder),
-  lines: mergedLines(contentsOf(holder).lines, draft.lines),
+/** As `replacing`, but the existing order keeps its other items, so adding one item does not drop the rest. */
+export const joining = (draft, existing) => ({
+  ...replacing(draft, existing),
+  lines: mergedLines(contentsOf(existing).lines, draft.lines),
 });
 
-/** The queue entry for a draft. `terms` is `{ lines (priced), closesAt, replacesRepetition }`. */
-export function entryFor(draft, terms) {
+/** The queue entry for a draft. `details` is `{ lines (priced), closesAt, replacesRepetition }`. */
+export function entryFor(draft, details) {
   const { party, date, slot, note, repeat, editOrderId, version } = draft;
-  const order = { ...party, deliveryDate: date, slot, note: note.trim(), ...terms };
+  const order = { ...party, deliveryDate: date, slot, note: note.trim(), ...details };
   return editOrderId
     ? orderEditEntry({ ...order, id: editOrderId, version })
     : newOrderEntry({ ...order, repeat });

@@ -5,8 +5,8 @@ import { weekdayLabel } from '../slots/slotWords';
 import { editedOrder } from './draft';
 
 /** The nearest open choices: the day's other slot, and the same slot on a later day. */
-function waysOn(calendar, { date, slot }) {
-  const later = calendar.days.find((day) => day.date > date && day[slot].open);
+function nearestOpenSlots(calendar, { date, slot }) {
+  const later = calendar.days.find((day) => day.date > date && isSlotOpen(calendar, day.date, slot));
   const sameDay = SLOTS.filter((other) => isSlotOpen(calendar, date, other));
   return [
     ...sameDay.map((other) => ({ date, slot: other })),
@@ -23,24 +23,24 @@ function closedReason({ calendar, name }, { date, slot }) {
 }
 
 /**
- * What keeps a draft from being sent whatever its lines, or null: `{ text, ways }`. A way on is a `label` with a
- * `change` to the draft or an `orderId` to open. The date never moves unless the shop takes one.
+ * What keeps a draft from being sent whatever its lines, or null: `{ text, options }`. Each option is a `label` with
+ * a `change` to the draft or an `orderId` to open. The date never moves unless the shop picks one.
  */
 export function obstacleOf(draft, partner) {
   const order = editedOrder(draft, partner);
   const openOrder = { label: 'Open order', orderId: draft.editOrderId };
   const orderAnew = { label: 'Make it a new order', change: { editOrderId: undefined } };
 
-  if (!partner.connected) return { text: `You are not connected to ${partner.name}.`, ways: [] };
+  if (!partner.connected) return { text: `You are not connected to ${partner.name}.`, options: [] };
   if (order && order.status !== 'pending') {
     const text = `This order is ${order.status}, so it cannot be changed.`;
     return isOpenOrder(order)
-      ? { text: `${text} You can call ${partner.name} from the order.`, ways: [openOrder] }
-      : { text, ways: [orderAnew] };
+      ? { text: `${text} You can call ${partner.name} from the order.`, options: [openOrder] }
+      : { text, options: [orderAnew] };
   }
   if (!partner.calendar || isSlotOpen(partner.calendar, draft.date, draft.slot)) return null;
   const text = closedReason(partner, draft);
   return draft.editOrderId
-    ? { text: `${text} The order can no longer be changed.`, ways: [openOrder] }
-    : { text, ways: waysOn(partner.calendar, draft) };
+    ? { text: `${text} The order can no longer be changed.`, options: [openOrder] }
+    : { text, options: nearestOpenSlots(partner.calendar, draft) };
 }

@@ -7,22 +7,24 @@ import { contentsOf } from './draft';
 export const NO_REPEAT_ON_EDIT = 'An edit does not repeat: to start Repeat, choose a day with no order.';
 
 /** Answers "edit", "replace" or "open". */
-export function askAboutHolder(holder, draft, lines) {
+export function askAboutExistingOrder(existing, draft, lines) {
   const title = `You already have an order for ${slotLabel(draft.date, draft.slot)}`;
-  const content = <Comparison titles={['Ordered', 'New']} before={contentsOf(holder).lines} after={lines} />;
-  if (holder.order && holder.order.status !== 'pending') {
-    const { status } = holder.order;
-    const wayOn =
+  const content = (
+    <Comparison titles={['Ordered', 'New']} before={contentsOf(existing).lines} after={lines} />
+  );
+  if (existing.order && existing.order.status !== 'pending') {
+    const { status } = existing.order;
+    const advice =
       status === 'confirmed'
         ? `You can call ${draft.party.distributorName} from the order.`
         : 'If you want this one as well, go back and place it again.';
-    const message = `It is ${status}, so it cannot be edited. ${wayOn}`;
+    const message = `It is ${status}, so it cannot be edited. ${advice}`;
     return { title, message, content, choices: [{ label: 'Open order', value: 'open' }] };
   }
 
   const remarks = [
-    holder.order ? 'You can edit it instead.' : 'It is waiting to sync. You can edit it instead.',
-    holder.order && draft.repeat && NO_REPEAT_ON_EDIT,
+    existing.order ? 'You can edit it instead.' : 'It is waiting to sync. You can edit it instead.',
+    existing.order && draft.repeat && NO_REPEAT_ON_EDIT,
   ];
   const choices = [
     { label: 'Edit existing order', value: 'edit' },

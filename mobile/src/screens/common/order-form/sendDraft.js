@@ -30,15 +30,15 @@ export const sendDraft = (params, draft, partner) => async (dispatch, getState) 
   });
   const queue = selectQueue(getState());
   const own = ownEntries(draft, queue);
-  const rivals = entry.kind === 'edit' ? queue.filter(isUnsent) : own;
-  const replaced = rivals.find(({ subject }) => subject === entry.subject) ?? own[0];
+  const candidates = entry.kind === 'edit' ? queue.filter(isUnsent) : own;
+  const replaced = candidates.find(({ subject }) => subject === entry.subject) ?? own[0];
   const outcome = await dispatch(submit(entry, { replaces: replaced?.id }));
   if (!STORED.includes(outcome.state)) return outcome;
 
-  // The queue has it now, so earlier forms of it, and news of an earlier total, are of no more use.
+  // The queue has it now. Drop the saved draft, the entries that it replaces, and any notice of an older total.
   dispatch(keepDraft(params));
-  const oldNews = queue.filter(({ accepted }) => accepted && accepted.id === draft.editOrderId);
-  for (const other of [...own, ...oldNews]) if (other !== replaced) dispatch(discard(other.id));
+  const oldNotices = queue.filter(({ accepted }) => accepted && accepted.id === draft.editOrderId);
+  for (const other of [...own, ...oldNotices]) if (other !== replaced) dispatch(discard(other.id));
   if (outcome.state !== 'refused') showToast(confirmationOf(outcome, draft));
   return outcome;
 };

@@ -7,9 +7,9 @@ import { repriced } from '@rules/usual-lines';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useOpen } from '@/hooks/useOpen';
 import { fetchOrder } from '@/store/api/orders';
-import { editedOrder, holderOf, joining, replacing } from './draft';
-import { askAboutHolder, askAboutStandingOrder, askToOverwrite } from './questions';
-import { askOnceIfMeant } from '../quantities/largeQuantities';
+import { editedOrder, existingOrderFor, joining, replacing } from './draft';
+import { askAboutExistingOrder, askAboutStandingOrder, askToOverwrite } from './questions';
+import { confirmLargeQuantities } from '../quantities/largeQuantities';
 import { sendDraft } from './sendDraft';
 
 const TOO_LATE = {
@@ -18,7 +18,7 @@ const TOO_LATE = {
 };
 
 /**
- * Takes a sound draft through the questions that it raises, and on to the queue.
+ * Asks the shop any questions that a valid draft raises, then hands it to the queue.
  * Gives `{ place, sending }`; `onFailure(message)` is for what the form should show.
  */
 export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
@@ -27,7 +27,7 @@ export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
   const open = useOpen();
   const confirm = useConfirm();
   const [sending, setSending] = useState(false);
-  // State would be a render late for a double tap.
+  // A ref, because the second tap of a double tap comes before state has updated.
   const isSending = useRef(false);
 
   const linesOf = (draft) => repriced(draft.lines, partner.itemsById).lines;
@@ -53,46 +53,47 @@ export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
 
     const refused = { ...draft, entryIds: [entryId], touched: false };
     setDraft(refused);
-    if (order) return meetHolder(refused, { order });
-    if (error.code === 'standing_order_exists') return meetStandingOrder(refused, error.standingOrderId);
+    if (order) return resolveExistingOrder(refused, { order });
+    if (error.code === 'standing_order_exists')
+      return resolveStandingOrderClash(refused, error.standingOrderId);
     return onFailure(error.message);
   }
 
-  async function meetHolder(draft, holder) {
-    const answer = await confirm(askAboutHolder(holder, draft, linesOf(draft)));
-    if (answer === 'open') open('OrderDetail', { orderId: holder.order.id });
-    if (answer === 'edit') setDraft({ ...joining(draft, holder), touched: true });
-    if (answer === 'replace') await send(replacing(draft, holder));
+  async function resolveExistingOrder(draft, existing) {
+    const answer = await confirm(askAboutExistingOrder(existing, draft, linesOf(draft)));
+    if (answer === 'open') open('OrderDetail', { orderId: existing.order.id });
+    if (answer === 'edit') setDraft({ ...joining(draft, existing), touched: true });
+    if (answer === 'replace') await send(replacing(draft, existing));
   }
 
-  async function meetStandingOrder(draft, standingOrderId) {
+  async function resolveStandingOrderClash(draft, standingOrderId) {
     const standingOrder = partner.standingOrders.find(({ id }) => id === standingOrderId);
     const answer = await confirm(askAboutStandingOrder(standingOrder));
     if (answer === 'edit') open('StandingOrderForm', { standingOrderId });
     if (answer === 'once') await send({ ...draft, repeat: null });
   }
 
-  /** Resolves to the draft once its large quantities are known to be meant, or to null. */
-  async function withLargeLinesMeant(draft) {
+  /** Resolves to the draft once the shop has confirmed its large quantities, or to null. */
+  async function withLargeLinesConfirmed(draft) {
     const large = farAboveUsual(linesOf(draft), partner.orders);
-    const largeLines = await askOnceIfMeant(confirm, large, draft.largeLines);
+    const largeLines = await confirmLargeQuantities(confirm, large, draft.largeLines);
     if (!largeLines) return null;
     if (largeLines === draft.largeLines) return draft;
-    const meant = { ...draft, largeLines };
-    setDraft(meant);
-    return meant;
+    const confirmed = { ...draft, largeLines };
+    setDraft(confirmed);
+    return confirmed;
   }
 
   async function place(typed) {
-    const draft = await withLargeLinesMeant(typed);
+    const draft = await withLargeLinesConfirmed(typed);
     if (!draft) return;
 
-    const holder = holderOf(draft, partner);
-    if (holder) return meetHolder(draft, holder);
+    const existing = existingOrderFor(draft, partner);
+    if (existing) return resolveExistingOrder(draft, existing);
 
     const clash =
       draft.repeat && clashingStandingOrder(partner.standingOrders, { ...draft.repeat, slot: draft.slot });
-    if (clash) return meetStandingOrder(draft, clash.id);
+    if (clash) return resolveStandingOrderClash(draft, clash.id);
 
     const order = editedOrder(draft, partner);
     if (!order || order.version === draft.version) return send(draft);

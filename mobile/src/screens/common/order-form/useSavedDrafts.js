@@ -5,7 +5,7 @@ import { hasContent } from './draft';
 
 const NAME = 'order drafts';
 const MOST_KEPT = 5;
-// Long enough for a tap to be drawn first, too short for the app to be closed in.
+// Saving waits this long, so that the tap is drawn first.
 const KEEP_AFTER_MS = 100;
 const NONE = [];
 const PARAMS = ['distributorUid', 'date', 'slot', 'editOrderId', 'fromOrderId', 'entryKey', 'repeat'];
@@ -45,8 +45,8 @@ export function useDraftKeeping(params, draft) {
   return keepNow;
 }
 
-/** A draft for a day that is over, or for a distributor that is gone, is neither shown nor taken up. */
-export const isOfUse = ({ party, date }, partners) =>
+/** A draft for a day that is over, or for a distributor that is gone, is neither listed nor reopened. */
+export const isDraftUsable = ({ party, date }, partners) =>
   partners.some(({ uid, calendar }) => uid === party.distributorUid && !(date < calendar?.today));
 
 /** Every `{ params, draft }`, latest first, and a way to forget one. */

@@ -12,12 +12,12 @@ import { MOVES, NEEDS_CONNECTION } from './orderWords';
 import { TapShield } from './TapShield';
 import { useOrderMove } from './useOrderMove';
 
-const changeQuestion = ({ lines, currency, note }) => ({
+const changeQuestion = (order) => ({
   title: 'Confirm the changed order?',
   content: (
     <>
-      <OrderLines lines={lines} currency={currency} />
-      {note ? <Text color="notice">{note}</Text> : null}
+      <OrderLines order={order} />
+      {order.note ? <Text color="notice">{order.note}</Text> : null}
     </>
   ),
   choices: [{ label: 'Confirm order' }],
@@ -35,7 +35,7 @@ export function DistributorMoves({ order, onMoved }) {
   const wasChanged = order.status === 'pending' && order.version !== firstShown;
 
   async function moveTo(status) {
-    // The change may have come while the thumb was already on its way down.
+    // The shop's edit may have arrived just before the tap, too late to be noticed.
     if (status === 'confirmed' && wasChanged && !(await confirm(changeQuestion(order)))) return;
     if (await move(order, status)) onMoved?.();
   }
@@ -49,7 +49,7 @@ export function DistributorMoves({ order, onMoved }) {
   return (
     <>
       {wasChanged ? <Banner kind="info" text="The shop has just changed this order." /> : null}
-      {/* Keyed, because "Mark delivered" takes the very place of "Confirm". */}
+      {/* Keyed to raise TapShield again, since "Mark delivered" appears where "Confirm" was. */}
       <View key={order.status}>
         <ButtonRow>
           <Button

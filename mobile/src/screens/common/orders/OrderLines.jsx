@@ -3,12 +3,12 @@ import { Text } from '@/components/base/Text';
 import { useTextScale } from '@/components/base/useTextScale';
 import { colors, mainPart, space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
-import { amountLabel, totalOf } from '@rules/order-lines';
+import { amountLabel } from '@rules/order-lines';
 
 const NARROWEST_NAME = 88;
 
-/** An order's lines at the prices that it was placed at, and their total. */
-export function OrderLines({ lines, currency }) {
+/** An order's lines at the prices that it was placed at, and its total. */
+export function OrderLines({ order: { lines, total, currency } }) {
   const nameStyle = [mainPart, { flexBasis: NARROWEST_NAME * useTextScale() }];
   return (
     <View>
@@ -31,7 +31,7 @@ export function OrderLines({ lines, currency }) {
           Total
         </Text>
         <Text variant="section" color="accent">
-          {money(totalOf(lines), currency)}
+          {money(total, currency)}
         </Text>
       </View>
     </View>

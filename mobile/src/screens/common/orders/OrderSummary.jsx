@@ -6,7 +6,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Row } from '@/components/layout/Row';
 import { StatusChip } from '@/components/display/StatusChip';
 import { Text } from '@/components/base/Text';
-import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { statusLook } from '@/constants/looks';
 import { OrderLines } from './OrderLines';
 import { deliveryLabel, otherParty } from './orderWords';
 
@@ -33,9 +33,9 @@ export function OrderSummary({ order, role }) {
         ) : null}
       </ListRow>
       {reason ? (
-        <Banner kind="error" icon={STATUS_LOOKS[order.status].icon} title="Reason" text={reason} />
+        <Banner kind="error" icon={statusLook(order.status).icon} title="Reason" text={reason} />
       ) : null}
-      <OrderLines lines={order.lines} currency={order.currency} />
+      <OrderLines order={order} />
       {order.note ? <Banner icon="chatbox-ellipses-outline" text={order.note} /> : null}
     </>
   );

@@ -69,7 +69,7 @@ export function OrderTile({ order, role, dated, hideParty, tag, checked, action,
 
   // A list draws thousands without an action, so there the card itself is the button.
   return action ? (
-    <Card style={[styles.holder, style]}>
+    <Card style={[styles.withAction, style]}>
       <Touchable style={layout} {...control}>
         {face}
       </Touchable>
@@ -85,7 +85,7 @@ export function OrderTile({ order, role, dated, hideParty, tag, checked, action,
 const padded = { paddingHorizontal: space.lg, paddingVertical: space.sm };
 
 const styles = StyleSheet.create({
-  holder: { padding: 0, gap: 0 },
+  withAction: { padding: 0, gap: 0 },
   order: { ...padded, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   stacked: { ...padded, gap: space.xs },
   words: { flex: 1 },

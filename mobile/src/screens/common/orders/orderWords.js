@@ -1,6 +1,10 @@
+import { totalOf } from '@rules/order-lines';
 import { slotLabel } from '@rules/slots';
 
 export const deliveryLabel = ({ deliveryDate, slot }) => slotLabel(deliveryDate, slot);
+
+/** A queue entry's order as it will be sent. Its stored total is what the shop saw before any line was left out. */
+export const orderToSend = ({ order }) => ({ ...order, total: totalOf(order.lines) });
 
 /** The order's other side, as someone in this role sees it. */
 export const otherParty = (order, role) =>

@@ -1,11 +1,10 @@
-import { startTransition, useState } from 'react';
+import { createContext, startTransition, use, useState } from 'react';
 import { matchingNames } from '@rules/text';
 import { afterNextFrame } from '@/components/base/afterFrame';
 import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { List } from '@/components/layout/List';
 import { MOST_WITHOUT_SEARCH, SearchField } from '@/components/forms/SearchField';
-import { ChosenLinesContext, useChosenLines } from './chosenLines';
 import { QuantityRow } from './QuantityRow';
 
 // A long catalogue starts folded, so that what follows the list stays within reach.
@@ -14,6 +13,12 @@ const NONE = [];
 
 const idsOf = (lines) => lines.map((line) => line.itemId);
 const byItem = (lines) => new Map(lines.map((line) => [line.itemId, line]));
+
+// In a context, so that a step re-renders rows without FlashList measuring them all again.
+const ChosenLinesContext = createContext(null);
+
+/** Within a QuantityList, its lines by item id. */
+export const useChosenLines = () => use(ChosenLinesContext);
 
 function ItemRow(props) {
   return <QuantityRow {...props} line={useChosenLines().get(props.item.id)} />;
@@ -48,7 +53,7 @@ export function QuantityList({
 }) {
   const [search, setSearch] = useState('');
   const [unfolded, setUnfolded] = useState(false);
-  // Chosen items move up only when the search changes, never under the thumb.
+  // Chosen items move to the top only when the search changes, so that no row moves while it is tapped.
   const [chosen, setChosen] = useState({ search, ids: idsOf(lines) });
   if (chosen.search !== search) setChosen({ search, ids: idsOf(lines) });
   const [activeIds, setActiveIds] = useState(NONE);
@@ -56,8 +61,8 @@ export function QuantityList({
   const shown = shownItems(items, [...idsOf(earlier), ...chosen.ids], search, unfolded);
   const earlierOf = byItem(earlier);
 
-  // Closing a row above would slide "+10" under a thumb that is tapping "+", so only typing does.
-  // It closes one, since more could lift the row being typed in off the screen.
+  // Shows a row's quick-add buttons. Hiding those of a row above moves this one up, which would slide "+10"
+  // under a thumb that is tapping "+". So only typing hides any, and only one row's, to keep this row in view.
   function activate(id, how) {
     const placeOf = (itemId) => shown.findIndex((item) => item.id === itemId);
     const withThisRow = (ids) => {

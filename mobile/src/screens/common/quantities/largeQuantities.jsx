@@ -1,6 +1,6 @@
 import { Comparison } from './Comparison';
 
-const askIfMeant = (large) => ({
+const largeQuantityQuestion = (large) => ({
   title: 'Much more than usual',
   message: 'Please check before you order.',
   content: (
@@ -14,14 +14,14 @@ const askIfMeant = (large) => ({
   cancelLabel: 'Change it',
 });
 
-const signOf = ({ itemId, quantity }) => `${quantity} ${itemId}`;
+const keyOf = ({ itemId, quantity }) => `${quantity} ${itemId}`;
 
 /**
- * Asks about those of the `large` lines that are not in `meant`, the shop's earlier answers.
- * Resolves to `meant` with the new ones, or to null when the shop wants to change them.
+ * Asks about those of the `large` lines that are not in `confirmed`, the shop's earlier answers.
+ * Resolves to `confirmed` with the new ones, or to null when the shop wants to change them.
  */
-export async function askOnceIfMeant(confirm, large, meant) {
-  const unasked = large.filter((line) => !meant.includes(signOf(line)));
-  if (unasked.length === 0) return meant;
-  return (await confirm(askIfMeant(unasked))) && [...meant, ...unasked.map(signOf)];
+export async function confirmLargeQuantities(confirm, large, confirmed) {
+  const unasked = large.filter((line) => !confirmed.includes(keyOf(line)));
+  if (unasked.length === 0) return confirmed;
+  return (await confirm(largeQuantityQuestion(unasked))) && [...confirmed, ...unasked.map(keyOf)];
 }

@@ -32,14 +32,14 @@ function summaryOf(repetition, standingOrder, isChanged) {
 }
 
 /** One of the next 14 days: what happens on it, and the one or two things that the shop can do about it. */
-export function DayRow({ repetition, standingOrder, facts, actions }) {
+export function DayRow({ repetition, standingOrder, schedule, actions }) {
   const open = useOpen();
   const flexBasis = NARROWEST_WORDS * useTextScale();
   const { date, state, order } = repetition;
   // A cancelled order may be from before the slot was changed.
   const { slot } = bringsMilk(repetition) ? repetition : standingOrder;
   const day = dateLabel(date);
-  const isOpen = facts.connected && isSlotOpen(facts.calendar, date, slot);
+  const isOpen = schedule.connected && isSlotOpen(schedule.calendar, date, slot);
   const isChanged = Boolean(overrideOn(standingOrder, date));
   const isPending = state === 'ordered' && order.status === 'pending' && isOnSchedule(standingOrder, date);
   const isAhead = isToBeOrdered(repetition) || isPending;
@@ -61,7 +61,7 @@ export function DayRow({ repetition, standingOrder, facts, actions }) {
   const summary = summaryOf(repetition, standingOrder, isChanged);
   const reason = state === 'scheduled' ? null : repetitionReason(repetition);
   const standsOut = state === 'changed';
-  const isOwnDoing = ['skipped', 'paused', 'replaced'].includes(state);
+  const isShopsChoice = ['skipped', 'paused', 'replaced'].includes(state);
   const Words = order ? Touchable : View;
   return (
     <Row wrap gap={space.xs} style={styles.row}>
@@ -85,7 +85,7 @@ export function DayRow({ repetition, standingOrder, facts, actions }) {
           </Text>
         ) : null}
         {reason ? (
-          <Text variant="meta" color={isOwnDoing ? 'secondary' : 'notice'}>
+          <Text variant="meta" color={isShopsChoice ? 'secondary' : 'notice'}>
             {reason}
           </Text>
         ) : null}

@@ -5,7 +5,7 @@ import { Icon } from '@/components/base/Icon';
 import { ListRow } from '@/components/layout/ListRow';
 import { StatusChip } from '@/components/display/StatusChip';
 import { Text } from '@/components/base/Text';
-import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { statusLook } from '@/constants/looks';
 import { useOpen } from '@/hooks/useOpen';
 import { money } from '@/services/deviceFormat';
 import { SlotTitle } from '../slots/SlotTitle';
@@ -18,7 +18,7 @@ const CHIPS = {
   scheduled: SCHEDULED,
   changed: SCHEDULED,
   skipped: { label: 'Skipped', icon: 'play-skip-forward-outline', tone: 'neutral' },
-  paused: STATUS_LOOKS.paused,
+  paused: statusLook('paused'),
 };
 
 // The order has a row of its own, and a second one would look like a second order.
@@ -45,8 +45,8 @@ export function RepetitionRow({ repetition }) {
   if (state === 'ordered') return <ShortfallNote repetition={repetition} onPress={show} />;
 
   const chip = CHIPS[state] ?? NOT_COMING;
-  const reason = repetitionReason(repetition);
-  const warning = reason === chip.label ? null : reason;
+  // The chip already says that it is skipped or paused.
+  const warning = state === 'skipped' || state === 'paused' ? null : repetitionReason(repetition);
   const summary = isToBeOrdered(repetition)
     ? `${linesLabel(lines, NAMED_LINES)} · ${money(total, standingOrder.currency)}`
     : null;

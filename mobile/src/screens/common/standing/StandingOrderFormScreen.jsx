@@ -16,9 +16,9 @@ import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
 import { money } from '@/services/deviceFormat';
 import { useRecentOrders } from '@/store/api/orders';
 import { QuantityList } from '../quantities/QuantityList';
-import { askOnceIfMeant } from '../quantities/largeQuantities';
-import { GoneState } from './GoneState';
-import { RhythmFields } from './RhythmFields';
+import { confirmLargeQuantities } from '../quantities/largeQuantities';
+import { DeletedStandingOrder } from './DeletedStandingOrder';
+import { SlotAndWeekdays } from './SlotAndWeekdays';
 import { UnavailableLines } from './UnavailableLines';
 import { useSchedule } from './useSchedules';
 import { useStandingActions } from './useStandingActions';
@@ -30,49 +30,49 @@ const toSend = (lines) => requestedLines(lines.filter((line) => line.quantity > 
 const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
 
 /** A day whose order is made starts from that order, which the shop may have edited since. */
-function startingLines(standingOrder, date, facts) {
+function startingLines(standingOrder, date, schedule) {
   if (!date) return standingOrder.lines;
-  const { state, order } = repetitionOn(standingOrder, date, facts) ?? {};
+  const { state, order } = repetitionOn(standingOrder, date, schedule) ?? {};
   return state === 'ordered' ? order.lines : wantedOn(standingOrder, date);
 }
 
-function Form({ standingOrder, facts, date }) {
+function Form({ standingOrder, schedule, date }) {
   const { slot, weekdays, currency } = standingOrder;
   const [start] = useState(() => ({
-    rhythm: { slot, weekdays },
-    lines: startingLines(standingOrder, date, facts),
+    timing: { slot, weekdays },
+    lines: startingLines(standingOrder, date, schedule),
   }));
-  const [rhythm, setRhythm] = useState(start.rhythm);
+  const [timing, setTiming] = useState(start.timing);
   const [lines, setLines] = useState(start.lines);
   const [hasTried, setTried] = useState(false);
   const [largeLines, setLargeLines] = useState([]);
   const confirm = useConfirm();
-  const { data: recentOrders = facts.orders } = useRecentOrders(standingOrder.distributorUid);
-  const actions = useStandingActions({ standingOrder, facts });
+  const { data: recentOrders = schedule.orders } = useRecentOrders(standingOrder.distributorUid);
+  const actions = useStandingActions({ standingOrder, schedule });
 
   const wanted = toSend(lines);
   const linesChanged = differ(wanted, toSend(start.lines));
-  const rhythmChanged = differ(rhythm, start.rhythm);
-  const leave = useLeaveGuard(linesChanged || rhythmChanged);
+  const timingChanged = differ(timing, start.timing);
+  const leave = useLeaveGuard(linesChanged || timingChanged);
 
-  const priced = repriced(lines, facts.itemsById);
+  const priced = repriced(lines, schedule.itemsById);
   // Unavailable lines may be all that is left: they must not block a change of days.
   const isMistyped = lines.some((line) => line.problem);
-  const problem = date || isMistyped ? chosenLinesProblem(lines, facts.itemsById) : linesProblem(lines);
+  const problem = date || isMistyped ? chosenLinesProblem(lines, schedule.itemsById) : linesProblem(lines);
 
   async function save() {
     setTried(true);
     if (problem) return;
-    if (!linesChanged && !rhythmChanged) return leave();
+    if (!linesChanged && !timingChanged) return leave();
     const agreed = date ? [...standingOrder.lines, ...start.lines] : start.lines;
-    const meant = await askOnceIfMeant(
+    const confirmed = await confirmLargeQuantities(
       confirm,
       farAboveUsual(priced.lines, recentOrders, agreed),
       largeLines,
     );
-    if (!meant) return;
-    setLargeLines(meant);
-    const fields = { ...(rhythmChanged && rhythm), ...(linesChanged && { lines: wanted }) };
+    if (!confirmed) return;
+    setLargeLines(confirmed);
+    const fields = { ...(timingChanged && timing), ...(linesChanged && { lines: wanted }) };
     if (await (date ? actions.changeDay(date, wanted) : actions.edit(fields))) leave();
   }
 
@@ -93,8 +93,8 @@ function Form({ standingOrder, facts, date }) {
       }
     >
       <QuantityList
-        items={[...facts.itemsById.values()]}
-        lines={lines.map((line) => ({ ...line, unitPrice: facts.itemsById.get(line.itemId)?.price }))}
+        items={[...schedule.itemsById.values()]}
+        lines={lines.map((line) => ({ ...line, unitPrice: schedule.itemsById.get(line.itemId)?.price }))}
         onChange={setLines}
         currency={currency}
         earlier={standingOrder.lines}
@@ -107,7 +107,7 @@ function Form({ standingOrder, facts, date }) {
                 text={`For the ${slot} of ${dateLabel(date)} only. Other days stay the same.`}
               />
             ) : (
-              <RhythmFields value={rhythm} onChange={setRhythm} />
+              <SlotAndWeekdays value={timing} onChange={setTiming} />
             )}
             <UnavailableLines
               lines={priced.dropped}
@@ -128,7 +128,7 @@ export function StandingOrderFormScreen({ route }) {
   return (
     <Screen title={titleFor(date)} back scroll>
       <QueryState query={query}>
-        <GoneState />
+        <DeletedStandingOrder />
       </QueryState>
     </Screen>
   );

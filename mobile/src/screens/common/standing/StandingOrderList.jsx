@@ -13,10 +13,10 @@ export function StandingOrderList({ distributorUid }) {
   const open = useOpen();
   const query = useSchedules(distributorUid);
   const add = () => open('OrderForm', { distributorUid, repeat: true });
-  const { standingOrders, facts } = query.data ?? {};
-  if (standingOrders?.length === 0 && !facts.connected) return null;
+  const { standingOrders, schedule } = query.data ?? {};
+  if (standingOrders?.length === 0 && !schedule.connected) return null;
 
-  const mayAddAnother = standingOrders?.length > 0 && facts.connected;
+  const mayAddAnother = standingOrders?.length > 0 && schedule.connected;
   return (
     <>
       <SectionTitle
@@ -32,7 +32,7 @@ export function StandingOrderList({ distributorUid }) {
           standingOrders.length > 0 ? (
             <StandingOrderRows
               standingOrders={standingOrders}
-              noteFor={(standingOrder) => outlookOf(standingOrder, facts)}
+              noteFor={(standingOrder) => outlookOf(standingOrder, schedule)}
               onOpen={(standingOrderId) => open('StandingOrder', { standingOrderId })}
             />
           ) : (

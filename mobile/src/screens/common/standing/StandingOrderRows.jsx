@@ -5,7 +5,7 @@ import { Card } from '@/components/layout/Card';
 import { Divider } from '@/components/layout/Divider';
 import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/base/Text';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { slotLook } from '@/constants/looks';
 
 const NAMED_LINES = 3;
 
@@ -22,7 +22,7 @@ export function StandingOrderRows({ standingOrders, noteFor, onOpen }) {
             <ListRow
               icon={paused ? 'pause' : 'repeat'}
               tone={paused ? 'neutral' : undefined}
-              title={`${SLOT_LOOKS[slot].label} · ${weekdaysLabel(weekdays)}`}
+              title={`${slotLook(slot).label} · ${weekdaysLabel(weekdays)}`}
               subtitle={linesLabel(lines, onOpen && NAMED_LINES)}
               {...(onOpen && { chevron: true, onPress: () => onOpen(id) })}
             >

@@ -12,22 +12,22 @@ import { SectionTitle } from '@/components/layout/SectionTitle';
 import { Text } from '@/components/base/Text';
 import { useOpen } from '@/hooks/useOpen';
 import { DayRow } from './DayRow';
-import { GoneState } from './GoneState';
+import { DeletedStandingOrder } from './DeletedStandingOrder';
 import { PauseSheet } from './PauseSheet';
-import { TermsCard } from './TermsCard';
+import { StandingOrderCard } from './StandingOrderCard';
 import { useSchedule } from './useSchedules';
 import { useStandingActions } from './useStandingActions';
 
-function Details({ standingOrder, facts }) {
+function Details({ standingOrder, schedule }) {
   const navigation = useNavigation();
   const open = useOpen();
-  const actions = useStandingActions({ standingOrder, facts });
+  const actions = useStandingActions({ standingOrder, schedule });
   const [isPausing, setPausing] = useState(false);
-  const { today } = facts.calendar;
-  const ahead = repetitionsAhead(standingOrder, facts).filter(({ date }) => date > today);
+  const { today } = schedule.calendar;
+  const ahead = repetitionsAhead(standingOrder, schedule).filter(({ date }) => date > today);
   // One sentence says more than a row for each day that is stopped for the same reason.
   const days = ahead.every(({ state }) => state === 'paused' || state === 'disconnected') ? [] : ahead;
-  const shared = { standingOrder, facts, actions };
+  const shared = { standingOrder, schedule, actions };
 
   function pauseUntil(date) {
     setPausing(false);
@@ -40,7 +40,7 @@ function Details({ standingOrder, facts }) {
 
   return (
     <>
-      {facts.connected ? null : (
+      {schedule.connected ? null : (
         <Banner
           text={`You are not connected to ${standingOrder.distributorName}. Connect again, then switch this on.`}
           action={{
@@ -49,7 +49,7 @@ function Details({ standingOrder, facts }) {
           }}
         />
       )}
-      <TermsCard {...shared} />
+      <StandingOrderCard {...shared} />
       <SectionTitle title="Next 14 days" />
       <Card rows={days.length > 0}>
         {days.length === 0 ? <Text color="secondary">Nothing comes in the next 14 days.</Text> : null}
@@ -65,7 +65,7 @@ function Details({ standingOrder, facts }) {
           variant="outline"
           icon="pause"
           title="Pause until…"
-          disabled={!facts.connected}
+          disabled={!schedule.connected}
           onPress={() => setPausing(true)}
         />
         <Button
@@ -93,7 +93,7 @@ export function StandingOrderScreen({ route }) {
   return (
     <Screen title="Standing order" back scroll onRefresh={query.refetch}>
       <QueryState query={query}>
-        {(schedule) => (schedule ? <Details key={standingOrderId} {...schedule} /> : <GoneState />)}
+        {(data) => (data ? <Details key={standingOrderId} {...data} /> : <DeletedStandingOrder />)}
       </QueryState>
     </Screen>
   );

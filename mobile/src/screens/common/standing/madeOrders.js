@@ -7,7 +7,7 @@ import { isSlotOpen } from '@rules/slots';
 import { compareText } from '@rules/sorting';
 import { listOf } from '@rules/text';
 
-function fateOf(order, before, after) {
+function actionFor(order, before, after) {
   const date = order.deliveryDate;
   const hasDay = ({ weekdays }) => weekdays.includes(weekdayOf(date));
   if (!after || isPausedOn(after, date) || (hasDay(before) && !hasDay(after))) return 'cancel';
@@ -17,62 +17,62 @@ function fateOf(order, before, after) {
 
 /**
  * The open orders that no longer match, when the standing order becomes `after` (null: deleted), earliest
- * first. Each is `{ order, fate, inReach, obstacle }`: "cancel", "move" or "update" would make it match, if the
- * shop still may. `obstacle` says why it cannot move.
+ * first. Each is `{ order, action, isAllowed, obstacle }`. The `action` that would make it match is "cancel", "move"
+ * or "update", `isAllowed` says whether the shop still may, and `obstacle` says why it cannot move.
  */
-export function ordersLeftBehind(before, after, { orders, calendar }) {
+export function outdatedOrders(before, after, { orders, calendar }) {
   return orders
     .filter((order) => order.standingOrderId === before.id && isOpenOrder(order))
     .filter((order) => order.deliveryDate >= calendar.today)
     .map((order) => {
-      const fate = fateOf(order, before, after);
-      if (fate === 'move') {
+      const action = actionFor(order, before, after);
+      if (action === 'move') {
         const obstacle = moveObstacle(order, after.slot, { orders, calendar });
-        return { order, fate, inReach: !obstacle, obstacle };
+        return { order, action, isAllowed: !obstacle, obstacle };
       }
-      const inTime = fate === 'cancel' || isSlotOpen(calendar, order.deliveryDate, order.slot);
-      return { order, fate, inReach: order.status === 'pending' && inTime };
+      const inTime = action === 'cancel' || isSlotOpen(calendar, order.deliveryDate, order.slot);
+      return { order, action, isAllowed: order.status === 'pending' && inTime };
     })
-    .filter(({ fate }) => fate)
+    .filter(({ action }) => action)
     .sort((a, b) => compareText(a.order.deliveryDate, b.order.deliveryDate));
 }
 
-export const datesOf = (left) => listOf(left.map(({ order }) => dateLabel(order.deliveryDate)));
+export const datesOf = (outdated) => listOf(outdated.map(({ order }) => dateLabel(order.deliveryDate)));
 
-const theOrders = (left) =>
-  left.length > 1 ? `The orders for ${datesOf(left)} are` : `The order for ${datesOf(left)} is`;
+const theOrders = (outdated) =>
+  outdated.length > 1 ? `The orders for ${datesOf(outdated)} are` : `The order for ${datesOf(outdated)} is`;
 
-function followLabel(left) {
+function followLabel(outdated) {
   const words = ['move', 'cancel', 'update']
-    .map((fate) => [fate, left.filter((each) => each.fate === fate)])
+    .map((action) => [action, outdated.filter((each) => each.action === action)])
     .filter(([, some]) => some.length > 0)
-    .map(([fate, some]) => `${fate} ${datesOf(some)}`);
+    .map(([action, some]) => `${action} ${datesOf(some)}`);
   return words.join(', ');
 }
 
-/** A dialog's `{ message, choices }` for doing `verb`. Each choice's value lists the orders to bring in line. */
-export function questionAbout(left, verb, today) {
-  const inReach = left.filter((each) => each.inReach);
-  const fixed = left.filter((each) => !each.inReach && !each.obstacle);
-  const later = inReach.filter(({ order }) => order.deliveryDate > today);
+/** A dialog's `{ message, choices }` for doing `verb`. Each choice's value lists the orders to change. */
+export function questionAbout(outdated, verb, today) {
+  const allowed = outdated.filter((each) => each.isAllowed);
+  const fixed = outdated.filter((each) => !each.isAllowed && !each.obstacle);
+  const later = allowed.filter(({ order }) => order.deliveryDate > today);
   const sentences = [
-    inReach.length > 0 &&
-      `${theOrders(inReach)} already made, and will come as ordered unless you say otherwise.`,
+    allowed.length > 0 &&
+      `${theOrders(allowed)} already made, and will come as ordered unless you say otherwise.`,
     fixed.length > 0 && `${theOrders(fixed)} still coming as ordered. To change that, call your distributor.`,
-    ...left
+    ...outdated
       .filter(({ obstacle }) => obstacle)
       .map((each) => `${theOrders([each])} still coming in the ${each.order.slot}. ${each.obstacle}.`),
   ];
   // Today's milk is usually still wanted, so it gets a choice of its own.
-  const offers = (later.length < inReach.length ? [later, inReach] : [inReach]).filter(
+  const offers = (later.length < allowed.length ? [later, allowed] : [allowed]).filter(
     (some) => some.length > 0,
   );
-  const keep = inReach.length > 1 ? 'keep the orders' : 'keep the order';
+  const keep = allowed.length > 1 ? 'keep the orders' : 'keep the order';
   return {
     message: sentences.filter(Boolean).join(' '),
     choices: [
       ...offers.map((some) => ({ label: `${verb} and ${followLabel(some)}`, value: some })),
-      { label: inReach.length > 0 ? `${verb} and ${keep}` : verb, value: [] },
+      { label: allowed.length > 0 ? `${verb} and ${keep}` : verb, value: [] },
     ],
   };
 }

@@ -6,8 +6,9 @@ import { useUpcomingOrders } from '@/store/api/orders';
 import { useStandingOrders } from '@/store/api/standingOrders';
 
 /**
- * A shop's standing orders with one distributor, as a query whose data is `{ standingOrders, facts }`.
- * `facts` is what the schedule rules ask for. All of it is cached, so days can be looked at offline.
+ * A shop's standing orders with one distributor, as a query whose data is `{ standingOrders, schedule }`.
+ * `schedule` is `{ calendar, itemsById, orders, connected }`, as the schedule rules take it.
+ * All of it is cached, so days can be looked at offline.
  */
 export function useSchedules(distributorUid) {
   const skip = !distributorUid;
@@ -25,7 +26,7 @@ export function useSchedules(distributorUid) {
     data: isReady
       ? {
           standingOrders: standingOrders.data.filter(isTheirs),
-          facts: {
+          schedule: {
             calendar: calendar.data,
             itemsById: indexItems(items.data ?? []),
             orders: orders.data.filter(isTheirs),

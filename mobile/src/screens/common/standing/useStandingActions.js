@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { dateLabel } from '@rules/dates';
 import { pricedOn } from '@rules/schedule';
-import { dayOf } from '@rules/slots';
+import { dayOf, isSlotOpen } from '@rules/slots';
 import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -10,18 +10,18 @@ import { useOpen } from '@/hooks/useOpen';
 import { useMoveOrder } from '@/store/api/orders';
 import { useChangeStandingOrder, useDeleteStandingOrder } from '@/store/api/standingOrders';
 import { orderEditEntry } from '@/store/queue/entries';
-import { datesOf, ordersLeftBehind, questionAbout } from './madeOrders';
+import { datesOf, outdatedOrders, questionAbout } from './madeOrders';
 
 const NEEDS_CONNECTION = 'You are offline. Changing a standing order needs a connection.';
 const WARNING_MS = 8000;
 
-const isMove = ({ fate }) => fate === 'move';
+const isMove = ({ action }) => action === 'move';
 
 /**
  * What a shop can do to a standing order. Each action asks about orders already made, says how it went,
  * and resolves to true once it is saved. `busy` names the one in progress.
  */
-export function useStandingActions({ standingOrder, facts }) {
+export function useStandingActions({ standingOrder, schedule }) {
   const [busy, setBusy] = useState(null);
   const confirm = useConfirm();
   const open = useOpen();
@@ -32,16 +32,16 @@ export function useStandingActions({ standingOrder, facts }) {
   const [moveOrder] = useMoveOrder();
   const { id } = standingOrder;
 
-  async function bringInLine({ order, fate }, after) {
+  async function updateMadeOrder({ order, action }, after) {
     const date = order.deliveryDate;
     const failed = (why) => `The order for ${dateLabel(date)} stays as it is. ${why}`;
-    if (fate === 'cancel') {
+    if (action === 'cancel') {
       const { error } = await moveOrder({ id: order.id, status: 'cancelled', version: order.version });
       return error && failed(error.message);
     }
-    const { lines } = pricedOn(after, date, facts.itemsById);
+    const { lines } = pricedOn(after, date, schedule.itemsById);
     if (lines.length === 0) return failed('None of the items is available.');
-    const { closesAt } = dayOf(facts.calendar, date)[order.slot];
+    const { closesAt } = dayOf(schedule.calendar, date)[order.slot];
     const { state, error } = await submit(orderEditEntry({ ...order, closesAt, lines }));
     if (state === 'duplicate') return failed('Another change to it is waiting to sync.');
     return error && failed(error.message);
@@ -67,8 +67,8 @@ export function useStandingActions({ standingOrder, facts }) {
     // The server moves orders as it saves, so a lost signal cannot leave a day with none or with two.
     const moves = toFollow.filter(isMove);
     const { data, error } = await request(moves.map(({ order }) => order.deliveryDate));
-    const others = error ? [] : toFollow.filter((left) => !isMove(left));
-    const followed = await Promise.all(others.map((left) => bringInLine(left, after)));
+    const others = error ? [] : toFollow.filter((outdated) => !isMove(outdated));
+    const followed = await Promise.all(others.map((outdated) => updateMadeOrder(outdated, after)));
     setBusy(null);
     if (error) {
       await explain(error);
@@ -82,10 +82,10 @@ export function useStandingActions({ standingOrder, facts }) {
 
   function amend(name, verb, fields, done) {
     const after = { ...standingOrder, ...fields };
-    const left = ordersLeftBehind(standingOrder, after, facts);
-    const ask = left.length > 0 && {
+    const outdated = outdatedOrders(standingOrder, after, schedule);
+    const ask = outdated.length > 0 && {
       title: `${verb} this standing order?`,
-      ...questionAbout(left, verb, facts.calendar.today),
+      ...questionAbout(outdated, verb, schedule.calendar.today),
     };
     return perform({ name, request: (moveDates) => change({ id, ...fields, moveDates }), after, ask, done });
   }
@@ -99,7 +99,7 @@ export function useStandingActions({ standingOrder, facts }) {
     });
 
   function skip({ date, slot, order }) {
-    const isFinal = order && !dayOf(facts.calendar, date)[slot].open;
+    const isFinal = order && !isSlotOpen(schedule.calendar, date, slot);
     const ask = isFinal && {
       title: `Skip ${dateLabel(date)}?`,
       message: 'Ordering has closed for that day, so you cannot undo this.',
@@ -109,8 +109,8 @@ export function useStandingActions({ standingOrder, facts }) {
   }
 
   function deleteIt() {
-    const left = ordersLeftBehind(standingOrder, null, facts);
-    const { message, choices } = questionAbout(left, 'Delete', facts.calendar.today);
+    const outdated = outdatedOrders(standingOrder, null, schedule);
+    const { message, choices } = questionAbout(outdated, 'Delete', schedule.calendar.today);
     const ask = {
       title: 'Delete this standing order?',
       message: `It will make no more orders. ${message}`,

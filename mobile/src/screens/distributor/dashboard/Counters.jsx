@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { StatTile } from '@/components/display/StatTile';
-import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { statusLook } from '@/constants/looks';
 import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -10,10 +10,10 @@ export function Counters({ date, counts }) {
   const open = useOpen();
   const tile = (status, icon) => (
     <StatTile
-      title={STATUS_LOOKS[status].label}
+      title={statusLook(status).label}
       value={counts[status]}
       icon={icon}
-      tone={STATUS_LOOKS[status].tone}
+      tone={statusLook(status).tone}
       onPress={() => open('Orders', { date, status })}
     />
   );

@@ -6,7 +6,7 @@ import { Row } from '@/components/layout/Row';
 import { Select } from '@/components/pickers/Select';
 import { TimePicker } from '@/components/pickers/TimePicker';
 import { useTextScale } from '@/components/base/useTextScale';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { slotLook } from '@/constants/looks';
 import { mainPart, space } from '@/constants/theme';
 import { DEFAULT_HOURS, closingProblem } from '@rules/slots';
 
@@ -31,7 +31,7 @@ function choiceOf({ daysBefore, time }) {
 
 /** When one slot stops taking orders. */
 export function ClosingTime({ slot, value, onChange }) {
-  const { label, icon } = SLOT_LOOKS[slot];
+  const { label, icon } = slotLook(slot);
   const closing =
     value.daysBefore === 1 && value.time === END_OF_DAY ? { daysBefore: 0, time: '00:00' } : value;
   const field = { ...mainPart, flexBasis: NARROWEST_FIELD * useTextScale() };

@@ -17,7 +17,9 @@ import { UNITS, unitLabel } from '@rules/order-lines';
 import { READERS, draftOf } from './itemDraft';
 import { UNIT_NAMES, deleteQuestion, inactiveWarning, unitWarning } from './itemWords';
 
-const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: UNIT_NAMES[value] }));
+// An item may have a unit that only a later version knows.
+const unitOptions = (current) =>
+  [...new Set([...UNITS, current])].map((value) => ({ value, label: UNIT_NAMES[value] ?? value }));
 
 /** Adds an item, or changes `item`. Only what was touched is sent, so a change from another phone survives. */
 export function ItemForm({ item }) {
@@ -65,7 +67,7 @@ export function ItemForm({ item }) {
         <Field label="Name" placeholder="Toned milk" autoCapitalize="sentences" {...form.field('name')} />
         <Select
           label="Unit"
-          options={UNIT_OPTIONS}
+          options={unitOptions(initial.unit)}
           value={draft.unit}
           onChange={(unit) => form.set('unit', unit)}
         />

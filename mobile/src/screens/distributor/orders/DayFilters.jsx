@@ -3,8 +3,7 @@ import { ChipRow } from '@/components/layout/ChipRow';
 import { FilterChip } from '@/components/forms/FilterChip';
 import { SearchField } from '@/components/forms/SearchField';
 import { Segments } from '@/components/forms/Segments';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
-import { STATUS_LOOKS } from '@/constants/statusLooks';
+import { slotLook, statusLook } from '@/constants/looks';
 import { OPEN_STATUSES, ORDER_STATUSES, isCountedOrder } from '@rules/order-status';
 import { SLOTS } from '@rules/slots';
 import { withStatus } from './filters';
@@ -12,12 +11,12 @@ import { withStatus } from './filters';
 /** Slot, status and search. `orders` are the day's that the area and search leave, and give the counts. */
 export function DayFilters({ orders, loaded, slot, status, search, onShow, onSearch }) {
   const [searching, setSearching] = useState(false);
-  // A zero would say that nobody has ordered.
+  // No counts while loading, since a zero would say that nobody has ordered.
   const withCount = (label, joint, count) => (loaded ? label + joint + count : label);
   const counted = status ? withStatus(orders, status) : orders.filter(isCountedOrder);
   const segments = SLOTS.map((value) => ({
     value,
-    label: withCount(SLOT_LOOKS[value].label, ' · ', counted.filter((order) => order.slot === value).length),
+    label: withCount(slotLook(value).label, ' · ', counted.filter((order) => order.slot === value).length),
   }));
   const inSlot = orders.filter((order) => order.slot === slot);
   const chips = ORDER_STATUSES.map((value) => ({ value, count: withStatus(inSlot, value).length })).filter(
@@ -47,7 +46,7 @@ export function DayFilters({ orders, loaded, slot, status, search, onShow, onSea
         {chips.map(({ value, count }) => (
           <FilterChip
             key={value}
-            title={withCount(STATUS_LOOKS[value].label, ' ', count)}
+            title={withCount(statusLook(value).label, ' ', count)}
             selected={value === status}
             onPress={() => onShow({ status: value })}
           />

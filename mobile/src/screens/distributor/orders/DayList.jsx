@@ -11,8 +11,10 @@ const FIRST_DRAW = { initialDrawBatchSize: 7 };
 // As on phones. A browser's default is double, and every row drawn is measured at each step of a scroll.
 const DRAW_DISTANCE = 250;
 
+const CHANGE_TAGS = { new: 'New', edited: 'Changed' };
+
 export function DayList({ list, header, empty }) {
-  const { all, rows, view, newsOf, selection, refresh } = list;
+  const { all, rows, view, changeKindOf, selection, refresh } = list;
   const scroller = useRef(null);
   const [openedId, setOpenedId] = useState(null);
   const openedOrder = openedId && all.find(({ id }) => id === openedId);
@@ -28,7 +30,7 @@ export function DayList({ list, header, empty }) {
       <OrderTile
         order={order}
         role="distributor"
-        tag={newsOf(order)}
+        tag={CHANGE_TAGS[changeKindOf(order)]}
         checked={ticking ? selection.has(order) : undefined}
         onPress={() => (ticking ? selection.toggle(order) : setOpenedId(order.id))}
         onLongPress={selectable && !ticking ? () => selection.start([order]) : undefined}

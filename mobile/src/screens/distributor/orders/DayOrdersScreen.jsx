@@ -37,7 +37,7 @@ export function DayOrdersScreen() {
   const filters = (
     <>
       <DayFilters
-        orders={list.inReach}
+        orders={list.searched}
         loaded={Boolean(day.query.data)}
         slot={slot}
         status={status}

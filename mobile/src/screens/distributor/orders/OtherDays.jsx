@@ -5,7 +5,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { slotLook } from '@/constants/looks';
 import { colors, space } from '@/constants/theme';
 import { deliveryLabel } from '@/screens/common/orders/orderWords';
 import { dateLabel, nearDayName } from '@rules/dates';
@@ -57,7 +57,7 @@ export function OtherDays({ days, today, onOpen }) {
         {days.map((day) => (
           <ListRow
             key={day.date + day.slot}
-            icon={SLOT_LOOKS[day.slot].icon}
+            icon={slotLook(day.slot).icon}
             tone={day.earlier ? 'danger' : 'pending'}
             title={deliveryLabel({ deliveryDate: day.date, slot: day.slot })}
             subtitle={day.earlier ? `Left open: ${countsOf(day)}` : countsOf(day)}

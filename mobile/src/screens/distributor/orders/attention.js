@@ -22,11 +22,11 @@ export function slotNeedingAttention(openDays, calendar) {
 
 /** The slot of a day's orders to show first: one with that status, or else with most left to do. */
 export function slotToShow(orders, status) {
-  const wishes = status
+  const preferences = status
     ? [(order) => order.status === status]
     : [(order) => order.status === 'pending', isOpenOrder, () => true];
-  for (const wished of wishes) {
-    const slot = SLOTS.find((name) => orders.some((order) => order.slot === name && wished(order)));
+  for (const isPreferred of preferences) {
+    const slot = SLOTS.find((name) => orders.some((order) => order.slot === name && isPreferred(order)));
     if (slot) return slot;
   }
   return SLOTS[0];

@@ -9,7 +9,7 @@ export const worthOf = (orders) =>
   );
 
 /** How many of the new or changed orders a question shows. */
-export const NEWS_NAMED = 3;
+export const UNSEEN_NAMED = 3;
 
 const actOn = (status, count) =>
   status === 'delivered'
@@ -25,18 +25,18 @@ function warningOf({ status, slotIsOpen, isDue }) {
 }
 
 /** The second tap of a move. Each choice's value is the orders that it moves. The first never moves one unseen. */
-export function bulkQuestion({ status, orders, news, slotIsOpen, isDue, about }) {
-  const isNews = new Set(news);
-  const seen = orders.filter((order) => !isNews.has(order));
+export function bulkQuestion({ status, orders, unseen, slotIsOpen, isDue, about }) {
+  const unseenSet = new Set(unseen);
+  const seen = orders.filter((order) => !unseenSet.has(order));
   const everything = { label: actOn(status, orders.length), value: orders };
   const parts = [`${about} · ${worthOf(orders)}`, warningOf({ status, slotIsOpen, isDue })];
   const question = { title: `${everything.label}?`, message: parts.filter(Boolean).join('\n\n') };
-  if (seen.length > 0 && news.length > 0) {
-    const onlySeen = { label: `${actOn(status, seen.length)}, leave ${news.length}`, value: seen };
+  if (seen.length > 0 && unseen.length > 0) {
+    const onlySeen = { label: `${actOn(status, seen.length)}, leave ${unseen.length}`, value: seen };
     if (MOVES[status].reasons) onlySeen.variant = 'danger';
     return { ...question, choices: [onlySeen, everything] };
   }
-  return news.length > NEWS_NAMED
+  return unseen.length > UNSEEN_NAMED
     ? { ...question, choices: [{ label: 'Look at them first', value: null }, everything], cancelLabel: null }
     : { ...question, choices: [everything] };
 }

@@ -7,16 +7,16 @@ import { useReason } from '@/screens/common/orders/useReason';
 import { useMoveOrders } from '@/store/api/orders';
 import { mayMoveOrder } from '@rules/order-status';
 import { bulkQuestion, leftSentence, movedSentence, worthOf } from './bulkWords';
-import { NewsList } from './NewsList';
+import { UnseenOrders } from './UnseenOrders';
 
 const movableTo = (orders, status) =>
   orders.filter((order) => mayMoveOrder('distributor', order.status, status));
 
 // Counted from the live list, so that it takes in what arrived during the question, and shrinks as it is dealt with.
-function whatWasLeft({ status, moved, skipped, ofAll }, matching, newsOf) {
+function whatWasLeft({ status, moved, skipped, ofAll }, matching, changeKindOf) {
   const stale = new Set(skipped.filter(({ code }) => code === 'stale').map(({ id }) => id));
   const left = movableTo(matching, status).filter(({ id }) => stale.has(id) || (ofAll && !moved.has(id)));
-  const changed = left.filter((order) => stale.has(order.id) || newsOf(order) === 'Changed').length;
+  const changed = left.filter((order) => stale.has(order.id) || changeKindOf(order) === 'edited').length;
   return leftSentence({ changed, arrived: left.length - changed, gone: skipped.length - stale.size });
 }
 
@@ -24,27 +24,27 @@ function whatWasLeft({ status, moved, skipped, ofAll }, matching, newsOf) {
  * Moves many orders in two taps, each at the version that was on show at the first.
  * `report` is `{ title, text }` while orders that the last move left are still in this `view`.
  */
-export function useBulkMove({ matching, newsOf, slotIsOpen, isDue, view, onMoved }) {
+export function useBulkMove({ matching, changeKindOf, slotIsOpen, isDue, view, onMoved }) {
   const confirm = useConfirm();
   const withReason = useReason();
   const [moveOrders, { isLoading, originalArgs }] = useMoveOrders();
   const [last, setLast] = useState(null);
 
-  function choose(status, orders, news) {
+  function choose(status, orders, unseen) {
     const content = (
       <>
-        {news.length > 0 ? <NewsList orders={news} /> : null}
+        {unseen.length > 0 ? <UnseenOrders orders={unseen} /> : null}
         <TapShield />
       </>
     );
     const about = deliveryLabel(orders[0]);
-    return confirm({ ...bulkQuestion({ status, orders, news, slotIsOpen, isDue, about }), content });
+    return confirm({ ...bulkQuestion({ status, orders, unseen, slotIsOpen, isDue, about }), content });
   }
 
-  async function askAndSend(status, offered, news) {
+  async function askAndSend(status, offered, unseen) {
     const needsReason = Boolean(MOVES[status].reasons);
     // Giving a reason is the second tap, unless there are unseen orders to point out first.
-    const orders = needsReason && news.length === 0 ? offered : await choose(status, offered, news);
+    const orders = needsReason && unseen.length === 0 ? offered : await choose(status, offered, unseen);
     if (!orders) return null;
     if (!needsReason) return moveOrders({ status, orders });
 
@@ -57,9 +57,9 @@ export function useBulkMove({ matching, newsOf, slotIsOpen, isDue, view, onMoved
   async function run(status, selection) {
     const orders = movableTo(selection?.orders ?? matching, status);
     // Orders ticked one by one have been looked at. "Select all" also takes those that joined out of sight.
-    const news = !selection || selection.tookAll ? orders.filter(newsOf) : [];
+    const unseen = !selection || selection.selectedAll ? orders.filter(changeKindOf) : [];
     const ofAll = orders.length === movableTo(matching, status).length;
-    const outcome = await askAndSend(status, orders, news);
+    const outcome = await askAndSend(status, orders, unseen);
     if (outcome?.error) showToast({ kind: 'error', text: outcome.error.message });
     if (!outcome?.data) return;
 
@@ -69,7 +69,7 @@ export function useBulkMove({ matching, newsOf, slotIsOpen, isDue, view, onMoved
     onMoved();
   }
 
-  const text = last?.view === view && whatWasLeft(last, matching, newsOf);
+  const text = last?.view === view && whatWasLeft(last, matching, changeKindOf);
   return {
     run,
     moving: isLoading ? originalArgs.status : null,

@@ -5,7 +5,7 @@ import { isSlotOpen } from '@rules/slots';
 import { areasOf, narrowed, withStatus } from './filters';
 import { useBulkMove } from './useBulkMove';
 import { useSelection } from './useSelection';
-import { useNews, useSteadyRows } from './useSteadyList';
+import { useChangeKinds, useSteadyRows } from './useSteadyList';
 
 const NO_ORDERS = [];
 
@@ -18,23 +18,23 @@ export function useDayList({ date, slot, status, calendar, query }) {
   const [bulkMoves, setBulkMoves] = useState(0);
 
   const all = query.data ?? NO_ORDERS;
-  const inReach = narrowed(all, { area: area?.value, search });
+  const searched = narrowed(all, { area: area?.value, search });
   const matching = withStatus(
-    inReach.filter((order) => order.slot === slot),
+    searched.filter((order) => order.slot === slot),
     status,
   );
 
-  // Rows are sorted afresh only on the distributor's own doing.
+  // Rows are sorted again only when the distributor changes the view, refreshes or moves orders.
   const view = [date, slot, status, area?.value, search].join('\n');
   const visit = [date, focused, refreshes].join();
   const rows = useSteadyRows(all, matching, [view, visit, bulkMoves].join());
-  const newsOf = useNews(query.data, visit);
+  const changeKindOf = useChangeKinds(query.data, visit);
   const selection = useSelection(matching, `${date} ${slot}`);
   useBackButton(selection.active && focused, selection.stop);
   const isDue = !calendar || date <= calendar.today;
   const bulk = useBulkMove({
     matching,
-    newsOf,
+    changeKindOf,
     view,
     isDue,
     slotIsOpen: !calendar || isSlotOpen(calendar, date, slot),
@@ -56,12 +56,12 @@ export function useDayList({ date, slot, status, calendar, query }) {
     search,
     setSearch,
     all,
-    inReach,
+    searched,
     matching,
     rows,
     view,
     isDue,
-    newsOf,
+    changeKindOf,
     selection,
     bulk,
     refresh,

@@ -8,7 +8,7 @@ import { slotToShow } from './attention';
 import { useOnNewDay } from './useOnNewDay';
 import { useOpeningSlot } from './useOpeningSlot';
 
-// They may come from an address bar.
+// Params may be typed into a browser's address bar, so unknown values are dropped.
 const readParams = ({ date, slot, status } = {}) => ({
   date: isDate(date) ? date : undefined,
   slot: SLOTS.find((known) => known === slot),
@@ -25,7 +25,7 @@ export function useDayView() {
   const { calendar, openDays, suggested } = useOpeningSlot();
   const [lastHeld, hold] = useState(null);
 
-  // An app left open overnight must not greet the morning with yesterday's list.
+  // An app left open overnight moves on from yesterday's list.
   useOnNewDay(calendar.data?.today, () => {
     hold(null);
     navigation.setParams({ date: undefined, slot: undefined, status: undefined });

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
-/** Calls back once `today` has moved on, but never under a thumb: only behind another screen, or as the app wakes. */
+/** Calls back once `today` has moved on, but not while the screen is in use: only behind another, or as the app wakes. */
 export function useOnNewDay(today, callback) {
   const focused = useIsFocused();
   const [wakes, setWakes] = useState(0);

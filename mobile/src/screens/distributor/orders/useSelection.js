@@ -6,8 +6,8 @@ export function useSelection(shown, scope) {
   const [state, setState] = useState(null);
   const ticked = state?.scope === scope ? state.ticked : null;
   const open = shown.filter(isOpenOrder);
-  const tick = (orders, tookAll = false) =>
-    setState({ scope, tookAll, ticked: new Map(orders.map((order) => [order.id, order])) });
+  const tick = (orders, selectedAll = false) =>
+    setState({ scope, selectedAll, ticked: new Map(orders.map((order) => [order.id, order])) });
   const has = ({ id, status }) => ticked?.get(id)?.status === status;
   const orders = ticked ? open.filter(has).map(({ id }) => ticked.get(id)) : [];
 
@@ -15,14 +15,14 @@ export function useSelection(shown, scope) {
     active: ticked !== null,
     orders,
     isWhole: orders.length === open.length,
-    tookAll: ticked !== null && state.tookAll,
+    selectedAll: ticked !== null && state.selectedAll,
     has,
     start: tick,
     stop: () => setState(null),
     tickAll: () => tick(open, true),
     toggle(order) {
       const others = [...ticked.values()].filter(({ id }) => id !== order.id);
-      tick(has(order) ? others : [...others, order], state?.tookAll);
+      tick(has(order) ? others : [...others, order], state?.selectedAll);
     },
   };
 }

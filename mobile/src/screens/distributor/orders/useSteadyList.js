@@ -17,8 +17,8 @@ export function useSteadyRows(all, matching, view) {
   return ids.map((id) => byId.get(id));
 }
 
-/** Gives `newsOf(order)`: "New" or "Changed" for a pending order that is not as it was when `visit` began. */
-export function useNews(orders, visit) {
+/** Gives `changeKindOf(order)`: "new" or "edited" for a pending order that is not as it was when `visit` began. */
+export function useChangeKinds(orders, visit) {
   const [first, setFirst] = useState(null);
   if (orders && first?.visit !== visit) {
     setFirst({ visit, versions: new Map(orders.map(({ id, version }) => [id, version])) });
@@ -27,6 +27,6 @@ export function useNews(orders, visit) {
   return ({ id, status, version }) => {
     const shown = first?.versions.get(id);
     if (status !== 'pending' || shown === version) return null;
-    return shown ? 'Changed' : 'New';
+    return shown ? 'edited' : 'new';
   };
 }

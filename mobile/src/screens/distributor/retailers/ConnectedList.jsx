@@ -82,7 +82,7 @@ export function ConnectedList({ searchable }) {
       )}
       <QueryState query={calendar} inset>
         {({ today }) => (
-          // Keyed, so that each new question is answered from the top.
+          // Keyed, so that the list scrolls back to the top for each new search or filter.
           <Shops
             key={`${onlyMissing} ${search}`}
             search={search}

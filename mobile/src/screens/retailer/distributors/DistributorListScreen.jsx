@@ -20,11 +20,12 @@ function Distributors({ invite, navigation }) {
   const match = search.state === 'found' ? search.match : undefined;
   const others = relations.filter(({ distributor }) => distributor.uid !== match?.uid);
 
-  // An invite that was taken up gives way to the plain list once the shop has moved on.
-  const takenUp = relations.some(({ distributor }) => distributor.uid === invite);
+  // Once the inviting distributor is in the shop's list, leaving this screen clears the invite.
+  const isInviteInList = relations.some(({ distributor }) => distributor.uid === invite);
   useEffect(() => {
-    if (takenUp) return navigation.addListener('blur', () => navigation.setParams({ invite: undefined }));
-  }, [takenUp, navigation]);
+    if (isInviteInList)
+      return navigation.addListener('blur', () => navigation.setParams({ invite: undefined }));
+  }, [isInviteInList, navigation]);
 
   return (
     <Screen
@@ -39,7 +40,7 @@ function Distributors({ invite, navigation }) {
       {match && (
         <DistributorCard key={match.uid} relation={relationWithMatch(relations, match)} match={match} />
       )}
-      {match && invite && !search.text && !takenUp && <OpenInAppOffer invite={invite} />}
+      {match && invite && !search.text && !isInviteInList && <OpenInAppOffer invite={invite} />}
 
       {others.length > 0 && <SectionTitle title="Your distributors" />}
       {others.map((relation) => (

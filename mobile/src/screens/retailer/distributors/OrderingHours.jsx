@@ -3,7 +3,7 @@ import { Divider } from '@/components/layout/Divider';
 import { ListRow } from '@/components/layout/ListRow';
 import { QueryState } from '@/components/feedback/QueryState';
 import { SectionTitle } from '@/components/layout/SectionTitle';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { slotLook } from '@/constants/looks';
 import { dateLabel } from '@rules/dates';
 import { listOf } from '@rules/text';
 
@@ -11,7 +11,7 @@ function SlotHours({ slot, hours }) {
   const { daysBefore, time } = hours[slot];
   const deadline = `${time === '24:00' ? 'midnight' : time} ${daysBefore ? 'the day before' : 'on the day'}`;
   return (
-    <ListRow icon={SLOT_LOOKS[slot].icon} title={SLOT_LOOKS[slot].label} subtitle={`Order by ${deadline}`} />
+    <ListRow icon={slotLook(slot).icon} title={slotLook(slot).label} subtitle={`Order by ${deadline}`} />
   );
 }
 

@@ -5,8 +5,8 @@ import { invitedBy } from '@/services/invites';
 import { useFindDistributor } from '@/store/api/connections';
 import { readSearchKey, regionOfPhone } from '@rules/contact';
 
-// A whole number is nearly always the one meant. An email looks whole at "gmail.co" too, and each
-// search counts against the rate limit, so emails and complaints wait until the typing stops.
+// A complete phone number is searched for at once. An email looks complete at "gmail.co" too, and each
+// search counts against the rate limit, so emails and error messages wait until the typing stops.
 const NUMBER_PAUSE_MS = 200;
 const TYPING_PAUSE_MS = 900;
 

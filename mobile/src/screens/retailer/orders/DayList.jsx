@@ -9,12 +9,16 @@ import { NoDistributor } from '@/screens/common/connections/NoDistributor';
 import { arrangeDays } from './days';
 import { DraftList } from './DraftList';
 import { PartnerCard } from './PartnerCard';
-import { TroubledEntry } from './TroubledEntry';
+import { QueueProblemCard } from './QueueProblemCard';
 import { useOneTap } from './useOneTap';
 
 export function DayList({ partners }) {
   const oneTap = useOneTap();
-  const { troubled, days, later } = arrangeDays(partners, oneTap.justOrdered, fromLocalTime(useServerNow()));
+  const { queueProblems, days, later } = arrangeDays(
+    partners,
+    oneTap.justOrdered,
+    fromLocalTime(useServerNow()),
+  );
   const canOrder = partners.some((partner) => partner.connected);
   const cards = days.flatMap((day) => day.cards);
   const firstOfferOf = (partner) =>
@@ -22,8 +26,8 @@ export function DayList({ partners }) {
 
   return (
     <>
-      {troubled.map(({ partner, entry }) => (
-        <TroubledEntry key={entry.id} partner={partner} entry={entry} />
+      {queueProblems.map(({ partner, entry }) => (
+        <QueueProblemCard key={entry.id} partner={partner} entry={entry} />
       ))}
       <NoticeList />
       <DraftList partners={partners} />

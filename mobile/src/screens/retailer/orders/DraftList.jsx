@@ -3,18 +3,18 @@ import { slotLabel } from '@rules/slots';
 import { Banner } from '@/components/feedback/Banner';
 import { useOpen } from '@/hooks/useOpen';
 import { partnerFor } from '@/store/partners';
-import { holderOf } from '@/screens/common/order-form/draft';
-import { isOfUse, originOf, useSavedDrafts } from '@/screens/common/order-form/useSavedDrafts';
+import { existingOrderFor } from '@/screens/common/order-form/draft';
+import { isDraftUsable, originOf, useSavedDrafts } from '@/screens/common/order-form/useSavedDrafts';
 
 function Drafts({ partners }) {
   const open = useOpen();
   const [drafts, forget] = useSavedDrafts();
   // "Not ordered yet" would be untrue of a slot that has an order.
   const isChange = (draft) =>
-    draft.editOrderId || holderOf({ ...draft, entryIds: [] }, partnerFor(partners, draft.party));
+    draft.editOrderId || existingOrderFor({ ...draft, entryIds: [] }, partnerFor(partners, draft.party));
 
   return drafts
-    .filter(({ draft }) => isOfUse(draft, partners))
+    .filter(({ draft }) => isDraftUsable(draft, partners))
     .map(({ params, draft }) => (
       <Banner
         key={originOf(params)}
@@ -30,7 +30,10 @@ function Drafts({ partners }) {
     ));
 }
 
-/** Forms that were left unsent, lest one be taken for an order. Under an open form it would redraw at each tap. */
+/**
+ * Forms that were left unsent, so that none is mistaken for an order. Hidden behind other screens, where each
+ * change to an open form would re-render it.
+ */
 export function DraftList({ partners }) {
   return useIsFocused() ? <Drafts partners={partners} /> : null;
 }

@@ -29,8 +29,8 @@ function progressOf({ offer, entryId }, partner) {
   return { waiting: SAVED, refused: NOT_SENT }[state] ?? ordered;
 }
 
-function Progress({ taking, partner }) {
-  const { icon, color, words } = progressOf(taking, partner);
+function Progress({ tappedOffer, partner }) {
+  const { icon, color, words } = progressOf(tappedOffer, partner);
   return (
     <Row role="status" style={styles.progress}>
       <Icon name={icon} color={color} size={22} />
@@ -52,8 +52,8 @@ function Places({ main, side }) {
   );
 }
 
-/** The last order again, in one tap. Once taken it stays in place, with Undo away from where the tap was. */
-export function OfferBox({ partner, offer, taking, isMain, onOrder, onUndo }) {
+/** The last order again, in one tap. Once ordered it stays in place, with Undo away from where the tap was. */
+export function OfferBox({ partner, offer, tappedOffer, isMain, onOrder, onUndo }) {
   const open = useOpen();
   const { deliveryDate: date, slot, fromOrderId, lines, dropped, total } = offer;
   return (
@@ -63,15 +63,15 @@ export function OfferBox({ partner, offer, taking, isMain, onOrder, onUndo }) {
       {dropped.length > 0 ? (
         <Text variant="meta" color="notice">{`Left out: ${droppedReason(dropped)}`}</Text>
       ) : null}
-      {taking ? (
+      {tappedOffer ? (
         <Places
-          main={<Progress taking={taking} partner={partner} />}
+          main={<Progress tappedOffer={tappedOffer} partner={partner} />}
           side={
             <Button
               variant="outline"
               title="Undo"
-              disabled={!taking.entryId}
-              onPress={() => onUndo(taking)}
+              disabled={!tappedOffer.entryId}
+              onPress={() => onUndo(tappedOffer)}
             />
           }
         />

@@ -1,4 +1,4 @@
-import { linesLabel, totalOf } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { slotLabel } from '@rules/slots';
 import { countOf } from '@rules/text';
 import { ListRow } from '@/components/layout/ListRow';
@@ -7,12 +7,12 @@ import { Text } from '@/components/base/Text';
 import { money } from '@/services/deviceFormat';
 import { SlotTitle } from '@/screens/common/slots/SlotTitle';
 
-/** An order, placed or still on the phone, under a `status` of STATUS_LOOKS. `warning` goes beneath it. */
+/** An order, placed or still on the phone, under a `status` of `statusLook`. `warning` goes beneath it. */
 export function OrderRow({ order, status, dated, warning, onPress }) {
-  const { deliveryDate, slot, lines, currency } = order;
+  const { deliveryDate, slot, lines, total, currency } = order;
   const title = dated ? slotLabel(deliveryDate, slot) : null;
   const contents = lines.length === 1 ? linesLabel(lines) : countOf(lines.length, 'item');
-  const subtitle = `${contents} · ${money(totalOf(lines), currency)}`;
+  const subtitle = `${contents} · ${money(total, currency)}`;
   const repeats = Boolean(order.standingOrderId || order.repeat);
   return (
     <ListRow

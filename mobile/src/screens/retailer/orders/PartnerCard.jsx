@@ -6,7 +6,7 @@ import { Avatar } from '@/components/display/Avatar';
 import { Card } from '@/components/layout/Card';
 import { Divider } from '@/components/layout/Divider';
 import { ListRow } from '@/components/layout/ListRow';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { slotLook } from '@/constants/looks';
 import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 import { closesInFull } from '@/screens/common/slots/slotWords';
@@ -21,7 +21,7 @@ function summaryOf({ partner: { connected, calendar }, date, isClosed, offers, r
   if (!connected) return 'No longer connected';
   if (isClosed) return 'Closed on this day';
   const slot = offers[0]?.offer.slot;
-  if (slot && dayOf(calendar, date)) return `${SLOT_LOOKS[slot].label} ${closesInFull(calendar, date, slot)}`;
+  if (slot && dayOf(calendar, date)) return `${slotLook(slot).label} ${closesInFull(calendar, date, slot)}`;
   return rows.length > 0 ? countOf(rows.length, 'order') : 'Standing order';
 }
 
@@ -37,12 +37,12 @@ export function PartnerCard({ card, showsDate, mainOffer, oneTap }) {
         title={partner.name}
         subtitle={showsDate ? `${dateLabel(date)} · ${summary}` : summary}
       />
-      {offers.map(({ offer, taking }) => (
+      {offers.map(({ offer, tappedOffer }) => (
         <View key={offer.slot} style={styles.offer}>
           <OfferBox
             partner={partner}
             offer={offer}
-            taking={taking}
+            tappedOffer={tappedOffer}
             isMain={offer === mainOffer}
             onOrder={oneTap.order}
             onUndo={oneTap.undo}

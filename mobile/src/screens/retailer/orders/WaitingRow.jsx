@@ -4,6 +4,7 @@ import { Row } from '@/components/layout/Row';
 import { space } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useOpen } from '@/hooks/useOpen';
+import { orderToSend } from '@/screens/common/orders/orderWords';
 import { OrderRow } from './OrderRow';
 import { useDiscard } from './useDiscard';
 
@@ -19,7 +20,7 @@ export function WaitingRow({ entry, dated }) {
   return (
     <View>
       <OrderRow
-        order={entry.order}
+        order={orderToSend(entry)}
         status="waiting"
         dated={dated}
         warning={isLate ? TOO_LATE : remark}

@@ -9,10 +9,10 @@ import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
 
 const earliestFirst = inDeliveryOrder((order) => order.deliveryDate);
 
-/** An order speaks for itself, unless it is smaller than its standing order. */
+/** A repetition whose order is made needs no row of its own, unless lines were left out of that order. */
 const needsRow = ({ order, dropped }) => !order || dropped.length > 0;
 
-const inForce = ({ unsent, orders }) => [...unsent, ...orders.filter(isCountedOrder)];
+const activeOrders = ({ unsent, orders }) => [...unsent, ...orders.filter(isCountedOrder)];
 
 /** The stream can bring an order whose own reply was lost. Shown twice, it would look doubled. */
 const hasArrived = ({ kind, doubtful, order: sent }, orders) =>
@@ -29,7 +29,7 @@ function rowsOf(partner, isShown) {
   );
   const isBeingEdited = (order) => waiting.some((entry) => entry.order.id === order.id);
   const isOrderedAgain = (order) =>
-    isWithdrawn(order) && inForce(partner).some(isFor(order.deliveryDate, order.slot));
+    isWithdrawn(order) && activeOrders(partner).some(isFor(order.deliveryDate, order.slot));
   const orders = partner.orders
     .filter((order) => !isBeingEdited(order) && !isOrderedAgain(order))
     .sort((a, b) => isCountedOrder(b) - isCountedOrder(a));
@@ -42,21 +42,21 @@ function rowsOf(partner, isShown) {
 }
 
 function dayCard(partner, date, justOrdered) {
-  const taken = justOrdered
+  const tappedOffers = justOrdered
     .filter(({ uid, offer }) => uid === partner.uid && offer.deliveryDate === date)
-    .filter(({ offer, entryId }) => !entryId || inForce(partner).some(isFor(date, offer.slot)));
+    .filter(({ offer, entryId }) => !entryId || activeOrders(partner).some(isFor(date, offer.slot)));
   const fresh = partner.complete ? offersOn(partner, date) : [];
-  // An offer that was just taken keeps its place, so that a second tap cannot land on the next one.
+  // An offer that was just ordered keeps its place, so that a second tap cannot land on the next one.
   const offers = SLOTS.flatMap((slot) => {
-    const taking = taken.find(({ offer }) => offer.slot === slot);
-    const offer = taking?.offer ?? fresh.find((each) => each.slot === slot);
-    return offer ? [{ offer, taking }] : [];
+    const tappedOffer = tappedOffers.find(({ offer }) => offer.slot === slot);
+    const offer = tappedOffer?.offer ?? fresh.find((each) => each.slot === slot);
+    return offer ? [{ offer, tappedOffer }] : [];
   });
   return {
     partner,
     date,
     offers,
-    // A regular distributor that vanished from the day without a word would look like a fault.
+    // Shown as closed, because a usual distributor that is simply missing would look like a fault.
     isClosed:
       partner.connected &&
       partner.complete &&
@@ -73,7 +73,7 @@ const hasContent = ({ isClosed, offers, rows, repetitions }) =>
 const offersFirst = (a, b) => (b.offers.length > 0) - (a.offers.length > 0);
 
 /**
- * `{ troubled, days, later }`: the entries that need the shop's attention, tomorrow and today with a card for
+ * `{ queueProblems, days, later }`: the entries that need the shop's attention, tomorrow and today with a card for
  * each distributor, and the orders after them. Each distributor has its own today; `ownToday` is for one
  * whose calendar is not known.
  */
@@ -90,7 +90,7 @@ export function arrangeDays(partners, justOrdered, ownToday) {
   const [today, tomorrow] = [day('Today', 0), day('Tomorrow', 1)];
   const isTodayDue = today.cards.some((card) => card.offers.length > 0);
   return {
-    troubled: partners.flatMap((partner) =>
+    queueProblems: partners.flatMap((partner) =>
       partner.entries
         .filter((entry) => entry.state !== 'waiting' || entry.order.deliveryDate < todayOf(partner))
         .map((entry) => ({ partner, entry })),

@@ -23,9 +23,10 @@ export function useOneTap() {
   const [justOrdered, setJustOrdered] = useState([]);
 
   const forget = (key) => setJustOrdered((all) => all.filter((other) => other.key !== key));
-  const keep = (taking) => setJustOrdered((all) => [...all.filter(({ key }) => key !== taking.key), taking]);
+  const keep = (tappedOffer) =>
+    setJustOrdered((all) => [...all.filter(({ key }) => key !== tappedOffer.key), tappedOffer]);
 
-  // All end together, so that the screen moves only once the thumb has rested.
+  // Every Undo expires together, after the last tap, so that the list does not move between taps.
   useEffect(() => {
     if (justOrdered.length === 0 || justOrdered.some(({ entryId }) => !entryId)) return undefined;
     const timer = setTimeout(() => setJustOrdered([]), UNDO_MS);
@@ -33,14 +34,14 @@ export function useOneTap() {
   }, [justOrdered]);
 
   async function order({ uid, name, currency }, offer) {
-    const taking = { key: keyOf(uid, offer), uid, offer };
-    keep(taking);
+    const tappedOffer = { key: keyOf(uid, offer), uid, offer };
+    keep(tappedOffer);
     const { state, entryId, error } = await submit(
       newOrderEntry({ ...offer, distributorUid: uid, distributorName: name, currency }),
     );
     if (state === 'failed') showToast({ kind: 'error', text: error.message });
-    if (state === 'failed' || state === 'refused') forget(taking.key);
-    else if (entryId) keep({ ...taking, entryId });
+    if (state === 'failed' || state === 'refused') forget(tappedOffer.key);
+    else if (entryId) keep({ ...tappedOffer, entryId });
   }
 
   /** Resolves to why the order could not be taken back, if it could not. */
@@ -63,12 +64,12 @@ export function useOneTap() {
     return undefined;
   }
 
-  async function undo(taking) {
-    keep({ ...taking, entryId: undefined });
-    const problem = await takeBack(taking);
+  async function undo(tappedOffer) {
+    keep({ ...tappedOffer, entryId: undefined });
+    const problem = await takeBack(tappedOffer);
     showToast(problem ? { kind: 'error', text: problem } : { text: 'Order undone' });
-    if (problem) keep(taking);
-    else forget(taking.key);
+    if (problem) keep(tappedOffer);
+    else forget(tappedOffer.key);
   }
 
   return { justOrdered, order, undo };

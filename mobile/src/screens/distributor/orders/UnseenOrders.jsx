@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/base/Text';
 import { linesLabel } from '@rules/order-lines';
-import { NEWS_NAMED } from './bulkWords';
+import { UNSEEN_NAMED } from './bulkWords';
 
 const ITEMS_NAMED = 3;
 
@@ -10,8 +10,8 @@ const ITEMS_NAMED = 3;
 const mostEditedFirst = (a, b) => b.version - a.version;
 
 /** The orders that a move would take although the list has not shown them as they are now. */
-export function NewsList({ orders }) {
-  const named = [...orders].sort(mostEditedFirst).slice(0, NEWS_NAMED);
+export function UnseenOrders({ orders }) {
+  const named = [...orders].sort(mostEditedFirst).slice(0, UNSEEN_NAMED);
   return (
     <Card dashed>
       <Text variant="chip" color="pending">

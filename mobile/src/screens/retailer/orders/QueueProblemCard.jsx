@@ -8,6 +8,7 @@ import { FieldError } from '@/components/forms/FieldError';
 import { ListRow } from '@/components/layout/ListRow';
 import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
+import { orderToSend } from '@/screens/common/orders/orderWords';
 import { ChangedNotice } from './ChangedNotice';
 import { OrderRow } from './OrderRow';
 import { useDiscard } from './useDiscard';
@@ -18,7 +19,7 @@ function Refused({ entry }) {
   const discardEntry = useDiscard();
   return (
     <>
-      <OrderRow order={entry.order} status="notSent" dated />
+      <OrderRow order={orderToSend(entry)} status="notSent" dated />
       <FieldError>{entry.refusal.message}</FieldError>
       <ButtonRow style={styles.buttons}>
         <Button compact title="Fix" onPress={() => open('OrderForm', { entryKey: entry.id })} />
@@ -29,7 +30,7 @@ function Refused({ entry }) {
 }
 
 /** A queue entry that was refused, was accepted with a difference, or still waits though its day is over. */
-export function TroubledEntry({ partner, entry }) {
+export function QueueProblemCard({ partner, entry }) {
   if (entry.state === 'changed') return <ChangedNotice partner={partner} entry={entry} />;
   return (
     <Card rows highlighted>

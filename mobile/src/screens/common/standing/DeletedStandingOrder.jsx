@@ -2,7 +2,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { useOpen } from '@/hooks/useOpen';
 
 /** A notice, or another phone, can lead to a standing order that has since been deleted. */
-export function GoneState() {
+export function DeletedStandingOrder() {
   const open = useOpen();
   return (
     <EmptyState

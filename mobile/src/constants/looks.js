@@ -1,5 +1,7 @@
+// How statuses and slots are shown. A later server may send one that is not listed, which gets a plain look.
+
 /** How each status of an order, a connection, an item or a queued write is shown. */
-export const STATUS_LOOKS = {
+const STATUS_LOOKS = {
   pending: { label: 'Pending', icon: 'time-outline', tone: 'pending' },
   confirmed: { label: 'Confirmed', icon: 'checkmark', tone: 'info' },
   delivered: { label: 'Delivered', icon: 'checkmark-circle-outline', tone: 'success' },
@@ -13,3 +15,18 @@ export const STATUS_LOOKS = {
   inactive: { label: 'Inactive', icon: 'eye-off-outline', tone: 'neutral' },
   paused: { label: 'Paused', icon: 'pause', tone: 'neutral' },
 };
+
+const SLOT_LOOKS = {
+  morning: { label: 'Morning', icon: 'sunny-outline' },
+  evening: { label: 'Evening', icon: 'moon-outline' },
+};
+
+/** "out_for_delivery" reads "Out for delivery". */
+const labelFrom = (code) => code.replace(/[_-]/g, ' ').replace(/^./, (letter) => letter.toUpperCase());
+
+/** `{ label, icon, tone }` */
+export const statusLook = (status) =>
+  STATUS_LOOKS[status] ?? { label: labelFrom(status), icon: 'ellipse-outline', tone: 'neutral' };
+
+/** `{ label, icon }` */
+export const slotLook = (slot) => SLOT_LOOKS[slot] ?? { label: labelFrom(slot), icon: 'time-outline' };

@@ -5,11 +5,11 @@ import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { Card } from '@/components/layout/Card';
 import { ChoiceCard } from '@/components/forms/ChoiceCard';
 import { Text } from '@/components/base/Text';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { slotLook } from '@/constants/looks';
 import { WeekdayChoice } from './WeekdayChoice';
 
 /** When a standing order comes: `value` is `{ slot, weekdays }`. */
-export function RhythmFields({ value, onChange }) {
+export function SlotAndWeekdays({ value, onChange }) {
   return (
     <>
       <View role="radiogroup" aria-label="Time of day">
@@ -17,9 +17,9 @@ export function RhythmFields({ value, onChange }) {
           {SLOTS.map((slot) => (
             <ChoiceCard
               key={slot}
-              title={SLOT_LOOKS[slot].label}
-              label={SLOT_LOOKS[slot].label}
-              icon={SLOT_LOOKS[slot].icon}
+              title={slotLook(slot).label}
+              label={slotLook(slot).label}
+              icon={slotLook(slot).icon}
               selected={slot === value.slot}
               onPress={() => onChange({ ...value, slot })}
             />

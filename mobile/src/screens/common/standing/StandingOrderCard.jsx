@@ -11,7 +11,7 @@ import { Divider } from '@/components/layout/Divider';
 import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/base/Text';
 import { Toggle } from '@/components/forms/Toggle';
-import { SLOT_LOOKS } from '@/constants/slotLooks';
+import { slotLook } from '@/constants/looks';
 import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 import { money } from '@/services/deviceFormat';
@@ -34,12 +34,12 @@ function Lines({ lines }) {
 }
 
 /** A standing order's switch, weekdays and lines. */
-export function TermsCard({ standingOrder, facts, actions }) {
+export function StandingOrderCard({ standingOrder, schedule, actions }) {
   const open = useOpen();
   // Weekdays wait for Save, so a stray tap changes nobody's milk.
   const [chosen, setChosen] = useState(null);
   const { id, distributorName, slot, weekdays, lines, paused, currency } = standingOrder;
-  const { total, dropped } = repriced(lines, facts.itemsById);
+  const { total, dropped } = repriced(lines, schedule.itemsById);
 
   async function saveDays() {
     if (await actions.edit({ weekdays: chosen })) setChosen(null);
@@ -48,13 +48,13 @@ export function TermsCard({ standingOrder, facts, actions }) {
   return (
     <Card rows>
       <ListRow
-        title={`${distributorName} · ${SLOT_LOOKS[slot].label}`}
-        subtitle={outlookOf(standingOrder, facts)}
+        title={`${distributorName} · ${slotLook(slot).label}`}
+        subtitle={outlookOf(standingOrder, schedule)}
         right={
           <Toggle
             label="Standing order on"
             value={!paused}
-            disabled={!facts.connected || actions.busy === 'pause'}
+            disabled={!schedule.connected || actions.busy === 'pause'}
             onChange={(on) => (on ? actions.resume() : actions.pause())}
           />
         }
@@ -76,7 +76,7 @@ export function TermsCard({ standingOrder, facts, actions }) {
         title={<Lines lines={lines} />}
         subtitle={total > 0 ? `${money(total, currency)} at today's prices` : null}
         right={
-          facts.connected ? (
+          schedule.connected ? (
             <Button
               compact
               variant="outline"
@@ -86,7 +86,7 @@ export function TermsCard({ standingOrder, facts, actions }) {
           ) : null
         }
       >
-        {facts.connected && dropped.length > 0 ? (
+        {schedule.connected && dropped.length > 0 ? (
           <Text variant="meta" color="notice">
             {droppedReason(dropped)}
           </Text>
