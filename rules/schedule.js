@@ -98,7 +98,7 @@ function decide(standingOrder, date, { calendar, itemsById, orders, connected })
   // A shop that was told "nothing is coming" may have bought elsewhere, so a decided date stays so.
   if (date <= standingOrder.decidedThrough) return outcome?.state === 'ordered' ? null : outcome;
   if (calendar.closedDates.includes(date)) return { state: 'closed' };
-  if (date < calendar.today || dayOf(calendar, date)?.[standingOrder.slot].open === false) {
+  if (date < calendar.today || dayOf(calendar, date)?.[standingOrder.slot]?.open === false) {
     return { state: 'missed' };
   }
 

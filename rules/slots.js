@@ -73,4 +73,5 @@ export function nextCalendarChange(calendar) {
 
 export const dayOf = (calendar, date) => calendar.days.find((day) => day.date === date);
 
-export const isSlotOpen = (calendar, date, slot) => dayOf(calendar, date)?.[slot].open ?? false;
+/** False too for a date or a slot that the calendar lacks. */
+export const isSlotOpen = (calendar, date, slot) => dayOf(calendar, date)?.[slot]?.open ?? false;

@@ -32,14 +32,14 @@ function summaryOf(repetition, standingOrder, isChanged) {
 }
 
 /** One of the next 14 days: what happens on it, and the one or two things that the shop can do about it. */
-export function DayRow({ repetition, standingOrder, schedule, actions }) {
+export function DayRow({ repetition, standingOrder, inputs, actions }) {
   const open = useOpen();
   const flexBasis = NARROWEST_WORDS * useTextScale();
   const { date, state, order } = repetition;
   // A cancelled order may be from before the slot was changed.
   const { slot } = bringsMilk(repetition) ? repetition : standingOrder;
   const day = dateLabel(date);
-  const isOpen = schedule.connected && isSlotOpen(schedule.calendar, date, slot);
+  const isOpen = inputs.connected && isSlotOpen(inputs.calendar, date, slot);
   const isChanged = Boolean(overrideOn(standingOrder, date));
   const isPending = state === 'ordered' && order.status === 'pending' && isOnSchedule(standingOrder, date);
   const isAhead = isToBeOrdered(repetition) || isPending;

@@ -34,12 +34,12 @@ function Lines({ lines }) {
 }
 
 /** A standing order's switch, weekdays and lines. */
-export function StandingOrderCard({ standingOrder, schedule, actions }) {
+export function StandingOrderCard({ standingOrder, inputs, actions }) {
   const open = useOpen();
   // Weekdays wait for Save, so a stray tap changes nobody's milk.
   const [chosen, setChosen] = useState(null);
   const { id, distributorName, slot, weekdays, lines, paused, currency } = standingOrder;
-  const { total, dropped } = repriced(lines, schedule.itemsById);
+  const { total, dropped } = repriced(lines, inputs.itemsById);
 
   async function saveDays() {
     if (await actions.edit({ weekdays: chosen })) setChosen(null);
@@ -49,12 +49,12 @@ export function StandingOrderCard({ standingOrder, schedule, actions }) {
     <Card rows>
       <ListRow
         title={`${distributorName} · ${slotLook(slot).label}`}
-        subtitle={outlookOf(standingOrder, schedule)}
+        subtitle={outlookOf(standingOrder, inputs)}
         right={
           <Toggle
             label="Standing order on"
             value={!paused}
-            disabled={!schedule.connected || actions.busy === 'pause'}
+            disabled={!inputs.connected || actions.busy === 'pause'}
             onChange={(on) => (on ? actions.resume() : actions.pause())}
           />
         }
@@ -76,7 +76,7 @@ export function StandingOrderCard({ standingOrder, schedule, actions }) {
         title={<Lines lines={lines} />}
         subtitle={total > 0 ? `${money(total, currency)} at today's prices` : null}
         right={
-          schedule.connected ? (
+          inputs.connected ? (
             <Button
               compact
               variant="outline"
@@ -86,7 +86,7 @@ export function StandingOrderCard({ standingOrder, schedule, actions }) {
           ) : null
         }
       >
-        {schedule.connected && dropped.length > 0 ? (
+        {inputs.connected && dropped.length > 0 ? (
           <Text variant="meta" color="notice">
             {droppedReason(dropped)}
           </Text>

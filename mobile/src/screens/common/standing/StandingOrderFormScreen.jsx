@@ -30,35 +30,35 @@ const toSend = (lines) => requestedLines(lines.filter((line) => line.quantity > 
 const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
 
 /** A day whose order is made starts from that order, which the shop may have edited since. */
-function startingLines(standingOrder, date, schedule) {
+function startingLines(standingOrder, date, inputs) {
   if (!date) return standingOrder.lines;
-  const { state, order } = repetitionOn(standingOrder, date, schedule) ?? {};
+  const { state, order } = repetitionOn(standingOrder, date, inputs) ?? {};
   return state === 'ordered' ? order.lines : wantedOn(standingOrder, date);
 }
 
-function Form({ standingOrder, schedule, date }) {
+function Form({ standingOrder, inputs, date }) {
   const { slot, weekdays, currency } = standingOrder;
   const [start] = useState(() => ({
     timing: { slot, weekdays },
-    lines: startingLines(standingOrder, date, schedule),
+    lines: startingLines(standingOrder, date, inputs),
   }));
   const [timing, setTiming] = useState(start.timing);
   const [lines, setLines] = useState(start.lines);
   const [hasTried, setTried] = useState(false);
   const [largeLines, setLargeLines] = useState([]);
   const confirm = useConfirm();
-  const { data: recentOrders = schedule.orders } = useRecentOrders(standingOrder.distributorUid);
-  const actions = useStandingActions({ standingOrder, schedule });
+  const { data: recentOrders = inputs.orders } = useRecentOrders(standingOrder.distributorUid);
+  const actions = useStandingActions({ standingOrder, inputs });
 
   const wanted = toSend(lines);
   const linesChanged = differ(wanted, toSend(start.lines));
   const timingChanged = differ(timing, start.timing);
   const leave = useLeaveGuard(linesChanged || timingChanged);
 
-  const priced = repriced(lines, schedule.itemsById);
+  const priced = repriced(lines, inputs.itemsById);
   // Unavailable lines may be all that is left: they must not block a change of days.
   const isMistyped = lines.some((line) => line.problem);
-  const problem = date || isMistyped ? chosenLinesProblem(lines, schedule.itemsById) : linesProblem(lines);
+  const problem = date || isMistyped ? chosenLinesProblem(lines, inputs.itemsById) : linesProblem(lines);
 
   async function save() {
     setTried(true);
@@ -93,8 +93,8 @@ function Form({ standingOrder, schedule, date }) {
       }
     >
       <QuantityList
-        items={[...schedule.itemsById.values()]}
-        lines={lines.map((line) => ({ ...line, unitPrice: schedule.itemsById.get(line.itemId)?.price }))}
+        items={[...inputs.itemsById.values()]}
+        lines={lines.map((line) => ({ ...line, unitPrice: inputs.itemsById.get(line.itemId)?.price }))}
         onChange={setLines}
         currency={currency}
         earlier={standingOrder.lines}

@@ -13,10 +13,10 @@ export function StandingOrderList({ distributorUid }) {
   const open = useOpen();
   const query = useSchedules(distributorUid);
   const add = () => open('OrderForm', { distributorUid, repeat: true });
-  const { standingOrders, schedule } = query.data ?? {};
-  if (standingOrders?.length === 0 && !schedule.connected) return null;
+  const { standingOrders, inputs } = query.data ?? {};
+  if (standingOrders?.length === 0 && !inputs.connected) return null;
 
-  const mayAddAnother = standingOrders?.length > 0 && schedule.connected;
+  const mayAddAnother = standingOrders?.length > 0 && inputs.connected;
   return (
     <>
       <SectionTitle
@@ -32,7 +32,7 @@ export function StandingOrderList({ distributorUid }) {
           standingOrders.length > 0 ? (
             <StandingOrderRows
               standingOrders={standingOrders}
-              noteFor={(standingOrder) => outlookOf(standingOrder, schedule)}
+              noteFor={(standingOrder) => outlookOf(standingOrder, inputs)}
               onOpen={(standingOrderId) => open('StandingOrder', { standingOrderId })}
             />
           ) : (

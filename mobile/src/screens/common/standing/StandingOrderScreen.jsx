@@ -18,16 +18,16 @@ import { StandingOrderCard } from './StandingOrderCard';
 import { useSchedule } from './useSchedules';
 import { useStandingActions } from './useStandingActions';
 
-function Details({ standingOrder, schedule }) {
+function Details({ standingOrder, inputs }) {
   const navigation = useNavigation();
   const open = useOpen();
-  const actions = useStandingActions({ standingOrder, schedule });
+  const actions = useStandingActions({ standingOrder, inputs });
   const [isPausing, setPausing] = useState(false);
-  const { today } = schedule.calendar;
-  const ahead = repetitionsAhead(standingOrder, schedule).filter(({ date }) => date > today);
+  const { today } = inputs.calendar;
+  const ahead = repetitionsAhead(standingOrder, inputs).filter(({ date }) => date > today);
   // One sentence says more than a row for each day that is stopped for the same reason.
   const days = ahead.every(({ state }) => state === 'paused' || state === 'disconnected') ? [] : ahead;
-  const shared = { standingOrder, schedule, actions };
+  const shared = { standingOrder, inputs, actions };
 
   function pauseUntil(date) {
     setPausing(false);
@@ -40,7 +40,7 @@ function Details({ standingOrder, schedule }) {
 
   return (
     <>
-      {schedule.connected ? null : (
+      {inputs.connected ? null : (
         <Banner
           text={`You are not connected to ${standingOrder.distributorName}. Connect again, then switch this on.`}
           action={{
@@ -65,7 +65,7 @@ function Details({ standingOrder, schedule }) {
           variant="outline"
           icon="pause"
           title="Pause until…"
-          disabled={!schedule.connected}
+          disabled={!inputs.connected}
           onPress={() => setPausing(true)}
         />
         <Button

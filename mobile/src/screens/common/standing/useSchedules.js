@@ -6,8 +6,8 @@ import { useUpcomingOrders } from '@/store/api/orders';
 import { useStandingOrders } from '@/store/api/standingOrders';
 
 /**
- * A shop's standing orders with one distributor, as a query whose data is `{ standingOrders, schedule }`.
- * `schedule` is `{ calendar, itemsById, orders, connected }`, as the schedule rules take it.
+ * A shop's standing orders with one distributor, as a query whose data is `{ standingOrders, inputs }`.
+ * `inputs` is the ScheduleInputs of rules/schedule.js.
  * All of it is cached, so days can be looked at offline.
  */
 export function useSchedules(distributorUid) {
@@ -26,7 +26,7 @@ export function useSchedules(distributorUid) {
     data: isReady
       ? {
           standingOrders: standingOrders.data.filter(isTheirs),
-          schedule: {
+          inputs: {
             calendar: calendar.data,
             itemsById: indexItems(items.data ?? []),
             orders: orders.data.filter(isTheirs),

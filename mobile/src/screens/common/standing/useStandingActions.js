@@ -21,7 +21,7 @@ const isMove = ({ action }) => action === 'move';
  * What a shop can do to a standing order. Each action asks about orders already made, says how it went,
  * and resolves to true once it is saved. `busy` names the one in progress.
  */
-export function useStandingActions({ standingOrder, schedule }) {
+export function useStandingActions({ standingOrder, inputs }) {
   const [busy, setBusy] = useState(null);
   const confirm = useConfirm();
   const open = useOpen();
@@ -39,9 +39,9 @@ export function useStandingActions({ standingOrder, schedule }) {
       const { error } = await moveOrder({ id: order.id, status: 'cancelled', version: order.version });
       return error && failed(error.message);
     }
-    const { lines } = pricedOn(after, date, schedule.itemsById);
+    const { lines } = pricedOn(after, date, inputs.itemsById);
     if (lines.length === 0) return failed('None of the items is available.');
-    const { closesAt } = dayOf(schedule.calendar, date)[order.slot];
+    const { closesAt } = dayOf(inputs.calendar, date)[order.slot];
     const { state, error } = await submit(orderEditEntry({ ...order, closesAt, lines }));
     if (state === 'duplicate') return failed('Another change to it is waiting to sync.');
     return error && failed(error.message);
@@ -82,10 +82,10 @@ export function useStandingActions({ standingOrder, schedule }) {
 
   function amend(name, verb, fields, done) {
     const after = { ...standingOrder, ...fields };
-    const outdated = outdatedOrders(standingOrder, after, schedule);
+    const outdated = outdatedOrders(standingOrder, after, inputs);
     const ask = outdated.length > 0 && {
       title: `${verb} this standing order?`,
-      ...questionAbout(outdated, verb, schedule.calendar.today),
+      ...questionAbout(outdated, verb, inputs.calendar.today),
     };
     return perform({ name, request: (moveDates) => change({ id, ...fields, moveDates }), after, ask, done });
   }
@@ -99,7 +99,7 @@ export function useStandingActions({ standingOrder, schedule }) {
     });
 
   function skip({ date, slot, order }) {
-    const isFinal = order && !isSlotOpen(schedule.calendar, date, slot);
+    const isFinal = order && !isSlotOpen(inputs.calendar, date, slot);
     const ask = isFinal && {
       title: `Skip ${dateLabel(date)}?`,
       message: 'Ordering has closed for that day, so you cannot undo this.',
@@ -109,8 +109,8 @@ export function useStandingActions({ standingOrder, schedule }) {
   }
 
   function deleteIt() {
-    const outdated = outdatedOrders(standingOrder, null, schedule);
-    const { message, choices } = questionAbout(outdated, 'Delete', schedule.calendar.today);
+    const outdated = outdatedOrders(standingOrder, null, inputs);
+    const { message, choices } = questionAbout(outdated, 'Delete', inputs.calendar.today);
     const ask = {
       title: 'Delete this standing order?',
       message: `It will make no more orders. ${message}`,
