@@ -5,7 +5,7 @@ const SERIOUS = ['serious', 'critical'];
 
 /** Fails on any serious axe finding in what the page shows now. */
 export async function assertAccessible(page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   const findings = violations
     .filter(({ impact }) => SERIOUS.includes(impact))

@@ -8,9 +8,20 @@ const SESSION_KEY = 'milk-orders/session';
 // Only a failing test waits this long, so it can be generous to a loaded machine.
 const PATIENCE_MS = 20_000;
 
-function signedInAs({ token, ...user }, url) {
-  const value = JSON.stringify({ token, user: user.role ? user : null });
-  return { cookies: [], origins: [{ origin: url, localStorage: [{ name: SESSION_KEY, value }] }] };
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+  locale: 'en-IN',
+  timezoneId: 'Asia/Kolkata',
+  serviceWorkers: 'block',
+};
+
+/** What the browser stores for a signed-in person, `{ token, ...user }`, or for nobody. */
+export function sessionEntries(person) {
+  if (!person) return [];
+  const { token, ...user } = person;
+  return [{ name: SESSION_KEY, value: JSON.stringify({ token, user: user.role ? user : null }) }];
 }
 
 async function countTaps(page, work) {
@@ -31,18 +42,8 @@ async function takeScreenshot(page, name, folder) {
   return path;
 }
 
-/** The web app in a phone-sized browser context of its own. `person` is `{ token, ...user }`, or nobody. */
-export async function openPhone({ browser, url }, person, { path = '', ...contextOptions } = {}) {
-  const context = await browser.newContext({
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    locale: 'en-IN',
-    timezoneId: 'Asia/Kolkata',
-    serviceWorkers: 'block',
-    storageState: person ? signedInAs(person, url) : undefined,
-    ...contextOptions,
-  });
+/** The web app in a new page of this context. */
+export async function openApp(context, url, path = '') {
   context.setDefaultTimeout(PATIENCE_MS);
   const errors = [];
   context.on('weberror', (webError) => errors.push(webError.error()));
@@ -64,4 +65,10 @@ export async function openPhone({ browser, url }, person, { path = '', ...contex
     screenshot: (name, folder = process.env.SCREENSHOT_DIR ?? join(tmpdir(), 'milk-orders-screenshots')) =>
       takeScreenshot(page, name, folder),
   };
+}
+
+/** The web app in a phone-sized browser context of its own. `person` is `{ token, ...user }`, or nobody. */
+export async function openPhone({ browser, url }, person, { path, ...contextOptions } = {}) {
+  const storageState = { cookies: [], origins: [{ origin: url, localStorage: sessionEntries(person) }] };
+  return openApp(await browser.newContext({ ...PHONE, storageState, ...contextOptions }), url, path);
 }

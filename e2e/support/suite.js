@@ -7,7 +7,8 @@ import { START } from '../../server/test/support/clock.js';
 import { DIALECTS } from '../../server/test/support/databases.js';
 import { IS_LONG_RUN } from '../../server/test/support/length.js';
 import { startTestServer } from '../../server/test/support/server.js';
-import { openPhone } from './phone.js';
+import { createContextPool } from './contexts.js';
+import { openApp, openPhone } from './phone.js';
 
 const webDir = process.env.WEB_DIR ?? fileURLToPath(new URL('../../web', import.meta.url));
 
@@ -27,11 +28,22 @@ export function inBrowser(name, declareTests, serverOptions) {
     const phones = [];
     const server = {
       async openPhone(person, options) {
-        const phone = await openPhone(server, person, options);
+        const phone = await openClosablePhone(person, options);
         phones.push(phone);
         return phone;
       },
     };
+    const borrowContext = createContextPool(server);
+
+    // The long run gives every phone a new context, which shows that no test leans on a used one.
+    async function openClosablePhone(person, { path, ...contextOptions } = {}) {
+      if (IS_LONG_RUN || Object.keys(contextOptions).length > 0) {
+        const phone = await openPhone(server, person, { path, ...contextOptions });
+        return { ...phone, close: () => phone.context.close() };
+      }
+      const { context, giveBack } = await borrowContext(person);
+      return { ...(await openApp(context, server.url, path)), close: giveBack };
+    }
 
     before(async () => {
       if (!existsSync(join(webDir, 'index.html'))) throw new Error('Run "npm test browser", or set WEB_DIR');
@@ -44,7 +56,7 @@ export function inBrowser(name, declareTests, serverOptions) {
       const errors = used.flatMap((phone) => phone.errors);
       if (!test.passed) await describeScreens(test, used);
       for (const error of errors) test.diagnostic(`Uncaught in the page: ${error.stack}`);
-      await Promise.all(used.map((phone) => phone.context.close()));
+      await Promise.all(used.map((phone) => phone.close()));
       if (errors.length > 0) throw errors[0];
     });
     after(async () => {

@@ -54,4 +54,9 @@ export const launchChromium = () => launch(findChromium(), QUIET_FLAGS);
 
 /** For tests, whose many short visits cost a fifth less without the browser's own parts and V8's optimiser. */
 export const launchLightChromium = () =>
-  launch(findChromium(['chromium-headless-shell']), [...QUIET_FLAGS, '--js-flags=--no-opt --no-maglev']);
+  launch(findChromium(['chromium-headless-shell']), [
+    ...QUIET_FLAGS,
+    '--js-flags=--no-opt --no-maglev',
+    // A context's pages then share the code that V8 has compiled.
+    '--process-per-site',
+  ]);
