@@ -14,4 +14,7 @@ const config = getDefaultConfig(__dirname);
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 config.cacheVersion = JSON.stringify(settings.sort());
 
+if (process.env.COMPILE_PHONES_TOGETHER)
+  config.transformerPath = require.resolve('./test/setup/metroTransformer');
+
 module.exports = config;

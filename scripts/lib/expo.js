@@ -8,6 +8,9 @@ import { HALF_THE_CORES, filesUnder, inProject, runNode, say } from './project.j
 const WEB = inProject('web');
 const STAMP = inProject('web/.built-from');
 
+/** Babel makes much short-lived garbage, which V8 collects sooner and dearer in its default 16 MB. */
+export const BABEL_NODE_OPTIONS = `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=64`;
+
 /** The path of a file in one of the app's packages. */
 export const inAppPackage = (file) => createRequire(inProject('mobile/package.json')).resolve(file);
 
@@ -19,12 +22,11 @@ export const runExpo = (args, { env, ...options }) =>
   });
 
 /** Exports the app for those platforms, and returns the folder that holds it. */
-export async function exportApp(platforms, flags = []) {
+export async function exportApp(platforms, { flags = [], workers = HALF_THE_CORES, env } = {}) {
   const folder = inProject('mobile/.expo', `export-${platforms.join('-')}`);
   const platformFlags = platforms.flatMap((platform) => ['--platform', platform]);
-  const workers = `--max-workers=${HALF_THE_CORES}`;
-  await runExpo(['export', ...platformFlags, workers, '--output-dir', folder, ...flags], {
-    env: { EXPO_OFFLINE: '1' },
+  await runExpo(['export', ...platformFlags, `--max-workers=${workers}`, '--output-dir', folder, ...flags], {
+    env: { EXPO_OFFLINE: '1', NODE_OPTIONS: BABEL_NODE_OPTIONS, ...env },
     // "npm pack" gives its tarball's name on standard output, so nothing else may go there.
     stdio: ['ignore', process.stderr, process.stderr],
   });

@@ -6,11 +6,12 @@ import { ORDER_STATUSES } from '../../../rules/order-status.js';
 import { startDemo } from '../../demo/demo.js';
 import { clientFor, ok } from '../support/client.js';
 import { TODAY, TOMORROW, createClock } from '../support/clock.js';
+import { IS_LONG_RUN } from '../support/length.js';
 import { serveInChild } from './support/command.js';
 import { emptyDatabase } from './support/installation.js';
 
 describe('demo', () => {
-  for (const time of ['00:00', '23:59']) {
+  for (const time of IS_LONG_RUN ? ['00:00', '23:59'] : ['00:00']) {
     test(`has a month of history and work to do when started at ${time}`, async (t) => {
       const clock = createClock(`${TODAY}T${time}+05:30`);
       const { url, people, stop } = await startDemo({ PORT: 0 }, { clock, log: pino({ level: 'error' }) });
