@@ -50,7 +50,53 @@ const COMMON_SCREENS = [
 ];
 const DISTRIBUTOR_SCREENS = ['QuantityTable.jsx', 'hours', 'items', 'orders', 'retailers', 'dashboard'];
 
+/** Everything in server/, lowest first. Each entry may import only those before it. */
+const SERVER_ORDER = [
+  // The base, which knows no subject.
+  'base',
+  'db',
+  'http',
+  'events',
+  'quotas',
+  'idempotency',
+  // The subjects.
+  'push',
+  'accounts',
+  'connections',
+  'calendar',
+  'items',
+  'orders',
+  'standing-orders',
+  'dashboard',
+  // What spans subjects in one transaction.
+  'workflows',
+  // The running server, and the commands around it.
+  'settings.js',
+  'context.js',
+  'app.js',
+  'server.js',
+  'operations',
+  'demo',
+  'commands',
+  'bin',
+  'test',
+].map((name) => `server/${name}`);
+
+const SERVER_ZONES = SERVER_ORDER.slice(0, -1).map((path, index) =>
+  zone(
+    path,
+    SERVER_ORDER.slice(index + 1),
+    'This is later in SERVER_ORDER. What needs both goes in workflows/.',
+  ),
+);
+
+const SQL_IN_QUERY_FILES = [
+  'CallExpression[callee.property.name=/^(selectFrom|insertInto|updateTable|deleteFrom|where)$/]',
+  'ImportDeclaration[source.value=/^kysely$|db.(sets|prepared|locking|lookups).js$/] > ImportSpecifier[imported.name!="builtOnce"]',
+].map((selector) => ({ selector, message: 'SQL belongs in queries.js or a *-queries.js file.' }));
+
 const ZONES = [
+  ...SERVER_ZONES,
   zone('rules', ['server', 'mobile', 'scripts', 'e2e', 'bench'], 'Rules stand alone.'),
   zone('server', ['mobile', 'e2e', 'bench'], 'The server shares only rules/ with the rest.'),
   zone(['mobile/src', 'mobile/index.js'], 'server', 'The app reaches the server over HTTP only.'),
@@ -153,5 +199,20 @@ export default defineConfig([
     files: ['server/*/**/*.js'],
     ignores: ['server/**/*routes.js', 'server/test/**'],
     rules: forbid({ regex: 'routes\\.js$', message: 'Imports run one way: routes, logic, queries.' }),
+  },
+  {
+    files: ['server/**/*.js'],
+    ignores: ['server/**/*queries.js', 'server/{db,operations,test}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...SQL_IN_QUERY_FILES] },
+  },
+  {
+    files: ['server/**/*.js'],
+    ignores: SERVER_ORDER.map((path) => (path.endsWith('.js') ? path : `${path}/**`)),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Program', message: 'Give this a place in SERVER_ORDER, in eslint.config.js.' },
+      ],
+    },
   },
 ]);

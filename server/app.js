@@ -4,14 +4,16 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { LIMITS } from '../rules/limits.js';
 import { accountRoutes } from './accounts/routes.js';
+import { callerWith } from './accounts/sessions.js';
+import { notFound, rateLimited } from './base/refusals.js';
 import { calendarRoutes } from './calendar/routes.js';
 import { connectionRoutes } from './connections/routes.js';
 import { dashboardRoutes } from './dashboard/routes.js';
 import { eventRoutes } from './events/routes.js';
-import { enforceAccess, identifyCaller } from './http/access.js';
+import { enforceAccess, identifyCallers } from './http/access.js';
 import { closeGracefully } from './http/closing.js';
 import { collectDocs } from './http/docs.js';
-import { answerBrokenHttp, answerError, notFound, rateLimited } from './http/errors.js';
+import { answerBrokenHttp, answerError } from './http/errors.js';
 import { serviceRoutes } from './http/routes.js';
 import { acceptJson, compileValidator, describeInvalid, screenInput } from './http/validation.js';
 import { PACKAGED_WEB_DIR, webAppRoutes } from './http/web-app.js';
@@ -20,8 +22,12 @@ import { itemRoutes } from './items/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { pushRoutes } from './push/routes.js';
 import { standingOrderRoutes } from './standing-orders/routes.js';
+import { accountWorkflowRoutes } from './workflows/account-routes.js';
+import { connectionWorkflowRoutes } from './workflows/connection-routes.js';
+import { itemWorkflowRoutes } from './workflows/item-routes.js';
+import { orderWorkflowRoutes } from './workflows/order-routes.js';
 
-const SUBJECTS = [
+const ROUTES = [
   serviceRoutes,
   accountRoutes,
   connectionRoutes,
@@ -33,6 +39,10 @@ const SUBJECTS = [
   dashboardRoutes,
   eventRoutes,
   pushRoutes,
+  accountWorkflowRoutes,
+  connectionWorkflowRoutes,
+  itemWorkflowRoutes,
+  orderWorkflowRoutes,
 ];
 
 const RATE_HEADERS_OFF = {
@@ -61,7 +71,6 @@ export async function buildApp(context, { webDir = PACKAGED_WEB_DIR } = {}) {
   app.setValidatorCompiler(compileValidator);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(notFound('This address')));
-  app.decorateRequest('caller', null);
   acceptJson(app);
   closeGracefully(app, context);
 
@@ -76,7 +85,7 @@ export async function buildApp(context, { webDir = PACKAGED_WEB_DIR } = {}) {
     done();
   });
   await app.register(cors, { methods: '*', exposedHeaders: 'x-server-time, retry-after', maxAge: 7200 });
-  app.addHook('onRequest', identifyCaller(context));
+  identifyCallers(app, (token) => callerWith(context, token));
   await app.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,
     cache: 50_000,
@@ -87,7 +96,7 @@ export async function buildApp(context, { webDir = PACKAGED_WEB_DIR } = {}) {
   app.addHook('preParsing', enforceAccess);
   app.addHook('preValidation', screenInput);
 
-  for (const routes of SUBJECTS) await app.register(async (scope) => routes(scope, context));
+  for (const routes of ROUTES) await app.register(async (scope) => routes(scope, context));
   await app.register(webAppRoutes, { settings, webDir });
   return app;
 }

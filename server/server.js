@@ -2,9 +2,9 @@ import pino from 'pino';
 import { startSavingUses } from './accounts/sessions.js';
 import { buildApp } from './app.js';
 import { openContext } from './context.js';
-import { startPruning } from './pruning.js';
 import { startPushDelivery } from './push/delivery.js';
 import { startStandingOrderJob } from './standing-orders/job.js';
+import { startPruning } from './workflows/pruning.js';
 
 const BACKGROUND_WORK = [startPushDelivery, startStandingOrderJob, startPruning, startSavingUses];
 

@@ -1,10 +1,11 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { readEmail } from '../../rules/contact.js';
-import { Refusal, unauthorized, unavailable } from '../http/errors.js';
+import { Refusal, unauthorized, unavailable } from '../base/refusals.js';
+import { lockName } from '../quotas/quotas.js';
 import { emailTaken } from './passwords.js';
-import { takeTurn } from './quotas.js';
 import { startSession } from './sessions.js';
-import { insertUser, lockUser, profileOf } from './users.js';
+import { insertUser, lockUser } from './user-queries.js';
+import { profileOf } from './users.js';
 
 const ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 
@@ -49,7 +50,7 @@ export function createGoogleVerifier({ settings, clock, log }) {
 /** An account is keyed on Google's id. An email alone never opens one that was made another way. */
 export const signInByGoogle = ({ write }, identity) =>
   write(async (tx) => {
-    await takeTurn(tx, 'google', identity.googleSub);
+    await lockName(tx, 'google', identity.googleSub);
     const user = (await lockUser(tx, 'googleSub', identity.googleSub)) ?? (await insertUser(tx, identity));
     if (!user) throw await emailTaken(tx.db, identity.email, 'It was made with another Google account');
     return { token: await startSession(tx, user.uid, 'google'), user: profileOf(user) };

@@ -1,10 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { MINUTE_MS } from '../../rules/dates.js';
-import { conflict, invalid, unauthorized } from '../http/errors.js';
+import { conflict, invalid, unauthorized } from '../base/refusals.js';
+import { checkQuota, useQuota } from '../quotas/quotas.js';
 import { hashPassword, passwordMatches } from './hashing.js';
-import { checkQuota, useQuota } from './quotas.js';
+import { findSession } from './session-queries.js';
 import { endSessions, startSession } from './sessions.js';
-import { findSelf, findUser, insertUser, lockSelf, lockUser, profileOf, amendUser } from './users.js';
+import { findUser, insertUser, lockUser, updateUser } from './user-queries.js';
+import { findSelf, lockSelf, profileOf } from './users.js';
 
 const JUST_SIGNED_IN_MS = 15 * MINUTE_MS;
 // No letter that is easily misread or misheard: an operator passes it on by phone.
@@ -13,8 +15,8 @@ const RESET_LENGTH = 14;
 
 /** Names the way into the account that has this email. `byGoogle` is for one that has no password. */
 export async function emailTaken(db, email, byGoogle = 'Sign in with Google') {
-  const holder = await findUser(db, 'email', email);
-  const wayIn = holder?.passwordHash === null ? byGoogle : 'Sign in with its password';
+  const owner = await findUser(db, 'email', email);
+  const wayIn = owner?.passwordHash === null ? byGoogle : 'Sign in with its password';
   return conflict('email_taken', `This email already has an account. ${wayIn}`);
 }
 
@@ -61,9 +63,6 @@ export async function signInByPassword(context, { email, password, address }) {
   });
 }
 
-const findSession = (db, { sessionId }) =>
-  db.selectFrom('sessions').selectAll().where('id', '=', sessionId).executeTakeFirst();
-
 async function proveOwner(context, caller, user, { current, address }) {
   if (current) {
     if (await tryPassword(context, user, current, address)) return;
@@ -85,8 +84,8 @@ export async function changePassword(context, caller, { password, ...proof }) {
     await lockSelf(tx, caller);
     // A change that came first, from another phone or the operator, has ended this session.
     if (!(await findSession(tx.db, caller))) throw unauthorized();
-    await amendUser(tx, caller.uid, { passwordHash });
-    await endSessions(tx, caller.uid, (sessions) => sessions.where('id', '!=', caller.sessionId));
+    await updateUser(tx, caller.uid, { passwordHash });
+    await endSessions(tx, caller.uid, { except: caller.sessionId });
   });
 }
 
@@ -101,7 +100,7 @@ export async function resetPassword({ write }, email) {
   return write(async (tx) => {
     const user = await lockUser(tx, 'email', email);
     if (!user) return null;
-    await amendUser(tx, user.uid, { passwordHash });
+    await updateUser(tx, user.uid, { passwordHash });
     await endSessions(tx, user.uid);
     return password;
   });

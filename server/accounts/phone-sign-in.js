@@ -1,13 +1,9 @@
-import { conflict, invalid, unauthorized } from '../http/errors.js';
+import { conflict, invalid, unauthorized } from '../base/refusals.js';
 import { storeProfile } from './profile.js';
 import { endSessions, startSession } from './sessions.js';
 import { writeWithCode } from './sms-codes.js';
-import { insertUser, lockSelf, lockUser, profileOf, amendUser } from './users.js';
-
-async function isListedByEmailAccount(db, phone) {
-  const listers = db.selectFrom('users').select('uid').where('phone', '=', phone);
-  return (await listers.where('email', 'is not', null).limit(1).executeTakeFirst()) !== undefined;
-}
+import { deleteUser, insertUser, isListedByEmailAccount, lockUser, updateUser } from './user-queries.js';
+import { lockSelf, profileOf } from './users.js';
 
 /** A code opens only the account that verified its number. A contact phone that was merely typed opens nothing. */
 export const signInByCode = (context, { phone, code }) =>
@@ -20,11 +16,11 @@ export const signInByCode = (context, { phone, code }) =>
     };
   });
 
-async function releaseSignInPhone(tx, holder) {
-  if (holder.role) throw conflict('phone_taken', 'Another account signs in with this number');
-  await endSessions(tx, holder.uid, (sessions) => sessions.where('method', '=', 'sms'));
-  if (holder.email) await amendUser(tx, holder.uid, { signInPhone: null });
-  else await tx.db.deleteFrom('users').where('uid', '=', holder.uid).execute();
+async function releaseSignInPhone(tx, owner) {
+  if (owner.role) throw conflict('phone_taken', 'Another account signs in with this number');
+  await endSessions(tx, owner.uid, { method: 'sms' });
+  if (owner.email) await updateUser(tx, owner.uid, { signInPhone: null });
+  else await deleteUser(tx, owner.uid);
 }
 
 // A 401 would tell the app that the session has ended.
@@ -34,8 +30,8 @@ const wrongCode = (problem) => invalid('code', problem);
 export const verifyPhone = (context, caller, { phone, code }) =>
   writeWithCode(context, { phone, code }, wrongCode, async (tx) => {
     const user = await lockSelf(tx, caller);
-    const holder = await lockUser(tx, 'signInPhone', phone);
-    if (holder && holder.uid !== user.uid) await releaseSignInPhone(tx, holder);
+    const owner = await lockUser(tx, 'signInPhone', phone);
+    if (owner && owner.uid !== user.uid) await releaseSignInPhone(tx, owner);
     if (user.role) return storeProfile(tx, user, { phone, signInPhone: phone });
-    return profileOf(await amendUser(tx, user.uid, { signInPhone: phone }));
+    return profileOf(await updateUser(tx, user.uid, { signInPhone: phone }));
   });

@@ -1,12 +1,10 @@
 import { readPhone } from '../../rules/contact.js';
 import { readNewPassword } from '../../rules/text-fields.js';
-import { Refusal, accepted } from '../http/errors.js';
+import { Refusal, accepted } from '../base/refusals.js';
 import { noContent, nullable, object } from '../http/schemas.js';
-import { deleteAccount } from './deletion.js';
 import { changePassword } from './passwords.js';
 import { verifyPhone } from './phone-sign-in.js';
-import { saveProfile } from './profile.js';
-import { profileBody, typed, userSchema } from './schemas.js';
+import { typed, userSchema } from './schemas.js';
 import { signInRoutes } from './sign-in-routes.js';
 import { findSelf, phoneRegionOf, profileOf } from './users.js';
 
@@ -23,16 +21,6 @@ export function accountRoutes(app, context) {
       if (!user.role) throw new Refusal(404, 'no_profile', 'Set up your business first');
       return profileOf(user);
     },
-  });
-
-  app.put('/me', {
-    config: signedIn,
-    schema: {
-      summary: 'Create or change your profile',
-      body: profileBody,
-      response: { 200: userSchema },
-    },
-    handler: ({ caller, body }) => saveProfile(context, caller, body),
   });
 
   app.post('/me/phone', {
@@ -59,18 +47,6 @@ export function accountRoutes(app, context) {
     async handler({ caller, body, ip }, reply) {
       const password = accepted('password', readNewPassword(body.password));
       await changePassword(context, caller, { password, current: body.current, address: ip });
-      return reply.code(204).send();
-    },
-  });
-
-  app.delete('/account', {
-    config: signedIn,
-    schema: {
-      summary: 'Delete your account',
-      response: { 204: noContent },
-    },
-    async handler({ caller }, reply) {
-      await deleteAccount(context, caller);
       return reply.code(204).send();
     },
   });

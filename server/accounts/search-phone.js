@@ -1,16 +1,17 @@
-import { calendarOf } from '../calendar/calendar.js';
-import { conflict } from '../http/errors.js';
+import { todayIn } from '../../rules/zoned-calendar.js';
+import { conflict } from '../base/refusals.js';
 import { send } from '../push/send.js';
-import { takeTurn } from './quotas.js';
-import { isPhoneVerified, lockUser, amendUser } from './users.js';
+import { lockName } from '../quotas/quotas.js';
+import { lockUser, updateUser } from './user-queries.js';
+import { isPhoneVerified } from './users.js';
 
-async function takeFrom(tx, holder) {
-  await amendUser(tx, holder.uid, { searchPhone: null });
-  tx.emit([holder.uid], 'profile', { id: holder.uid });
-  await send(tx, holder.uid, {
+async function releaseSearchPhone(tx, owner) {
+  await updateUser(tx, owner.uid, { searchPhone: null });
+  tx.emit([owner.uid], 'profile', { id: owner.uid });
+  await send(tx, owner.uid, {
     title: 'Shops can no longer find you by phone',
     body: 'Another distributor proved by SMS that your contact phone is theirs. Check your number in Profile.',
-    target: { type: 'day', id: calendarOf(holder, tx.now).today },
+    target: { type: 'day', id: todayIn(owner.timeZone, tx.now) },
     stored: true,
   });
 }
@@ -21,11 +22,11 @@ async function takeFrom(tx, holder) {
  */
 export async function claimSearchPhone(tx, before, after) {
   if (after.role !== 'distributor') return null;
-  await takeTurn(tx, 'phone', after.phone);
-  const holder = await lockUser(tx, 'searchPhone', after.phone);
-  if (!holder || holder.uid === after.uid) return after.phone;
+  await lockName(tx, 'phone', after.phone);
+  const owner = await lockUser(tx, 'searchPhone', after.phone);
+  if (!owner || owner.uid === after.uid) return after.phone;
   if (isPhoneVerified(after)) {
-    await takeFrom(tx, holder);
+    await releaseSearchPhone(tx, owner);
     return after.phone;
   }
   // One who lost the number can still save the rest of the profile.

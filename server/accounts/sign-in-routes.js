@@ -1,6 +1,6 @@
 import { readEmail, readPhone } from '../../rules/contact.js';
 import { readNewPassword } from '../../rules/text-fields.js';
-import { accepted } from '../http/errors.js';
+import { accepted } from '../base/refusals.js';
 import { arrayOf, boolean, noContent, object, string } from '../http/schemas.js';
 import { createGoogleVerifier, signInByGoogle } from './google.js';
 import { register, signInByPassword } from './passwords.js';
@@ -104,8 +104,7 @@ export function signInRoutes(app, context) {
     config: { access: 'signed-in' },
     schema: { summary: 'End this session', response: { 204: noContent } },
     async handler({ caller }, reply) {
-      const thisSession = (sessions) => sessions.where('id', '=', caller.sessionId);
-      await context.write((tx) => endSessions(tx, caller.uid, thisSession));
+      await context.write((tx) => endSessions(tx, caller.uid, { id: caller.sessionId }));
       return reply.code(204).send();
     },
   });

@@ -2,9 +2,10 @@ import { randomInt } from 'node:crypto';
 import { HOUR_MS, MINUTE_MS } from '../../rules/dates.js';
 import { LIMITS } from '../../rules/limits.js';
 import { searchForm } from '../../rules/text.js';
-import { unavailable } from '../http/errors.js';
-import { digestOf } from './digest.js';
-import { useQuota } from './quotas.js';
+import { digestOf } from '../base/digest.js';
+import { unavailable } from '../base/refusals.js';
+import { useQuota } from '../quotas/quotas.js';
+import { deleteCode, lockCode, saveCode, saveWrongTries } from './sms-code-queries.js';
 
 const LIFETIME_MINUTES = 5;
 const MOST_WRONG_TRIES = 5;
@@ -24,12 +25,7 @@ export async function sendCode({ write, sms, log }, { phone, address }) {
   await write(async (tx) => {
     for (const quota of codeQuotas(phone, address)) await useQuota(tx, quota);
     const expiresAt = new Date(tx.now + LIFETIME_MINUTES * MINUTE_MS).toISOString();
-    const fresh = { codeHash: digestOf(phone, code), wrongTries: 0, expiresAt };
-    await tx.db
-      .insertInto('smsCodes')
-      .values({ key: digestOf(phone), ...fresh })
-      .onConflict((clash) => clash.column('key').doUpdateSet(fresh))
-      .execute();
+    await saveCode(tx, digestOf(phone), { codeHash: digestOf(phone, code), wrongTries: 0, expiresAt });
   });
   const text = `${code} is your Milk Orders code. It works for ${LIFETIME_MINUTES} minutes. Do not share it.`;
   try {
@@ -43,18 +39,16 @@ export async function sendCode({ write, sms, log }, { phone, address }) {
 /** Spends the number's code. Returns null, or a problem fit to show. */
 async function spendCode(tx, phone, typed) {
   const key = digestOf(phone);
-  const stored = await tx
-    .locking(tx.db.selectFrom('smsCodes').selectAll().where('key', '=', key))
-    .executeTakeFirst();
+  const stored = await lockCode(tx, key);
   if (!stored || stored.expiresAt <= tx.at || stored.wrongTries >= MOST_WRONG_TRIES) {
     return 'This code no longer works. Ask for a new one';
   }
   if (stored.codeHash === digestOf(phone, searchForm(typed).replace(/[\s-]/g, ''))) {
-    await tx.db.deleteFrom('smsCodes').where('key', '=', key).execute();
+    await deleteCode(tx, key);
     return null;
   }
   const wrongTries = stored.wrongTries + 1;
-  await tx.db.updateTable('smsCodes').set({ wrongTries }).where('key', '=', key).execute();
+  await saveWrongTries(tx, key, wrongTries);
   return wrongTries < MOST_WRONG_TRIES ? 'Wrong code. Please check it' : 'Wrong code. Ask for a new one';
 }
 

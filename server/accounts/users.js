@@ -2,17 +2,28 @@ import { regionOfPhone } from '../../rules/contact.js';
 import { LIMITS } from '../../rules/limits.js';
 import { searchForm } from '../../rules/text.js';
 import { currentZoneName } from '../../rules/zones.js';
-import { newId } from '../db/ids.js';
-import { unauthorized } from '../http/errors.js';
+import { unauthorized } from '../base/refusals.js';
+import { findUser, lockUser, updateUser } from './user-queries.js';
 
-const userWhere = (db, column, value) =>
-  db.selectFrom('users').selectAll().where(column, '=', value).where('deletedAt', 'is', null);
-
-/** The row of the living account with that value in a unique column. */
-export const findUser = (db, column, value) => userWhere(db, column, value).executeTakeFirst();
-
-export const lockUser = (tx, column, value, strength = 'update') =>
-  tx.locking(userWhere(tx.db, column, value), strength).executeTakeFirst();
+/**
+ * An account as the API shows it to its owner. The code's `user` is usually the stored row, which also has
+ * the sign-in secrets, the search columns and a distributor's hours; `profileOf` makes a User of it.
+ * @typedef {object} User
+ * @property {string} uid
+ * @property {'retailer' | 'distributor'} role
+ * @property {string} businessName
+ * @property {?string} email
+ * @property {string} phone The contact phone, in E.164.
+ * @property {?string} signInPhone The verified number whose SMS code opens the account.
+ * @property {?string} area
+ * @property {string} timeZone
+ * @property {string} currency
+ * @property {boolean} notificationsOn
+ * @property {boolean} phoneVerified
+ * @property {boolean} foundByPhone
+ * @property {boolean} hasPassword
+ * @property {string} createdAt
+ */
 
 // The account may have been deleted while this request waited.
 const stillThere = (user) => user ?? Promise.reject(unauthorized());
@@ -20,18 +31,6 @@ const stillThere = (user) => user ?? Promise.reject(unauthorized());
 export const findSelf = (db, { uid }) => findUser(db, 'uid', uid).then(stillThere);
 
 export const lockSelf = (tx, { uid }, strength) => lockUser(tx, 'uid', uid, strength).then(stillThere);
-
-/** The new row, or undefined when another account has its email, phone or Google id. */
-export const insertUser = (tx, signIn) =>
-  tx.db
-    .insertInto('users')
-    .values({ uid: newId(), createdAt: tx.at, ...signIn })
-    .onConflict((clash) => clash.doNothing())
-    .returningAll()
-    .executeTakeFirst();
-
-export const amendUser = (tx, uid, changes) =>
-  tx.db.updateTable('users').set(changes).where('uid', '=', uid).returningAll().executeTakeFirst();
 
 /** The columns by which lists sort and search a business. */
 export const listingColumns = ({ businessName, area }) => ({
@@ -59,3 +58,22 @@ export function profileOf(user) {
     hasPassword: user.passwordHash !== null,
   };
 }
+
+// The row stays, with its role, zone and currency, because the other party's history refers to it.
+const BLANK = {
+  email: null,
+  passwordHash: null,
+  googleSub: null,
+  signInPhone: null,
+  businessName: null,
+  phone: null,
+  searchPhone: null,
+  area: null,
+  // Sorts after every name.
+  sortName: '\u{10ffff}',
+  searchText: '',
+  notificationsOn: 0,
+};
+
+/** Takes every personal detail out of the row, and closes the account. */
+export const blankUser = (tx, uid) => updateUser(tx, uid, { ...BLANK, deletedAt: tx.at });

@@ -1,5 +1,5 @@
 import { currentZoneName } from '../../rules/zones.js';
-import { invalid } from '../http/errors.js';
+import { invalid } from '../base/refusals.js';
 
 export const TIME_ZONES = Intl.supportedValuesOf('timeZone').map(currentZoneName).sort();
 

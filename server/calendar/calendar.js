@@ -1,9 +1,9 @@
 import { LRUCache } from 'lru-cache';
-import { DEFAULT_HOURS, dayOf, nextCalendarChange } from '../../rules/slots.js';
-import { calendarFor } from '../../rules/zoned-calendar.js';
 import { dateLabel } from '../../rules/dates.js';
 import { LIMITS } from '../../rules/limits.js';
-import { unprocessable } from '../http/errors.js';
+import { DEFAULT_HOURS, dayOf, nextCalendarChange } from '../../rules/slots.js';
+import { calendarFor } from '../../rules/zoned-calendar.js';
+import { unprocessable } from '../base/refusals.js';
 
 // Keyed by the settings themselves, so nothing goes stale and most distributors share an entry.
 const calendars = new LRUCache({ max: 2000 });

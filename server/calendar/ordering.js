@@ -1,7 +1,8 @@
 import { SLOTS, closingProblem } from '../../rules/slots.js';
-import { lockSelf, amendUser } from '../accounts/users.js';
-import { connectedShops } from '../connections/pairs.js';
-import { invalid } from '../http/errors.js';
+import { updateUser } from '../accounts/user-queries.js';
+import { lockSelf } from '../accounts/users.js';
+import { invalid } from '../base/refusals.js';
+import { connectedShops } from '../connections/pair-queries.js';
 import { orderingOf } from './calendar.js';
 
 export function describeOrdering(distributor) {
@@ -24,7 +25,7 @@ export async function saveOrdering(tx, uid, { closedDates, ...hours }) {
     hours: JSON.stringify(hours),
     closedDates: JSON.stringify([...new Set(closedDates)].sort()),
   };
-  await amendUser(tx, uid, columns);
+  await updateUser(tx, uid, columns);
   await announceCalendar(tx, uid);
   return describeOrdering(columns);
 }

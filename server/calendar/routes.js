@@ -1,8 +1,9 @@
 import { LIMITS } from '../../rules/limits.js';
 import { CLOSING_TIME_PATTERN } from '../../rules/slots.js';
-import { findSelf, findUser } from '../accounts/users.js';
-import { pairStatus } from '../connections/pairs.js';
-import { notFound } from '../http/errors.js';
+import { findUser } from '../accounts/user-queries.js';
+import { findSelf } from '../accounts/users.js';
+import { notFound } from '../base/refusals.js';
+import { pairStatus } from '../connections/pair-queries.js';
 import { arrayOf, boolean, date, id, object, string } from '../http/schemas.js';
 import { calendarOf } from './calendar.js';
 import { describeOrdering, saveOrdering } from './ordering.js';

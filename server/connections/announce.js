@@ -3,7 +3,7 @@ import { OTHER_ROLE } from './queries.js';
 
 const ENDED = 'Pending orders are cancelled and standing orders are paused.';
 
-const WORDS = {
+const MESSAGES = {
   requested: (name) => ({ title: 'New request', body: `${name} wants to order from you.` }),
   accepted: (name) => ({ title: 'Request accepted', body: `You can now order from ${name}.` }),
   rejected: (name) => ({
@@ -23,7 +23,7 @@ export function emitChange(tx, { id, retailerUid, distributorUid }) {
   tx.emit([retailerUid, distributorUid], 'connection', { id });
 }
 
-/** Tells the other party of each connection what the one with `byRole` did, one of WORDS. */
+/** Tells the other party of each connection what the one with `byRole` did, one of MESSAGES. */
 export function pushChange(tx, connections, byRole, what) {
   const pushFor = (connection) => {
     const name = connection[`${byRole}Name`];
@@ -31,7 +31,7 @@ export function pushChange(tx, connections, byRole, what) {
       uid: connection[`${OTHER_ROLE[byRole]}Uid`],
       target: { type: 'connection', id: connection.id },
       from: name && { uid: connection[`${byRole}Uid`], name },
-      ...WORDS[what](name),
+      ...MESSAGES[what](name),
     };
   };
   return sendAll(tx, connections.map(pushFor));

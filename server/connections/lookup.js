@@ -1,8 +1,9 @@
 import { readSearchKey } from '../../rules/contact.js';
 import { MINUTE_MS } from '../../rules/dates.js';
-import { useQuota } from '../accounts/quotas.js';
-import { findSelf, findUser, isPhoneVerified, phoneRegionOf } from '../accounts/users.js';
-import { Refusal, accepted, notFound } from '../http/errors.js';
+import { findUser } from '../accounts/user-queries.js';
+import { findSelf, isPhoneVerified, phoneRegionOf } from '../accounts/users.js';
+import { Refusal, accepted, notFound } from '../base/refusals.js';
+import { useQuota } from '../quotas/quotas.js';
 import { findConnection } from './queries.js';
 
 const KEY_COLUMNS = { email: 'email', phone: 'searchPhone' };

@@ -5,15 +5,19 @@ import {
   requestObstacle,
 } from '../../rules/connection-status.js';
 import { DAY_MS } from '../../rules/dates.js';
-import { useQuota } from '../accounts/quotas.js';
-import { lockSelf, lockUser } from '../accounts/users.js';
-import { newId } from '../db/ids.js';
-import { conflict, notFound } from '../http/errors.js';
-import { cancelOrders } from '../orders/moves.js';
-import { pauseStandingOrders } from '../standing-orders/upkeep.js';
+import { lockUser } from '../accounts/user-queries.js';
+import { lockSelf } from '../accounts/users.js';
+import { conflict, notFound } from '../base/refusals.js';
+import { useQuota } from '../quotas/quotas.js';
 import { emitChange, pushChange } from './announce.js';
-import { ofPair } from './pairs.js';
-import { findConnection, lockConnection, ownedBy } from './queries.js';
+import {
+  disconnectAll,
+  findConnection,
+  lockConnection,
+  ownedBy,
+  saveDecision,
+  saveRequest,
+} from './queries.js';
 
 function refuseRequest(connection, now) {
   const obstacle = requestObstacle(connection, now);
@@ -32,7 +36,7 @@ const requestQuota = ({ retailerUid, distributorUid }) => ({
 });
 
 export async function requestConnection(tx, caller, distributorUid) {
-  // The lock on the shop makes its double taps take turns, before there is a connection to lock.
+  // There may be no connection to lock yet, so a double tap is held back by the lock on the shop.
   await lockSelf(tx, caller);
   const distributor = await lockUser(tx, 'uid', distributorUid, 'share');
   if (distributor?.role !== 'distributor') throw notFound('This distributor');
@@ -40,22 +44,11 @@ export async function requestConnection(tx, caller, distributorUid) {
   refuseRequest(await lockConnection(tx, pair), tx.now);
   await useQuota(tx, requestQuota(pair));
 
-  const request = { status: 'pending', requestedAt: tx.at, decidedAt: null };
-  await tx.db
-    .insertInto('connections')
-    .values({ id: newId(), ...pair, ...request })
-    .onConflict((clash) => clash.columns(Object.keys(pair)).doUpdateSet(request))
-    .execute();
+  await saveRequest(tx, pair);
   const connection = await findConnection(tx.db, pair);
   emitChange(tx, connection);
   await pushChange(tx, [connection], 'retailer', 'requested');
   return connection;
-}
-
-async function stopOrdering(tx, pair, byUid) {
-  await pauseStandingOrders(tx, pair);
-  const pendingOfPair = (orders) => orders.where(ofPair(pair)).where('orders.status', '=', 'pending');
-  await cancelOrders(tx, pendingOfPair, { byUid, reason: 'The connection was ended' });
 }
 
 function badMove({ status: current }, status) {
@@ -63,27 +56,23 @@ function badMove({ status: current }, status) {
   return conflict('bad_transition', `This connection is ${current}, so you cannot mark it ${status}`);
 }
 
+/** Changes the connection alone. What that means for the pair's orders is in workflows/change-connection.js. */
 export async function moveConnection(tx, caller, id, status) {
   const before = await lockConnection(tx, { id, ...ownedBy(caller) });
   if (!before) throw notFound('This connection');
   if (!mayMoveConnection(caller.role, before, status, tx.now)) throw badMove(before, status);
 
-  await tx.db.updateTable('connections').set({ status, decidedAt: tx.at }).where('id', '=', id).execute();
+  await saveDecision(tx, id, status);
   const connection = await findConnection(tx.db, { id });
   const isWithdrawal = status === 'disconnected' && before.status === 'pending';
   emitChange(tx, connection);
   await pushChange(tx, [connection], caller.role, isWithdrawal ? 'withdrawn' : status);
-  if (status === 'disconnected') await stopOrdering(tx, connection, caller.uid);
   return connection;
 }
 
 /** Ends every connection of an account that is being deleted. */
 export async function endConnectionsOf(tx, { uid, role }) {
-  const unended = (query) => query.where(`${role}Uid`, '=', uid).where('status', '!=', 'disconnected');
-  const ended = await tx
-    .locking(unended(tx.db.selectFrom('connections').selectAll()).orderBy('id'))
-    .execute();
-  await unended(tx.db.updateTable('connections').set({ status: 'disconnected', decidedAt: tx.at })).execute();
+  const ended = await disconnectAll(tx, { uid, role });
   for (const connection of ended) emitChange(tx, connection);
   const trading = ended.filter(({ status }) => status === 'accepted');
   await pushChange(tx, trading, role, 'deleted');

@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import { DELETED_NAME } from '../../rules/deleted-account.js';
 import { COUNTED_STATUSES } from '../../rules/order-status.js';
 import { searchForm } from '../../rules/text.js';
+import { newId } from '../db/ids.js';
 import { readPageByName } from '../db/names.js';
 import { readPage } from '../db/paging.js';
-import { unindexedDistributor } from '../orders/queries.js';
+import { unindexed } from '../db/planner.js';
 
 export const OTHER_ROLE = { retailer: 'distributor', distributor: 'retailer' };
 
@@ -76,7 +77,7 @@ const hasOrderOn = (date) => (where) =>
       .selectFrom('orders')
       .select('orders.id')
       .whereRef('orders.retailerUid', '=', 'connections.retailerUid')
-      .whereRef(unindexedDistributor, '=', 'connections.distributorUid')
+      .whereRef(unindexed('orders.distributorUid'), '=', 'connections.distributorUid')
       .where('orders.deliveryDate', '=', date)
       .where('orders.status', 'in', COUNTED_STATUSES)
       .limit(1),
@@ -100,4 +101,30 @@ export async function readConnections(db, caller, asked) {
     ? readPage(query, { by: ['connections.requestedAt', 'connections.id'], ...page })
     : readPageByName(query, { table: party, key: 'uid', id: 'connections.id', ...page }));
   return { data: data.map(toConnection), next };
+}
+
+/** A pair has one connection, so a new request takes the place of one that has ended. */
+export function saveRequest(tx, pair) {
+  const request = { status: 'pending', requestedAt: tx.at, decidedAt: null };
+  return tx.db
+    .insertInto('connections')
+    .values({ id: newId(), ...pair, ...request })
+    .onConflict((clash) => clash.columns(Object.keys(pair)).doUpdateSet(request))
+    .execute();
+}
+
+export const saveDecision = (tx, id, status) =>
+  tx.db.updateTable('connections').set({ status, decidedAt: tx.at }).where('id', '=', id).execute();
+
+export const lockConnectionsOf = (tx, distributorUid) =>
+  tx
+    .locking(tx.db.selectFrom('connections').select('id').where('distributorUid', '=', distributorUid))
+    .execute();
+
+/** Disconnects the account from everyone. Returns the rows that changed, as they were before. */
+export async function disconnectAll(tx, { uid, role }) {
+  const unended = (query) => query.where(`${role}Uid`, '=', uid).where('status', '!=', 'disconnected');
+  const rows = await tx.locking(unended(tx.db.selectFrom('connections').selectAll()).orderBy('id')).execute();
+  await unended(tx.db.updateTable('connections').set({ status: 'disconnected', decidedAt: tx.at })).execute();
+  return rows;
 }

@@ -1,16 +1,14 @@
-import { notFound } from '../http/errors.js';
-import { date, id, idParams, object, pageOf, pageQuery, string } from '../http/schemas.js';
+import { date, id, object, pageOf, pageQuery, string } from '../http/schemas.js';
 import { idempotencyHeaders, writeOnce } from '../idempotency/once.js';
-import { activityOf } from './activity.js';
 import { lookUp, lookUpInvite } from './lookup.js';
-import { moveConnection, requestConnection } from './moves.js';
-import { findConnection, ownedBy, readConnections } from './queries.js';
-import { connectionDetailSchema, connectionSchema, connectionStatus, matchSchema } from './schemas.js';
+import { requestConnection } from './moves.js';
+import { findConnection, readConnections } from './queries.js';
+import { connectionSchema, connectionStatus, matchSchema } from './schemas.js';
 
 const forShops = { access: 'retailer' };
 
 export function connectionRoutes(app, context) {
-  const { db, write } = context;
+  const { db } = context;
 
   app.get('/lookup', {
     config: forShops,
@@ -46,19 +44,6 @@ export function connectionRoutes(app, context) {
     handler: ({ caller, query }) => readConnections(db, caller, query),
   });
 
-  app.get('/connections/:id', {
-    schema: {
-      summary: 'Read a connection, with its order activity',
-      params: idParams,
-      response: { 200: connectionDetailSchema },
-    },
-    async handler({ caller, params }) {
-      const connection = await findConnection(db, { id: params.id, ...ownedBy(caller) });
-      if (!connection) throw notFound('This connection');
-      return { ...connection, ...(await activityOf(db, connection)) };
-    },
-  });
-
   app.post('/connections', {
     config: forShops,
     schema: {
@@ -74,15 +59,5 @@ export function connectionRoutes(app, context) {
         replay: (tx, id) => findConnection(tx.db, { id }),
       });
     },
-  });
-
-  app.patch('/connections/:id', {
-    schema: {
-      summary: 'Accept, reject, withdraw or end a connection',
-      params: idParams,
-      body: object({ status: connectionStatus }),
-      response: { 200: connectionSchema },
-    },
-    handler: ({ caller, params, body }) => write((tx) => moveConnection(tx, caller, params.id, body.status)),
   });
 }

@@ -1,10 +1,9 @@
 import { CONNECTION_STATUSES } from '../../rules/connection-status.js';
-import { boolean, integer, nullable, object, oneOf, string } from '../http/schemas.js';
-import { orderSchema } from '../orders/schemas.js';
+import { boolean, nullable, object, oneOf, string } from '../http/schemas.js';
 
 export const connectionStatus = oneOf(CONNECTION_STATUSES);
 
-const fields = {
+export const connectionFields = {
   id: string,
   retailerUid: string,
   distributorUid: string,
@@ -21,15 +20,7 @@ const fields = {
   currency: string,
 };
 
-export const connectionSchema = object(fields, { hasOrdered: boolean });
-
-export const connectionDetailSchema = object({
-  ...fields,
-  orderCount: integer,
-  lastOrder: nullable(orderSchema),
-  pendingOrders: integer,
-  runningStandingOrders: integer,
-});
+export const connectionSchema = object(connectionFields, { hasOrdered: boolean });
 
 export const matchSchema = object({
   uid: string,

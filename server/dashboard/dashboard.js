@@ -1,5 +1,6 @@
 import { dateAfter, datesFrom } from '../../rules/dates.js';
 import { COUNTED_STATUSES, ORDER_STATUSES } from '../../rules/order-status.js';
+import { inDeliveryOrder } from '../../rules/slots.js';
 import { compareText } from '../../rules/sorting.js';
 import { searchForm } from '../../rules/text.js';
 import { expectedQuantities } from '../standing-orders/expected.js';
@@ -51,5 +52,5 @@ export async function readSummary(db, distributorUid) {
     countConnections(db, { distributorUid }),
     countOpenOrders(db, { distributorUid }),
   ]);
-  return { ...connections, openDays };
+  return { ...connections, openDays: openDays.sort(inDeliveryOrder((day) => day.date)) };
 }

@@ -34,16 +34,12 @@ export const sumQuantities = prepared((db, { distributorUid, date }) => {
 });
 
 export const countOpenOrders = prepared((db, { distributorUid }) =>
-  openSlotsOf(db, distributorUid)
-    .select([
-      'deliveryDate as date',
-      'slot',
-      sql`count(*) filter (where "status" = 'pending')`.as('pending'),
-      sql`count(*) filter (where "status" = 'confirmed')`.as('confirmed'),
-    ])
-    .orderBy('deliveryDate')
-    // "morning" before "evening".
-    .orderBy('slot', 'desc'),
+  openSlotsOf(db, distributorUid).select([
+    'deliveryDate as date',
+    'slot',
+    sql`count(*) filter (where "status" = 'pending')`.as('pending'),
+    sql`count(*) filter (where "status" = 'confirmed')`.as('confirmed'),
+  ]),
 );
 
 export const countConnections = prepared((db, { distributorUid }) =>

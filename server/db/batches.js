@@ -1,23 +1,23 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 /**
  * Returns `submit(job)`. Jobs that arrive while a batch runs share the next one, so the cost of a round
  * trip or a commit is spread as load grows, and an idle server waits for nothing.
  * `runBatch(jobs)` resolves to one outcome per job; an Error among them rejects only its own job.
- * Jobs with the same `laneOf(job)` never share a batch, and keep their order.
+ * Jobs with the same `keyOf(job)` never share a batch, and keep their order.
  */
-export function inBatches(runBatch, { most, laneOf = (job) => job }) {
+export function inBatches(runBatch, { most, keyOf = (job) => job }) {
   let waiting = [];
   let running = false;
 
   function takeBatch() {
-    const lanes = new Map();
+    const taken = new Map();
     waiting = waiting.filter((entry) => {
-      if (lanes.size === most || lanes.has(entry.lane)) return true;
-      lanes.set(entry.lane, entry);
+      if (taken.size === most || taken.has(entry.key)) return true;
+      taken.set(entry.key, entry);
       return false;
     });
-    return [...lanes.values()];
+    return [...taken.values()];
   }
 
   // Requests that have already reached the server join in. No timer is waited for.
@@ -25,7 +25,7 @@ export function inBatches(runBatch, { most, laneOf = (job) => job }) {
     let before;
     do {
       before = waiting.length;
-      await nextTurn();
+      await yieldToEventLoop();
     } while (waiting.length > before && waiting.length < most);
   }
 
@@ -44,7 +44,7 @@ export function inBatches(runBatch, { most, laneOf = (job) => job }) {
 
   return (job) =>
     new Promise((resolve, reject) => {
-      waiting.push({ job, lane: laneOf(job), resolve, reject });
+      waiting.push({ job, key: keyOf(job), resolve, reject });
       if (!running) drain();
     });
 }

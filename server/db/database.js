@@ -1,9 +1,19 @@
-import { createPostgresRelay } from '../events/postgres-relay.js';
-import { createSqliteRelay } from '../events/sqlite-relay.js';
 import { locking } from './locking.js';
 import { migrate } from './migrate.js';
+import { createPostgresRelay } from './postgres-relay.js';
 import { openPostgres } from './postgres.js';
+import { createSqliteRelay } from './sqlite-relay.js';
 import { openSqlite } from './sqlite.js';
+
+/**
+ * What a transaction works with.
+ * @typedef {object} Tx
+ * @property {import('kysely').Kysely} db
+ * @property {number} now The transaction's one instant, in milliseconds.
+ * @property {string} at The same instant, as it is stored.
+ * @property {(query, strength?: 'update' | 'share' | 'key', table?: string) => object} locking Adds a row lock.
+ * @property {(uids: string[], name: string, data: object) => void} emit Sends an event after the commit.
+ */
 
 /** Opens and migrates the database that the settings name. */
 export async function openDatabase({ settings, clock, events, log }) {

@@ -12,7 +12,7 @@ const nameAsOf = (rename, table, key) => sql`coalesce(
   ${sql.ref(`${table}.sortName`)}
 )`;
 
-/** Keeps the `sortName` that a user or an item of the account `uid` is about to lose. */
+/** Records the old `sortName` of a renamed user or item. `uid` is the account that it belongs to. */
 export async function noteRename(tx, { id, uid, sortName }) {
   // Positions must be committed in their order. Readers are not held up.
   if (onPostgres(tx.db)) await sql`lock table "renames" in exclusive mode`.execute(tx.db);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { invalid } from '../http/errors.js';
+import { invalid } from '../base/refusals.js';
 
 export const isText = (key) => typeof key === 'string' && !key.includes('\0');
 

@@ -63,7 +63,7 @@ function kyselyOver(connection) {
   return new Kysely({ dialect: new SqliteDialect({ database }) });
 }
 
-// SQLite's own wait for another process would stop the event loop, and looks too seldom to get a turn.
+// SQLite's own wait for another process would stop the event loop, and retries too seldom to get the lock.
 async function takeWriteLock(connection) {
   const giveUpAt = performance.now() + PATIENCE_MS;
   for (;;) {

@@ -1,5 +1,4 @@
-import { identify } from '../http/access.js';
-import { unavailable } from '../http/errors.js';
+import { unavailable } from '../base/refusals.js';
 import { string } from '../http/schemas.js';
 import { limitStreams } from './open-streams.js';
 import { openStream } from './stream.js';
@@ -15,7 +14,8 @@ export function eventRoutes(app, context) {
         200: { description: 'Server-sent events', content: { 'text/event-stream': { schema: string } } },
       },
     },
-    async handler({ caller, headers: { authorization } }, reply) {
+    async handler(request, reply) {
+      const { caller } = request;
       if (!context.events.complete) throw unavailable();
       reply.hijack();
       // A caller who has already left would never be seen to close.
@@ -23,7 +23,7 @@ export function eventRoutes(app, context) {
       admit(caller.uid, reply.raw);
       openStream(context, {
         uid: caller.uid,
-        isSignedIn: async () => (await identify(context, authorization)) !== null,
+        isSignedIn: async () => (await app.identify(request)) !== null,
         response: reply.raw,
         headers: reply.getHeaders(),
       });

@@ -24,7 +24,7 @@ export function openStream({ events, clock }, { uid, isSignedIn, response, heade
     else if (!response.writableEnded) response.write(frame);
   }
 
-  // Events wait for the answer, so none that follows a sign-out reaches the phone that signed out.
+  // Events are held during the check, so that a phone gets none from after its sign-out.
   async function checkSession() {
     checksRunning += 1;
     if (!(await isSignedIn().catch(() => false))) return response.end();

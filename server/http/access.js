@@ -1,15 +1,22 @@
-import { callerWith } from '../accounts/sessions.js';
-import { forbidden, unauthorized } from './errors.js';
+import { forbidden, unauthorized } from '../base/refusals.js';
 
-/** Who sent this Authorization header, or null. */
-export async function identify(context, authorization = '') {
-  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
-  return token ? callerWith(context, token) : null;
+/** @typedef {{ uid: string, role: ?string, sessionId: string }} Caller Who sent a request. It has no role before Role setup. */
+
+/**
+ * Sets `request.caller` from the bearer token, to what `findCaller(token)` gives or to null.
+ * `app.identify(request)` asks again, for a request that stays open.
+ */
+export function identifyCallers(app, findCaller) {
+  async function identify({ headers }) {
+    const token = /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1];
+    return token ? findCaller(token) : null;
+  }
+  app.decorate('identify', identify);
+  app.decorateRequest('caller', null);
+  app.addHook('onRequest', async (request) => {
+    request.caller = await identify(request);
+  });
 }
-
-export const identifyCaller = (context) => async (request) => {
-  request.caller = await identify(context, request.headers.authorization);
-};
 
 /**
  * Holds a route to its `config.access`: "public", "signed-in" (a profile is not needed yet),

@@ -1,3 +1,4 @@
+import { checkDatabase } from '../db/health.js';
 import { boolean, object } from './schemas.js';
 
 export function serviceRoutes(app, { db }) {
@@ -7,7 +8,7 @@ export function serviceRoutes(app, { db }) {
     config,
     schema: { summary: 'Whether the database answers', response: { 200: object({ ok: boolean }) } },
     async handler() {
-      await db.selectFrom('users').select('uid').limit(1).execute();
+      await checkDatabase(db);
       return { ok: true };
     },
   });

@@ -1,7 +1,7 @@
 import Ajv from 'ajv';
 import { isDate } from '../../rules/dates.js';
 import { readText } from '../../rules/text-fields.js';
-import { invalid } from './errors.js';
+import { invalid } from '../base/refusals.js';
 
 const DEEPEST_NESTING = 8;
 

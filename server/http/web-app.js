@@ -3,7 +3,7 @@ import { join, resolve, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
-import { Refusal, notFound } from './errors.js';
+import { Refusal, notFound } from '../base/refusals.js';
 
 export const PACKAGED_WEB_DIR = fileURLToPath(new URL('../../web', import.meta.url));
 

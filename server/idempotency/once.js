@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
-import { Refusal, unprocessable } from '../http/errors.js';
+import { Refusal, unprocessable } from '../base/refusals.js';
 import { object, uuid } from '../http/schemas.js';
-import { claimKeys, readKey, recordResult, releaseKey } from './keys.js';
+import { claimId, claimKeys, readKey, recordResult, releaseKey } from './queries.js';
 
 export const idempotencyHeaders = object({}, { 'idempotency-key': uuid });
 
@@ -13,7 +13,12 @@ function canonical(value) {
   return `{${names.map((name) => `${name}:${canonical(value[name])}`)}}`;
 }
 
-/** The request's hold on its Idempotency-Key, or null without one. `resultId` may be known ahead. */
+/**
+ * A request's use of an Idempotency-Key. `uid` is the account that sent it, whoever the result belongs to.
+ * @typedef {{ uid: string, key: string, fingerprint: ?string, resultId: ?string }} Claim
+ */
+
+/** The request's Claim, or null without a key. Giving the `resultId` ahead saves a query. */
 export function claimOf({ headers, caller, routeOptions, params, body }, resultId = null) {
   const key = headers['idempotency-key']?.toLowerCase();
   if (!key) return null;
@@ -30,25 +35,48 @@ async function answerAgain(tx, claim, replay) {
   return replay(tx, resultId);
 }
 
-/**
- * Does the jobs of different accounts at most once each, by their `claim`. `perform(tx, jobs)` gives each
- * job a result with an `id`, or a Refusal, which frees its key. `replay(tx, id)` reads an earlier result.
- */
-export async function onceEach(tx, jobs, { perform, replay }) {
-  const free = await claimKeys(tx, jobs.map((job) => job.claim).filter(Boolean));
-  const fresh = jobs.filter(({ claim }) => !claim || free.has(claim.uid));
-  const results = fresh.length > 0 ? await perform(tx, fresh) : [];
-  const resultOf = new Map(fresh.map((job, index) => [job, results[index]]));
-
-  const outcomes = [];
+/** Splits jobs into the first to use each key, and those that use one of those keys again. */
+function splitRepeats(jobs) {
+  const seen = new Set();
+  const firsts = [];
+  const repeats = [];
   for (const job of jobs) {
-    const result = resultOf.get(job);
-    outcomes.push(result ?? (await answerAgain(tx, job.claim, replay)));
-    if (!result || !job.claim) continue;
-    if (result instanceof Refusal) await releaseKey(tx, job.claim);
+    const id = job.claim && claimId(job.claim);
+    (seen.has(id) ? repeats : firsts).push(job);
+    if (id) seen.add(id);
+  }
+  return { firsts, repeats };
+}
+
+async function runOnce(tx, jobs, { perform, replay }, outcomes) {
+  const free = await claimKeys(tx, jobs.map((job) => job.claim).filter(Boolean));
+  const fresh = jobs.filter(({ claim }) => !claim || free.has(claimId(claim)));
+  const results = fresh.length > 0 ? await perform(tx, fresh) : [];
+  fresh.forEach((job, index) => outcomes.set(job, results[index]));
+
+  for (const job of jobs.filter(({ claim }) => claim)) {
+    const result = outcomes.get(job);
+    if (!result) outcomes.set(job, await answerAgain(tx, job.claim, replay));
+    else if (result instanceof Refusal) await releaseKey(tx, job.claim);
     else if (result.id !== job.claim.resultId) await recordResult(tx, job.claim, result.id);
   }
-  return outcomes;
+}
+
+/**
+ * Does each job at most once, by its `claim`, and returns an outcome for each. The jobs may be of any accounts.
+ * `perform(tx, jobs)` gives each job a result with an `id`, or a Refusal, which frees its key.
+ * `replay(tx, id)` reads an earlier result.
+ */
+export async function onceEach(tx, jobs, handlers) {
+  const outcomes = new Map();
+  let waiting = jobs;
+  while (waiting.length > 0) {
+    // A job that repeats a key goes after the first, and is answered as if it had arrived later.
+    const { firsts, repeats } = splitRepeats(waiting);
+    await runOnce(tx, firsts, handlers, outcomes);
+    waiting = repeats;
+  }
+  return jobs.map((job) => outcomes.get(job));
 }
 
 /** Runs `perform(tx)` in a transaction, unless the request's Idempotency-Key shows that it has been run. */
@@ -63,7 +91,7 @@ export function writeOnce({ write }, request, { perform, replay }) {
   });
 }
 
-/** The id of what the key's write made. With none, null, and no write will ever be done under the key. */
+/** The id of what was written under the key. If nothing was, returns null and blocks the key from later use. */
 export async function settleKey(tx, uid, key) {
   const claim = { uid, key: key.toLowerCase(), fingerprint: null, resultId: null };
   await claimKeys(tx, [claim]);

@@ -57,3 +57,21 @@ export async function readItemPage(db, { distributorUid, activeOnly, limit, curs
   const { data, next } = await readPageByName(query, { table: 'items', key: 'id', id: 'id', limit, cursor });
   return { data: data.map(toItem), next };
 }
+
+/** What pricing needs of those items, without a lock. */
+export const readItems = prepared((db, { ids }) =>
+  db
+    .selectFrom('items')
+    .select(['id', 'name', 'unit', 'price', 'active'])
+    .where(isAnyOf(db, 'id', ids)),
+);
+
+export const insertItem = (tx, item) => tx.db.insertInto('items').values(toItemRow(item)).execute();
+
+export const updateItem = (tx, item) =>
+  tx.db.updateTable('items').set(toItemRow(item)).where('id', '=', item.id).execute();
+
+export const deleteItem = (tx, id) => tx.db.deleteFrom('items').where('id', '=', id).execute();
+
+export const deleteItemsOf = (tx, distributorUid) =>
+  tx.db.deleteFrom('items').where('distributorUid', '=', distributorUid).execute();

@@ -1,40 +1,45 @@
 import { totalOf } from '../../rules/order-lines.js';
-import { conflict, notFound } from '../http/errors.js';
+import { conflict, notFound } from '../base/refusals.js';
 import { markOrdered } from '../items/queries.js';
 import { sendAll } from '../push/send.js';
 import { announceOrders } from './announce.js';
 import { itemIdsOf } from './insert.js';
-import { staleOrder } from './moves.js';
+import { isPartyTo, staleOrder } from './moves.js';
+import { lockPricing } from './pricing.js';
 import { editedPush } from './pushes.js';
 import { findOrder, lockOrders } from './queries.js';
-import { lockTerms } from './terms.js';
+import { updateOrders } from './write-queries.js';
 
-/** Gives a locked, pending Order other priced lines and another note, and tells the distributor. */
-export async function reviseOrder(tx, order, { lines, note }) {
-  const change = { total: totalOf(lines), note: note || null, version: order.version + 1, updatedAt: tx.at };
-  const revised = { ...order, ...change, lines };
+/** Gives a locked, pending Order other priced lines and another note, and tells the other party. */
+export async function reviseOrder(tx, order, { lines, note, byUid }) {
+  const change = {
+    lines,
+    total: totalOf(lines),
+    note: note || null,
+    version: order.version + 1,
+    updatedAt: tx.at,
+  };
+  const revised = { ...order, ...change };
   await markOrdered(tx, itemIdsOf([revised]));
-  await tx.db
-    .updateTable('orders')
-    .set({ ...change, lines: JSON.stringify(lines) })
-    .where('id', '=', order.id)
-    .execute();
+  await updateOrders(tx, [revised], Object.keys(change));
   announceOrders(tx, [revised]);
-  await sendAll(tx, [editedPush(revised)]);
+  await sendAll(tx, [editedPush(revised, byUid)]);
   return revised;
 }
 
-export async function editOrder(tx, retailerUid, id, { lines, note, version }) {
-  const seen = await findOrder(tx.db, id);
-  if (seen?.retailerUid !== retailerUid) throw notFound('This order');
-  const wish = { ...seen, lines };
-  const terms = (await lockTerms(tx, [wish]))(wish);
+export async function editOrder(tx, caller, id, { lines, note, version }) {
+  // Read without a lock first, because its connection and items must be locked before it is.
+  const unlocked = await findOrder(tx.db, id);
+  if (!isPartyTo(unlocked, caller)) throw notFound('This order');
+  const request = { ...unlocked, lines };
+  const price = await lockPricing(tx, [request]);
+  const priced = price(request);
 
-  const [order] = await lockOrders(tx, (query) => query.where('orders.id', '=', id));
+  const [order] = await lockOrders(tx, { id });
   if (order.status !== 'pending') {
     throw conflict('not_pending', `This order is already ${order.status}, so it cannot be changed`);
   }
   if (order.version !== version) throw staleOrder();
-  if (terms.refusal) throw terms.refusal;
-  return reviseOrder(tx, order, { lines: terms.lines, note });
+  if (priced.refusal) throw priced.refusal;
+  return reviseOrder(tx, order, { lines: priced.lines, note, byUid: caller.uid });
 }

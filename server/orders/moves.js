@@ -1,21 +1,11 @@
-import { mayMoveOrder, statusFields } from '../../rules/order-status.js';
+import { OPEN_STATUSES, mayMoveOrder, statusFields } from '../../rules/order-status.js';
 import { readText } from '../../rules/text-fields.js';
-import { prepared } from '../db/prepared.js';
-import { isAnyOf, updateFrom } from '../db/sets.js';
-import { accepted, conflict, notFound } from '../http/errors.js';
+import { accepted, conflict, notFound } from '../base/refusals.js';
 import { sendAll } from '../push/send.js';
 import { announceOrders } from './announce.js';
 import { movedPushes, movedSummaries } from './pushes.js';
-import { isOpen, isPartyTo, lockOrders } from './queries.js';
-
-const storeMoves = prepared((db, { changes, status, rejectReason, cancelReason, at }) =>
-  updateFrom(db, 'orders', 'id', ['version', 'history'], changes).set({
-    status,
-    rejectReason,
-    cancelReason,
-    updatedAt: at,
-  }),
-);
+import { lockOrders } from './queries.js';
+import { updateMovedOrders } from './write-queries.js';
 
 /** Moves locked Orders, whose moves have been checked, and returns them as they now are. */
 async function applyMove(tx, orders, { status, byUid, reason }, pushesFor) {
@@ -28,18 +18,20 @@ async function applyMove(tx, orders, { status, byUid, reason }, pushesFor) {
     version: order.version + 1,
     history: [...order.history, { status, at: tx.at, byUid }],
   }));
-  const changes = JSON.stringify(moved.map(({ id, version, history }) => ({ id, version, history })));
-  await storeMoves(tx.db, { ...change, changes, at: tx.at });
+  await updateMovedOrders(tx, moved, change);
   announceOrders(tx, moved);
   await sendAll(tx, pushesFor(moved, byUid));
   return moved;
 }
 
-/** Cancels the open orders that `narrow(query)` leaves, as part of something else that `byUid` did. */
-export async function cancelOrders(tx, narrow, { byUid, reason }) {
-  const orders = await lockOrders(tx, (query) => narrow(query).where(isOpen));
+/** Cancels the open orders that match an OrderFilter, as part of something else that `byUid` did. */
+export async function cancelOrders(tx, filter, { byUid, reason }) {
+  const statuses = OPEN_STATUSES.filter((status) => filter.statuses?.includes(status) ?? true);
+  const orders = await lockOrders(tx, { ...filter, statuses });
   return applyMove(tx, orders, { status: 'cancelled', byUid, reason }, movedSummaries);
 }
+
+export const isPartyTo = (order, { role, uid }) => order?.[`${role}Uid`] === uid;
 
 export const staleOrder = () => conflict('stale', 'This order has just changed. Please look at it again');
 
@@ -52,9 +44,7 @@ function obstacleTo(order, caller, status, version) {
 /** Moves each of the caller's `orders` (`{ id, version? }`) that may move: `{ moved: Order[], skipped }`. */
 export async function moveOrders(tx, caller, { status, reason, orders }) {
   const versions = new Map(orders.map(({ id, version }) => [id, version]));
-  const found = await lockOrders(tx, (query) =>
-    query.where(isAnyOf(tx.db, 'orders.id', [...versions.keys()])),
-  );
+  const found = await lockOrders(tx, { ids: [...versions.keys()] });
   const foundById = new Map(found.map((order) => [order.id, order]));
 
   const movable = [];

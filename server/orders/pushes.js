@@ -19,15 +19,16 @@ function parties(order, byUid) {
     : { uid: order.retailerUid, from: { uid: byUid, name: order.distributorName } };
 }
 
-function quantitiesPush(order, title, verb) {
-  const { uid, from } = parties(order, order.retailerUid);
+function quantitiesPush(order, byUid, title, verb) {
+  const { uid, from } = parties(order, byUid);
   const body = `${from.name} ${verb} for ${when(order)}: ${linesSummary(order.lines, NAMED_LINES)}`;
   return { uid, from, title, body, target: { type: 'order', id: order.id }, quiet: true };
 }
 
-export const placedPush = (order) => quantitiesPush(order, 'New order', 'ordered');
+export const placedPush = (order) => quantitiesPush(order, order.history[0].byUid, 'New order', 'ordered');
 
-export const editedPush = (order) => quantitiesPush(order, 'Order changed', 'changed their order');
+export const editedPush = (order, byUid) =>
+  quantitiesPush(order, byUid, 'Order changed', 'changed their order');
 
 function movedPush([order, ...others], byUid) {
   const { uid, from } = parties(order, byUid);

@@ -1,33 +1,30 @@
 import { sql } from 'kysely';
 import { ROLES } from '../../rules/connection-status.js';
 import { earliestToday } from '../../rules/dates.js';
-import { DELETED_NAME } from '../../rules/deleted-account.js';
 import { OPEN_STATUSES } from '../../rules/order-status.js';
-import { escaped, jsonText, plain, verbatim } from '../db/json-text.js';
+import { pairKey } from '../connections/pair-queries.js';
+import { jsonText } from '../db/json-text.js';
+import { unindexed } from '../db/planner.js';
 import { builtOnce, prepared } from '../db/prepared.js';
-import { phoneOf, shownToReader, whileConnected, withReader } from './phones.js';
+import { isAnyOf } from '../db/sets.js';
+import { ORDER_FIELDS } from './fields.js';
+import { shownToReader, whileConnected, withReader } from './phone-queries.js';
 
-/** The order's distributor, hidden from the planner: one shop's orders are few, but one dairy's are many. */
-export const unindexedDistributor = sql`"orders"."distributorUid" || ''`;
+/** For a query about one shop: its orders are few, while the index by distributor would read many. */
+export const unindexedDistributor = unindexed('orders.distributorUid');
 
-/** Written out, not bound, so that both planners can use the index of open orders. */
-export const isOpen = sql`"orders"."status" in (${sql.join(OPEN_STATUSES.map(sql.lit))})`;
+// Written out, not bound, so that both planners can use the index of open orders.
+const hasStatusIn = (statuses) => sql`"orders"."status" in (${sql.join(statuses.map(sql.lit))})`;
 
-const ownColumns = (kind, names) => Object.fromEntries(names.map((name) => [name, kind(`orders.${name}`)]));
-
-// Names are joined at each read, so those of a deleted account remain nowhere.
-const orderJson = (db, showsPhones) =>
-  jsonText(db, {
-    ...ownColumns(plain, ['id', 'retailerUid', 'distributorUid', 'deliveryDate', 'slot', 'status']),
-    ...ownColumns(verbatim, ['lines', 'total', 'version', 'history']),
-    ...ownColumns(escaped, ['note', 'rejectReason', 'cancelReason', 'standingOrderId']),
-    ...ownColumns(plain, ['currency', 'createdAt', 'updatedAt']),
-    retailerName: escaped('retailer.businessName', DELETED_NAME),
-    retailerArea: escaped('retailer.area'),
-    retailerPhone: phoneOf('retailer', showsPhones),
-    distributorName: escaped('distributor.businessName', DELETED_NAME),
-    distributorPhone: phoneOf('distributor', showsPhones),
-  }).as('json');
+function orderJson(db, showsPrivate) {
+  const fields = Object.entries(ORDER_FIELDS).map(([name, { json, from, whenNull, isPrivate }]) => {
+    let value = sql.ref(from ?? `orders.${name}`);
+    if (whenNull) value = sql`coalesce(${value}, ${sql.lit(whenNull)})`;
+    if (isPrivate) value = sql`case when ${showsPrivate} then ${value} end`;
+    return [name, json(value, db)];
+  });
+  return jsonText(db, Object.fromEntries(fields)).as('json');
+}
 
 const plainJson = builtOnce((db) => orderJson(db, whileConnected));
 const byRole = (make) => Object.fromEntries(ROLES.map((role) => [role, make(role)]));
@@ -61,19 +58,84 @@ const selectShownOrder = byRole((role) =>
 export const findShownOrder = async (db, caller, now, id) =>
   (await selectShownOrder[caller.role](db, { id, ...readerOf(caller, now) })).map(toOrder)[0];
 
-/** The Orders that `narrow(query)` leaves. */
-export const findOrders = async (db, narrow) => (await narrow(selectOrders(db)).execute()).map(toOrder);
-
-/** As `findOrders`, and nobody else changes them until the transaction ends. */
-export const lockOrders = (tx, narrow) =>
-  findOrders(tx.db, (query) => tx.locking(narrow(query).orderBy('orders.id'), 'update', 'orders'));
-
-export const isPartyTo = (order, { role, uid }) => order?.[`${role}Uid`] === uid;
-
-/** A group for each date and slot with open orders. Grouped so, it is read from the index of those alone. */
+/** A group for each date and slot with open orders. This grouping lets the index of open orders answer it. */
 export const openSlotsOf = (db, distributorUid) =>
   db
     .selectFrom('orders')
     .where('distributorUid', '=', distributorUid)
-    .where(isOpen)
+    .where(hasStatusIn(OPEN_STATUSES))
     .groupBy(['deliveryDate', 'slot']);
+
+const equals = (column) => (db, value) => sql`${sql.ref(`orders.${column}`)} = ${value}`;
+
+/** What an OrderFilter can ask for. */
+const CONDITIONS = {
+  id: equals('id'),
+  retailerUid: equals('retailerUid'),
+  distributorUid: equals('distributorUid'),
+  deliveryDate: equals('deliveryDate'),
+  slot: equals('slot'),
+  ids: (db, ids) => isAnyOf(db, 'orders.id', ids),
+  dates: (db, dates) => isAnyOf(db, 'orders.deliveryDate', dates),
+  from: (db, date) => sql`"orders"."deliveryDate" >= ${date}`,
+  statuses: (db, statuses) => hasStatusIn(statuses),
+};
+
+/** @typedef {object} OrderFilter Any of the CONDITIONS, such as `{ retailerUid, from, statuses }`. All must hold. */
+
+const selectMatching = (db, filter) =>
+  Object.entries(filter).reduce(
+    (query, [name, value]) => query.where(CONDITIONS[name](db, value)),
+    selectOrders(db),
+  );
+
+const fetchOrders = async (query) => (await query.execute()).map(toOrder);
+
+/** The Orders that match an OrderFilter. */
+export const findOrders = (db, filter) => fetchOrders(selectMatching(db, filter));
+
+/** As `findOrders`, and nobody else changes them until the transaction ends. */
+export const lockOrders = (tx, filter) =>
+  fetchOrders(tx.locking(selectMatching(tx.db, filter).orderBy('orders.id'), 'update', 'orders'));
+
+const narrowToPair = (query, { retailerUid, distributorUid }) =>
+  query.where('orders.retailerUid', '=', retailerUid).where(unindexedDistributor, '=', distributorUid);
+
+export const countOrdersOfPair = (db, pair) =>
+  narrowToPair(db.selectFrom('orders'), pair)
+    .select(({ fn }) => [
+      fn.countAll().as('orderCount'),
+      fn.countAll().filterWhere('status', '=', 'pending').as('pendingOrders'),
+    ])
+    .executeTakeFirst();
+
+export async function findLastOrderOfPair(db, pair) {
+  const latestFirst = narrowToPair(selectOrders(db), pair)
+    .orderBy('orders.deliveryDate', 'desc')
+    .orderBy('orders.id', 'desc');
+  return (await fetchOrders(latestFirst.limit(1)))[0] ?? null;
+}
+
+export async function hasAnyOrder(db, distributorUid) {
+  const orders = db.selectFrom('orders').select('id').where('distributorUid', '=', distributorUid);
+  return Boolean(await orders.limit(1).executeTakeFirst());
+}
+
+const selectOrdersBetween = prepared((db, { retailerUids, from, to }) =>
+  db
+    .selectFrom('orders')
+    .select(['id', 'retailerUid', 'distributorUid', 'deliveryDate', 'slot', 'status', 'standingOrderId'])
+    .where(isAnyOf(db, 'retailerUid', retailerUids))
+    .where('deliveryDate', '>=', from)
+    .where('deliveryDate', '<=', to),
+);
+
+/** Reads the slots and statuses of those pairs' orders between two dates. Returns `ordersOf(pair)`. */
+export async function readOrdersBetween(db, pairs, from, to) {
+  const retailerUids = pairs.map((pair) => pair.retailerUid);
+  const byPair = new Map(pairs.map((pair) => [pairKey(pair), []]));
+  for (const order of await selectOrdersBetween(db, { retailerUids, from, to })) {
+    byPair.get(pairKey(order))?.push(order);
+  }
+  return (pair) => byPair.get(pairKey(pair));
+}

@@ -1,9 +1,7 @@
 import { LIMITS } from '../../rules/limits.js';
-import { newId } from '../db/ids.js';
-import { notFound } from '../http/errors.js';
+import { notFound } from '../base/refusals.js';
 import {
   arrayOf,
-  boolean,
   date,
   id,
   idParams,
@@ -14,46 +12,20 @@ import {
   string,
   text,
 } from '../http/schemas.js';
-import { claimOf, idempotencyHeaders, writeOnce } from '../idempotency/once.js';
-import { weekdaysSchema } from '../standing-orders/schemas.js';
+import { idempotencyHeaders, writeOnce } from '../idempotency/once.js';
 import { editOrder } from './edit.js';
-import { readOrders } from './lists.js';
-import { moveOrder, moveOrders } from './moves.js';
-import { createOrderDesk } from './place.js';
-import { findOrder, findShownOrder, isPartyTo } from './queries.js';
-import { orderSchema, slot, status, version, wantedLines } from './schemas.js';
-import { checkLines } from './terms.js';
+import { orderSchema } from './fields.js';
+import { readOrders } from './list-queries.js';
+import { isPartyTo, moveOrder, moveOrders } from './moves.js';
+import { checkLines } from './pricing.js';
+import { findOrder, findShownOrder } from './queries.js';
+import { note, slot, status, version, wantedLines } from './schemas.js';
 
-const note = nullable(text('note'));
 // Only a rejection needs one, which `moveOrders` sees to.
 const reason = nullable(text('note'));
 
 export function orderRoutes(app, context) {
   const { db, write, clock } = context;
-  const place = createOrderDesk(context);
-
-  app.post('/orders', {
-    config: { access: 'retailer' },
-    schema: {
-      summary: 'Place an order, and with `repeat` start a standing order after it',
-      headers: idempotencyHeaders,
-      body: object(
-        { distributorUid: id, deliveryDate: date, slot, lines: wantedLines },
-        {
-          note,
-          repeat: nullable(object({ weekdays: weekdaysSchema }, { lines: wantedLines })),
-          replacesRepetition: boolean,
-        },
-      ),
-      response: { 201: orderSchema },
-    },
-    async handler(request, reply) {
-      checkLines(request.body.lines);
-      const id = newId();
-      const wish = { id, retailerUid: request.caller.uid, claim: claimOf(request, id), ...request.body };
-      return reply.code(201).send(await place(wish));
-    },
-  });
 
   app.put('/orders/:id', {
     config: { access: 'retailer' },
@@ -68,7 +40,7 @@ export function orderRoutes(app, context) {
       const { caller, params, body } = request;
       checkLines(body.lines);
       return writeOnce(context, request, {
-        perform: (tx) => editOrder(tx, caller.uid, params.id, body),
+        perform: (tx) => editOrder(tx, caller, params.id, body),
         replay: (tx, orderId) => findOrder(tx.db, orderId),
       });
     },

@@ -1,20 +1,21 @@
 import { inBatches } from '../db/batches.js';
-import { sortNewPushes } from './outbox.js';
-import { claimQueues, endTurns, takeTurnAt, wakeQueues } from './relay-queues.js';
+import { wakeQueues } from './outbox-queries.js';
+import { dispatchNewPushes } from './outbox.js';
+import { claimQueues, finishAttempts, sendQueue } from './relay-queues.js';
 
 const LOOK_EVERY_MS = 250;
 const WARN_EVERY_MS = 10_000;
-// Queues that are failing have turns of their own, so they cannot hold up the others.
-const LANES = [
+// Failing queues have a limit of their own, so that they cannot hold up the others.
+const POOLS = [
   { failing: false, most: 128 },
   { failing: true, most: 32 },
 ];
-const TURNS_PER_WRITE = 200;
+const ATTEMPTS_PER_WRITE = 200;
 
 /** Sends the outbox on, until the function that it returns is awaited. */
 export function startPushDelivery(context) {
   const { clock, log, push, write } = context;
-  const lanes = LANES.map((lane) => ({ ...lane, turns: new Set() }));
+  const pools = POOLS.map((pool) => ({ ...pool, attempts: new Set() }));
   let stopped = false;
   let wake = () => {};
   let warnedAt = -Infinity;
@@ -27,26 +28,26 @@ export function startPushDelivery(context) {
 
   const relay = {
     send: (message) => (stopped ? Promise.reject(new Error('The server is stopping')) : push.send(message)),
-    endTurn: inBatches((turns) => write((tx) => endTurns(tx, turns)).then(() => turns), {
-      most: TURNS_PER_WRITE,
+    finishAttempt: inBatches((attempts) => write((tx) => finishAttempts(tx, attempts)).then(() => attempts), {
+      most: ATTEMPTS_PER_WRITE,
     }),
   };
 
-  async function startTurns({ failing, most, turns }) {
-    for (const queue of await claimQueues(context, { failing, count: most - turns.size })) {
-      const turn = takeTurnAt(context, queue, relay)
+  async function startAttempts({ failing, most, attempts }) {
+    for (const queue of await claimQueues(context, { failing, count: most - attempts.size })) {
+      const attempt = sendQueue(context, queue, relay)
         .then((failure) => failure && warn(failure), warn)
         .finally(() => {
-          turns.delete(turn);
+          attempts.delete(attempt);
           wake();
         });
-      turns.add(turn);
+      attempts.add(attempt);
     }
   }
 
   async function look() {
-    if (await sortNewPushes(context)) wake();
-    if (push.isRelay) for (const lane of lanes) await startTurns(lane);
+    if (await dispatchNewPushes(context)) wake();
+    if (push.isRelay) for (const pool of pools) await startAttempts(pool);
   }
 
   async function run() {
@@ -66,6 +67,6 @@ export function startPushDelivery(context) {
     wake();
     await running;
     if (push.isRelay) push.hangUp();
-    await Promise.all(lanes.flatMap(({ turns }) => [...turns]));
+    await Promise.all(pools.flatMap(({ attempts }) => [...attempts]));
   };
 }

@@ -1,5 +1,5 @@
 import { idParams, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
-import { registerDevice, removeDevice } from './devices.js';
+import { registerDevice, removeDevice } from './device-queries.js';
 import { dismissNotice, listNotices } from './notices.js';
 
 const noticeSchema = object({

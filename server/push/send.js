@@ -1,12 +1,6 @@
 import { eraserFor } from '../../rules/deleted-account.js';
 import { newId } from '../db/ids.js';
-import { prepared } from '../db/prepared.js';
-import { insertFrom, updateFrom } from '../db/sets.js';
-
-const COLUMNS = ['id', 'uid', 'fromUid', 'message', 'createdAt'];
-
-const insertPushes = prepared((db, { rows }) => insertFrom(db, 'outbox', COLUMNS, rows));
-const insertNotices = prepared((db, { rows }) => insertFrom(db, 'notices', COLUMNS, rows));
+import { insertNotices, insertPushes, rewriteMessagesFrom } from './message-queries.js';
 
 /**
  * Stores pushes in the transaction of their cause, and shows them on open streams.
@@ -32,18 +26,11 @@ export async function sendAll(tx, pushes) {
 export const send = (tx, uid, push) => sendAll(tx, [{ uid, ...push }]);
 
 /** Takes a deleted user's details, and its name as it was at the time, out of every stored push and notice. */
-export async function forgetSender(tx, user) {
+export function forgetSender(tx, user) {
   const erasers = new Map();
-  function forgotten(message) {
-    const { fromName, title, body, ...rest } = JSON.parse(message);
+  return rewriteMessagesFrom(tx, user.uid, ({ fromName, title, body, ...rest }) => {
     if (!erasers.has(fromName)) erasers.set(fromName, eraserFor({ ...user, businessName: fromName }));
     const erase = erasers.get(fromName);
     return { ...rest, title: erase(title), body: erase(body) };
-  }
-
-  for (const [table, key] of Object.entries({ outbox: 'position', notices: 'id' })) {
-    const theirs = tx.db.selectFrom(table).select([key, 'message']).where('fromUid', '=', user.uid);
-    const rows = (await theirs.execute()).map((row) => ({ ...row, message: forgotten(row.message) }));
-    await updateFrom(tx.db, table, key, ['message'], JSON.stringify(rows)).set({ fromUid: null }).execute();
-  }
+  });
 }

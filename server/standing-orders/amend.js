@@ -4,29 +4,29 @@ import { dateAfter } from '../../rules/dates.js';
 import { LIMITS } from '../../rules/limits.js';
 import { overrideOn } from '../../rules/schedule.js';
 import { compareText } from '../../rules/sorting.js';
-import { invalid, notConnected } from '../http/errors.js';
+import { invalid, notConnected } from '../base/refusals.js';
 import { agreeLines } from './lines.js';
-import { DUE_AT_ONCE, inOrderOnce } from './queries.js';
+import { DUE_AT_ONCE, sortedUnique } from './queries.js';
 
-const TERMS = ['weekdays', 'slot', 'lines', 'paused', 'resumeOn'];
+const SCHEDULE_FIELDS = ['weekdays', 'slot', 'lines', 'paused', 'resumeOn'];
 
-function pauseAsked(before, wish, today) {
-  const paused = wish.paused ?? before.paused;
-  if (wish.resumeOn === undefined) {
-    return { paused, resumeOn: wish.paused === undefined ? before.resumeOn : null };
+function requestedPause(before, request, today) {
+  const paused = request.paused ?? before.paused;
+  if (request.resumeOn === undefined) {
+    return { paused, resumeOn: request.paused === undefined ? before.resumeOn : null };
   }
-  if (wish.resumeOn === null) return { paused, resumeOn: null };
+  if (request.resumeOn === null) return { paused, resumeOn: null };
   if (!paused) throw invalid('resumeOn', 'Only a paused standing order has a date to start again');
-  if (wish.resumeOn <= today || wish.resumeOn > dateAfter(today, LIMITS.listedDates)) {
+  if (request.resumeOn <= today || request.resumeOn > dateAfter(today, LIMITS.listedDates)) {
     throw invalid('resumeOn', 'Choose a date from tomorrow to a year ahead');
   }
   // Delivering again from tomorrow is resuming now.
-  return wish.resumeOn === dateAfter(today, 1)
+  return request.resumeOn === dateAfter(today, 1)
     ? { paused: false, resumeOn: null }
-    : { paused, resumeOn: wish.resumeOn };
+    : { paused, resumeOn: request.resumeOn };
 }
 
-function overridesAsked(before, wanted, { today, itemsById }) {
+function requestedOverrides(before, wanted, { today, itemsById }) {
   if (new Set(wanted.map(({ date }) => date)).size < wanted.length) {
     throw invalid('overrides', 'A date is listed twice');
   }
@@ -39,41 +39,41 @@ function overridesAsked(before, wanted, { today, itemsById }) {
     .sort((a, b) => compareText(a.date, b.date));
 }
 
-/** A request's `day` as whole lists. Made under the row's lock, so two phones never undo each other's days. */
-export function withDayInLists(before, { day, ...wish }) {
+/** Merges a request's `day` into whole lists. Done under the row's lock, so two phones keep each other's days. */
+export function withDayInLists(before, { day, ...request }) {
   if (day?.skip !== undefined) {
-    const others = (wish.skipDates ?? before.skipDates).filter((date) => date !== day.date);
-    wish.skipDates = day.skip ? [...others, day.date] : others;
+    const others = (request.skipDates ?? before.skipDates).filter((date) => date !== day.date);
+    request.skipDates = day.skip ? [...others, day.date] : others;
   }
   if (day?.lines !== undefined) {
-    const others = (wish.overrides ?? before.overrides).filter(({ date }) => date !== day.date);
-    wish.overrides = day.lines ? [...others, { date: day.date, lines: day.lines }] : others;
+    const others = (request.overrides ?? before.overrides).filter(({ date }) => date !== day.date);
+    request.overrides = day.lines ? [...others, { date: day.date, lines: day.lines }] : others;
   }
-  if (Math.max(wish.skipDates?.length ?? 0, wish.overrides?.length ?? 0) > LIMITS.listedDates) {
+  if (Math.max(request.skipDates?.length ?? 0, request.overrides?.length ?? 0) > LIMITS.listedDates) {
     throw invalid('day', `At most ${LIMITS.listedDates} days can be skipped or changed`);
   }
-  return wish;
+  return request;
 }
 
 /** Past dates in `skipDates` and `overrides` are dropped, since a client may send back a list from yesterday. */
-export function amend(before, wish, { today, itemsById, connected }) {
-  if (!connected && (wish.lines || wish.overrides)) throw notConnected();
+export function amend(before, request, { today, itemsById, connected }) {
+  if (!connected && (request.lines || request.overrides)) throw notConnected();
   const after = {
     ...before,
-    ...pauseAsked(before, wish, today),
-    weekdays: inOrderOnce(wish.weekdays ?? before.weekdays),
-    slot: wish.slot ?? before.slot,
-    lines: wish.lines ? agreeLines('lines', wish.lines, itemsById, before.lines) : before.lines,
-    skipDates: inOrderOnce(wish.skipDates ?? before.skipDates).filter((date) => date >= today),
-    overrides: wish.overrides
-      ? overridesAsked(before, wish.overrides, { today, itemsById })
+    ...requestedPause(before, request, today),
+    weekdays: sortedUnique(request.weekdays ?? before.weekdays),
+    slot: request.slot ?? before.slot,
+    lines: request.lines ? agreeLines('lines', request.lines, itemsById, before.lines) : before.lines,
+    skipDates: sortedUnique(request.skipDates ?? before.skipDates).filter((date) => date >= today),
+    overrides: request.overrides
+      ? requestedOverrides(before, request.overrides, { today, itemsById })
       : before.overrides,
   };
 
   const staysPaused = after.paused && !after.resumeOn;
   if (!connected && !staysPaused) throw notConnected();
 
-  // New terms make tomorrow the earliest date, and have the job look at it again.
-  if (TERMS.every((term) => isDeepStrictEqual(before[term], after[term]))) return after;
+  // A new schedule starts tomorrow at the earliest, and the job must look at tomorrow again.
+  if (SCHEDULE_FIELDS.every((field) => isDeepStrictEqual(before[field], after[field]))) return after;
   return { ...after, decidedThrough: today, dueAt: staysPaused ? null : DUE_AT_ONCE };
 }

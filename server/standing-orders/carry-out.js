@@ -3,9 +3,20 @@ import { insertOrders } from '../orders/insert.js';
 import { sendAll } from '../push/send.js';
 import { missedNotice, shortfallNotice } from './notices.js';
 
+/**
+ * What one standing order is about to do.
+ * @typedef {object} Plan
+ * @property {StandingOrder} standingOrder
+ * @property {object} distributor The distributor's row.
+ * @property {string} today
+ * @property {object[]} repetitions See `repetitionOn`.
+ * @property {string} byUid Who the orders are placed by.
+ */
+
 const STOPS_TO_TELL = ['closed', 'missed', 'unavailable'];
 
-const draftFor = ({ standingOrder, distributor }, { date, slot, lines }) => ({
+const draftFor = ({ standingOrder, distributor, byUid }, { date, slot, lines }) => ({
+  byUid,
   retailerUid: standingOrder.retailerUid,
   distributorUid: standingOrder.distributorUid,
   deliveryDate: date,
@@ -19,7 +30,7 @@ const draftFor = ({ standingOrder, distributor }, { date, slot, lines }) => ({
  * Notes on the standing order what came of its repetitions, and returns the notices that the shop is owed.
  * A date keeps its outcome until it has passed, so the shop is told about it once.
  */
-function record({ standingOrder, distributor, today, repetitions }, wasMade) {
+function recordOutcomes({ standingOrder, distributor, today, repetitions }, wasMade) {
   const outcomes = new Map(standingOrder.outcomes.map((outcome) => [outcome.date, outcome]));
   const missed = [];
   const notices = [];
@@ -41,8 +52,8 @@ function record({ standingOrder, distributor, today, repetitions }, wasMade) {
 }
 
 /**
- * Acts on plans of `{ standingOrder, distributor, today, repetitions }`: makes the orders, tells the shops
- * what fell short, and updates each `standingOrder` in place for the caller to store. Returns the orders made.
+ * Acts on Plans: makes the orders, tells the shops what fell short, and updates each `standingOrder` in place
+ * for the caller to store. Returns the orders made.
  */
 export async function carryOut(tx, plans) {
   const drafts = plans.flatMap((plan) =>
@@ -55,7 +66,7 @@ export async function carryOut(tx, plans) {
   const wasMade = (standingOrder, date) => keys.has(`${standingOrder.id} ${date}`);
   await sendAll(
     tx,
-    plans.flatMap((plan) => record(plan, wasMade)),
+    plans.flatMap((plan) => recordOutcomes(plan, wasMade)),
   );
   return made;
 }

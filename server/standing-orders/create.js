@@ -1,23 +1,20 @@
 import { dateAfter } from '../../rules/dates.js';
 import { requestedLines } from '../../rules/order-lines.js';
-import { clashingStandingOrder } from '../../rules/schedule.js';
 import { weekdaysLabel } from '../../rules/schedule-words.js';
+import { clashingStandingOrder } from '../../rules/schedule.js';
+import { readDistributor } from '../accounts/user-queries.js';
+import { conflict, notConnected } from '../base/refusals.js';
 import { calendarOf } from '../calendar/calendar.js';
-import { lockPair, ofPair } from '../connections/pairs.js';
+import { lockPair } from '../connections/pair-queries.js';
 import { newId } from '../db/ids.js';
-import { conflict, notConnected } from '../http/errors.js';
+import { announceChange } from './announce.js';
 import { agreeLines, linesToKeep, lockCatalogue } from './lines.js';
-import { DUE_AT_ONCE, announceChange, inOrderOnce, readDistributor, toRow } from './queries.js';
+import { DUE_AT_ONCE, readSchedulesOfPair, sortedUnique } from './queries.js';
+import { insertStandingOrder } from './write-queries.js';
 
 /** The caller holds the pair's connection, so no other standing order of theirs can appear meanwhile. */
 export async function refuseClash(tx, standingOrder) {
-  const rows = await tx.db
-    .selectFrom('standingOrders')
-    .select(['id', 'slot', 'weekdays'])
-    .where(ofPair(standingOrder))
-    .orderBy('id')
-    .execute();
-  const others = rows.map((row) => ({ ...row, weekdays: JSON.parse(row.weekdays) }));
+  const others = await readSchedulesOfPair(tx.db, standingOrder);
   const other = clashingStandingOrder(others, standingOrder);
   if (!other) return;
   const message = `You already have a standing order for the ${other.slot}: ${weekdaysLabel(other.weekdays)}`;
@@ -27,7 +24,7 @@ export async function refuseClash(tx, standingOrder) {
 async function insert(tx, { weekdays, ...fields }) {
   const standingOrder = {
     id: newId(),
-    weekdays: inOrderOnce(weekdays),
+    weekdays: sortedUnique(weekdays),
     paused: false,
     skipDates: [],
     overrides: [],
@@ -37,7 +34,7 @@ async function insert(tx, { weekdays, ...fields }) {
     ...fields,
   };
   await refuseClash(tx, standingOrder);
-  await tx.db.insertInto('standingOrders').values(toRow(standingOrder)).execute();
+  await insertStandingOrder(tx, standingOrder);
   announceChange(tx, standingOrder);
   return standingOrder.id;
 }

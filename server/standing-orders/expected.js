@@ -1,32 +1,17 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { indexItems } from '../../rules/order-lines.js';
 import { isToBeOrdered, repetitionOn } from '../../rules/schedule.js';
+import { readDistributor } from '../accounts/user-queries.js';
 import { calendarOf } from '../calendar/calendar.js';
-import { prepared } from '../db/prepared.js';
-import {
-  fromRow,
-  itemIdsOf,
-  joinConnection,
-  readDistributor,
-  readItems,
-  readOrdersBetween,
-  selectStandingOrders,
-} from './queries.js';
+import { readItems } from '../items/queries.js';
+import { readOrdersBetween } from '../orders/queries.js';
+import { standingItemIds } from './lines.js';
+import { fromRow, readUndecided } from './queries.js';
 
 const CHUNK = 500;
 
-const readUndecided = prepared((db, { distributorUid, date, afterId }) =>
-  joinConnection(selectStandingOrders(db))
-    .where('standingOrders.distributorUid', '=', distributorUid)
-    .where('standingOrders.id', '>', afterId)
-    .where('decidedThrough', '<', date)
-    .where('connections.status', '=', 'accepted')
-    .orderBy('standingOrders.id')
-    .limit(CHUNK),
-);
-
 async function repetitionsToOrder(db, standingOrders, date, calendar) {
-  const itemsById = indexItems(await readItems(db, { ids: itemIdsOf(standingOrders) }));
+  const itemsById = indexItems(await readItems(db, { ids: standingItemIds(standingOrders) }));
   const ordersOf = await readOrdersBetween(db, standingOrders, date, date);
   return standingOrders
     .map((each) => repetitionOn(each, date, { calendar, itemsById, orders: ordersOf(each), connected: true }))
@@ -39,14 +24,14 @@ export async function expectedQuantities({ db, clock }, distributorUid, date) {
   if (date <= calendar.today) return [];
 
   const expected = [];
-  let rows = await readUndecided(db, { distributorUid, date, afterId: '' });
+  let rows = await readUndecided(db, { distributorUid, date, afterId: '', most: CHUNK });
   while (rows.length > 0) {
     for (const { slot, lines } of await repetitionsToOrder(db, rows.map(fromRow), date, calendar)) {
       for (const line of lines) expected.push({ ...line, slot });
     }
     if (rows.length < CHUNK) break;
-    await nextTurn();
-    rows = await readUndecided(db, { distributorUid, date, afterId: rows.at(-1).id });
+    await yieldToEventLoop();
+    rows = await readUndecided(db, { distributorUid, date, afterId: rows.at(-1).id, most: CHUNK });
   }
   return expected;
 }

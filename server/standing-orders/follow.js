@@ -21,55 +21,68 @@ import { findOrder } from '../orders/queries.js';
 import { sendAll } from '../push/send.js';
 import { carryOut } from './carry-out.js';
 import { noteDropped } from './lines.js';
-import { moveToNewSlot, surpriseOn } from './new-slot.js';
+import { moveToNewSlot, newSlotWarning } from './new-slot.js';
 
-const outOfReach = (order) =>
+/**
+ * @typedef {object} StandingOrderChange
+ * @property {StandingOrder} before
+ * @property {StandingOrder} after
+ * @property {object} distributor The distributor's row.
+ * @property {ScheduleInputs} inputs Its `orders` are locked.
+ * @property {?string} dayAsked The date for which the request gave lines.
+ * @property {string[]} moveDates The dates whose pending orders move to the new slot.
+ * @property {string} byUid Who made the change.
+ */
+
+const noLongerPending = (order) =>
   staysAsItIs(order, `It is already ${order.status}, so please call your distributor`);
 
-async function cancelSkipped(tx, order) {
-  if (order.status !== 'pending') return outOfReach(order);
-  await cancelOrders(tx, (query) => query.where('orders.id', '=', order.id), { byUid: order.retailerUid });
+async function cancelSkipped(tx, order, { byUid }) {
+  if (order.status !== 'pending') return noLongerPending(order);
+  await cancelOrders(tx, { id: order.id }, { byUid });
   return null;
 }
 
-async function reviseChanged(tx, order, { after, facts }) {
+async function reviseChanged(tx, order, { after, inputs, byUid }) {
   const date = order.deliveryDate;
-  if (order.status !== 'pending') return outOfReach(order);
-  if (!isSlotOpen(facts.calendar, date, order.slot)) return staysAsItIs(order, 'Ordering has closed');
-  const { lines, dropped } = pricedOn(after, date, facts.itemsById);
+  if (order.status !== 'pending') return noLongerPending(order);
+  if (!isSlotOpen(inputs.calendar, date, order.slot)) return staysAsItIs(order, 'Ordering has closed');
+  const { lines, dropped } = pricedOn(after, date, inputs.itemsById);
   if (lines.length === 0) return staysAsItIs(order, droppedReason(dropped));
 
-  if (!isDeepStrictEqual(lines, order.lines)) await reviseOrder(tx, order, { lines, note: order.note });
+  if (!isDeepStrictEqual(lines, order.lines))
+    await reviseOrder(tx, order, { lines, note: order.note, byUid });
   noteDropped(after, date, dropped);
   return dropped.length > 0 ? `${droppedReason(dropped)}.` : null;
 }
 
-async function decideAgain(tx, date, orders, { after, distributor, facts }) {
-  const repetition = repetitionOn({ ...after, decidedThrough: '' }, date, { ...facts, orders });
+async function decideAgain(tx, date, orders, { after, distributor, inputs, byUid }) {
+  const repetition = repetitionOn({ ...after, decidedThrough: '' }, date, { ...inputs, orders });
   if (!repetition) return null;
-  const plan = { standingOrder: after, distributor, today: facts.calendar.today, repetitions: [repetition] };
+  const { today } = inputs.calendar;
+  const plan = { standingOrder: after, distributor, today, repetitions: [repetition], byUid };
   const [made] = await carryOut(tx, [plan]);
   if (made) await sendAll(tx, [placedPush(await findOrder(tx.db, made.id))]);
   return bringsMilk(repetition) ? null : nothingComes(repetition);
 }
 
-/** Returns a sentence when the date does not turn out as the shop would think. */
+/** Brings one date in line with the change. Returns a warning when it ends up other than the shop would expect. */
 function followOn(tx, date, change) {
-  const { before, after, facts } = change;
-  const { today } = facts.calendar;
-  const own = facts.orders.filter(
+  const { before, after, inputs } = change;
+  const { today } = inputs.calendar;
+  const own = inputs.orders.filter(
     (order) => order.standingOrderId === after.id && order.deliveryDate === date,
   );
   const [wasSkipped, isSkipped] = [before, after].map(({ skipDates }) => skipDates.includes(date));
   const linesChanged =
     date === change.dayAsked || !isDeepStrictEqual(overrideOn(before, date), overrideOn(after, date));
 
-  const standing = own.find(isCountedOrder);
-  if (standing && isSkipped && !wasSkipped) return cancelSkipped(tx, standing);
-  if (standing && standing.slot !== after.slot && change.moveDates.includes(date)) {
-    return moveToNewSlot(tx, standing, change);
+  const made = own.find(isCountedOrder);
+  if (made && isSkipped && !wasSkipped) return cancelSkipped(tx, made, change);
+  if (made && made.slot !== after.slot && change.moveDates.includes(date)) {
+    return moveToNewSlot(tx, made, change);
   }
-  if (standing) return linesChanged ? reviseChanged(tx, standing, change) : null;
+  if (made) return linesChanged ? reviseChanged(tx, made, change) : null;
 
   // Later dates are the job's, unless they had an order already: the first one, made with Repeat.
   const isDue = date > today && (date === dateAfter(today, 1) || date <= after.decidedThrough);
@@ -77,31 +90,30 @@ function followOn(tx, date, change) {
   const undone = wasSkipped && !isSkipped;
   const resumed = date > today && isPausedOn(before, date) && !isPausedOn(after, date);
   if ((undone || resumed) && (isDue || withdrawn.length > 0)) {
-    const others = facts.orders.filter((order) => !withdrawn.includes(order));
+    const others = inputs.orders.filter((order) => !withdrawn.includes(order));
     return decideAgain(tx, date, others, change);
   }
-  if (date > today && before.slot !== after.slot) return surpriseOn(date, change);
+  if (date > today && before.slot !== after.slot) return newSlotWarning(date, change);
   const wasDecided = date > today && date <= after.decidedThrough;
-  return linesChanged && wasDecided && !isSkipped ? decideAgain(tx, date, facts.orders, change) : null;
+  return linesChanged && wasDecided && !isSkipped ? decideAgain(tx, date, inputs.orders, change) : null;
 }
 
-/** New terms start tomorrow, so the shop is told of earlier dates that the job had not reached. */
-async function tellOfDatesPassedOver(tx, { before, after, distributor, facts }) {
+/** A new schedule starts tomorrow, so the shop is told of earlier dates that the job had not reached. */
+async function tellOfDatesPassedOver(tx, { before, after, distributor, inputs, byUid }) {
   if (before.dueAt === null) return;
   const repetitions = datesAfter(before.decidedThrough, after.decidedThrough)
-    .map((date) => repetitionOn(before, date, facts))
+    .map((date) => repetitionOn(before, date, inputs))
     .filter(Boolean)
     .map((repetition) => (isToBeOrdered(repetition) ? { ...repetition, state: 'missed' } : repetition));
-  await carryOut(tx, [{ standingOrder: after, distributor, today: facts.calendar.today, repetitions }]);
+  await carryOut(tx, [
+    { standingOrder: after, distributor, today: inputs.calendar.today, repetitions, byUid },
+  ]);
 }
 
-/**
- * Cancels, edits and places orders to match `{ before, after, distributor, facts, dayAsked, moveDates }`, and
- * notes the outcomes on `after`. Returns warnings fit to show.
- */
+/** Cancels, edits and places orders to match a StandingOrderChange, noting outcomes on `after`. Returns warnings. */
 export async function followChange(tx, change) {
   await tellOfDatesPassedOver(tx, change);
   const warnings = [];
-  for (const { date } of change.facts.calendar.days) warnings.push(await followOn(tx, date, change));
+  for (const { date } of change.inputs.calendar.days) warnings.push(await followOn(tx, date, change));
   return warnings.filter(Boolean);
 }

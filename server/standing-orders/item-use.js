@@ -1,20 +1,7 @@
+import { readDistributor } from '../accounts/user-queries.js';
 import { sendAll } from '../push/send.js';
 import { priceNotices } from './notices.js';
-import { joinConnection, readDistributor } from './queries.js';
-
-// An item's id is a UUID of the server's making: it holds no wildcard, and appears in lines only as an id.
-const using = (db, { id, distributorUid }) =>
-  db
-    .selectFrom('standingOrders')
-    .where('standingOrders.distributorUid', '=', distributorUid)
-    .where((eb) => eb('lines', 'like', `%${id}%`).or('overrides', 'like', `%${id}%`));
-
-export async function countStandingOrdersUsing(db, item) {
-  const { count } = await using(db, item)
-    .select((eb) => eb.fn.countAll().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
+import { findRowsUsing } from './queries.js';
 
 function holdsOtherUnit({ lines, overrides, decidedThrough }, item) {
   const daysAhead = JSON.parse(overrides).filter(({ date }) => date > decidedThrough);
@@ -28,17 +15,12 @@ function holdsOtherUnit({ lines, overrides, decidedThrough }, item) {
  * quantity, if the shop has such.
  */
 export async function tellOfPriceChange(tx, item, before) {
-  const rows = await using(tx.db, item)
-    .$call(joinConnection)
-    .where('connections.status', '=', 'accepted')
-    .select(['standingOrders.id', 'standingOrders.retailerUid', 'lines', 'overrides', 'decidedThrough'])
-    .orderBy('standingOrders.id')
-    .execute();
+  const rows = await findRowsUsing(tx.db, item);
   if (rows.length === 0) return;
 
   const byShop = new Map();
-  for (const { id, retailerUid, ...terms } of rows) {
-    const inOldUnit = holdsOtherUnit(terms, item);
+  for (const { id, retailerUid, ...row } of rows) {
+    const inOldUnit = holdsOtherUnit(row, item);
     if (inOldUnit || !byShop.has(retailerUid)) byShop.set(retailerUid, { id, retailerUid, inOldUnit });
   }
   const distributor = await readDistributor(tx.db, item.distributorUid);

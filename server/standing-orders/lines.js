@@ -1,6 +1,13 @@
 import { indexItems, isOnSale, linesProblem } from '../../rules/order-lines.js';
-import { invalid, unprocessable } from '../http/errors.js';
+import { invalid, unprocessable } from '../base/refusals.js';
 import { lockItems } from '../items/queries.js';
+
+/** The shop's lines, and those of each changed day. */
+const everyLineOf = ({ lines, overrides }) => [...lines, ...overrides.flatMap((day) => day.lines)];
+
+export const standingItemIds = (standingOrders) => [
+  ...new Set(standingOrders.flatMap(everyLineOf).map((line) => line.itemId)),
+];
 
 /** Those of the items that are this distributor's, safe from deletion until the transaction ends. */
 export async function lockCatalogue(tx, distributorUid, itemIds) {
@@ -33,7 +40,7 @@ export function agreeLines(field, wanted, itemsById, kept = []) {
   return lines;
 }
 
-/** The lines of `repeat.lines` to store. An unavailable item stays, to return; one that is gone for good does not. */
+/** The lines of `repeat.lines` to store. An inactive item stays, since it may return. A deleted one is left out. */
 export async function linesToKeep(tx, distributorUid, wanted) {
   const itemsById = await lockCatalogue(
     tx,

@@ -14,34 +14,31 @@ import { sendAll } from '../push/send.js';
 import { noteDropped } from './lines.js';
 
 /** Puts a new order in the standing order's slot in place of a pending one, or leaves that as it is. */
-export async function moveToNewSlot(tx, order, { before, after, facts }) {
+export async function moveToNewSlot(tx, order, { before, after, inputs, byUid }) {
   const { slot } = after;
   const date = order.deliveryDate;
-  const obstacle = moveObstacle(order, slot, facts);
+  const obstacle = moveObstacle(order, slot, inputs);
   if (obstacle) return staysAsItIs(order, obstacle);
 
   // What the shop has edited into the order moves with it, unless it has just given other quantities.
   const hasNewLines = !isDeepStrictEqual(wantedOn(before, date), wantedOn(after, date));
   const { lines, dropped } = hasNewLines
-    ? pricedOn(after, date, facts.itemsById)
-    : repriced(order.lines, facts.itemsById);
+    ? pricedOn(after, date, inputs.itemsById)
+    : repriced(order.lines, inputs.itemsById);
   if (lines.length === 0) return staysAsItIs(order, droppedReason(dropped));
 
   // Made first, since an order placed at this very moment may win the slot.
-  const [made] = await insertOrders(tx, [{ ...order, id: null, slot, lines }]);
+  const [made] = await insertOrders(tx, [{ ...order, id: null, slot, lines, byUid }]);
   if (!made) return staysAsItIs(order, `The ${slot} has another order`);
-  await cancelOrders(tx, (query) => query.where('orders.id', '=', order.id), {
-    byUid: order.retailerUid,
-    reason: `Moved to the ${slot}`,
-  });
+  await cancelOrders(tx, { id: order.id }, { byUid, reason: `Moved to the ${slot}` });
   await sendAll(tx, [placedPush(await findOrder(tx.db, made.id))]);
   if (hasNewLines || dropped.length > 0) noteDropped(after, date, dropped);
   return dropped.length > 0 ? `Moved to ${slotLabel(date, slot)}. ${droppedReason(dropped)}.` : null;
 }
 
-/** For a date with no order of its own on the way, which the new slot would leave empty or fill twice. */
-export function surpriseOn(date, { before, after, facts }) {
-  const [was, is] = [before, after].map((terms) => repetitionOn(terms, date, facts));
+/** Warns when the new slot leaves a date with no delivery, or with two. The date has no order made yet. */
+export function newSlotWarning(date, { before, after, inputs }) {
+  const [was, is] = [before, after].map((version) => repetitionOn(version, date, inputs));
   if (!is) return null;
   if (is.state === 'missed' || (is.order && !bringsMilk(is))) return nothingComes(is);
   const isDoubled = isToBeOrdered(is) && was?.state === 'replaced' && isCountedOrder(was.order);

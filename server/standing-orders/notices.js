@@ -44,7 +44,7 @@ export function missedNotice(standingOrder, distributor, dates) {
 /** For standing orders that hold an item whose price or unit has changed. `inOldUnit` marks those that lose it. */
 export function priceNotices(standingOrders, distributor, item, before) {
   const money = ({ price }) => formatMoney(price, distributor.currency, 'en');
-  const rate = (terms) => `${money(terms)} / ${unitLabel(terms.unit)}`;
+  const rate = ({ price, unit }) => `${money({ price })} / ${unitLabel(unit)}`;
   const sameUnit = item.unit === before.unit;
   const title = `New ${sameUnit ? 'price' : 'unit'} for ${item.name}`;
   const news = `${distributor.businessName} now charges ${rate(item)}. It was ${sameUnit ? money(before) : rate(before)}.`;

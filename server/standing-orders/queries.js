@@ -1,11 +1,12 @@
+import { ofPair } from '../connections/pair-queries.js';
+import { readPage } from '../db/paging.js';
 import { prepared } from '../db/prepared.js';
-import { isAnyOf } from '../db/sets.js';
 
-/** A `dueAt` before any clock's time. */
+/** A `dueAt` in the past, so that the job's next run takes the row. */
 export const DUE_AT_ONCE = new Date(0).toISOString();
 
 /** How weekdays and dates are stored. */
-export const inOrderOnce = (values) => [...new Set(values)].sort();
+export const sortedUnique = (values) => [...new Set(values)].sort();
 
 const JSON_COLUMNS = ['weekdays', 'lines', 'skipDates', 'overrides', 'outcomes'];
 
@@ -25,55 +26,91 @@ export function toRow(fields) {
 
 export const selectStandingOrders = (db) => db.selectFrom('standingOrders').selectAll('standingOrders');
 
-/** The shop's lines, and those of each changed day. */
-const everyLineOf = ({ lines, overrides }) => [...lines, ...overrides.flatMap((day) => day.lines)];
-
-export const readDistributors = prepared((db, { uids }) =>
-  db
-    .selectFrom('users')
-    .select(['uid', 'businessName', 'timeZone', 'currency', 'hours', 'closedDates'])
-    .where(isAnyOf(db, 'uid', uids)),
-);
-
-export const readDistributor = async (db, uid) => (await readDistributors(db, { uids: [uid] }))[0];
-
-export const readItems = prepared((db, { ids }) =>
-  db
-    .selectFrom('items')
-    .select(['id', 'name', 'unit', 'price', 'active'])
-    .where(isAnyOf(db, 'id', ids)),
-);
-
-export const itemIdsOf = (standingOrders) => [
-  ...new Set(standingOrders.flatMap(everyLineOf).map((line) => line.itemId)),
-];
-
-export const announceChange = (tx, { id, retailerUid, distributorUid }) =>
-  tx.emit([retailerUid, distributorUid], 'standing-order', { id });
-
-const selectOrdersBetween = prepared((db, { retailerUids, from, to }) =>
-  db
-    .selectFrom('orders')
-    .select(['id', 'retailerUid', 'distributorUid', 'deliveryDate', 'slot', 'status', 'standingOrderId'])
-    .where(isAnyOf(db, 'retailerUid', retailerUids))
-    .where('deliveryDate', '>=', from)
-    .where('deliveryDate', '<=', to),
-);
-
-/** Reads what could take the place of these standing orders' repetitions. Returns `ordersOf(standingOrder)`. */
-export async function readOrdersBetween(db, standingOrders, from, to) {
-  const pairOf = ({ retailerUid, distributorUid }) => `${retailerUid} ${distributorUid}`;
-  const retailerUids = standingOrders.map((standingOrder) => standingOrder.retailerUid);
-  const byPair = new Map(standingOrders.map((standingOrder) => [pairOf(standingOrder), []]));
-  for (const order of await selectOrdersBetween(db, { retailerUids, from, to })) {
-    byPair.get(pairOf(order))?.push(order);
-  }
-  return (standingOrder) => byPair.get(pairOf(standingOrder));
-}
-
-export const joinConnection = (query) =>
+const joinConnection = (query) =>
   query.innerJoin('connections', (join) =>
     join
       .onRef('connections.retailerUid', '=', 'standingOrders.retailerUid')
       .onRef('connections.distributorUid', '=', 'standingOrders.distributorUid'),
   );
+
+const visibleTo = (db, caller) =>
+  selectStandingOrders(db)
+    .innerJoin('users as retailer', 'retailer.uid', 'standingOrders.retailerUid')
+    .innerJoin('users as distributor', 'distributor.uid', 'standingOrders.distributorUid')
+    .select([
+      'retailer.businessName as retailerName',
+      'distributor.businessName as distributorName',
+      'distributor.currency',
+    ])
+    .where(`${caller.role}Uid`, '=', caller.uid);
+
+export const findVisibleRows = (db, caller, id) =>
+  visibleTo(db, caller).where('standingOrders.id', '=', id).execute();
+
+export function readVisiblePage(db, caller, { retailerUid, distributorUid, limit, cursor }) {
+  const query = visibleTo(db, caller).where((where) => where.and({ retailerUid, distributorUid }));
+  return readPage(query, { by: ['standingOrders.id'], limit, cursor });
+}
+
+const selectOwn = (db, retailerUid, id) =>
+  selectStandingOrders(db).where((where) => where.and({ id, retailerUid }));
+
+export const findOwnRow = (db, retailerUid, id) => selectOwn(db, retailerUid, id).executeTakeFirst();
+
+export const lockOwnRow = (tx, retailerUid, id) =>
+  tx.locking(selectOwn(tx.db, retailerUid, id)).executeTakeFirst();
+
+/** The `{ id, slot, weekdays }` of each of the pair's standing orders. */
+export async function readSchedulesOfPair(db, pair) {
+  const rows = await db
+    .selectFrom('standingOrders')
+    .select(['id', 'slot', 'weekdays'])
+    .where(ofPair(pair))
+    .orderBy('id')
+    .execute();
+  return rows.map((row) => ({ ...row, weekdays: JSON.parse(row.weekdays) }));
+}
+
+/** Those that will order again by themselves, so a pause with an end counts. */
+export async function countRunningStandingOrders(db, pair) {
+  const { count } = await db
+    .selectFrom('standingOrders')
+    .select((eb) => eb.fn.count('dueAt').as('count'))
+    .where(ofPair(pair))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+// An item's id is a UUID of the server's making: it holds no wildcard, and appears in lines only as an id.
+const using = (db, { id, distributorUid }) =>
+  db
+    .selectFrom('standingOrders')
+    .where('standingOrders.distributorUid', '=', distributorUid)
+    .where((eb) => eb('lines', 'like', `%${id}%`).or('overrides', 'like', `%${id}%`));
+
+export async function countStandingOrdersUsing(db, item) {
+  const { count } = await using(db, item)
+    .select((eb) => eb.fn.countAll().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** The standing orders of connected shops that hold the item. */
+export const findRowsUsing = (db, item) =>
+  using(db, item)
+    .$call(joinConnection)
+    .where('connections.status', '=', 'accepted')
+    .select(['standingOrders.id', 'standingOrders.retailerUid', 'lines', 'overrides', 'decidedThrough'])
+    .orderBy('standingOrders.id')
+    .execute();
+
+/** A page of a distributor's standing orders for which the job has not yet decided `date`. */
+export const readUndecided = prepared((db, { distributorUid, date, afterId, most }) =>
+  joinConnection(selectStandingOrders(db))
+    .where('standingOrders.distributorUid', '=', distributorUid)
+    .where('standingOrders.id', '>', afterId)
+    .where('decidedThrough', '<', date)
+    .where('connections.status', '=', 'accepted')
+    .orderBy('standingOrders.id')
+    .limit(most),
+);

@@ -2,7 +2,7 @@ import { id, idParams, noContent, object, pageOf, pageQuery, string } from '../h
 import { idempotencyHeaders, writeOnce } from '../idempotency/once.js';
 import { changeStandingOrder, deleteStandingOrder } from './change.js';
 import { createStandingOrder } from './create.js';
-import { findStandingOrder, listStandingOrders, missing } from './read.js';
+import { findStandingOrder, listStandingOrders, standingOrderNotFound } from './read.js';
 import { changedSchema, newStandingOrder, standingOrderChange, standingOrderSchema } from './schemas.js';
 
 const forShops = { access: 'retailer' };
@@ -23,7 +23,7 @@ export function standingOrderRoutes(app, context) {
     schema: { summary: 'Read a standing order', params: idParams, response: { 200: standingOrderSchema } },
     async handler({ caller, params }) {
       const standingOrder = await findStandingOrder(db, caller, params.id);
-      if (!standingOrder) throw missing();
+      if (!standingOrder) throw standingOrderNotFound();
       return standingOrder;
     },
   });
@@ -55,7 +55,7 @@ export function standingOrderRoutes(app, context) {
     },
     handler: ({ caller, params, body }) =>
       write(async (tx) => {
-        const effects = await changeStandingOrder(tx, caller.uid, params.id, body);
+        const effects = await changeStandingOrder(tx, caller, params.id, body);
         return { ...(await findStandingOrder(tx.db, caller, params.id)), ...effects };
       }),
   });

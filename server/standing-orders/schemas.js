@@ -1,6 +1,7 @@
 import { LIMITS } from '../../rules/limits.js';
 import { arrayOf, boolean, date, id, integer, nullable, object, string } from '../http/schemas.js';
-import { orderSchema, slot, wantedLines } from '../orders/schemas.js';
+import { orderSchema } from '../orders/fields.js';
+import { slot, wantedLines } from '../orders/schemas.js';
 
 export const weekdaysSchema = arrayOf(
   { type: 'integer', minimum: 0, maximum: 6 },

@@ -1,7 +1,7 @@
 // A run spans many transactions, and each distributor gets one push for all of it.
 import { compareText } from '../../rules/sorting.js';
-import { insertRows, isAnyOf } from '../db/sets.js';
 import { sendAll } from '../push/send.js';
+import { distributorsWithUnannounced, insertUnannounced, takeUnannounced } from './job-queries.js';
 import { summaryPush } from './notices.js';
 
 const DISTRIBUTORS_AT_ONCE = 500;
@@ -16,14 +16,10 @@ function addUp(entries) {
   return [...totals.values()];
 }
 
-export const noteForSummary = (tx, orders) => insertRows(tx.db, 'unannouncedOrders', addUp(orders));
+export const noteForSummary = (tx, orders) => insertUnannounced(tx, addUp(orders));
 
 async function announce(tx, uids) {
-  const noted = await tx.db
-    .deleteFrom('unannouncedOrders')
-    .where(isAnyOf(tx.db, 'distributorUid', uids))
-    .returningAll()
-    .execute();
+  const noted = await takeUnannounced(tx, uids);
   const days = addUp(noted).sort((a, b) => compareText(a.deliveryDate, b.deliveryDate));
   const daysOf = new Map(days.map((day) => [day.distributorUid, []]));
   for (const day of days) daysOf.get(day.distributorUid).push(day);
@@ -35,8 +31,7 @@ async function announce(tx, uids) {
 
 /** Announces what has been noted, also by a run that was killed. */
 export async function sendSummaries({ db, write }) {
-  const owed = await db.selectFrom('unannouncedOrders').select('distributorUid').distinct().execute();
-  const uids = owed.map((row) => row.distributorUid);
+  const uids = await distributorsWithUnannounced(db);
   for (let start = 0; start < uids.length; start += DISTRIBUTORS_AT_ONCE) {
     await write((tx) => announce(tx, uids.slice(start, start + DISTRIBUTORS_AT_ONCE)));
   }

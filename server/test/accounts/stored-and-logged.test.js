@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import pino from 'pino';
 import { DAY_MS } from '../../../rules/dates.js';
-import { pruneExpiredRows } from '../../pruning.js';
+import { pruneExpiredRows } from '../../workflows/pruning.js';
 import { clientFor, ok } from '../support/client.js';
 import { PASSWORD, signUp } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, dateAfter } from '../../../rules/dates.js';
-import { pruneExpiredRows } from '../../pruning.js';
+import { pruneExpiredRows } from '../../workflows/pruning.js';
 import { ok, refused } from '../support/client.js';
 import { TOMORROW } from '../support/clock.js';
 import { pushesTo } from '../support/pushes.js';

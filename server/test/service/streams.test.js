@@ -83,6 +83,7 @@ onBothDatabases('the live stream', (server) => {
       slot: 'morning',
       lines,
       currency: 'INR',
+      byUid: dairy.uid,
     };
     const drafts = Array.from({ length: 150 }, (_, n) => ({ ...draft, retailerUid: `${shop.uid}${n}` }));
     await server.context.write((tx) => insertOrders(tx, drafts));

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sortNewPushes } from '../../push/outbox.js';
+import { dispatchNewPushes } from '../../push/outbox.js';
 
 const PATIENCE_MS = 30_000;
 
@@ -16,6 +16,6 @@ export async function eventually(check) {
 
 /** Every push that the local version has sent to this person, once the outbox is empty. */
 export async function pushesTo({ context }, { uid }) {
-  while (await sortNewPushes(context));
+  while (await dispatchNewPushes(context));
   return context.push.sent.filter((push) => push.uid === uid);
 }

@@ -1,6 +1,12 @@
 // What the other subjects need to know of a shop's connection with a distributor.
 import { prepared } from '../db/prepared.js';
 
+/** The two parties of a connection, an order or a standing order. */
+export const pairOf = ({ retailerUid, distributorUid }) => ({ retailerUid, distributorUid });
+
+/** The same as one text, for the key of a Map. */
+export const pairKey = ({ retailerUid, distributorUid }) => `${retailerUid} ${distributorUid}`;
+
 /** A condition on any table that has both parties' columns. */
 export const ofPair =
   ({ retailerUid, distributorUid }) =>

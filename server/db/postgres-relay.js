@@ -4,8 +4,8 @@ import { StringDecoder } from 'node:string_decoder';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
-import { connectionOptions } from '../db/postgres.js';
-import { prepared } from '../db/prepared.js';
+import { connectionOptions } from './postgres.js';
+import { prepared } from './prepared.js';
 
 const CHANNEL = 'milk_orders';
 // NOTIFY carries under 8,000 bytes, a piece's heading included.

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../rules/dates.js';
-import { repeatEvery } from '../repeat.js';
+import { repeatEvery } from '../base/periodic.js';
 
 const LOOK_EVERY_MS = 200;
 const ROWS_PER_LOOK = 50;

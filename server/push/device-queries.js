@@ -1,4 +1,4 @@
-import { SESSION_LIFETIME_MS } from '../accounts/sessions.js';
+import { SESSION_LIFETIME_MS } from '../base/lifetimes.js';
 import { prepared } from '../db/prepared.js';
 import { isAnyOf } from '../db/sets.js';
 
@@ -30,3 +30,18 @@ const selectReachable = prepared((db, { uids, usedSince }) =>
 /** The `{ uid, platform, token }` of devices signed in at `now` to those of `uids` with notifications on. */
 export const reachableDevices = (db, uids, now) =>
   selectReachable(db, { uids, usedSince: new Date(now - SESSION_LIFETIME_MS).toISOString() });
+
+export const removeDevicesOf = (tx, sessionIds) =>
+  tx.db
+    .deleteFrom('devices')
+    .where(isAnyOf(tx.db, 'sessionId', sessionIds))
+    .execute();
+
+/** The `{ uid }` of those accounts that have notifications on, with or without a device. */
+export const accountsWithNotificationsOn = (db, uids) =>
+  db
+    .selectFrom('users')
+    .select('uid')
+    .where(isAnyOf(db, 'uid', uids))
+    .where('notificationsOn', '=', 1)
+    .execute();

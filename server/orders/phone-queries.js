@@ -1,14 +1,16 @@
 // An order shows its parties' present phones, so it must stop showing them once the two have parted.
 import { sql } from 'kysely';
+import { CONNECTION_STATUSES } from '../../rules/connection-status.js';
 
-// Every other status sorts after this one. As a range, it is read from the index without the connected shops.
-const isParted = sql`"tie"."status" > 'accepted'`;
+// Listing these, unlike "not accepted", lets the index skip a distributor's many connected shops.
+const PARTED_STATUSES = CONNECTION_STATUSES.filter((status) => status !== 'accepted');
+const isParted = sql`"pair"."status" in (${sql.join(PARTED_STATUSES.map(sql.lit))})`;
 
 // An order is pending only while its pair is connected, so most need no further look.
 const isPending = sql`"orders"."status" = 'pending'`;
 
-export const whileConnected = sql`${isPending} or 'accepted' = (select "tie"."status" from "connections" as "tie"
-  where "tie"."retailerUid" = "orders"."retailerUid" and "tie"."distributorUid" = "orders"."distributorUid")`;
+export const whileConnected = sql`${isPending} or 'accepted' = (select "pair"."status" from "connections" as "pair"
+  where "pair"."retailerUid" = "orders"."retailerUid" and "pair"."distributorUid" = "orders"."distributorUid")`;
 
 /** Names who is reading, for `shownToReader`. `dueFrom` is the earliest date that may still be today. */
 export const withReader = (db, { uid, dueFrom }) =>
@@ -23,11 +25,6 @@ export function shownToReader(role) {
     role === 'retailer' ? ['retailerUid', 'distributorUid'] : ['distributorUid', 'retailerUid'];
   return sql`${isPending}
     or ("orders"."status" = 'confirmed' and "orders"."deliveryDate" >= (select "dueFrom" from "reader"))
-    or ${sql.id('orders', other)} not in (select ${sql.id('tie', other)} from "connections" as "tie"
-      where ${sql.id('tie', own)} = (select "uid" from "reader") and ${isParted})`;
+    or ${sql.id('orders', other)} not in (select ${sql.id('pair', other)} from "connections" as "pair"
+      where ${sql.id('pair', own)} = (select "uid" from "reader") and ${isParted})`;
 }
-
-/** A field for `jsonText`: the party's phone, which needs no escaping, or null. */
-export const phoneOf = (party, isShown) => () => [
-  sql`coalesce(case when ${isShown} then '"' || ${sql.ref(`${party}.phone`)} || '"' end, 'null')`,
-];

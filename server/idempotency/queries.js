@@ -1,9 +1,7 @@
-import { DAY_MS } from '../../rules/dates.js';
 import { compareText } from '../../rules/sorting.js';
+import { KEY_LIFETIME_MS } from '../base/lifetimes.js';
 import { prepared } from '../db/prepared.js';
 import { insertFrom } from '../db/sets.js';
-
-export const KEY_LIFETIME_MS = 30 * DAY_MS;
 
 const isKey =
   ({ uid, key }) =>
@@ -22,20 +20,23 @@ const insertKeys = prepared((db, { rows, oldest }) =>
         }))
         .where('idempotencyKeys.createdAt', '<', oldest),
     )
-    .returning('uid'),
+    .returning(['uid', 'key']),
 );
 
+/** Tells claims apart: two accounts may use the same key. */
+export const claimId = ({ uid, key }) => `${uid} ${key}`;
+
 /**
- * Takes each `{ uid, key, fingerprint, resultId }`, one an account, unless it is in use; a claim that
- * another transaction holds is waited for. Returns the uids whose keys were free.
+ * Stores each of these distinct Claims unless its key is in use, waiting for any that another transaction
+ * holds. Returns the `claimId` of each that was free.
  */
 export async function claimKeys(tx, claims) {
   if (claims.length === 0) return new Set();
-  // Always in one order, or two processes with the same keys would wait for each other.
-  const inOrder = claims.toSorted((a, b) => compareText(a.uid, b.uid));
-  const rows = JSON.stringify(inOrder.map((claim) => ({ createdAt: tx.at, ...claim })));
+  // Sorted, or two processes with the same keys could deadlock.
+  const sorted = claims.toSorted((a, b) => compareText(a.uid, b.uid) || compareText(a.key, b.key));
+  const rows = JSON.stringify(sorted.map((claim) => ({ createdAt: tx.at, ...claim })));
   const oldest = new Date(tx.now - KEY_LIFETIME_MS).toISOString();
-  return new Set((await insertKeys(tx.db, { rows, oldest })).map((row) => row.uid));
+  return new Set((await insertKeys(tx.db, { rows, oldest })).map(claimId));
 }
 
 export const readKey = (tx, claim) =>
@@ -45,3 +46,5 @@ export const recordResult = (tx, claim, resultId) =>
   tx.db.updateTable('idempotencyKeys').set({ resultId }).where(isKey(claim)).execute();
 
 export const releaseKey = (tx, claim) => tx.db.deleteFrom('idempotencyKeys').where(isKey(claim)).execute();
+
+export const deleteKeysOf = (tx, uid) => tx.db.deleteFrom('idempotencyKeys').where('uid', '=', uid).execute();

@@ -1,0 +1,41 @@
+import { newId } from '../db/ids.js';
+import { prepared } from '../db/prepared.js';
+import { isAnyOf } from '../db/sets.js';
+
+const userWhere = (db, column, value) =>
+  db.selectFrom('users').selectAll().where(column, '=', value).where('deletedAt', 'is', null);
+
+/** The row of the living account with that value in a unique column. */
+export const findUser = (db, column, value) => userWhere(db, column, value).executeTakeFirst();
+
+export const lockUser = (tx, column, value, strength = 'update') =>
+  tx.locking(userWhere(tx.db, column, value), strength).executeTakeFirst();
+
+/** The new row, or undefined when another account has its email, phone or Google id. */
+export const insertUser = (tx, signIn) =>
+  tx.db
+    .insertInto('users')
+    .values({ uid: newId(), createdAt: tx.at, ...signIn })
+    .onConflict((clash) => clash.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+
+export const updateUser = (tx, uid, changes) =>
+  tx.db.updateTable('users').set(changes).where('uid', '=', uid).returningAll().executeTakeFirst();
+
+export const deleteUser = (tx, uid) => tx.db.deleteFrom('users').where('uid', '=', uid).execute();
+
+export async function isListedByEmailAccount(db, phone) {
+  const listers = db.selectFrom('users').select('uid').where('phone', '=', phone);
+  return (await listers.where('email', 'is not', null).limit(1).executeTakeFirst()) !== undefined;
+}
+
+/** The distributors' rows, with what their calendars and their notices to shops need. */
+export const readDistributors = prepared((db, { uids }) =>
+  db
+    .selectFrom('users')
+    .select(['uid', 'businessName', 'timeZone', 'currency', 'hours', 'closedDates'])
+    .where(isAnyOf(db, 'uid', uids)),
+);
+
+export const readDistributor = async (db, uid) => (await readDistributors(db, { uids: [uid] }))[0];

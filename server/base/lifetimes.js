@@ -1,0 +1,9 @@
+// How long stored rows count. The code that reads them and the pruning must agree.
+import { DAY_MS } from '../../rules/dates.js';
+
+export const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+export const KEY_LIFETIME_MS = 30 * DAY_MS;
+
+// By then a push that the relay never took is about a day long past.
+export const PUSH_LIFETIME_MS = 7 * DAY_MS;

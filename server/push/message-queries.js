@@ -1,0 +1,44 @@
+// The outbox and the notices hold the same messages: one until it is sent, the other until it is dismissed.
+import { readPage } from '../db/paging.js';
+import { prepared } from '../db/prepared.js';
+import { insertFrom, updateFrom } from '../db/sets.js';
+
+const COLUMNS = ['id', 'uid', 'fromUid', 'message', 'createdAt'];
+
+export const insertPushes = prepared((db, { rows }) => insertFrom(db, 'outbox', COLUMNS, rows));
+
+export const insertNotices = prepared((db, { rows }) => insertFrom(db, 'notices', COLUMNS, rows));
+
+export const readNoticePage = (db, uid, { limit, cursor }) =>
+  readPage(db.selectFrom('notices').selectAll().where('uid', '=', uid), {
+    by: ['id'],
+    direction: 'desc',
+    limit,
+    cursor,
+  });
+
+/** Whether the account had that notice. */
+export async function deleteNotice(tx, uid, id) {
+  const { numDeletedRows } = await tx.db
+    .deleteFrom('notices')
+    .where('id', '=', id)
+    .where('uid', '=', uid)
+    .executeTakeFirst();
+  return Number(numDeletedRows) > 0;
+}
+
+const KEY_OF_TABLE = { outbox: 'position', notices: 'id' };
+
+export async function deleteMessagesTo(tx, uid) {
+  for (const table of Object.keys(KEY_OF_TABLE))
+    await tx.db.deleteFrom(table).where('uid', '=', uid).execute();
+}
+
+/** Replaces each message that names the account with `rewrite(message)`, and unlinks it from the account. */
+export async function rewriteMessagesFrom(tx, uid, rewrite) {
+  for (const [table, key] of Object.entries(KEY_OF_TABLE)) {
+    const found = await tx.db.selectFrom(table).select([key, 'message']).where('fromUid', '=', uid).execute();
+    const rows = found.map((row) => ({ ...row, message: rewrite(JSON.parse(row.message)) }));
+    await updateFrom(tx.db, table, key, ['message'], JSON.stringify(rows)).set({ fromUid: null }).execute();
+  }
+}

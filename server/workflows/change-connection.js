@@ -1,0 +1,31 @@
+import { moveConnection } from '../connections/moves.js';
+import { pairOf } from '../connections/pair-queries.js';
+import { cancelOrders } from '../orders/moves.js';
+import { countOrdersOfPair, findLastOrderOfPair } from '../orders/queries.js';
+import { countRunningStandingOrders } from '../standing-orders/queries.js';
+import { pauseStandingOrders } from '../standing-orders/upkeep.js';
+
+/** Moves a connection. A disconnect also pauses the pair's standing orders and cancels its pending orders. */
+export async function changeConnection(tx, caller, id, status) {
+  const connection = await moveConnection(tx, caller, id, status);
+  if (status === 'disconnected') {
+    const pair = pairOf(connection);
+    await pauseStandingOrders(tx, pair);
+    await cancelOrders(
+      tx,
+      { ...pair, statuses: ['pending'] },
+      { byUid: caller.uid, reason: 'The connection was ended' },
+    );
+  }
+  return connection;
+}
+
+/** What a pair has ordered, and what a disconnect would cancel and pause. */
+export async function activityOf(db, pair) {
+  const [counts, lastOrder, runningStandingOrders] = await Promise.all([
+    countOrdersOfPair(db, pair),
+    findLastOrderOfPair(db, pair),
+    countRunningStandingOrders(db, pair),
+  ]);
+  return { ...counts, lastOrder, runningStandingOrders };
+}

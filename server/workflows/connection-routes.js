@@ -1,0 +1,40 @@
+import { notFound } from '../base/refusals.js';
+import { findConnection, ownedBy } from '../connections/queries.js';
+import { connectionFields, connectionSchema, connectionStatus } from '../connections/schemas.js';
+import { idParams, integer, nullable, object } from '../http/schemas.js';
+import { orderSchema } from '../orders/fields.js';
+import { activityOf, changeConnection } from './change-connection.js';
+
+const connectionDetailSchema = object({
+  ...connectionFields,
+  orderCount: integer,
+  lastOrder: nullable(orderSchema),
+  pendingOrders: integer,
+  runningStandingOrders: integer,
+});
+
+export function connectionWorkflowRoutes(app, { db, write }) {
+  app.get('/connections/:id', {
+    schema: {
+      summary: 'Read a connection, with its order activity',
+      params: idParams,
+      response: { 200: connectionDetailSchema },
+    },
+    async handler({ caller, params }) {
+      const connection = await findConnection(db, { id: params.id, ...ownedBy(caller) });
+      if (!connection) throw notFound('This connection');
+      return { ...connection, ...(await activityOf(db, connection)) };
+    },
+  });
+
+  app.patch('/connections/:id', {
+    schema: {
+      summary: 'Accept, reject, withdraw or end a connection',
+      params: idParams,
+      body: object({ status: connectionStatus }),
+      response: { 200: connectionSchema },
+    },
+    handler: ({ caller, params, body }) =>
+      write((tx) => changeConnection(tx, caller, params.id, body.status)),
+  });
+}
