@@ -1,6 +1,9 @@
 import { forbidden, unauthorized } from '../base/refusals.js';
 
-/** @typedef {{ uid: string, role: ?string, sessionId: string }} Caller Who sent a request. It has no role before Role setup. */
+/**
+ * Who sent a request. It has no role before Role setup.
+ * @typedef {{ uid: string, role: ?string, sessionId: string }} Caller
+ */
 
 /**
  * Sets `request.caller` from the bearer token, to what `findCaller(token)` gives or to null.

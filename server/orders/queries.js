@@ -81,7 +81,10 @@ const CONDITIONS = {
   statuses: (db, statuses) => hasStatusIn(statuses),
 };
 
-/** @typedef {object} OrderFilter Any of the CONDITIONS, such as `{ retailerUid, from, statuses }`. All must hold. */
+/**
+ * Any of the CONDITIONS, such as `{ retailerUid, from, statuses }`. All must hold.
+ * @typedef {object} OrderFilter
+ */
 
 const selectMatching = (db, filter) =>
   Object.entries(filter).reduce(

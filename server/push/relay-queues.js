@@ -7,7 +7,6 @@ import { contentOf } from './outbox.js';
 
 const CLAIM_MS = 20_000;
 const LONGEST_ATTEMPT_MS = 10_000;
-
 const LONGEST_WAIT_MS = 30_000;
 
 const instant = (milliseconds) => new Date(milliseconds).toISOString();

@@ -66,7 +66,7 @@ async function decideAgain(tx, date, orders, { after, distributor, inputs, byUid
   return bringsMilk(repetition) ? null : nothingComes(repetition);
 }
 
-/** Brings one date in line with the change. Returns a warning when it ends up other than the shop would expect. */
+/** Brings one date in line with the change. Returns a warning if the shop would not expect the result. */
 function followOn(tx, date, change) {
   const { before, after, inputs } = change;
   const { today } = inputs.calendar;
@@ -110,7 +110,7 @@ async function tellOfDatesPassedOver(tx, { before, after, distributor, inputs, b
   ]);
 }
 
-/** Cancels, edits and places orders to match a StandingOrderChange, noting outcomes on `after`. Returns warnings. */
+/** Makes the orders match a StandingOrderChange, and notes the outcomes on `after`. Returns warnings. */
 export async function followChange(tx, change) {
   await tellOfDatesPassedOver(tx, change);
   const warnings = [];

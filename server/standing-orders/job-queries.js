@@ -30,7 +30,7 @@ const selectLocked = prepared((db, { keys }) =>
   ),
 );
 
-/** Locks and reads those of the standing orders that are still due: another run, or a pause, may have come first. */
+/** Locks and reads those that are still due: another run, or a pause, may have come first. */
 export async function lockDue(tx, keys) {
   const rows = await selectLocked(tx.db, { keys: JSON.stringify(keys, KEY) });
   return rows.filter(({ dueAt }) => dueAt !== null && dueAt <= tx.at).map(fromRow);

@@ -81,7 +81,7 @@ async function runChunkOrHalves(context, keys, tally) {
   }
 }
 
-/** One transaction: decides every date up to tomorrow, in a fixed number of queries. Returns how many orders it made. */
+/** Decides every date up to tomorrow, in a fixed number of queries. Returns how many orders it made. */
 async function runChunk(tx, keys) {
   const standingOrders = await lockDue(tx, keys);
   if (standingOrders.length === 0) return 0;
