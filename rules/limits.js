@@ -1,6 +1,9 @@
 export const LIMITS = Object.freeze({
   bodyBytes: 1024 * 1024,
+  adjustmentBytes: 8 * 1024 * 1024,
   linesPerOrder: 200,
+  changesPerParty: 100,
+  daysToAdjust: 3,
   quantity: 999,
   daysAhead: 14,
   itemName: 40,

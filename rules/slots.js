@@ -1,4 +1,4 @@
-import { DAY_MS, dateAfter, dateLabel } from './dates.js';
+import { DAY_MS, HOUR_MS, dateAfter, dateLabel } from './dates.js';
 import { compareText } from './sorting.js';
 
 export const SLOTS = ['morning', 'evening'];
@@ -62,6 +62,24 @@ export function calendarAt(calendar, now) {
     today: days[0].date,
     days: days.map((day) => dayAt(day, now)),
   };
+}
+
+/**
+ * The calendar by which a distributor orders for a shop: its closed dates hold, but only the DEFAULT_HOURS.
+ * On a day when the clocks change this may be an hour out. The server still decides.
+ */
+export function withoutOwnHours(calendar) {
+  const latest = ({ endsAt }, slot) => {
+    const hoursLeft = 24 - Number.parseInt(DEFAULT_HOURS[slot].time, 10);
+    return { closesAt: new Date(Date.parse(endsAt) - hoursLeft * HOUR_MS).toISOString() };
+  };
+  const days = calendar.days.map((day) =>
+    dayAt(
+      { ...day, morning: latest(day, 'morning'), evening: latest(day, 'evening') },
+      Date.parse(calendar.now),
+    ),
+  );
+  return { ...calendar, hours: DEFAULT_HOURS, days };
 }
 
 /** The next instant (milliseconds) at which a slot closes or the date changes. */

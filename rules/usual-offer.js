@@ -1,12 +1,13 @@
 // What to offer a shop, and when to remind it. A `partner` is one distributor as that shop knows it: the
 // ScheduleInputs, its `uid`, the `standingOrders`, and the `{ deliveryDate, slot }` of orders still `unsent`.
 import { MINUTE_MS, dateAfter } from './dates.js';
+import { wantedLines } from './order-changes.js';
 import { isCountedOrder } from './order-status.js';
 import { isToBeOrdered, isWithdrawn, repetitionOn } from './schedule.js';
 import { SLOTS, dayOf, isSlotOpen } from './slots.js';
 import { compareText } from './sorting.js';
 import { repriced } from './usual-lines.js';
-import { lastOrder, usualSlots } from './usual.js';
+import { usualOrder, usualSlots } from './usual.js';
 
 // A shop that has stopped opening the app is not reminded for ever.
 const DAYS_REMINDED = 4;
@@ -50,7 +51,7 @@ function slotsNowUsual(partner, orders) {
 }
 
 /**
- * For each usual slot that is open and empty on that date, its last order at today's prices:
+ * For each usual slot that is open and empty on that date, its usual order at today's prices:
  * `{ deliveryDate, slot, closesAt, fromOrderId, lines, dropped, total }`.
  */
 export function offersOn(partner, date) {
@@ -60,14 +61,14 @@ export function offersOn(partner, date) {
   return SLOTS.filter((slot) => usual.includes(slot))
     .filter((slot) => isSlotOpen(partner.calendar, date, slot) && !isSettled(partner, date, slot))
     .map((slot) => {
-      const last = lastOrder(earlier, slot);
+      const usualOne = usualOrder(earlier, slot);
       const { closesAt } = dayOf(partner.calendar, date)[slot];
       return {
         deliveryDate: date,
         slot,
         closesAt,
-        fromOrderId: last.id,
-        ...repriced(last.lines, partner.itemsById),
+        fromOrderId: usualOne.id,
+        ...repriced(wantedLines(usualOne), partner.itemsById),
       };
     })
     .filter((offer) => offer.lines.length > 0);

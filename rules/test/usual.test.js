@@ -7,7 +7,7 @@ import { ORDER_STATUSES, isCountedOrder } from '../order-status.js';
 import { DEFAULT_HOURS, SLOTS, isSlotOpen } from '../slots.js';
 import { chosenLinesProblem, comparedLines, mergedLines, withQuantity } from '../usual-lines.js';
 import { isFor, likelySlot, likelyPartner, offersOn, remindersFor } from '../usual-offer.js';
-import { farAboveUsual, ordersUpTo, usualLines, usualSlots } from '../usual.js';
+import { farAboveUsual, ordersUpTo, usualLines, usualOrder, usualSlots } from '../usual.js';
 import { calendarFor } from '../zoned-calendar.js';
 
 const RUNS = { seed: 20270106, numRuns: 300 };
@@ -84,6 +84,30 @@ describe('What is usual', () => {
     assert.deepEqual(farAboveUsual(fine, orders), []);
     assert.equal(farAboveUsual([line('milk', 100)], [], [line('milk', 10)]).length, 1);
     assert.deepEqual(farAboveUsual([line('milk', 100)], orders, [line('milk', 100)]), []);
+  });
+
+  test('the usual order is the last, unless that was far from usual', () => {
+    const usualAfter = (...quantities) => {
+      const orders = quantities.map((quantity, day) => order(day - 10, 'morning', [line('milk', quantity)]));
+      return usualOrder(orders, 'morning').lines[0].quantity;
+    };
+    assert.equal(usualAfter(10, 10, 12), 12);
+    assert.equal(usualAfter(10, 10, 20), 20);
+    assert.equal(usualAfter(10, 12, 11, 36, 40), 11);
+    assert.equal(usualAfter(2, 2, 6), 2);
+    assert.equal(usualAfter(30, 30, 5), 30);
+    assert.equal(usualAfter(10, 10, 30, 30, 30), 30);
+  });
+
+  test("a shortage does not shrink tomorrow's offer, even one that left nothing", () => {
+    const cutTo = (lines, status) => ({
+      ...order(0, 'morning', lines, status),
+      orderedLines: [line('milk', 15)],
+    });
+    for (const today of [cutTo([line('milk', 10)], 'delivered'), cutTo([], 'rejected')]) {
+      const [offer] = offersOn(partnerAt(12, [today]), TOMORROW);
+      assert.equal(offer.lines[0].quantity, 15);
+    }
   });
 
   test('nothing that stood lately is far above the usual', () => {
