@@ -151,7 +151,7 @@ inBrowser('Daily ordering', (server) => {
     await phone.context.route(`${server.url}/orders`, slipIn, { times: 1 });
     await placeOrder(phone, { 'Toned milk': 12 });
     await phone.tap('Replace it with the new one');
-    await phone.waitForText('12 Toned milk · ₹672.00');
+    await phone.waitForText('12 L of Toned milk · ₹672.00');
     await phone.waitForNoText('Not sent');
     await phone.waitForNoText('Waiting to sync');
     assert.deepEqual(await ordersOn(pair.dairy, TOMORROW), ['morning pending: 12 Toned milk']);
@@ -263,14 +263,14 @@ inBrowser('Daily ordering', (server) => {
       await ok(other.post('/items', { name: `Lassi ${size}`, unit: 'ml-pack', price: 1000 }));
     }
     const phone = await server.openPhone(shop);
-    await phone.waitForText(USUAL);
+    await phone.waitForText(/^10\sL of Toned/);
     await phone.tap('New order');
     await phone.waitForText('₹56.00 / L · last time 10');
     await phone.page.getByLabel('Distributor', { exact: true }).selectOption(other.uid);
     await phone.type('Search items', '39 LASSI');
     await enterQuantities(phone, { 'Lassi 39': 3 });
     await phone.tap('Place order');
-    await phone.waitForText('3 Lassi 39 · ₹30.00');
+    await phone.waitForText('3 packs of Lassi 39 · ₹30.00');
 
     const [order] = (await ok(other.get('/orders'))).data;
     await ok(other.patch(`/orders/${order.id}/status`, { status: 'confirmed' }));

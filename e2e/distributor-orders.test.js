@@ -86,13 +86,13 @@ inBrowser("The distributor's Orders", (server) => {
     await trade.edit(first.shop, first.order, 99);
     await ok(second.shop.patch(`/orders/${second.order.id}/status`, { status: 'cancelled' }));
     await card(phone, 'Shop 11', 'Cancelled').waitFor();
-    await phone.waitForText('Changed · 99 Toned milk');
+    await phone.waitForText('Changed · 99 L of Toned milk');
     await phone.waitForText('1 pending for Sat 9 Jan');
     assert.equal(await topOf(card(phone, 'Shop 12')), before);
     assert.ok((await topOf(card(phone, 'Asha Stores', 'New'))) > before, 'An arrival joins at the end');
 
     await phone.tap('Confirm all 3');
-    await phone.control('dialog', 'Confirm 3 orders?').getByText('99 Toned milk').waitFor();
+    await phone.control('dialog', 'Confirm 3 orders?').getByText('99 L of Toned milk').waitFor();
     await phone.tap('Confirm 1 order, leave 2');
     await phone.waitForText('Left alone: 1 changed by the shop and 1 new.');
     assert.equal((await trade.read(third.order)).status, 'confirmed');
@@ -141,7 +141,7 @@ inBrowser("The distributor's Orders", (server) => {
     await phone.tap(/^Shop 11/, 'checkbox');
     await phone.assertAccessible();
     await trade.edit(edited.shop, edited.order, 12);
-    await phone.waitForText('Changed · 12 Toned milk');
+    await phone.waitForText('Changed · 12 L of Toned milk');
     const taps = await phone.countTaps(async () => {
       await phone.tap('Reject 2');
       await phone.tap(/^Out of stock/);

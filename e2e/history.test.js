@@ -42,7 +42,7 @@ inBrowser('History and order detail', (server) => {
 
     await phone.tap('All shops');
     await phone.tap(/^Deleted account/);
-    await phone.waitForText('777 Toned milk');
+    await phone.waitForText('777 L of Toned milk');
     assert.equal(await orderCards(phone).count(), 1);
 
     await phone.tap('Deleted account');

@@ -65,7 +65,7 @@ inBrowser('Ordering offline', (server) => {
     await phone.tap('Edit');
     await phone.tap('More Toned milk');
     await phone.tap('Save changes');
-    await phone.waitForText('13 Toned milk · ₹728.00');
+    await phone.waitForText('13 L of Toned milk · ₹728.00');
 
     await phone.goOnline();
     await phone.waitForText('Pending');
@@ -94,7 +94,7 @@ inBrowser('Ordering offline', (server) => {
     await phone.tap('Fix');
     await phone.tap('Use Thu evening');
     await phone.tap('Place order');
-    await phone.waitForText('10 Toned milk · ₹560.00');
+    await phone.waitForText('10 L of Toned milk · ₹560.00');
     await phone.waitForNoText('Not sent');
     await phone.waitForNoText('Waiting to sync');
     assert.deepEqual(await ordersOn(dairy, TOMORROW), ['evening pending: 10 Toned milk']);
@@ -124,7 +124,7 @@ inBrowser('Ordering offline', (server) => {
     await ok(dairy.patch(`/items/${toned.id}`, { price: 6000 }));
     await ok(dairy.patch(`/items/${curd.id}`, { active: false }));
     await phone.goOnline();
-    await phone.waitForText(/left out: 6\sCurd 400 g\. You saw ₹770\.00\. The total is ₹600\.00\./);
+    await phone.waitForText(/left out: 6\spacks of Curd 400 g\. You saw ₹770\.00\. The total is ₹600\.00\./);
     await phone.control('button', 'Edit').waitFor();
     assert.deepEqual(await ordersOn(dairy, TOMORROW), ['morning pending: 10 Toned milk']);
 

@@ -20,7 +20,7 @@ inBrowser('Standing orders', (server) => {
     const standingOrder = await pair.stand();
     await runStandingOrders(server.context);
     const phone = await server.openPhone(pair.shop, { path: `standing-orders/${standingOrder.id}` });
-    await phone.waitForText('Ordered: 12 Toned milk');
+    await phone.waitForText('Ordered: 12 L of Toned milk');
     return { ...pair, standingOrder, phone };
   }
 
@@ -58,7 +58,7 @@ inBrowser('Standing orders', (server) => {
     assert.deepEqual(await ledger(), [CANCELLED]);
 
     await phone.tap('Undo skip of Thu 7 Jan');
-    await phone.waitForText('Ordered: 12 Toned milk');
+    await phone.waitForText('Ordered: 12 L of Toned milk');
     assert.deepEqual(await ledger(), [CANCELLED, PENDING]);
   });
 
@@ -70,12 +70,12 @@ inBrowser('Standing orders', (server) => {
       await phone.tap('Save');
     }
     assert.equal(await phone.countTaps(() => changeDay('Sat 9 Jan', '20')), 2);
-    await phone.waitForText('Changed for this day: 20 Toned milk');
+    await phone.waitForText('Changed for this day: 20 L of Toned milk');
     await phone.tap('Undo change to Sat 9 Jan');
     await phone.waitForNoText(/^Changed for this day/);
 
     await changeDay('Thu 7 Jan', '5');
-    await phone.waitForText('Ordered: 5 Toned milk');
+    await phone.waitForText('Ordered: 5 L of Toned milk');
     assert.deepEqual(await ledger(), ['01-07 pending 5 Toned milk']);
   });
 
@@ -93,7 +93,7 @@ inBrowser('Standing orders', (server) => {
     await phone.assertAccessible();
     await phone.tap('Save');
     await phone.tap('Save and update Thu 7 Jan');
-    await phone.waitForText('Ordered: 13 Toned milk');
+    await phone.waitForText('Ordered: 13 L of Toned milk');
     assert.deepEqual(await ledger(), ['01-07 pending 13 Toned milk']);
     assert.deepEqual(
       (await standingOrdersOf(shop))[0].lines.map(({ quantity }) => quantity),
@@ -121,7 +121,7 @@ inBrowser('Standing orders', (server) => {
     await phone.tap('Pause and cancel Thu 7 Jan');
     await phone.waitForText('Paused until you switch it on');
     await phone.tap('Standing order on');
-    await phone.waitForText('Ordered: 12 Toned milk');
+    await phone.waitForText('Ordered: 12 L of Toned milk');
     assert.deepEqual(await ledger(), [CANCELLED, PENDING]);
 
     await phone.tap('Pause until…');

@@ -69,14 +69,18 @@ export const requestedLines = (lines) =>
   lines.map(({ itemId, quantity, unit }) => ({ itemId, quantity, unit }));
 
 function listLines(lines, gap, mostNamed = lines.length) {
-  const named = lines.slice(0, mostNamed).map((line) => `${line.quantity}${gap}${line.name}`);
-  return (lines.length > mostNamed ? [...named, `+${lines.length - mostNamed}`] : named).join(', ');
+  const named = lines
+    .slice(0, mostNamed)
+    .map(({ name, unit, quantity }) =>
+      quantity > 0 ? `${amountLabel(quantity, unit).replace(' ', gap)} of ${name}` : `no ${name}`,
+    );
+  return (lines.length > mostNamed ? [...named, `+${lines.length - mostNamed} more`] : named).join(', ');
 }
 
-/** "10 Toned milk, 24 Full cream, +1" */
+/** "10 L of Toned milk, 9 packs of Curd 400 g, +1 more". Names hold figures too, so a quantity never touches one. */
 export const linesSummary = (lines, mostNamed) => listLines(lines, ' ', mostNamed);
 
-/** The same for a screen, where a quantity must not wrap away from its item. */
+/** The same for a screen, where a quantity must not wrap away from its unit. */
 export const linesLabel = (lines, mostNamed) => listLines(lines, '\u00a0', mostNamed);
 
 /** Reads a typed quantity: `{ value }`, or `{ problem }` fit to show. Nothing typed is 0. */

@@ -33,7 +33,7 @@ export function mergedLines(first, second) {
 export const changedLines = (before, after) =>
   comparedLines(before, after)
     .filter((row) => row.before !== row.after)
-    .map(({ name, after: quantity }) => ({ name, quantity }));
+    .map(({ name, unit, after: quantity }) => ({ name, unit, quantity }));
 
 /** Two sets of lines side by side: `{ key, name, unit, before, after }`. Different units never share a row. */
 export function comparedLines(before, after) {

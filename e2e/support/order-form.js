@@ -1,5 +1,5 @@
-import { linesSummary } from '../../rules/order-lines.js';
 import { ok } from '../../server/test/support/client.js';
+import { briefLines } from '../../server/test/support/lines.js';
 
 /** Types `{ 'Toned milk': 10 }` into an open order form, with one tap an item. */
 export async function enterQuantities(phone, quantities) {
@@ -35,5 +35,5 @@ export const orderElsewhere = ({ shop, dairy }, deliveryDate, lines, rest) =>
 /** What the server holds for a date, as "morning pending: 10 Toned milk". */
 export async function ordersOn(person, date) {
   const { data } = await ok(person.get(`/orders?date=${date}`));
-  return data.map(({ slot, status, lines }) => `${slot} ${status}: ${linesSummary(lines)}`).sort();
+  return data.map(({ slot, status, lines }) => `${slot} ${status}: ${briefLines(lines)}`).sort();
 }

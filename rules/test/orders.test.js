@@ -68,9 +68,14 @@ it('reads whole quantities up to 999 in any script, and nothing else', () => {
   holds(anyText, (text) => Boolean(readQuantity(`1.${text}`).problem));
 });
 
-it('sums up long orders', () => {
-  const lines = ['Toned milk', 'Curd', 'Ghee'].map((name) => ({ name, quantity: 2 }));
-  assert.equal(linesSummary(lines, 2), '2 Toned milk, 2 Curd, +1');
+it('sums up lines so that no quantity runs into a name', () => {
+  const lines = [
+    { name: 'Toned 1 L', unit: 'ml-pack', quantity: 9 },
+    { name: '500 ml Curd', unit: 'crate', quantity: 1 },
+    { name: 'Paneer', unit: 'kg', quantity: 0 },
+  ];
+  assert.equal(linesSummary(lines), '9 packs of Toned 1 L, 1 crate of 500 ml Curd, no Paneer');
+  assert.equal(linesSummary(lines, 1), '9 packs of Toned 1 L, +2 more');
 });
 
 it('lets only open orders move, and never back', () => {

@@ -15,7 +15,7 @@ const COMMON = {
   ChangePassword: 'New password',
   VerifyPhone: 'Send code',
   Profile: 'Sign out',
-  History: /10 Toned milk/,
+  History: /10 L of Toned milk/,
 };
 
 const SHOWN = {

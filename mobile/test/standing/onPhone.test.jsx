@@ -30,7 +30,7 @@ test('a shop skips one day and changes another', async () => {
   await type('Quantity of Toned milk', '12');
   await tap('More Toned milk');
   await tap('Save');
-  await screen.findByText('Changed for this day: 13 Toned milk');
+  await screen.findByText('Changed for this day: 13 L of Toned milk');
 
   expect(await ok(shop.get(`/standing-orders/${id}`))).toMatchObject({
     skipDates: [skipped],

@@ -3,10 +3,10 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import pg from 'pg';
 import { DAY_MS } from '../../../rules/dates.js';
-import { linesSummary } from '../../../rules/order-lines.js';
 import { sqliteFileIn } from '../../db/sqlite.js';
 import { runStandingOrders } from '../../standing-orders/job.js';
 import { clientFor, ok } from '../support/client.js';
+import { briefLines } from '../support/lines.js';
 import { DIALECTS, createDatabase } from '../support/databases.js';
 import { PASSWORD } from '../support/people.js';
 import { startTestServer } from '../support/server.js';
@@ -40,7 +40,7 @@ for (const dialect of DIALECTS) {
     }
     const { data } = await ok(clientFor(server.url, token).get('/orders'));
     const inWords = ({ deliveryDate, slot, status, lines }) =>
-      `${deliveryDate} ${slot} ${status} ${linesSummary(lines)}`;
+      `${deliveryDate} ${slot} ${status} ${briefLines(lines)}`;
     // The 8th was changed, the 9th skipped, and the weekend evenings were paused until the 10th.
     assert.deepEqual(data.map(inWords).sort(), [
       '2027-01-07 morning confirmed 12 Toned milk',

@@ -49,7 +49,7 @@ onBothDatabases('placing an order', (server) => {
     assert.deepEqual((await pushesTo(server, dairy)).at(-1), {
       uid: dairy.uid,
       title: 'New order',
-      body: 'Asha Stores ordered for Thu 7 Jan, morning: 10 Toned milk, 2 Curd 400 g',
+      body: 'Asha Stores ordered for Thu 7 Jan, morning: 10 L of Toned milk, 2 packs of Curd 400 g',
       quiet: true,
       target: { type: 'order', id: order.id },
     });

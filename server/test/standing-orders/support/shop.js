@@ -1,8 +1,8 @@
 import { dateAfter } from '../../../../rules/dates.js';
-import { linesSummary } from '../../../../rules/order-lines.js';
 import { compareText } from '../../../../rules/sorting.js';
 import { ok } from '../../support/client.js';
 import { TODAY } from '../../support/clock.js';
+import { briefLines } from '../../support/lines.js';
 import { tradingPair } from '../../support/people.js';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
@@ -37,7 +37,7 @@ export async function openShop(url, profiles) {
     /** Each order as "01-07 pending 12 Toned milk", earliest first. */
     ledger: async () =>
       (await orders()).map(
-        (each) => `${each.deliveryDate.slice(5)} ${each.status} ${linesSummary(each.lines)}`,
+        (each) => `${each.deliveryDate.slice(5)} ${each.status} ${briefLines(each.lines)}`,
       ),
     /** The shop's notices about standing orders, oldest first. */
     notices: async () =>

@@ -24,10 +24,7 @@ function summaryOf(repetition, standingOrder, isChanged) {
   if (repetition.order) return `Ordered: ${linesLabel(repetition.lines, NAMED_LINES)}`;
   const changes = changedLines(standingOrder.lines, repetition.lines);
   if (changes.length === 0) return 'As usual';
-  const words = linesLabel(
-    changes.map(({ name, quantity }) => ({ name, quantity: quantity || 'no' })),
-    NAMED_LINES,
-  );
+  const words = linesLabel(changes, NAMED_LINES);
   return isChanged ? `Changed for this day: ${words}` : `As usual, but ${words}`;
 }
 
