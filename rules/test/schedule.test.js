@@ -158,7 +158,7 @@ test('nothing is ordered on a day that anything stands against, and every empty 
   const statuses = fc.constantFrom('pending', 'confirmed', 'delivered', 'rejected', 'cancelled');
   const cases = fc.record({
     date,
-    terms: fc.record({
+    schedule: fc.record({
       paused: fc.boolean(),
       resumeOn: fc.option(date),
       skipDates: fc.array(date, { maxLength: 3 }),
@@ -167,15 +167,15 @@ test('nothing is ordered on a day that anything stands against, and every empty 
     orders: fc.array(fc.tuple(fc.nat(12), statuses, fc.constantFrom('mine', null)), { maxLength: 4 }),
     connected: fc.boolean(),
   });
-  const holds = ({ date: asked, terms, item, orders: tuples, connected }) => {
+  const holds = ({ date: asked, schedule, item, orders: tuples, connected }) => {
     const orders = tuples.map((tuple) => order(...tuple));
     const itemsById = indexItems([{ ...MILK, ...item }]);
-    const repetition = repetitionOn(standing(terms), asked, inputs({ orders, itemsById, connected }));
+    const repetition = repetitionOn(standing(schedule), asked, inputs({ orders, itemsById, connected }));
     const obstacles = [
       asked <= TODAY || asked === day(9),
       !connected || !item.active || item.unit !== 'L',
-      terms.skipDates.includes(asked),
-      terms.paused && (terms.resumeOn === null || asked < terms.resumeOn),
+      schedule.skipDates.includes(asked),
+      schedule.paused && (schedule.resumeOn === null || asked < schedule.resumeOn),
       orders.some((each) => each.deliveryDate === asked),
     ];
     assert.equal(Boolean(repetition && isToBeOrdered(repetition)), !obstacles.includes(true));
