@@ -5,9 +5,12 @@ import pino from 'pino';
 import { startCluster } from '../../../scripts/lib/postgres.js';
 import { clientFor, ok } from '../support/client.js';
 import { createDatabase } from '../support/databases.js';
+import { IS_LONG_RUN } from '../support/length.js';
 import { startTestServer } from '../support/server.js';
 import { serveInChild } from './support/command.js';
 import { assertNoneLostOrDoubled, openMarket, startLoad, storedOrders } from './support/load.js';
+
+const OUTAGES = IS_LONG_RUN ? ['SIGINT', 'SIGQUIT', 'SIGINT', 'SIGQUIT'] : ['SIGINT', 'SIGQUIT'];
 
 const moreRefusals = (load, count) => {
   const goal = load.unavailable + count;
@@ -24,7 +27,7 @@ describe('PostgreSQL going away under load', () => {
     t.after(load.abandon);
     const health = async () => (await clientFor(server.url).get('/health')).status;
 
-    for (const signal of ['SIGINT', 'SIGQUIT', 'SIGINT', 'SIGQUIT']) {
+    for (const signal of OUTAGES) {
       await load.moreOrders(40);
       assert.equal(await health(), 200);
       await cluster.halt(signal);
