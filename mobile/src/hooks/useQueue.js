@@ -1,5 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { discard, submit } from '@/store/queue/actions';
+import { discard, dismiss, submit } from '@/store/queue/actions';
 import { selectQueue } from '@/store/queue/slice';
 
 export const useQueue = () => useSelector(selectQueue);
@@ -8,6 +8,7 @@ export function useQueueActions() {
   const dispatch = useDispatch();
   return {
     submit: (draft, options) => dispatch(submit(draft, options)),
-    discard: (entryId) => dispatch(discard(entryId)),
+    discard: (entryId, kind) => dispatch(discard(entryId, kind)),
+    dismiss: (entryId) => dispatch(dismiss(entryId)),
   };
 }

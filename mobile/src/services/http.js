@@ -1,5 +1,5 @@
 import { serverAddress } from './serverAddress';
-import { withinTimeLimit } from './timeLimit';
+import { TimeLimitError, withinTimeLimit } from './timeLimit';
 
 /**
  * @typedef {object} Call
@@ -56,7 +56,7 @@ async function exchange({ method = 'GET', path, params, body, token, idempotency
 
 /**
  * One call to the API. Resolves to `{ data }` or `{ error }`,
- * with `clockOffset` (the server's clock less ours) whenever the server itself answered.
+ * with `clockOffset` (the server's clock less ours) whenever the server itself answered, or else perhaps `timedOut`.
  */
 export const request = (call) =>
-  withinTimeLimit((signal) => exchange(call, signal)).catch(() => ({ error: UNREACHABLE }));
+  withinTimeLimit((signal) => exchange(call, signal)).catch((cause) => ({ error: UNREACHABLE, timedOut: cause instanceof TimeLimitError }));

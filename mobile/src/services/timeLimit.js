@@ -1,5 +1,7 @@
 const TIME_LIMIT_MS = 10_000;
 
+export class TimeLimitError extends Error {}
+
 /**
  * Runs `work(signal)` for ten seconds at most. It then rejects without waiting for the work to notice:
  * a phone's fetch ignores its abort signal once the headers have come, and one stuck call would hold up the queue.
@@ -9,7 +11,7 @@ export function withinTimeLimit(work) {
   let timer;
   const tooSlow = new Promise((_, reject) => {
     timer = setTimeout(() => {
-      reject(new Error('No answer in time'));
+      reject(new TimeLimitError('No answer in time'));
       limit.abort();
     }, TIME_LIMIT_MS);
   });

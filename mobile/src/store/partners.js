@@ -10,8 +10,8 @@ import { itemQueries, useItems } from './api/items';
 import { orderQueries, useRecentOrders, useUpcomingOrders } from './api/orders';
 import { standingOrderQueries, useStandingOrders } from './api/standingOrders';
 import { dataIn, selectAnswers } from './cache/slice';
-import { isUnsent } from './queue/entries';
-import { selectQueue } from './queue/slice';
+import { isUnsent, partnerOf } from './queue/entries';
+import { selectAllEntries } from './queue/slice';
 import { selectServerMinute } from './server/clock';
 
 /**
@@ -28,12 +28,13 @@ import { selectServerMinute } from './server/clock';
  * @property {object[]} orders The recent and the upcoming ones.
  * @property {object[]} standingOrders
  * @property {import('./queue/entries').QueueEntry[]} entries Its orders and edits in the queue.
+ * @property {import('./queue/entries').QueueEntry[]} allEntries Those, and the ones that have been sent.
  * @property {object[]} unsent The `order` of each entry that has not been sent.
  */
 
 const NONE = [];
 
-function partnerOf(party, answers, queue, now) {
+function gatherPartner(party, answers, queue, now) {
   const { distributorUid: uid } = party;
   const isTheirs = (each) => each.distributorUid === uid;
   const connected = party.status === 'accepted';
@@ -46,7 +47,7 @@ function partnerOf(party, answers, queue, now) {
   const orders = [...(recent ?? NONE), ...(upcoming ?? NONE).filter(isTheirs)].sort(
     (a, b) => a.version - b.version,
   );
-  const entries = queue.filter((entry) => entry.order && isTheirs(entry.order));
+  const entries = queue.filter((entry) => entry.order && partnerOf(entry).uid === uid);
   return {
     uid,
     name: party.distributorName,
@@ -59,19 +60,20 @@ function partnerOf(party, answers, queue, now) {
     itemsById: indexItems(items ?? NONE),
     orders: [...new Map(orders.map((order) => [order.id, order])).values()],
     standingOrders: (standingOrders ?? NONE).filter(isTheirs),
-    entries,
+    entries: entries.filter(({ state }) => state !== 'sent'),
+    allEntries: entries,
     unsent: entries.filter(isUnsent).map((entry) => entry.order),
   };
 }
 
 const selectPartners = createSelector(
-  [selectAnswers, selectQueue, selectServerMinute],
+  [selectAnswers, selectAllEntries, selectServerMinute],
   (answers, queue, now) => {
     const connections = dataIn(answers, connectionQueries.connections) ?? NONE;
     // Orders and standing orders outlast a connection, and stay on show.
     const ordered = [
       ...(dataIn(answers, standingOrderQueries.standingOrders) ?? NONE),
-      ...queue.flatMap((entry) => entry.order ?? NONE),
+      ...queue.filter(({ state }) => state !== 'sent').flatMap((entry) => entry.order ?? NONE),
       ...(dataIn(answers, orderQueries.upcomingOrders) ?? NONE),
     ];
     const parties = new Map(ordered.map((each) => [each.distributorUid, each]));
@@ -80,7 +82,7 @@ const selectPartners = createSelector(
       if (status === 'accepted' || parties.has(distributorUid)) parties.set(distributorUid, connection);
     }
     return [...parties.values()]
-      .map((party) => partnerOf(party, answers, queue, now))
+      .map((party) => gatherPartner(party, answers, queue, now))
       .sort((a, b) => compareNames(a.name, b.name));
   },
 );
@@ -103,7 +105,7 @@ export function usePartners() {
 
 /** The partner of a `{ distributorUid, distributorName, currency }`: an empty one if nothing is left with it. */
 export const partnerFor = (partners, party) =>
-  partners.find(({ uid }) => uid === party.distributorUid) ?? partnerOf(party, {}, NONE);
+  partners.find(({ uid }) => uid === party.distributorUid) ?? gatherPartner(party, {}, NONE);
 
 /** Keeps one partner fresh, and gives it as a query. */
 export function usePartnerQueries(partner) {

@@ -9,7 +9,8 @@ import { probeServer } from './server/callServer';
 import { msUntilNextMinute, selectClockOffset, tick } from './server/clock';
 import { selectIsOffline, selectIsOnline, serverSilent } from './server/reachability';
 import { keepLive, refreshEverything } from './live/keepLive';
-import { sendQueue } from './queue/sender';
+import { isDue } from './queue/entries';
+import { resumeQueue, sendQueue } from './queue/sender';
 import { selectQueue } from './queue/slice';
 import { loadQueue } from './queue/stored';
 import { scheduleUnsentWarnings } from './queue/warnings';
@@ -17,7 +18,7 @@ import { endLeftSessions, restoreSession } from './account';
 import { SESSION_SECRET, selectSession, selectToken, selectUid } from './session/slice';
 
 const selectLiveToken = (state) => selectUid(state) && selectToken(state);
-const selectIsAnyWaiting = (state) => selectQueue(state).some((entry) => entry.state === 'waiting');
+const selectIsAnyWaiting = (state) => selectQueue(state).some(isDue);
 
 // iOS is "inactive" under a permission dialog or the notification shade, where the app is still in view.
 const isHidden = () => AppState.currentState === 'background';
@@ -51,7 +52,8 @@ export function runInForeground({ store: { dispatch, getState }, persistor }) {
 
   function onSignal(present) {
     dispatch(present ? probeServer() : serverSilent());
-    if (!present) restartLive();
+    if (present) dispatch(sendQueue());
+    else restartLive();
   }
 
   function onVisibility() {
@@ -63,7 +65,8 @@ export function runInForeground({ store: { dispatch, getState }, persistor }) {
   }
 
   function onOnline(before) {
-    dispatch(sendQueue());
+    // A resting lane stays so: the server may answer reads and still fail every write.
+    dispatch(resumeQueue());
     endLeftSessions();
     if (!selectIsOffline(before)) return;
     dispatch(refreshEverything());
@@ -77,7 +80,7 @@ export function runInForeground({ store: { dispatch, getState }, persistor }) {
 
   function onWaiting(waiting) {
     setBackgroundWork(waiting);
-    if (waiting) dispatch(sendQueue());
+    if (waiting) dispatch(resumeQueue());
   }
 
   function onOtherTab(key) {

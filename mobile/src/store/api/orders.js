@@ -1,4 +1,4 @@
-import { addListener } from '@reduxjs/toolkit';
+import { addListener, createSelector } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { earliestToday } from '@rules/dates';
@@ -51,7 +51,7 @@ const orderList = (belongs) => ({
   },
 });
 
-// `ordersIn(data)` gives the orders that an answer holds, for `selectKnownOrder`.
+// `ordersIn(data)` gives the orders that an answer holds, for `selectKnownOrders`.
 const QUERIES = {
   upcomingOrders: {
     queryFn: wholeList((_, state) => ({
@@ -135,11 +135,15 @@ export const fetchOrder = (id) => async (dispatch) => {
   return data;
 };
 
-/** The newest copy of an order in any cached answer, so that its detail opens at once and offline. */
+/** Every copy of an order in any cached answer. */
+export const selectKnownOrders = createSelector([selectAnswers], (answers) =>
+  Object.values(answers).flatMap(({ endpointName, data }) => QUERIES[endpointName]?.ordersIn?.(data) ?? []),
+);
+
+/** The newest copy of one order, so that its detail opens at once and offline. */
 export const selectKnownOrder = (state, id) =>
-  Object.values(selectAnswers(state))
-    .map(({ endpointName, data }) => QUERIES[endpointName]?.ordersIn?.(data).find((order) => order.id === id))
-    .filter(Boolean)
+  selectKnownOrders(state)
+    .filter((order) => order.id === id)
     .reduce(newer, undefined);
 
 const useFetchedOrder = orderQueries.order.useAnswer;

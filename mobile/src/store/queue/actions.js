@@ -1,103 +1,121 @@
-import { addListener } from '@reduxjs/toolkit';
-import { v4 as newKey } from 'uuid';
-import { selectIsOffline } from '../server/reachability';
+// What a person can do with the queue. Each is stored at once, whatever the network is doing.
+import { v4 as newId } from 'uuid';
+import { isFor } from '@rules/usual-offer';
+import { selectKnownOrder, selectKnownOrders } from '../api/orders';
 import { selectUid } from '../session/slice';
-import { settle } from './delivery';
-import { isUnsent } from './entries';
-import { attemptEnded, sendQueue } from './sender';
-import { selectEntry, selectQueue } from './slice';
-import { dropEntry, isStillStored, storeEntry, withEntry } from './stored';
-
-// Long enough for a fair signal to answer, short enough never to hold a hurried shopkeeper.
-const PATIENCE_MS = 2000;
+import { firstOutcome } from './callers';
+import { isUnsent, partnerOf, withBody } from './entries';
+import { sendQueue } from './sender';
+import { selectAllEntries, selectEntry } from './slice';
+import { changeEntry } from './stored';
+import { discarding, waiting } from './transitions';
 
 const NOT_STORED = {
-  code: 'not_stored',
-  message: 'Could not save on this phone. Free some space and try again.',
-};
-const NOT_SETTLED = {
-  code: 'not_settled',
-  message: 'This may already have reached the distributor. Connect to check, then try again.',
+  state: 'failed',
+  error: { code: 'not_stored', message: 'Could not save on this phone. Free some space and try again.' },
 };
 
-/** Runs `change` on an entry once it is certain that the entry has not happened, and now cannot. */
-const takeBack = (known, change) => (dispatch) =>
-  dispatch(
-    withEntry(known, async (entry) => {
-      if (!entry || (isUnsent(known) && !isUnsent(entry))) return { state: 'overtaken' };
-      const outcome = entry.doubtful ? await dispatch(settle(entry)) : null;
-      if (!outcome && (await isStillStored(entry))) return change(entry);
-      return outcome?.state === 'sent' ? { state: 'overtaken' } : { state: 'failed', error: NOT_SETTLED };
-    }),
-  );
+const sendAndWait = (entryId) => (dispatch) => {
+  const outcome = dispatch(firstOutcome(entryId));
+  dispatch(sendQueue());
+  return outcome;
+};
 
-const firstOutcome = (id) => (dispatch, getState) =>
-  new Promise((resolve) => {
-    const timer = setTimeout(answer, selectIsOffline(getState()) ? 0 : PATIENCE_MS, { state: 'waiting' });
-    const stopListening = dispatch(
-      addListener({
-        actionCreator: attemptEnded,
-        effect: ({ payload }) => payload.id === id && answer(payload.outcome),
-      }),
-    );
-    function answer(outcome) {
-      clearTimeout(timer);
-      stopListening();
-      resolve({ ...outcome, entryId: id });
-    }
-    dispatch(sendQueue());
-  });
+/** The delivered orders in a new order's slot that this phone knows of, and so that the form has warned of. */
+function deliveredInSlot(state, draft) {
+  const { uid } = partnerOf(draft);
+  const ids = selectKnownOrders(state)
+    .filter(isFor(draft.order.deliveryDate, draft.order.slot))
+    .filter((order) => order.status === 'delivered' && [order.distributorUid, order.retailerUid].includes(uid))
+    .map(({ id }) => id);
+  return [...new Set(ids)];
+}
 
-const add = (draft, replaced) => async (dispatch, getState) => {
-  const entry = {
-    ...draft,
-    id: replaced?.id ?? newKey(),
-    uid: selectUid(getState()),
-    position: (selectQueue(getState()).at(-1)?.position ?? 0) + 1,
-    key: newKey(),
-    state: 'waiting',
-    doubtful: false,
-    dropped: [],
+/** Tells the server what the person saw, so that it refuses to do anything else. */
+function withWhatWasSeen(state, draft, expectedTotal = draft.order?.total) {
+  if (draft.kind === 'request') return draft;
+  const seenDelivered = draft.kind === 'order' ? deliveredInSlot(state, draft) : undefined;
+  return withBody(draft, { expectedTotal, seenDelivered });
+}
+
+// A discarded order is cancelled before a new one is placed, but a discarded edit is simply edited over.
+const isReplaceable = ({ kind, state }) => state !== 'kept' && (state !== 'discarding' || kind === 'edit');
+
+const store = (draft, replaced) => (dispatch, getState) => {
+  const state = getState();
+  const place = {
+    id: replaced?.id ?? newId(),
+    uid: selectUid(state),
+    position: (selectAllEntries(state).at(-1)?.position ?? 0) + 1,
   };
-  const store = () => dispatch(storeEntry(entry));
-  const obstacle = await (replaced ? dispatch(takeBack(replaced, store)) : store());
-  return obstacle ?? dispatch(firstOutcome(entry.id));
+  const edited = draft.kind === 'edit' ? selectKnownOrder(state, draft.order.id) : undefined;
+  return dispatch(changeEntry(place, (stored) => waiting({ ...draft, ...place }, stored, edited)));
 };
 
 /**
- * Stores a draft from entries.js, in place of the entry `replaces` if given, and starts sending it.
- * Resolves within moments to an outcome whose `state` is:
- * - "sent" (with `result`), "refused" (with `error`) or "waiting": it was stored, as `entryId`;
- * - "duplicate": the same thing is already waiting, as `entryId`;
- * - "overtaken": the entry to replace has reached the server after all;
- * - "failed" (with `error`). In these last three, nothing was stored.
+ * Stores a draft from entries.js and starts sending it. `replaces` names an entry whose place it takes, however far
+ * that has got: if its order has arrived, the draft becomes a change to that order. `expectedTotal` is the total
+ * that the person has agreed to, if not that of the draft's lines.
+ *
+ * Resolves within moments to `{ state, entryId, result, error }`, where `state` is:
+ * - "sent", with `result`;
+ * - "refused", with `error`. That includes another total (`total_changed`) and missing items (`item_unavailable`);
+ * - "waiting": from now on those two refusals no longer stop it, and leave a notice;
+ * - "duplicate": nothing was stored, as `entryId` already waits on the same subject;
+ * - "failed", with `error`: nothing was stored.
  */
 export const submit =
-  (draft, { replaces } = {}) =>
-  async (dispatch, getState, { queueWork }) => {
-    const queue = selectQueue(getState());
-    const twin = queue.find(
-      (entry) => entry.subject === draft.subject && entry.id !== replaces && isUnsent(entry),
-    );
-    if (twin?.state === 'waiting' || queueWork.subjects.has(draft.subject)) {
-      return { state: 'duplicate', entryId: twin?.id };
-    }
-    const replaced = replaces ? selectEntry(getState(), replaces) : twin;
-    if (replaces && !(replaced && isUnsent(replaced))) return { state: 'overtaken' };
+  (draft, { replaces, expectedTotal } = {}) =>
+  async (dispatch, getState, { queueWork: { submitting } }) => {
+    const onSubject = selectAllEntries(getState())
+      .filter(({ subject }) => subject === draft.subject)
+      .filter(isReplaceable);
+    const rival = onSubject.find(({ id, state }) => state === 'waiting' && id !== replaces);
+    if (rival || submitting.has(draft.subject)) return { state: 'duplicate', entryId: rival?.id };
 
-    queueWork.subjects.add(draft.subject);
+    const named = onSubject.find(({ id }) => id === replaces);
+    const replaced = named ?? onSubject.find((entry) => isUnsent(entry) || entry.state === 'discarding');
+    submitting.add(draft.subject);
     try {
-      return await dispatch(add(draft, replaced));
+      const { id } = await dispatch(store(withWhatWasSeen(getState(), draft, expectedTotal), replaced));
+      // The order has moved to another slot or party.
+      if (replaces && !named) dispatch(discard(replaces));
+      return await dispatch(sendAndWait(id));
     } catch {
-      return { state: 'failed', error: NOT_STORED };
+      return NOT_STORED;
     } finally {
-      queueWork.subjects.delete(draft.subject);
+      submitting.delete(draft.subject);
     }
   };
 
-/** Removes an entry. Resolves to `{ state }`: "discarded", or "overtaken" or "failed" as for `submit`. */
-export const discard = (id) => async (dispatch, getState) => {
+/**
+ * Takes an entry back, however far it has got: what has arrived is cancelled, or put back as it was.
+ * `kind` is what the person took it for, as a new order may have become an edit meanwhile.
+ *
+ * Resolves within moments to `{ state, error }`, where `state` is "discarded"; "waiting" until the server can be
+ * reached; "kept", as `error` explains; or "failed", when nothing was stored.
+ */
+export const discard = (id, kind) => async (dispatch, getState) => {
   const known = selectEntry(getState(), id);
-  if (!known) return { state: 'overtaken' };
-  return (await dispatch(takeBack(known, (entry) => dispatch(dropEntry(entry))))) ?? { state: 'discarded' };
+  const takenBack = (stored) => (stored && isReplaceable(stored) ? discarding(stored, kind) : stored);
+  try {
+    const entry = known && (await dispatch(changeEntry(known, takenBack)));
+    if (entry?.state === 'kept') return { state: 'kept', error: entry.refusal };
+    if (!entry) return { state: 'discarded' };
+    const outcome = await dispatch(sendAndWait(id));
+    // A discarded edit is undone by another edit.
+    return { sent: { state: 'discarded' }, refused: { ...outcome, state: 'kept' } }[outcome.state] ?? outcome;
+  } catch {
+    return NOT_STORED;
+  }
+};
+
+/** Closes the notice of a "changed" or "kept" entry. */
+export const dismiss = (id) => async (dispatch, getState) => {
+  const known = selectEntry(getState(), id);
+  const dismissed = (stored) => {
+    if (stored?.state === 'changed') return { ...stored, state: 'sent' };
+    return stored?.state === 'kept' ? null : stored;
+  };
+  if (known) await dispatch(changeEntry(known, dismissed));
 };

@@ -1,68 +1,87 @@
-// One entry's dealings with the server. Each resolves to an outcome:
-// `{ state: 'sent', result }`, `{ state: 'refused', error }` or `{ state: 'waiting', error }`.
-import { v4 as newKey } from 'uuid';
+// One step of one entry's dealings with the server.
 import { api } from '../api/base';
-import { connectionChanged, ordersChanged } from '../cache/changes';
-import { callServer } from '../server/callServer';
-import { selectUid } from '../session/slice';
-import { withoutItems } from './entries';
-import { dropEntry, isStillStored, storeEntry } from './stored';
+import { callAndShow, fetchResult, settleKey } from './calls';
+import { holdCaller } from './callers';
+import { advanceEntry } from './stored';
+import { accepted, asEditOf, nextBest, refused, untried } from './transitions';
+import { undo } from './undo';
 
-const callAsOwner = (entry, call) => (dispatch, getState) =>
-  selectUid(getState()) === entry.uid
-    ? dispatch(callServer(call))
-    : { error: { code: 'signed_out', message: 'Sign in to send this.', temporary: true } };
+/**
+ * @typedef {object} Outcome What a step came to. A step that only leads to another has none.
+ * @property {'sent' | 'refused' | 'discarded' | 'kept' | 'waiting'} state "waiting" is to be tried again later.
+ * @property {object} [result] The order or connection, when sent.
+ * @property {import('@/services/http').ApiError} [error]
+ */
 
-const finish = (entry, result) => async (dispatch) => {
-  dispatch(entry.order ? ordersChanged([result]) : connectionChanged(result));
-  dispatch(api.util.invalidateTags(entry.order ? ['OrderViews', 'StandingOrders'] : ['Connections']));
+const finish = (entry, result) => async (dispatch) =>
+  (await dispatch(advanceEntry(entry, (stored) => (stored.order ? accepted(stored, result) : null)))) && {
+    state: 'sent',
+    result,
+  };
 
-  // An earlier, fuller form of the entry may be the one that arrived.
-  const dropped = entry.dropped.filter(({ itemId }) => !result.lines.some((line) => line.itemId === itemId));
-  const surprising = entry.order && (result.total !== entry.order.total || dropped.length > 0);
-  const accepted = { id: result.id, total: result.total };
-  await dispatch(
-    surprising
-      ? storeEntry({ ...entry, state: 'changed', doubtful: false, dropped, accepted })
-      : dropEntry(entry),
-  );
-  return { state: 'sent', result };
+const refuse = (entry, error) => async (dispatch) => {
+  dispatch(api.util.invalidateTags(['Orders', 'Items', 'Calendar', 'Connections', 'StandingOrders']));
+  return (await dispatch(advanceEntry(entry, (stored) => refused(stored, error)))) && { state: 'refused', error };
 };
 
-/** Finds out for good whether a doubtful entry happened. Resolves to null if it did not and now never will. */
-export const settle = (entry) => async (dispatch) => {
-  const settled = await dispatch(
-    callAsOwner(entry, { method: 'DELETE', path: `/idempotency-keys/${entry.key}` }),
-  );
-  if (settled.error) return { state: 'waiting', error: settled.error };
-  if (!settled.data) return null;
-
-  const path = `${entry.order ? '/orders' : '/connections'}/${settled.data.id}`;
-  const { data, error } = await dispatch(callAsOwner(entry, { path }));
+/** Settles the entry's own key. Resolves to an outcome, or to null if nothing arrived under it. */
+const settleOwnKey = (entry) => async (dispatch) => {
+  const settled = await dispatch(settleKey(entry, entry.key));
+  if (settled.data === null) return null;
+  const { data, error } = settled.error ? settled : await dispatch(fetchResult(entry, settled.data.id));
   return error ? { state: 'waiting', error } : dispatch(finish(entry, data));
 };
 
-/** Resolves to null if another tab has taken the entry back meanwhile. */
-export const deliver = (entry) => async (dispatch) => {
-  await dispatch(storeEntry({ ...entry, doubtful: true }));
-  const { data, error } = await dispatch(callAsOwner(entry, { ...entry.request, idempotencyKey: entry.key }));
-  if (!error) return dispatch(finish(entry, data));
-  // The limit on requests to a distributor lasts a day, and orders must not wait behind it.
-  const overDailyLimit = entry.kind === 'request' && error.status === 429;
-  if (error.temporary && !overDailyLimit) return { state: 'waiting', error };
+// The limit on requests to a distributor lasts a day, so waiting would not help.
+const isWorthRetrying = (entry, error) => error.temporary && !(entry.kind === 'request' && error.status === 429);
 
-  // The key is spent: by an earlier form of this entry, or by a settling, here or in another tab.
+const counting = (tries) => (stored) => ({ ...stored, unanswered: stored.unanswered + tries });
+
+const send = (untouched) => async (dispatch) => {
+  const { entry } = await dispatch(advanceEntry(untouched, counting(1)));
+  if (!entry) return;
+  const { data, error } = await dispatch(callAndShow(entry, { ...entry.request, idempotencyKey: entry.key }));
+  if (data) return dispatch(finish(entry, data));
+  if (isWorthRetrying(entry, error)) return { state: 'waiting', error };
+
+  const { entry: answered } = await dispatch(advanceEntry(entry, counting(-1)));
+  if (!answered) return;
+  // It goes under the same key, so at most one of the two forms can ever succeed.
+  const next = nextBest(answered, error);
+  if (next && !dispatch(holdCaller(entry.id))) return void (await dispatch(advanceEntry(entry, () => next)));
+
+  // "Not sent" must be true, so no earlier try may still be on its way.
   const isKeySpent = error.code === 'key_reused';
-  const settled = isKeySpent && (await dispatch(settle(entry)));
-  if (settled) return settled;
-  if (!(await isStillStored(entry))) return null;
-  if (isKeySpent) return dispatch(deliver({ ...entry, key: newKey(), doubtful: false }));
-
-  // The rest goes under the same key, so at most one of the two forms can ever succeed.
-  const rest = error.code === 'item_unavailable' && withoutItems(entry, error.itemIds);
-  if (rest) return dispatch(deliver(rest));
-
-  await dispatch(storeEntry({ ...entry, state: 'refused', refusal: error }));
-  dispatch(api.util.invalidateTags(['Orders', 'Items', 'Calendar', 'Connections', 'StandingOrders']));
-  return { state: 'refused', error };
+  const outcome = isKeySpent || answered.unanswered > 0 ? await dispatch(settleOwnKey(entry)) : null;
+  if (outcome !== null) return outcome;
+  if (!isKeySpent) return dispatch(refuse(entry, error));
+  await dispatch(advanceEntry(entry, (stored) => ({ ...stored, ...untried() })));
 };
+
+/** Learns whether the earlier write arrived. If nothing did, a discarded entry goes and a changed one is sent. */
+const settleEarlier = (entry) => async (dispatch) => {
+  const { key, ...earlier } = entry.earlier;
+  const { data, error } = await dispatch(settleKey(entry, key));
+  if (error) return { state: 'waiting', error };
+
+  if (data) Object.assign(earlier, { id: data.id, version: earlier.version === null ? null : earlier.version + 1 });
+  if (!earlier.id && entry.state === 'discarding') {
+    return (await dispatch(advanceEntry(entry, () => null))) && { state: 'discarded' };
+  }
+  await dispatch(advanceEntry(entry, (stored) => ({ ...stored, earlier: earlier.id ? earlier : undefined })));
+};
+
+/** The earlier write arrived, so the entry changes that order, or has nothing left to ask for. */
+const followEarlier = (entry) => async (dispatch) => {
+  const { data, error } = await dispatch(fetchResult(entry, entry.earlier.id));
+  if (error) return error.temporary ? { state: 'waiting', error } : dispatch(refuse(entry, error));
+  if (!entry.order) return dispatch(finish(entry, data));
+  await dispatch(advanceEntry(entry, (stored) => asEditOf(stored, data)));
+};
+
+/** Takes a due entry one step on. Resolves to an `Outcome`, or to nothing if the next step can follow at once. */
+export function takeStep(entry) {
+  if (entry.earlier?.key) return settleEarlier(entry);
+  if (entry.state === 'discarding') return undo(entry);
+  return entry.earlier ? followEarlier(entry) : send(entry);
+}

@@ -1,57 +1,107 @@
 // What can be queued, as plain values.
+import { requestedLines, totalOf } from '@rules/order-lines';
 
 /**
- * @typedef {object} QueueEntry A write that is kept on the phone until the server has answered it.
+ * @typedef {object} QueueEntry What a person last asked for about one subject, and how far it has got.
  * @property {'order' | 'edit' | 'request'} kind A new order, a change to one, or a connection request.
- * @property {string} subject What it is about. Two unsent entries never share a subject.
+ * @property {string} subject The other party and, for an order or an edit, the slot.
  * @property {{ method: string, path: string, body: object }} request
- * @property {object} [order] The order as it was shown.
+ * @property {object} [order] The order as it was shown, with its `id` for an edit.
  * @property {{ uid: string, businessName: string, area: ?string }} [distributor] Whom a request goes to.
  * @property {string} id
  * @property {string} uid The account that it belongs to.
- * @property {number} position Entries are sent in this order.
+ * @property {number} position Entries to one party are sent in this order.
+ * @property {number} revision Rises when the person changes or discards it.
  * @property {string} key Its Idempotency-Key.
- * @property {'waiting' | 'refused' | 'changed'} state "changed" was sent, but not as it was shown.
- * @property {boolean} doubtful An attempt may have reached the server without its answer reaching us.
+ * @property {EntryState} state
+ * @property {number} unanswered How many tries under `key` may have reached the server without an answer.
+ * @property {EarlierWrite} [earlier] To be settled before anything else is sent.
+ * @property {{ lines: object[], note: ?string }} [before] What an edit replaces, to put back if it is discarded.
+ * @property {Placed} [placed] Set on an edit that began as a new order, whose earlier form had arrived.
  * @property {object[]} dropped Lines left out because their items had become unavailable.
- * @property {object} [refusal] The server's error, when refused.
- * @property {{ id: string, total: number }} [accepted] What the server stored, when changed.
+ * @property {{ code: string, message: string }} [refusal] Why it is "refused" or "kept".
+ * @property {Accepted} [accepted] What the server stored.
  */
-import { requestedLines, totalOf } from '@rules/order-lines';
 
-// What the shop saw, to show while the entry waits and to compare with what the server accepts.
-const shown = ({ distributorUid, distributorName, deliveryDate, slot, closesAt, currency, lines, note }) => ({
-  distributorUid,
-  distributorName,
-  deliveryDate,
-  slot,
-  closesAt,
-  currency,
-  lines,
-  note,
-  total: totalOf(lines),
-});
+/**
+ * @typedef {'waiting' | 'refused' | 'sent' | 'changed' | 'discarding' | 'kept'} EntryState
+ * - waiting: goes out by itself.
+ * - refused: "Not sent", until it is fixed or discarded.
+ * - sent: not shown. It stays so that a form or an Undo that still names it can reach its order.
+ * - changed: sent, but not as it was shown.
+ * - discarding: discarded, though it may have arrived. If so, it is undone.
+ * - kept: discarded, but it had arrived and could not be undone.
+ */
+
+/**
+ * @typedef {object} EarlierWrite A form of the entry that has arrived (`id`), or may have (`key`).
+ * @property {string} [id] What it made or changed.
+ * @property {string} [key]
+ * @property {?number} version The order's version as this phone left it, not counting `key`. Null if unknown.
+ * @property {boolean} repeats Whether it started a standing order.
+ */
+
+/** @typedef {{ id: string, repeats: boolean }} Placed */
+
+/**
+ * @typedef {object} Accepted
+ * @property {string} id
+ * @property {number} version
+ * @property {number} total
+ * @property {string} currency
+ * @property {{ name: string, from: number, to: number }[]} repriced
+ * @property {{ from: string, to: string }[]} renamed
+ * @property {boolean} repeatUnchanged Repeat was on in some form of it, and a later change reached only the order.
+ */
+
+export const isUnsent = ({ state }) => state === 'waiting' || state === 'refused';
+
+/** Whether the sender has work to do on it. */
+export const isDue = ({ state }) => state === 'waiting' || state === 'discarding';
+
+export const mayHaveArrived = (entry) => entry.unanswered > 0 || Boolean(entry.earlier ?? entry.accepted);
+
+/** The other party, `{ uid, name }`. A queued order names only that one. */
+export function partnerOf({ order, distributor }) {
+  if (distributor) return { uid: distributor.uid, name: distributor.businessName };
+  return order.distributorUid
+    ? { uid: order.distributorUid, name: order.distributorName }
+    : { uid: order.retailerUid, name: order.retailerName };
+}
+
+const partyOf = ({ distributorUid, distributorName, retailerUid, retailerName }) =>
+  distributorUid ? { distributorUid, distributorName } : { retailerUid, retailerName };
+
+// What the person saw, to show while the entry waits and to compare with what the server accepts.
+function shown(order) {
+  const { deliveryDate, slot, closesAt, currency, lines, note } = order;
+  return { ...partyOf(order), deliveryDate, slot, closesAt, currency, lines, note, total: totalOf(lines) };
+}
+
+const subjectOf = (order) => `order ${partnerOf({ order }).uid} ${order.deliveryDate} ${order.slot}`;
 
 const contents = ({ lines, note }) => ({ lines: requestedLines(lines), ...(note && { note }) });
 
+/** A shop names its distributor by `distributorUid` and `distributorName`, and a distributor its shop likewise. */
 export function newOrderEntry(order) {
-  const { distributorUid, deliveryDate, slot, repeat, replacesRepetition } = order;
+  const { deliveryDate, slot, repeat, replacesRepetition } = order;
+  const { distributorName, retailerName, ...partyUid } = partyOf(order);
   const options = { ...(repeat && { repeat }), ...(replacesRepetition && { replacesRepetition }) };
   return {
     kind: 'order',
-    subject: `order ${distributorUid} ${deliveryDate} ${slot}`,
+    subject: subjectOf(order),
     order: { ...shown(order), repeat },
     request: {
       method: 'POST',
       path: '/orders',
-      body: { distributorUid, deliveryDate, slot, ...contents(order), ...options },
+      body: { ...partyUid, deliveryDate, slot, ...contents(order), ...options },
     },
   };
 }
 
 export const orderEditEntry = (order) => ({
   kind: 'edit',
-  subject: `edit ${order.id}`,
+  subject: subjectOf(order),
   order: { ...shown(order), id: order.id },
   request: {
     method: 'PUT',
@@ -67,23 +117,8 @@ export const connectionRequestEntry = ({ uid, businessName, area }) => ({
   request: { method: 'POST', path: '/connections', body: { distributorUid: uid } },
 });
 
-export const isUnsent = (entry) => entry.state !== 'changed';
-
-/**
- * The entry without those items, or null when that would change nothing or leave nothing.
- * With Repeat, they are left out of the first order alone.
- */
-export function withoutItems(entry, itemIds) {
-  const isGone = (line) => itemIds.includes(line.itemId);
-  const lines = entry.order.lines.filter((line) => !isGone(line));
-  if (lines.length === 0 || lines.length === entry.order.lines.length) return null;
-  const { body } = entry.request;
-  const whole = requestedLines([...entry.order.lines, ...entry.dropped]);
-  const repeating = body.repeat && { repeat: { lines: whole, ...body.repeat } };
-  return {
-    ...entry,
-    dropped: [...entry.dropped, ...entry.order.lines.filter(isGone)],
-    order: { ...entry.order, lines },
-    request: { ...entry.request, body: { ...body, lines: requestedLines(lines), ...repeating } },
-  };
-}
+/** The entry with these fields of its request's body set. */
+export const withBody = (entry, fields) => ({
+  ...entry,
+  request: { ...entry.request, body: { ...entry.request.body, ...fields } },
+});

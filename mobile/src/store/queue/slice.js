@@ -1,5 +1,5 @@
 // A mirror of the queue on disk, for screens to read.
-import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
+import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolkit';
 import { sessionClosed } from '../session/slice';
 
 const entries = createEntityAdapter({ sortComparer: (a, b) => a.position - b.position });
@@ -12,6 +12,11 @@ export const queueSlice = createSlice({
 });
 
 export const { queueLoaded, entryStored, entryRemoved } = queueSlice.actions;
-export const { selectAll: selectQueue, selectById: selectEntry } = entries.getSelectors(
+export const { selectAll: selectAllEntries, selectById: selectEntry } = entries.getSelectors(
   (state) => state.queue,
+);
+
+/** The entries that there is something to show of: all but those that were sent just as they were shown. */
+export const selectQueue = createSelector([selectAllEntries], (all) =>
+  all.filter(({ state }) => state !== 'sent'),
 );

@@ -1,47 +1,73 @@
 // Each change goes to disk first, and to the screen only if its account is still the one signed in.
 import { readEntries, readEntry, removeEntry, writeEntry } from '@/services/queueStorage';
+import { earliestToday } from '@rules/dates';
+import { selectServerMinute } from '../server/clock';
 import { selectUid } from '../session/slice';
+import { isDue, isUnsent } from './entries';
 import { entryRemoved, entryStored, queueLoaded } from './slice';
 
 const showTo = (uid, action) => (dispatch, getState) => {
   if (selectUid(getState()) === uid) dispatch(action);
 };
 
-export const loadQueue = () => async (dispatch, getState) => {
-  const uid = selectUid(getState());
-  if (uid) dispatch(showTo(uid, queueLoaded(await readEntries(uid))));
-};
-
-export const storeEntry = (entry) => async (dispatch, getState) => {
-  // Writing now could bring back an entry that signing out has just cleared.
-  if (selectUid(getState()) !== entry.uid) throw new Error('The account has signed out');
-  await writeEntry(entry.uid, entry);
-  dispatch(showTo(entry.uid, entryStored(entry)));
-};
-
-export const dropEntry = (entry) => async (dispatch) => {
-  await removeEntry(entry.uid, entry.id);
-  dispatch(showTo(entry.uid, entryRemoved(entry.id)));
-};
-
-/** False once another browser tab has discarded, changed or re-keyed the entry. */
-export const isStillStored = async ({ uid, id, key }) => (await readEntry(uid, id))?.key === key;
-
-/**
- * Runs `work` on an entry as it is on disk (null if it is gone), after any earlier work on it:
- * an entry is never changed or discarded while it is being sent.
- */
-export const withEntry =
-  ({ uid, id }, work) =>
-  (dispatch, _getState, { queueWork }) => {
-    const result = Promise.resolve(queueWork.locks.get(id)).then(async () => {
-      const entry = await readEntry(uid, id);
-      dispatch(showTo(uid, entry ? entryStored(entry) : entryRemoved(id)));
-      return work(entry);
-    });
-    const released = Promise.allSettled([result]).then(() => {
-      if (queueWork.locks.get(id) === released) queueWork.locks.delete(id);
-    });
-    queueWork.locks.set(id, released);
+/** Runs reads and writes of the queue one after another. None of them waits for the network. */
+const inSequence =
+  (work) =>
+  (_dispatch, _getState, { queueWork }) => {
+    const result = queueWork.storing.then(work);
+    queueWork.storing = Promise.allSettled([result]);
     return result;
   };
+
+const isPast = ({ order }, state) => order?.deliveryDate < earliestToday(selectServerMinute(state));
+
+/** Reads the account's entries, and forgets those that are over and done with. */
+export const loadQueue = () => (dispatch, getState) =>
+  dispatch(
+    inSequence(async () => {
+      const uid = selectUid(getState());
+      if (!uid) return;
+      const entries = await readEntries(uid);
+      const isOver = (entry) => !isUnsent(entry) && !isDue(entry) && isPast(entry, getState());
+      dispatch(showTo(uid, queueLoaded(entries.filter((entry) => !isOver(entry)))));
+      await Promise.allSettled(entries.filter(isOver).map(({ id }) => removeEntry(uid, id)));
+    }),
+  );
+
+/** How many orders, of whichever account, could still be sent from this phone. */
+export const countOrdersWaiting = () => async (_dispatch, getState) =>
+  (await readEntries()).filter((entry) => entry.order && isDue(entry) && !isPast(entry, getState())).length;
+
+/**
+ * Replaces an entry by `change(stored)`, where `stored` is the entry as it is on disk. Either is null for none.
+ * Resolves to the entry as it then is.
+ */
+export const changeEntry =
+  ({ uid, id }, change) =>
+  (dispatch, getState) =>
+    dispatch(
+      inSequence(async () => {
+        const stored = await readEntry(uid, id);
+        const entry = change(stored);
+        // Writing now could bring back an entry that signing out has just cleared.
+        if (entry && selectUid(getState()) !== uid) throw new Error('The account has signed out');
+        if (entry !== stored) await (entry ? writeEntry(uid, entry) : removeEntry(uid, id));
+        dispatch(showTo(uid, entry ? entryStored(entry) : entryRemoved(id)));
+        return entry;
+      }),
+    );
+
+/**
+ * As `changeEntry`, for what the sender has learned about `known`. It does nothing, and resolves to false, if the
+ * person or another browser tab has moved the entry on meanwhile.
+ */
+export const advanceEntry = (known, change) => async (dispatch) => {
+  let isCurrent;
+  const entry = await dispatch(
+    changeEntry(known, (stored) => {
+      isCurrent = ['revision', 'state', 'key'].every((field) => stored?.[field] === known[field]);
+      return isCurrent ? change(stored) : stored;
+    }),
+  );
+  return isCurrent && { entry };
+};

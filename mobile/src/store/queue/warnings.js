@@ -2,7 +2,7 @@ import { setLocalAlerts } from '@/services/localAlerts';
 import { MINUTE_MS } from '@rules/dates';
 import { slotLabel } from '@rules/slots';
 import { selectClockOffset } from '../server/clock';
-import { isUnsent } from './entries';
+import { isUnsent, partnerOf } from './entries';
 import { selectQueue } from './slice';
 
 const WARN_BEFORE_CLOSING_MS = 45 * MINUTE_MS;
@@ -14,7 +14,7 @@ function warningOf({ id, uid, order, state, refusal }, clockOffset) {
   const closesAt = Date.parse(order.closesAt) - clockOffset;
   if (!(closesAt > now + SOONEST_WARNING_MS)) return [];
 
-  const which = `${order.distributorName}, ${slotLabel(order.deliveryDate, order.slot)}`;
+  const which = `${partnerOf({ order }).name}, ${slotLabel(order.deliveryDate, order.slot)}`;
   const advice = state === 'refused' ? refusal.message : 'Ordering closes soon. Find a signal, or call them.';
   return {
     id,

@@ -13,10 +13,12 @@ const SIGNED_OUT = { code: 'signed_out', message: 'You have been signed out.', t
  */
 export const callServer = (call) => async (dispatch, getState) => {
   const token = selectToken(getState());
-  const { data, error, clockOffset } = await request({ ...call, token });
+  const { data, error, clockOffset, timedOut } = await request({ ...call, token });
 
   if (clockOffset === undefined) {
-    dispatch(serverSilent());
+    // A proxy may fail writes while reads pass. Going offline and back would refetch every list each time.
+    const isWrite = (call.method ?? 'GET') !== 'GET';
+    dispatch(isWrite && !timedOut ? probeServer() : serverSilent());
   } else {
     dispatch(noteClockOffset(clockOffset));
     if (!selectIsOnline(getState())) dispatch(serverAnswered());

@@ -1,0 +1,66 @@
+// Undoes a write that had arrived when its entry was discarded, or says why that cannot be done.
+import { isCountedOrder } from '@rules/order-status';
+import { api } from '../api/base';
+import { callAndShow, callAsOwner, fetchResult } from './calls';
+import { advanceEntry } from './stored';
+import { reverting } from './transitions';
+
+const WHY_KEPT = {
+  confirmed: 'It had already arrived and been confirmed. Call the distributor to change it.',
+  delivered: 'It had already arrived and been delivered.',
+  replacedRepetition: 'It had already taken the place of your standing order for that day.',
+  arrived: 'It had already arrived. Open the order to change it.',
+  accepted: 'Your request had already been accepted.',
+};
+
+const done = (entry) => async (dispatch) =>
+  (await dispatch(advanceEntry(entry, () => null))) && { state: 'discarded' };
+
+const keep = (entry, code) => async (dispatch) => {
+  const error = { code, message: WHY_KEPT[code] ?? WHY_KEPT.arrived };
+  // An accepted request needs no notice: the list of distributors shows it.
+  const kept = (stored) => (stored.order ? { ...stored, state: 'kept', refusal: error } : null);
+  return (await dispatch(advanceEntry(entry, kept))) && { state: 'kept', error };
+};
+
+/** A refusal means that the status moved on meanwhile, so the next try looks again. */
+const move = (entry, path, status) => async (dispatch) => {
+  const { error } = await dispatch(callAndShow(entry, { method: 'PATCH', path, body: { status } }));
+  return error ? { state: 'waiting', error } : dispatch(done(entry));
+};
+
+function undoRequest(entry, { id, status }) {
+  if (status === 'pending') return move(entry, `/connections/${id}`, 'disconnected');
+  return status === 'accepted' ? keep(entry, status) : done(entry);
+}
+
+const undoEdit = (entry, order) => async (dispatch) => {
+  if (!isCountedOrder(order)) return dispatch(done(entry));
+  if (order.status !== 'pending') return dispatch(keep(entry, order.status));
+  if (!entry.before || order.version !== entry.earlier.version) return dispatch(keep(entry, 'arrived'));
+  await dispatch(advanceEntry(entry, (stored) => reverting(stored, order)));
+};
+
+const undoOrder = (entry, order) => async (dispatch) => {
+  const { id, status, standingOrderId } = order;
+  const { repeats } = entry.earlier;
+  if (repeats && standingOrderId) {
+    const path = `/standing-orders/${standingOrderId}`;
+    const { error } = await dispatch(callAsOwner(entry, { method: 'DELETE', path }));
+    if (error?.temporary) return { state: 'waiting', error };
+    dispatch(api.util.invalidateTags(['StandingOrders']));
+  }
+  if (!isCountedOrder(order)) return dispatch(done(entry));
+  if (status !== 'pending') return dispatch(keep(entry, status));
+  // Cancelling would take away the day's usual milk as well.
+  if (standingOrderId && !repeats) return dispatch(keep(entry, 'replacedRepetition'));
+  return dispatch(move(entry, `/orders/${id}/status`, 'cancelled'));
+};
+
+const UNDO_BY_KIND = { order: undoOrder, edit: undoEdit, request: undoRequest };
+
+export const undo = (entry) => async (dispatch) => {
+  const { data, error } = await dispatch(fetchResult(entry, entry.earlier.id));
+  if (error?.temporary) return { state: 'waiting', error };
+  return dispatch(data ? UNDO_BY_KIND[entry.kind](entry, data) : done(entry));
+};
