@@ -10,6 +10,7 @@ const STATUS_LOOKS = {
   accepted: { label: 'Accepted', icon: 'checkmark-circle-outline', tone: 'success' },
   disconnected: { label: 'Disconnected', icon: 'unlink-outline', tone: 'neutral' },
   waiting: { label: 'Waiting to sync', icon: 'cloud-upload-outline', tone: 'neutral' },
+  discarded: { label: 'Discarded', icon: 'trash-outline', tone: 'neutral' },
   notSent: { label: 'Not sent', icon: 'alert-circle-outline', tone: 'danger' },
   active: { label: 'Active', icon: 'checkmark-circle-outline', tone: 'success' },
   inactive: { label: 'Inactive', icon: 'eye-off-outline', tone: 'neutral' },

@@ -1,8 +1,7 @@
 // Signing in and out: what spans the session and the queue.
 import { request } from '@/services/http';
-import { removeEntries } from '@/services/queueStorage';
 import { readSecret, removeSecret, writeSecret } from '@/services/secrets';
-import { loadQueue } from './queue/stored';
+import { clearQueue, loadQueue } from './queue/stored';
 import { SESSION_SECRET, selectSession, sessionClosed, sessionOpened } from './session/slice';
 
 const LEFT_SESSIONS_SECRET = 'left-sessions';
@@ -27,7 +26,7 @@ export const openSession =
 /** Forgets the account on this device: its session, queue, cache and drafts. */
 const forgetAccount = (user) => async (dispatch) => {
   dispatch(sessionClosed('left'));
-  await Promise.all([user && removeEntries(user.uid), removeSecret(SESSION_SECRET)]);
+  await Promise.all([user && dispatch(clearQueue(user.uid)), removeSecret(SESSION_SECRET)]);
 };
 
 /** Resolves to the error, if it failed. */

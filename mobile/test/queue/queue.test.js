@@ -1,52 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { serverSilent } from '@/store/server/reachability';
-import { discard, submit } from '@/store/queue/actions';
+import { discard, dismiss, submit } from '@/store/queue/actions';
 import { orderEditEntry } from '@/store/queue/entries';
 import { sendQueue } from '@/store/queue/sender';
-import { selectQueue } from '@/store/queue/slice';
 import { runInBackground } from '@/store/runInBackground';
 import { adoptProfile } from '@/store/session/adoptProfile';
 import { signOut } from '@/store/account';
-import { clientFor, ok, refused } from '../../../server/test/support/client';
+import { clientFor, ok } from '../../../server/test/support/client';
 import { PASSWORD } from '../../../server/test/support/people';
-import { launchStore, withRealServer } from '../support/device';
+import { launchStore } from '../support/device';
+import { withQueue } from '../support/queue';
 import { startTrade } from '../support/trade';
 
-const network = withRealServer();
-let trade;
-let app;
-
-beforeEach(async () => {
-  trade = await startTrade(network.server.url);
-  app = await launchStore(trade.shop);
-});
-
-const queue = () => selectQueue(app.getState());
-const place = (quantities, details, options) =>
-  app.dispatch(submit(trade.draft(quantities, details), options));
-const quantitiesOnServer = async () =>
-  (await trade.ordersOnServer()).map((order) => order.lines.map((line) => line.quantity));
-
-function loseSignal() {
-  network.proxy.faultFor = () => 'requestLost';
-  app.dispatch(serverSilent());
-}
-
-async function regainSignal() {
-  await app.dispatch(sendQueue());
-  network.proxy.faultFor = () => 'none';
-  await app.dispatch(sendQueue());
-}
-
-// Later tries fail too, so the entry stays in doubt until the test lets it through.
-async function placeInDoubt(fault) {
-  network.proxy.faultFor = ({ method }) => (method === 'POST' ? fault : 'none');
-  const { entryId } = await place({ toned: 10 });
-  await app.dispatch(sendQueue());
-  return entryId;
-}
+const phone = withQueue();
+const { network, queue, place, loseSignal, regainSignal, quantitiesOnServer } = phone;
 
 test('an order is retried without being asked', async () => {
   const faults = ['badGateway', 'replyLost'];
@@ -67,8 +35,8 @@ test('a double tap stores one entry', async () => {
 test('an order that cannot be stored is not sent, and says so', async () => {
   AsyncStorage.setItem.mockImplementationOnce(() => Promise.reject(new Error('disk full')));
   expect(await place({ toned: 10 })).toMatchObject({ state: 'failed', error: { code: 'not_stored' } });
-  await app.dispatch(sendQueue());
-  expect(await trade.ordersOnServer()).toEqual([]);
+  await phone.app.dispatch(sendQueue());
+  expect(await phone.trade.ordersOnServer()).toEqual([]);
 });
 
 test('an entry that was never tried can be changed and discarded offline', async () => {
@@ -76,77 +44,43 @@ test('an entry that was never tried can be changed and discarded offline', async
   const { entryId } = await place({ toned: 10 });
   await place({ toned: 12 }, { slot: 'evening' }, { replaces: entryId });
   const other = await place({ curd: 1 });
-  expect(await app.dispatch(discard(other.entryId))).toEqual({ state: 'discarded' });
+  expect(await phone.app.dispatch(discard(other.entryId))).toEqual({ state: 'discarded' });
   await regainSignal();
-  expect(await trade.ordersOnServer()).toMatchObject([{ slot: 'evening', total: 67200 }]);
-});
-
-test('a doubtful entry cannot be discarded or changed offline', async () => {
-  const entryId = await placeInDoubt('replyLost');
-  loseSignal();
-  expect(await app.dispatch(discard(entryId))).toMatchObject({
-    state: 'failed',
-    error: { code: 'not_settled' },
-  });
-  expect((await place({ toned: 5 }, {}, { replaces: entryId })).state).toBe('failed');
-  expect(queue()).toMatchObject([{ order: { total: 56000 } }]);
-});
-
-test('discarding a doubtful entry that did arrive says so', async () => {
-  const entryId = await placeInDoubt('replyLost');
-  expect(await app.dispatch(discard(entryId))).toEqual({ state: 'overtaken' });
-  expect(queue()).toEqual([]);
-  expect(await quantitiesOnServer()).toEqual([[10]]);
-});
-
-test('a discarded entry cannot arrive late', async () => {
-  const entryId = await placeInDoubt('requestLost');
-  const [{ key, request }] = queue();
-  expect(await app.dispatch(discard(entryId))).toEqual({ state: 'discarded' });
-  await refused(trade.shop.post('/orders', request.body, { 'idempotency-key': key }), 422, 'key_reused');
-  expect(await trade.ordersOnServer()).toEqual([]);
-});
-
-test('an entry whose discarding failed halfway is still sent', async () => {
-  const entryId = await placeInDoubt('requestLost');
-  network.proxy.faultFor = ({ method }) => (method === 'DELETE' ? 'replyLost' : 'requestLost');
-  expect((await app.dispatch(discard(entryId))).state).toBe('failed');
-  await regainSignal();
-  expect(await quantitiesOnServer()).toEqual([[10]]);
+  expect(await phone.trade.ordersOnServer()).toMatchObject([{ slot: 'evening', total: 67200 }]);
 });
 
 test('missing curd never costs the milk, and litres never become crates', async () => {
   loseSignal();
   await place({ toned: 10, fullCream: 12, curd: 6 }, { repeat: { weekdays: [1] } });
-  await ok(trade.dairy.patch(`/items/${trade.curd.id}`, { active: false }));
-  await ok(trade.dairy.patch(`/items/${trade.fullCream.id}`, { unit: 'crate' }));
+  await ok(phone.trade.dairy.patch(`/items/${phone.trade.curd.id}`, { active: false }));
+  await ok(phone.trade.dairy.patch(`/items/${phone.trade.fullCream.id}`, { unit: 'crate' }));
   await regainSignal();
   expect(await quantitiesOnServer()).toEqual([[10]]);
   expect(queue()).toMatchObject([
     { state: 'changed', dropped: [{ name: 'Full cream' }, { name: 'Curd 400 g' }] },
   ]);
-  const [{ lines }] = (await ok(trade.shop.get('/standing-orders'))).data;
+  const [{ lines }] = (await ok(phone.trade.shop.get('/standing-orders'))).data;
   expect(lines.map(({ quantity, unit }) => `${quantity} ${unit}`)).toEqual(['10 L', '12 L', '6 ml-pack']);
 });
 
 test('a changed total stays on show until it is dismissed', async () => {
   loseSignal();
   const { entryId } = await place({ toned: 10 });
-  await ok(trade.dairy.patch(`/items/${trade.toned.id}`, { price: 6000 }));
+  await ok(phone.trade.dairy.patch(`/items/${phone.trade.toned.id}`, { price: 6000 }));
   await regainSignal();
   expect(queue()).toMatchObject([{ state: 'changed', order: { total: 56000 }, accepted: { total: 60000 } }]);
-  await app.dispatch(discard(entryId));
+  await phone.app.dispatch(dismiss(entryId));
   expect(queue()).toEqual([]);
-  expect(await trade.ordersOnServer()).toMatchObject([{ status: 'pending' }]);
+  expect(await phone.trade.ordersOnServer()).toMatchObject([{ status: 'pending' }]);
 });
 
 test('an edit that a confirmation overtook is refused, and blocks nothing behind it', async () => {
-  const { deliveryDate, ...shown } = trade.draft({ toned: 20 }).order;
-  const order = await ok(trade.shop.post('/orders', trade.draft({ toned: 10 }).request.body));
+  const { deliveryDate, ...shown } = phone.trade.draft({ toned: 20 }).order;
+  const order = await ok(phone.trade.shop.post('/orders', phone.trade.draft({ toned: 10 }).request.body));
   loseSignal();
-  await app.dispatch(submit(orderEditEntry({ ...order, ...shown, deliveryDate })));
+  await phone.app.dispatch(submit(orderEditEntry({ ...order, ...shown, deliveryDate })));
   await place({ curd: 3 }, { slot: 'evening' });
-  await ok(trade.dairy.patch(`/orders/${order.id}/status`, { status: 'confirmed' }));
+  await ok(phone.trade.dairy.patch(`/orders/${order.id}/status`, { status: 'confirmed' }));
   await regainSignal();
   expect(queue()).toMatchObject([{ kind: 'edit', state: 'refused', refusal: { code: 'not_pending' } }]);
   expect(await quantitiesOnServer()).toEqual([[3], [10]]);
@@ -155,42 +89,42 @@ test('an edit that a confirmation overtook is refused, and blocks nothing behind
 test('an ended session keeps the queue for that account alone', async () => {
   loseSignal();
   await place({ toned: 10 });
-  await ok(trade.shop.post('/auth/logout'));
+  await ok(phone.trade.shop.post('/auth/logout'));
   await regainSignal();
-  expect(app.getState().session).toMatchObject({ token: null, expired: true });
+  expect(phone.app.getState().session).toMatchObject({ token: null, expired: true });
 
-  app = await launchStore((await startTrade(network.server.url)).shop);
-  await app.dispatch(sendQueue());
+  phone.app = await launchStore((await startTrade(network.server.url)).shop);
+  await phone.app.dispatch(sendQueue());
   expect(queue()).toEqual([]);
-  expect(await trade.ordersOnServer()).toEqual([]);
-  await app.dispatch(signOut());
+  expect(await phone.trade.ordersOnServer()).toEqual([]);
+  await phone.app.dispatch(signOut());
 
-  const credentials = { email: trade.shop.email, password: PASSWORD };
+  const credentials = { email: phone.trade.shop.email, password: PASSWORD };
   const { token, user } = await ok(clientFor(network.server.url).post('/auth/login', credentials));
-  app = await launchStore({ token, ...user });
-  await app.dispatch(sendQueue());
+  phone.app = await launchStore({ token, ...user });
+  await phone.app.dispatch(sendQueue());
   expect(await quantitiesOnServer()).toEqual([[10]]);
 });
 
 test('in the background the queue is sent, or a warning is set before the slot closes', async () => {
   loseSignal();
   await place({ toned: 10 });
-  app.kill();
-  app = await launchStore();
-  await runInBackground(app);
+  phone.app.kill();
+  phone.app = await launchStore();
+  await runInBackground(phone.app);
   const [warning] = await Notifications.getAllScheduledNotificationsAsync();
   const minutesBeforeClosing = (Date.parse(queue()[0].order.closesAt) - warning.trigger.date) / 60_000;
   expect(warning.content.title).toBe('Your order has not been sent');
   expect(minutesBeforeClosing).toBeCloseTo(45, 0);
 
   network.proxy.faultFor = () => 'none';
-  await runInBackground(app);
+  await runInBackground(phone.app);
   expect(await quantitiesOnServer()).toEqual([[10]]);
   expect(await Notifications.getAllScheduledNotificationsAsync()).toEqual([]);
 });
 
 test('an entry stored in format 1 is sent, past one that cannot be read', async () => {
-  const { shop, dairy, toned, calendar } = trade;
+  const { shop, dairy, toned, calendar } = phone.trade;
   const { date: deliveryDate, morning } = calendar.days[1];
   const where = { distributorUid: dairy.uid, deliveryDate, slot: 'morning' };
   const line = { itemId: toned.id, quantity: 7, unit: 'L' };
@@ -216,8 +150,8 @@ test('an entry stored in format 1 is sent, past one that cannot be read', async 
   };
   await AsyncStorage.setItem(`queue/${shop.uid}/0`, '{"format":1,"ent');
   await AsyncStorage.setItem(`queue/${shop.uid}/a`, JSON.stringify({ format: 1, entry }));
-  app = await launchStore();
-  await app.dispatch(sendQueue());
+  phone.app = await launchStore();
+  await phone.app.dispatch(sendQueue());
   expect(await quantitiesOnServer()).toEqual([[7]]);
   expect(queue()).toEqual([]);
 });
@@ -228,7 +162,7 @@ test('a profile change that arrives as an order is stored does not hide that ord
   let placing;
   const placeOnce = () => (placing ??= place({ toned: 10 }));
   AsyncStorage.getAllKeys.mockImplementation(() => listKeys().finally(placeOnce));
-  await app.dispatch(adoptProfile({ ...app.getState().session.user, area: 'Baner' }));
+  await phone.app.dispatch(adoptProfile({ ...app.getState().session.user, area: 'Baner' }));
   await placeOnce();
   AsyncStorage.getAllKeys.mockImplementation(listKeys);
   await regainSignal();
@@ -236,15 +170,15 @@ test('a profile change that arrives as an order is stored does not hide that ord
 });
 
 test('a profile change that arrives during signing out does not sign back in', async () => {
-  const { user } = app.getState().session;
-  const leaving = app.dispatch(signOut());
+  const { user } = phone.app.getState().session;
+  const leaving = phone.app.dispatch(signOut());
   // One change at each step of the way out.
-  for (let step = 0; app.getState().session.token; step += 1) {
-    app.dispatch(adoptProfile({ ...user, area: `Lane ${step}` }));
+  for (let step = 0; phone.app.getState().session.token; step += 1) {
+    phone.app.dispatch(adoptProfile({ ...user, area: `Lane ${step}` }));
     await Promise.resolve();
     if (step === 50) break;
   }
   await leaving;
-  expect(app.getState().session.token).toBeNull();
+  expect(phone.app.getState().session.token).toBeNull();
   expect((await launchStore()).getState().session.token).toBeNull();
 });

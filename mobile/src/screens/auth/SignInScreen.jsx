@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { Banner } from '@/components/feedback/Banner';
 import { Screen } from '@/components/layout/Screen';
 import { Segments } from '@/components/forms/Segments';
@@ -8,12 +8,12 @@ import { Text } from '@/components/base/Text';
 import { colors, radius, space } from '@/constants/theme';
 import { useSaved } from '@/hooks/useSaved';
 import { openSession } from '@/store/account';
-import { selectSession } from '@/store/session/slice';
 import { formatPhone } from '@rules/contact';
 import { OpenInAppOffer } from '../common/connections/OpenInAppOffer';
 import { EmailSignIn } from './EmailSignIn';
 import { GoogleSignIn } from './GoogleSignIn';
 import { PhoneSignIn } from './PhoneSignIn';
+import { SignedOutBanner } from './SignedOutBanner';
 import { SignInArt } from './SignInArt';
 
 const METHODS = [
@@ -23,7 +23,6 @@ const METHODS = [
 
 export function SignInScreen() {
   const dispatch = useDispatch();
-  const { expired } = useSelector(selectSession);
   const [method, setMethod] = useState('phone');
   const [phoneToLink, setPhoneToLink] = useState(null);
   const [, keepPhoneToLink] = useSaved('phoneToLink');
@@ -52,9 +51,7 @@ export function SignInScreen() {
             Tomorrow’s milk, ordered in seconds
           </Text>
         </View>
-        {expired && (
-          <Banner text="You were signed out. Sign in again to carry on: anything unsent is kept." />
-        )}
+        <SignedOutBanner />
         <Segments label="Sign in with" options={METHODS} value={method} onChange={setMethod} />
         {method === 'email' && phoneToLink ? (
           <Banner kind="info" text={`Sign in, then link ${formatPhone(phoneToLink)}.`} />

@@ -12,22 +12,26 @@ export const answerCaller =
     callers.delete(entryId);
   };
 
+const stopWaiting = (entryId) => answerCaller(entryId, { state: 'waiting' });
+
 /** Resolves to the entry's first outcome, or to "waiting" if none comes in time. */
 export const firstOutcome =
   (entryId) =>
   (dispatch, getState, { queueWork: { callers } }) =>
     new Promise((resolve) => {
-      const stopWaiting = () => dispatch(answerCaller(entryId, { state: 'waiting' }));
       // Someone may still be waiting on an earlier form of the entry.
-      stopWaiting();
-      const timer = setTimeout(stopWaiting, selectIsOffline(getState()) ? 0 : PATIENCE_MS);
+      dispatch(stopWaiting(entryId));
+      const timer = setTimeout(dispatch, selectIsOffline(getState()) ? 0 : PATIENCE_MS, stopWaiting(entryId));
       callers.set(entryId, { resolve, timer });
     });
 
-/** Whether a caller is still there. If so, it stays until the step in hand has its outcome. */
+/** Whether a caller is still there. If so, it is given time to hear the outcome that is about to be stored. */
 export const holdCaller =
   (entryId) =>
-  (_dispatch, _getState, { queueWork: { callers } }) => {
-    clearTimeout(callers.get(entryId)?.timer);
-    return callers.has(entryId);
+  (dispatch, _getState, { queueWork: { callers } }) => {
+    const caller = callers.get(entryId);
+    if (!caller) return false;
+    clearTimeout(caller.timer);
+    caller.timer = setTimeout(dispatch, PATIENCE_MS, stopWaiting(entryId));
+    return true;
   };

@@ -1,5 +1,7 @@
 // What can be queued, as plain values.
 import { requestedLines, totalOf } from '@rules/order-lines';
+import { changedLines } from '@rules/usual-lines';
+import { isFor } from '@rules/usual-offer';
 
 /**
  * @typedef {object} QueueEntry What a person last asked for about one subject, and how far it has got.
@@ -56,10 +58,22 @@ import { requestedLines, totalOf } from '@rules/order-lines';
 
 export const isUnsent = ({ state }) => state === 'waiting' || state === 'refused';
 
+export const isSent = ({ state }) => state === 'sent' || state === 'changed';
+
 /** Whether the sender has work to do on it. */
 export const isDue = ({ state }) => state === 'waiting' || state === 'discarding';
 
 export const mayHaveArrived = (entry) => entry.unanswered > 0 || Boolean(entry.earlier ?? entry.accepted);
+
+/** Whether `order` is the one that this discarded entry is about to cancel. */
+export function isCancelling({ kind, state, earlier, order: sent }, order) {
+  if (kind !== 'order' || state !== 'discarding' || order.status !== 'pending') return false;
+  return earlier.id ? earlier.id === order.id : looksLike(sent, order);
+}
+
+/** Whether an order that the stream has brought seems to be the one that was `sent`, whose reply was lost. */
+export const looksLike = (sent, order) =>
+  isFor(sent.deliveryDate, sent.slot)(order) && changedLines(sent.lines, order.lines).length === 0;
 
 /** The other party, `{ uid, name }`. A queued order names only that one. */
 export function partnerOf({ order, distributor }) {

@@ -1,5 +1,5 @@
 // Each change goes to disk first, and to the screen only if its account is still the one signed in.
-import { readEntries, readEntry, removeEntry, writeEntry } from '@/services/queueStorage';
+import { readEntries, readEntry, removeEntries, removeEntry, writeEntry } from '@/services/queueStorage';
 import { earliestToday } from '@rules/dates';
 import { selectServerMinute } from '../server/clock';
 import { selectUid } from '../session/slice';
@@ -34,9 +34,13 @@ export const loadQueue = () => (dispatch, getState) =>
     }),
   );
 
+export const clearQueue = (uid) => inSequence(() => removeEntries(uid));
+
 /** How many orders, of whichever account, could still be sent from this phone. */
-export const countOrdersWaiting = () => async (_dispatch, getState) =>
-  (await readEntries()).filter((entry) => entry.order && isDue(entry) && !isPast(entry, getState())).length;
+export const countOrdersWaiting = () => async (dispatch, getState) => {
+  const entries = await dispatch(inSequence(() => readEntries()));
+  return entries.filter((entry) => entry.order && isDue(entry) && !isPast(entry, getState())).length;
+};
 
 /**
  * Replaces an entry by `change(stored)`, where `stored` is the entry as it is on disk. Either is null for none.

@@ -30,6 +30,7 @@ const contentsOf = (order) => order && { lines: order.lines, note: order.note };
 /** The entry as a change to `order`, which its earlier form made or changed. Its lines replace all of those. */
 export function asEditOf(entry, order) {
   const { kind, earlier, request } = entry;
+  if (kind === 'edit' && entry.order.id !== order.id) return { ...entry, earlier: undefined };
   // Any later version is someone else's change, which the server then refuses to overwrite unseen.
   const version = Math.max(earlier.version ?? order.version, request.body.version ?? 0);
   const edit = orderEditEntry({ ...entry.order, id: order.id, version });

@@ -23,10 +23,11 @@ const keep = (entry, code) => async (dispatch) => {
   return (await dispatch(advanceEntry(entry, kept))) && { state: 'kept', error };
 };
 
-/** A refusal means that the status moved on meanwhile, so the next try looks again. */
 const move = (entry, path, status) => async (dispatch) => {
   const { error } = await dispatch(callAndShow(entry, { method: 'PATCH', path, body: { status } }));
-  return error ? { state: 'waiting', error } : dispatch(done(entry));
+  if (!error) return dispatch(done(entry));
+  // After a conflict the status has moved on, and the next try looks at it again.
+  return error.temporary || error.status === 409 ? { state: 'waiting', error } : dispatch(keep(entry, 'arrived'));
 };
 
 function undoRequest(entry, { id, status }) {

@@ -1,4 +1,5 @@
 import { compareNames } from '@rules/sorting';
+import { isUnsent } from '@/store/queue/entries';
 
 // A relation is all that a shop has with one distributor: `{ distributor, connection, entry }`,
 // where `entry` is a request still in the queue. Either of the last two may be missing.
@@ -29,7 +30,7 @@ export function relationsOf(connections, queue) {
         { distributor: distributorOf(connection), connection },
       ]),
   );
-  for (const entry of queue.filter(({ kind }) => kind === 'request')) {
+  for (const entry of queue.filter((each) => each.kind === 'request' && isUnsent(each))) {
     const { distributor } = entry;
     byUid.set(distributor.uid, { distributor, ...byUid.get(distributor.uid), entry });
   }

@@ -40,7 +40,7 @@ export function OrderForm({ params, partners, first, onStartAgain }) {
   const editLines = (update) => edit((before) => ({ ...before, lines: update(before.lines) }));
 
   const isChange =
-    Boolean(editOrderId) || ownEntries(draft, partner.entries).some(({ state }) => state === 'waiting');
+    Boolean(editOrderId) || ownEntries(draft, partner.allEntries).some(({ state }) => state !== 'refused');
   // Memoised by hand: React Compiler recomputes this at each step, which re-renders every row.
   const earlier = useMemo(
     () => editedOrder({ editOrderId }, partner)?.lines ?? usualLines(ordersUpTo(partner.orders, date), slot),

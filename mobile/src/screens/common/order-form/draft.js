@@ -24,7 +24,7 @@ import { weekdayOf } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
 import { mergedLines } from '@rules/usual-lines';
 import { isFor, likelySlot, tomorrowOf } from '@rules/usual-offer';
-import { isUnsent, newOrderEntry, orderEditEntry } from '@/store/queue/entries';
+import { isCancelling, isSent, isUnsent, mayHaveArrived, newOrderEntry, orderEditEntry } from '@/store/queue/entries';
 
 const BLANK = { lines: [], note: '', repeat: null, entryIds: [], linesElsewhere: {}, largeLines: [] };
 
@@ -82,8 +82,13 @@ export const withPartner = (draft, partner) => ({
   linesElsewhere: { ...draft.linesElsewhere, [draft.party.distributorUid]: draft.lines },
 });
 
+/** The entries that the draft replaces. One that has been sent since counts too: the queue changes its order. */
 export const ownEntries = (draft, entries) =>
-  entries.filter((entry) => isUnsent(entry) && draft.entryIds.includes(entry.id));
+  entries.filter(
+    (entry) =>
+      draft.entryIds.includes(entry.id) &&
+      (isUnsent(entry) || (isSent(entry) && isFor(draft.date, draft.slot)(entry.order))),
+  );
 
 export const editedOrder = ({ editOrderId }, partner) => partner.orders.find(({ id }) => id === editOrderId);
 
@@ -91,7 +96,11 @@ export const editedOrder = ({ editOrderId }, partner) => partner.orders.find(({ 
 export function existingOrderFor(draft, partner) {
   if (draft.editOrderId) return undefined;
   const isInSlot = isFor(draft.date, draft.slot);
-  const order = partner.orders.find((each) => isInSlot(each) && isOpenOrder(each));
+  // An order there may be the draft's own earlier form, which only the queue can tell.
+  const isOwn = (entry) => isInSlot(entry.order) && (mayHaveArrived(entry) || entry.kind === 'edit');
+  if (ownEntries(draft, partner.allEntries).some((entry) => entry.state !== 'refused' && isOwn(entry))) return undefined;
+  const stays = (each) => isOpenOrder(each) && !partner.entries.some((entry) => isCancelling(entry, each));
+  const order = partner.orders.find((each) => isInSlot(each) && stays(each));
   if (order) return withUnsentEdit(partner, order);
   const entry = partner.entries.find(
     (each) => each.state === 'waiting' && isInSlot(each.order) && !draft.entryIds.includes(each.id),

@@ -3,9 +3,9 @@ import { repriced } from '@rules/usual-lines';
 import { awaitsRepetition } from '@rules/usual-offer';
 import { showToast } from '@/components/feedback/toast';
 import { money } from '@/services/deviceFormat';
-import { discard, submit } from '@/store/queue/actions';
+import { discard, dismiss, submit } from '@/store/queue/actions';
 import { isUnsent } from '@/store/queue/entries';
-import { selectQueue } from '@/store/queue/slice';
+import { selectAllEntries } from '@/store/queue/slice';
 import { entryFor, ownEntries } from './draft';
 import { keepDraft } from './useSavedDrafts';
 
@@ -28,17 +28,18 @@ export const sendDraft = (params, draft, partner) => async (dispatch, getState) 
     closesAt: dayOf(partner.calendar, draft.date)[draft.slot].closesAt,
     replacesRepetition: awaitsRepetition(partner, draft.date, draft.slot),
   });
-  const queue = selectQueue(getState());
-  const own = ownEntries(draft, queue);
-  const candidates = entry.kind === 'edit' ? queue.filter(isUnsent) : own;
+  const { entries } = partner;
+  // Entries of another distributor too: Fix may have moved the order here.
+  const own = ownEntries(draft, selectAllEntries(getState()));
+  const candidates = entry.kind === 'edit' ? [...entries.filter(isUnsent), ...own] : own;
   const replaced = candidates.find(({ subject }) => subject === entry.subject) ?? own[0];
   const outcome = await dispatch(submit(entry, { replaces: replaced?.id }));
   if (!STORED.includes(outcome.state)) return outcome;
 
   // The queue has it now. Drop the saved draft, the entries that it replaces, and any notice of an older total.
   dispatch(keepDraft(params));
-  const oldNotices = queue.filter(({ accepted }) => accepted && accepted.id === draft.editOrderId);
-  for (const other of [...own, ...oldNotices]) if (other !== replaced) dispatch(discard(other.id));
+  for (const { id, state } of own) if (state === 'refused' && id !== replaced.id) dispatch(discard(id));
+  for (const { id, accepted } of entries) if (accepted && accepted.id === draft.editOrderId && id !== replaced?.id) dispatch(dismiss(id));
   if (outcome.state !== 'refused') showToast(confirmationOf(outcome, draft));
   return outcome;
 };

@@ -12,10 +12,7 @@ import { askAboutExistingOrder, askAboutStandingOrder, askToOverwrite } from './
 import { confirmLargeQuantities } from '../quantities/largeQuantities';
 import { sendDraft } from './sendDraft';
 
-const TOO_LATE = {
-  duplicate: 'An order for then is already waiting to sync.',
-  overtaken: 'The earlier version has just been sent. Tap again to change it.',
-};
+const DUPLICATE = 'An order for then is already waiting to sync.';
 
 /**
  * Asks the shop any questions that a valid draft raises, then hands it to the queue.
@@ -49,7 +46,7 @@ export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
     const order = error?.code === 'order_exists' && (await dispatch(fetchOrder(error.orderId)));
     isSending.current = false;
     setSending(false);
-    if (state !== 'refused') return onFailure(error?.message ?? TOO_LATE[state]);
+    if (state !== 'refused') return onFailure(state === 'duplicate' ? DUPLICATE : error.message);
 
     const refused = { ...draft, entryIds: [entryId], touched: false };
     setDraft(refused);

@@ -5,7 +5,7 @@ import { FieldError } from '@/components/forms/FieldError';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueue } from '@/hooks/useQueue';
 import { useUser } from '@/hooks/useUser';
-import { isUnsent } from '@/store/queue/entries';
+import { isUnsent, mayHaveArrived } from '@/store/queue/entries';
 import { deleteAccount, signOut } from '@/store/account';
 import { countOf } from '@rules/text';
 
@@ -22,11 +22,18 @@ const unsentQuestion = (unsent) => ({
   title: 'Sign out without sending?',
   message: [
     `${countOf(unsent.length, 'order or request has', 'orders or requests have')} not reached the distributor, and will be deleted from this phone.`,
-    ...(unsent.some((entry) => entry.doubtful && entry.state === 'waiting') ? [DOUBT] : []),
+    ...(unsent.some(mayHaveArrived) ? [DOUBT] : []),
   ].join(' '),
   choices: [{ label: 'Delete and sign out', variant: 'danger' }],
   cancelLabel: 'Stay signed in',
 });
+
+const UNSETTLED_QUESTION = {
+  title: 'Sign out before it is cancelled?',
+  message: 'Something that you discarded may have reached the distributor. If you sign out now, it will stand.',
+  choices: [{ label: 'Sign out anyway', variant: 'danger' }],
+  cancelLabel: 'Stay signed in',
+};
 
 const deletionQuestion = (role) => ({
   title: 'Delete your account?',
@@ -39,11 +46,13 @@ export function LeaveButtons() {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const { role } = useUser();
-  const unsent = useQueue().filter(isUnsent);
+  const queue = useQueue();
   const [deleting, setDeleting] = useState(false);
   const [problem, setProblem] = useState();
 
   async function leave() {
+    const unsent = queue.filter(isUnsent);
+    if (queue.some(({ state }) => state === 'discarding') && !(await confirm(UNSETTLED_QUESTION))) return;
     if (unsent.length === 0 || (await confirm(unsentQuestion(unsent)))) dispatch(signOut());
   }
 

@@ -17,7 +17,7 @@ export function useRequestActions({ distributor, connection, entry }) {
     const { state, error } = await work;
     setQueueing(false);
     if (state === 'failed') showToast({ kind: 'error', text: error.message });
-    if (state === 'overtaken') showToast({ kind: 'info', text: 'This request has already been sent.' });
+    if (state === 'kept') showToast({ kind: 'info', text: error.message });
   }
 
   const send = () => inQueue(queue.submit(connectionRequestEntry(distributor)));

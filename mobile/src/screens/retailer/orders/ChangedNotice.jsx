@@ -18,38 +18,51 @@ function repeatRemarks(dropped, standingOrder) {
   ];
 }
 
-/** An order that was accepted, but at another total than the shop saw, or without some of its lines. */
+function titleOf({ order, accepted, dropped }) {
+  if (dropped.length > 0) return 'Sent without some items';
+  if (accepted.repriced.length > 0 || accepted.currency !== order.currency) return 'Sent at new prices';
+  if (accepted.renamed.length > 0) return 'Sent, with a renamed item';
+  return accepted.repeatUnchanged ? 'Changed for this day only' : 'Sent at another total';
+}
+
+/** An order that was accepted, but not quite as the shop saw it. */
 export function ChangedNotice({ partner, entry }) {
   const open = useOpen();
   const { move } = useOrderMove();
-  const { discard } = useQueueActions();
+  const { dismiss } = useQueueActions();
   const { order: shown, accepted, dropped } = entry;
   const order = partner.orders.find(({ id }) => id === accepted.id);
   const isPending = order?.status === 'pending';
   const isEditable =
     isPending && partner.calendar && isSlotOpen(partner.calendar, order.deliveryDate, order.slot);
   const started = shown.repeat && partner.standingOrders.find(({ id }) => id === order?.standingOrderId);
+  const [saw, total] = [shown, accepted].map((each) => money(each.total, each.currency));
 
   const sentences = [
     `${partner.name}, ${slotLabel(shown.deliveryDate, shown.slot)}.`,
     dropped.length > 0 && `Not available, so left out: ${linesLabel(dropped)}.`,
     ...(started ? repeatRemarks(dropped, started) : []),
-    `You saw ${money(shown.total, shown.currency)}. The total is ${money(accepted.total, shown.currency)}.`,
+    ...accepted.repriced.map(
+      ({ name, from, to }) => `${name} is now ${money(to, accepted.currency)}, not ${money(from, shown.currency)}.`,
+    ),
+    ...accepted.renamed.map(({ from, to }) => `${from} is now called ${to}.`),
+    accepted.repeatUnchanged && 'This order had already been sent, so your change is for this day only. Check your standing orders.',
+    saw !== total && `You saw ${saw}. The total is ${total}.`,
   ];
   const actions = [
     isEditable && { label: 'Edit', onPress: () => open('OrderForm', { editOrderId: order.id }) },
     isPending && {
       label: 'Cancel',
-      onPress: async () => (await move(order, 'cancelled')) && discard(entry.id),
+      onPress: async () => (await move(order, 'cancelled')) && dismiss(entry.id),
     },
     !isPending && { label: 'Open', onPress: () => open('OrderDetail', { orderId: accepted.id }) },
   ];
   return (
     <Banner
-      title={dropped.length > 0 ? 'Sent without some items' : 'Sent at new prices'}
+      title={titleOf(entry)}
       text={sentences.filter(Boolean).join(' ')}
       actions={actions.filter(Boolean)}
-      onDismiss={() => discard(entry.id)}
+      onDismiss={() => dismiss(entry.id)}
     />
   );
 }

@@ -10,8 +10,12 @@ import { useDiscard } from './useDiscard';
 
 const TOO_LATE = 'Ordering has closed, so this may be refused. Call the distributor.';
 
-/** An order or an edit that is stored on the phone, and goes out by itself. */
-export function WaitingRow({ entry, dated }) {
+const BEING_UNDONE = {
+  order: 'This may have reached the distributor. If so, it will be cancelled as soon as possible.',
+  edit: 'This change may have reached the distributor. If so, it will be undone as soon as possible.',
+};
+
+function UnsentRow({ entry, dated }) {
   const open = useOpen();
   const discardEntry = useDiscard();
   const isLate = useServerNow() >= Date.parse(entry.order.closesAt);
@@ -31,6 +35,15 @@ export function WaitingRow({ entry, dated }) {
         <Button variant="link" title="Discard" onPress={() => discardEntry(entry)} />
       </Row>
     </View>
+  );
+}
+
+/** An order or an edit that is stored on the phone, and goes out, or is taken back, by itself. */
+export function WaitingRow({ entry, dated }) {
+  return entry.state === 'discarding' ? (
+    <OrderRow order={orderToSend(entry)} status="discarded" dated={dated} warning={BEING_UNDONE[entry.kind]} />
+  ) : (
+    <UnsentRow entry={entry} dated={dated} />
   );
 }
 

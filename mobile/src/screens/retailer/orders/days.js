@@ -4,8 +4,8 @@ import { isCountedOrder } from '@rules/order-status';
 import { isWithdrawn } from '@rules/schedule';
 import { SLOTS, dayOf, inDeliveryOrder } from '@rules/slots';
 import { usualSlots } from '@rules/usual';
-import { changedLines } from '@rules/usual-lines';
 import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
+import { isCancelling, looksLike } from '@/store/queue/entries';
 
 const earliestFirst = inDeliveryOrder((order) => order.deliveryDate);
 
@@ -15,26 +15,26 @@ const needsRow = ({ order, dropped }) => !order || dropped.length > 0;
 const activeOrders = ({ unsent, orders }) => [...unsent, ...orders.filter(isCountedOrder)];
 
 /** The stream can bring an order whose own reply was lost. Shown twice, it would look doubled. */
-const hasArrived = ({ kind, doubtful, order: sent }, orders) =>
-  kind === 'order' &&
-  doubtful &&
-  orders
-    .filter(isFor(sent.deliveryDate, sent.slot))
-    .some((order) => isCountedOrder(order) && changedLines(sent.lines, order.lines).length === 0);
+const hasArrived = ({ kind, unanswered, order: sent }, orders) =>
+  kind === 'order' && unanswered > 0 && orders.some((order) => isCountedOrder(order) && looksLike(sent, order));
 
-/** Orders and waiting entries on those dates, as `{ order, entry }`. A waiting edit stands in for its order. */
+/**
+ * Orders and due entries on those dates, as `{ order, entry }`. A waiting edit stands in for its order, and so does
+ * a discarded order that had arrived.
+ */
 function rowsOf(partner, isShown) {
-  const waiting = partner.entries.filter(
-    (entry) => entry.state === 'waiting' && !hasArrived(entry, partner.orders),
+  const due = partner.entries.filter(
+    (entry) => entry.state === 'discarding' || (entry.state === 'waiting' && !hasArrived(entry, partner.orders)),
   );
-  const isBeingEdited = (order) => waiting.some((entry) => entry.order.id === order.id);
+  const hasStandIn = (order) =>
+    due.some((entry) => (entry.state === 'waiting' && entry.order.id === order.id) || isCancelling(entry, order));
   const isOrderedAgain = (order) =>
     isWithdrawn(order) && activeOrders(partner).some(isFor(order.deliveryDate, order.slot));
   const orders = partner.orders
-    .filter((order) => !isBeingEdited(order) && !isOrderedAgain(order))
+    .filter((order) => !hasStandIn(order) && !isOrderedAgain(order))
     .sort((a, b) => isCountedOrder(b) - isCountedOrder(a));
   return [
-    ...waiting.map((entry) => ({ key: entry.id, order: entry.order, entry })),
+    ...due.map((entry) => ({ key: entry.id, order: entry.order, entry })),
     ...orders.map((order) => ({ key: order.id, order })),
   ]
     .filter(({ order }) => isShown(order.deliveryDate))
@@ -70,6 +70,15 @@ function dayCard(partner, date, justOrdered) {
 const hasContent = ({ isClosed, offers, rows, repetitions }) =>
   isClosed || offers.length + rows.length + repetitions.length > 0;
 
+function needsAttention({ state, order, accepted, earlier }, { orders }, today) {
+  if (state === 'refused') return true;
+  if (state === 'waiting') return order.deliveryDate < today;
+  if (state === 'discarding') return false;
+  // A notice goes by itself once its order is off, or its day has passed.
+  const placed = orders.find(({ id }) => id === (accepted ?? earlier).id);
+  return order.deliveryDate >= today && (!placed || isCountedOrder(placed));
+}
+
 const offersFirst = (a, b) => (b.offers.length > 0) - (a.offers.length > 0);
 
 /**
@@ -92,7 +101,7 @@ export function arrangeDays(partners, justOrdered, ownToday) {
   return {
     queueProblems: partners.flatMap((partner) =>
       partner.entries
-        .filter((entry) => entry.state !== 'waiting' || entry.order.deliveryDate < todayOf(partner))
+        .filter((entry) => needsAttention(entry, partner, todayOf(partner)))
         .map((entry) => ({ partner, entry })),
     ),
     days: isTodayDue ? [today, tomorrow] : [tomorrow, today],

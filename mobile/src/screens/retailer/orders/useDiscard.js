@@ -3,28 +3,40 @@ import { slotLabel } from '@rules/slots';
 import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueueActions } from '@/hooks/useQueue';
+import { mayHaveArrived } from '@/store/queue/entries';
 
 const ITEMS_NAMED = 3;
 
-/** Gives `discardEntry(entry)` for an unsent order or edit: it asks first, and says if it came too late. */
+const QUESTIONS = {
+  order: {
+    title: 'Discard this order?',
+    certain: 'It will not be sent.',
+    inDoubt: 'If it has already arrived, it will be cancelled.',
+  },
+  edit: {
+    title: 'Discard this change?',
+    certain: 'The order stays as it was.',
+    inDoubt: 'If it has already arrived, the order will be put back as it was.',
+  },
+};
+
+/** Gives `discardEntry(entry)` for an unsent order or edit: it asks first, and says if that could not be stored. */
 export function useDiscard() {
   const confirm = useConfirm();
   const { discard } = useQueueActions();
 
-  return async ({ id, kind, order }) => {
+  return async (entry) => {
+    const { id, kind, order } = entry;
     const what = `${slotLabel(order.deliveryDate, order.slot)}: ${linesLabel(order.lines, ITEMS_NAMED)}`;
-    const isEdit = kind === 'edit';
+    const { title, certain, inDoubt } = QUESTIONS[kind];
     const sure = await confirm({
-      title: isEdit ? 'Discard this change?' : 'Discard this order?',
-      message: `${what}. ${isEdit ? 'The order stays as it was.' : 'It will not be sent.'}`,
+      title,
+      message: `${what}. ${mayHaveArrived(entry) ? inDoubt : certain}`,
       choices: [{ label: 'Discard', variant: 'danger' }],
       cancelLabel: 'Keep it',
     });
     if (!sure) return;
-    const { state, error } = await discard(id);
+    const { state, error } = await discard(id, kind);
     if (state === 'failed') showToast({ kind: 'error', text: error.message });
-    if (state === 'overtaken') {
-      showToast({ kind: 'error', text: 'It has just been sent. Open the order to change or cancel it.' });
-    }
   };
 }
