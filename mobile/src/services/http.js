@@ -59,4 +59,7 @@ async function exchange({ method = 'GET', path, params, body, token, idempotency
  * with `clockOffset` (the server's clock less ours) whenever the server itself answered, or else perhaps `timedOut`.
  */
 export const request = (call) =>
-  withinTimeLimit((signal) => exchange(call, signal)).catch((cause) => ({ error: UNREACHABLE, timedOut: cause instanceof TimeLimitError }));
+  withinTimeLimit((signal) => exchange(call, signal)).catch((cause) => ({
+    error: UNREACHABLE,
+    timedOut: cause instanceof TimeLimitError,
+  }));

@@ -21,12 +21,12 @@ function rowsWith(orderedQuantity, entryDetails) {
 }
 
 test('an order whose reply was lost shows once, not also as waiting', () => {
-  expect(rowsWith(10, { doubtful: true })).toEqual(['placed']);
+  expect(rowsWith(10, { unanswered: 1 })).toEqual(['placed']);
 });
 
 test('a waiting order is not mistaken for another one in its slot', () => {
-  expect(rowsWith(12, { doubtful: true })).toEqual(['queued', 'placed']);
-  expect(rowsWith(10, { doubtful: false })).toEqual(['queued', 'placed']);
+  expect(rowsWith(12, { unanswered: 1 })).toEqual(['queued', 'placed']);
+  expect(rowsWith(10, { unanswered: 0 })).toEqual(['queued', 'placed']);
 });
 
 test('a distributor with an offer comes first, and a regular one that is closed stays on show', () => {

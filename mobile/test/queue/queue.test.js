@@ -162,7 +162,7 @@ test('a profile change that arrives as an order is stored does not hide that ord
   let placing;
   const placeOnce = () => (placing ??= place({ toned: 10 }));
   AsyncStorage.getAllKeys.mockImplementation(() => listKeys().finally(placeOnce));
-  await phone.app.dispatch(adoptProfile({ ...app.getState().session.user, area: 'Baner' }));
+  await phone.app.dispatch(adoptProfile({ ...phone.app.getState().session.user, area: 'Baner' }));
   await placeOnce();
   AsyncStorage.getAllKeys.mockImplementation(listKeys);
   await regainSignal();

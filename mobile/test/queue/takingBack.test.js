@@ -52,7 +52,11 @@ test('a discarded order that had not arrived is not sent after a restart, and ca
   await restart();
   await regainSignal();
   expect(queue()).toEqual([]);
-  await refused(phone.trade.shop.post('/orders', request.body, { 'idempotency-key': key }), 422, 'key_reused');
+  await refused(
+    phone.trade.shop.post('/orders', request.body, { 'idempotency-key': key }),
+    422,
+    'key_reused',
+  );
   expect(await onServer()).toEqual([]);
 });
 
@@ -135,7 +139,10 @@ test.each(['requestLost', 'replyLost'])('a discarded edit leaves the order as it
   await takeBack(await inDoubt(fault, () => phone.app.dispatch(submit(edit))));
   await regainSignal();
   expect(queue()).toEqual([]);
-  expect(await phone.app.dispatch(fetchOrder(order.id))).toMatchObject({ lines: order.lines, note: 'Back door' });
+  expect(await phone.app.dispatch(fetchOrder(order.id))).toMatchObject({
+    lines: order.lines,
+    note: 'Back door',
+  });
 });
 
 test('a discarded connection request that had arrived is withdrawn', async () => {
@@ -172,7 +179,13 @@ test('whatever is lost, and whenever the app restarts, the server ends with what
     }
     await regainSignal();
     const { deliveryDate, slot } = phone.trade.draft({ toned: 1 }, where).order;
-    const { data } = await ok(phone.trade.dairy.get(`/orders?date=${deliveryDate}&slot=${slot}&status=pending`));
-    expect({ actions, left: queue(), orders: data.map(summaryOf) }).toEqual({ actions, left: [], orders: wanted });
+    const { data } = await ok(
+      phone.trade.dairy.get(`/orders?date=${deliveryDate}&slot=${slot}&status=pending`),
+    );
+    expect({ actions, left: queue(), orders: data.map(summaryOf) }).toEqual({
+      actions,
+      left: [],
+      orders: wanted,
+    });
   }
 });

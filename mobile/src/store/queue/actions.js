@@ -26,7 +26,9 @@ function deliveredInSlot(state, draft) {
   const { uid } = partnerOf(draft);
   const ids = selectKnownOrders(state)
     .filter(isFor(draft.order.deliveryDate, draft.order.slot))
-    .filter((order) => order.status === 'delivered' && [order.distributorUid, order.retailerUid].includes(uid))
+    .filter(
+      (order) => order.status === 'delivered' && [order.distributorUid, order.retailerUid].includes(uid),
+    )
     .map(({ id }) => id);
   return [...new Set(ids)];
 }

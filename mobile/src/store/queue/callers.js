@@ -12,7 +12,7 @@ export const answerCaller =
     callers.delete(entryId);
   };
 
-const stopWaiting = (entryId) => answerCaller(entryId, { state: 'waiting' });
+export const stopWaiting = (entryId) => answerCaller(entryId, { state: 'waiting' });
 
 /** Resolves to the entry's first outcome, or to "waiting" if none comes in time. */
 export const firstOutcome =

@@ -21,7 +21,9 @@ const finish = (entry, result) => async (dispatch) =>
 
 const refuse = (entry, error) => async (dispatch) => {
   dispatch(api.util.invalidateTags(['Orders', 'Items', 'Calendar', 'Connections', 'StandingOrders']));
-  return (await dispatch(advanceEntry(entry, (stored) => refused(stored, error)))) && { state: 'refused', error };
+  return (
+    (await dispatch(advanceEntry(entry, (stored) => refused(stored, error)))) && { state: 'refused', error }
+  );
 };
 
 /** Settles the entry's own key. Resolves to an outcome, or to null if nothing arrived under it. */
@@ -33,7 +35,8 @@ const settleOwnKey = (entry) => async (dispatch) => {
 };
 
 // The limit on requests to a distributor lasts a day, so waiting would not help.
-const isWorthRetrying = (entry, error) => error.temporary && !(entry.kind === 'request' && error.status === 429);
+const isWorthRetrying = (entry, error) =>
+  error.temporary && !(entry.kind === 'request' && error.status === 429);
 
 const counting = (tries) => (stored) => ({ ...stored, unanswered: stored.unanswered + tries });
 
@@ -64,7 +67,8 @@ const settleEarlier = (entry) => async (dispatch) => {
   const { data, error } = await dispatch(settleKey(entry, key));
   if (error) return { state: 'waiting', error };
 
-  if (data) Object.assign(earlier, { id: data.id, version: earlier.version === null ? null : earlier.version + 1 });
+  if (data)
+    Object.assign(earlier, { id: data.id, version: earlier.version === null ? null : earlier.version + 1 });
   if (!earlier.id && entry.state === 'discarding') {
     return (await dispatch(advanceEntry(entry, () => null))) && { state: 'discarded' };
   }

@@ -2,7 +2,7 @@
 // A lane that fails rests, for longer each time, while the other lanes go on.
 import { probeServer } from '../server/callServer';
 import { selectIsOnline } from '../server/reachability';
-import { answerCaller } from './callers';
+import { answerCaller, stopWaiting } from './callers';
 import { takeStep } from './delivery';
 import { isDue, partnerOf } from './entries';
 import { selectQueue } from './slice';
@@ -41,7 +41,10 @@ function nextOfEachLane(state) {
 
 const rest =
   (lane) =>
-  (dispatch, _getState, { queueWork: { backoffs, recentFailures } }) => {
+  (dispatch, getState, { queueWork: { backoffs, recentFailures } }) => {
+    const heldUp = selectQueue(getState()).filter((entry) => lane === PROBE || lane === partnerOf(entry).uid);
+    for (const { id } of heldUp) dispatch(stopWaiting(id));
+
     const after = (ms, release) =>
       setTimeout(() => {
         release();

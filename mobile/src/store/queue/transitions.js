@@ -68,7 +68,12 @@ export function discarding(entry, kind = entry.kind) {
 
 /** A discarded edit that had arrived, as the edit that puts `order` back. */
 export function reverting(entry, order) {
-  const edit = orderEditEntry({ ...entry.order, ...entry.before, id: order.id, version: entry.earlier.version });
+  const edit = orderEditEntry({
+    ...entry.order,
+    ...entry.before,
+    id: order.id,
+    version: entry.earlier.version,
+  });
   return { ...entry, ...edit, ...untried(), state: 'waiting', dropped: [], before: contentsOf(order) };
 }
 

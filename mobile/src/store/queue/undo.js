@@ -27,7 +27,9 @@ const move = (entry, path, status) => async (dispatch) => {
   const { error } = await dispatch(callAndShow(entry, { method: 'PATCH', path, body: { status } }));
   if (!error) return dispatch(done(entry));
   // After a conflict the status has moved on, and the next try looks at it again.
-  return error.temporary || error.status === 409 ? { state: 'waiting', error } : dispatch(keep(entry, 'arrived'));
+  return error.temporary || error.status === 409
+    ? { state: 'waiting', error }
+    : dispatch(keep(entry, 'arrived'));
 };
 
 function undoRequest(entry, { id, status }) {

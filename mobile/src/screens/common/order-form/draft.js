@@ -24,7 +24,14 @@ import { weekdayOf } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
 import { mergedLines } from '@rules/usual-lines';
 import { isFor, likelySlot, tomorrowOf } from '@rules/usual-offer';
-import { isCancelling, isSent, isUnsent, mayHaveArrived, newOrderEntry, orderEditEntry } from '@/store/queue/entries';
+import {
+  isCancelling,
+  isSent,
+  isUnsent,
+  mayHaveArrived,
+  newOrderEntry,
+  orderEditEntry,
+} from '@/store/queue/entries';
 
 const BLANK = { lines: [], note: '', repeat: null, entryIds: [], linesElsewhere: {}, largeLines: [] };
 
@@ -98,7 +105,8 @@ export function existingOrderFor(draft, partner) {
   const isInSlot = isFor(draft.date, draft.slot);
   // An order there may be the draft's own earlier form, which only the queue can tell.
   const isOwn = (entry) => isInSlot(entry.order) && (mayHaveArrived(entry) || entry.kind === 'edit');
-  if (ownEntries(draft, partner.allEntries).some((entry) => entry.state !== 'refused' && isOwn(entry))) return undefined;
+  if (ownEntries(draft, partner.allEntries).some((entry) => entry.state !== 'refused' && isOwn(entry)))
+    return undefined;
   const stays = (each) => isOpenOrder(each) && !partner.entries.some((entry) => isCancelling(entry, each));
   const order = partner.orders.find((each) => isInSlot(each) && stays(each));
   if (order) return withUnsentEdit(partner, order);

@@ -39,7 +39,8 @@ export const sendDraft = (params, draft, partner) => async (dispatch, getState) 
   // The queue has it now. Drop the saved draft, the entries that it replaces, and any notice of an older total.
   dispatch(keepDraft(params));
   for (const { id, state } of own) if (state === 'refused' && id !== replaced.id) dispatch(discard(id));
-  for (const { id, accepted } of entries) if (accepted && accepted.id === draft.editOrderId && id !== replaced?.id) dispatch(dismiss(id));
+  for (const { id, accepted } of entries)
+    if (accepted && accepted.id === draft.editOrderId && id !== replaced?.id) dispatch(dismiss(id));
   if (outcome.state !== 'refused') showToast(confirmationOf(outcome, draft));
   return outcome;
 };

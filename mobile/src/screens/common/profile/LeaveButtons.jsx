@@ -30,7 +30,8 @@ const unsentQuestion = (unsent) => ({
 
 const UNSETTLED_QUESTION = {
   title: 'Sign out before it is cancelled?',
-  message: 'Something that you discarded may have reached the distributor. If you sign out now, it will stand.',
+  message:
+    'Something that you discarded may have reached the distributor. If you sign out now, it will stand.',
   choices: [{ label: 'Sign out anyway', variant: 'danger' }],
   cancelLabel: 'Stay signed in',
 };

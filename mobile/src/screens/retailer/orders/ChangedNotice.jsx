@@ -43,10 +43,12 @@ export function ChangedNotice({ partner, entry }) {
     dropped.length > 0 && `Not available, so left out: ${linesLabel(dropped)}.`,
     ...(started ? repeatRemarks(dropped, started) : []),
     ...accepted.repriced.map(
-      ({ name, from, to }) => `${name} is now ${money(to, accepted.currency)}, not ${money(from, shown.currency)}.`,
+      ({ name, from, to }) =>
+        `${name} is now ${money(to, accepted.currency)}, not ${money(from, shown.currency)}.`,
     ),
     ...accepted.renamed.map(({ from, to }) => `${from} is now called ${to}.`),
-    accepted.repeatUnchanged && 'This order had already been sent, so your change is for this day only. Check your standing orders.',
+    accepted.repeatUnchanged &&
+      'This order had already been sent, so your change is for this day only. Check your standing orders.',
     saw !== total && `You saw ${saw}. The total is ${total}.`,
   ];
   const actions = [

@@ -41,7 +41,12 @@ function UnsentRow({ entry, dated }) {
 /** An order or an edit that is stored on the phone, and goes out, or is taken back, by itself. */
 export function WaitingRow({ entry, dated }) {
   return entry.state === 'discarding' ? (
-    <OrderRow order={orderToSend(entry)} status="discarded" dated={dated} warning={BEING_UNDONE[entry.kind]} />
+    <OrderRow
+      order={orderToSend(entry)}
+      status="discarded"
+      dated={dated}
+      warning={BEING_UNDONE[entry.kind]}
+    />
   ) : (
     <UnsentRow entry={entry} dated={dated} />
   );

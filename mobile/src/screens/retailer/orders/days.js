@@ -16,7 +16,9 @@ const activeOrders = ({ unsent, orders }) => [...unsent, ...orders.filter(isCoun
 
 /** The stream can bring an order whose own reply was lost. Shown twice, it would look doubled. */
 const hasArrived = ({ kind, unanswered, order: sent }, orders) =>
-  kind === 'order' && unanswered > 0 && orders.some((order) => isCountedOrder(order) && looksLike(sent, order));
+  kind === 'order' &&
+  unanswered > 0 &&
+  orders.some((order) => isCountedOrder(order) && looksLike(sent, order));
 
 /**
  * Orders and due entries on those dates, as `{ order, entry }`. A waiting edit stands in for its order, and so does
@@ -24,10 +26,13 @@ const hasArrived = ({ kind, unanswered, order: sent }, orders) =>
  */
 function rowsOf(partner, isShown) {
   const due = partner.entries.filter(
-    (entry) => entry.state === 'discarding' || (entry.state === 'waiting' && !hasArrived(entry, partner.orders)),
+    (entry) =>
+      entry.state === 'discarding' || (entry.state === 'waiting' && !hasArrived(entry, partner.orders)),
   );
   const hasStandIn = (order) =>
-    due.some((entry) => (entry.state === 'waiting' && entry.order.id === order.id) || isCancelling(entry, order));
+    due.some(
+      (entry) => (entry.state === 'waiting' && entry.order.id === order.id) || isCancelling(entry, order),
+    );
   const isOrderedAgain = (order) =>
     isWithdrawn(order) && activeOrders(partner).some(isFor(order.deliveryDate, order.slot));
   const orders = partner.orders
