@@ -2,7 +2,6 @@ import { askAgainLabel, waitingLabel } from '@/screens/common/connections/words'
 import { linkReach } from '@/screens/distributor/retailers/linkReach';
 import { REJECTED_HEADING, requestRows } from '@/screens/distributor/retailers/requestRows';
 import { relationsOf, statusOf } from '@/screens/common/connections/relations';
-import { withConnectionChange } from '@/store/cache/connections';
 import { connectionRequestEntry } from '@/store/queue/entries';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rules/dates';
 
@@ -50,18 +49,6 @@ test('a rejection is listed for exactly 24 hours', () => {
     REJECTED_HEADING,
     rejected[0],
   ]);
-});
-
-test('a changed connection moves between cached lists', () => {
-  const [before, after] = [connection('a', 'pending'), connection('a', 'accepted')];
-  const changed = (endpointName, arg, data) => withConnectionChange({ endpointName, arg, data }, after);
-  expect(changed('connections', undefined, [before])).toEqual([after]);
-  expect(changed('connections', 'pending', [before])).toEqual([]);
-  expect(changed('connections', 'accepted', [])).toEqual([after]);
-  expect(changed('connectionPages', { status: 'pending' }, { pages: [{ data: [before] }] }).pages).toEqual([
-    { data: [] },
-  ]);
-  expect(changed('connection', 'a', { ...before, orderCount: 3 })).toEqual({ ...after, orderCount: 3 });
 });
 
 test('waiting is rounded down, and the time to ask again up', () => {

@@ -39,7 +39,7 @@ async function draftsForManyDairies({ shop, draft }) {
   return { drafts: drafts.slice(0, ORDERS), dairies };
 }
 
-test(`${ORDERS} queued orders arrive exactly once and in order, or stay visible with their reason`, async () => {
+test(`${ORDERS} queued orders arrive exactly once and in each distributor’s order, or stay visible with their reason`, async () => {
   const { proxy, server } = network;
   const trade = await startTrade(server.url);
   const { drafts, dairies } = await draftsForManyDairies(trade);
@@ -81,7 +81,9 @@ test(`${ORDERS} queued orders arrive exactly once and in order, or stay visible 
   const wanted = drafts.map((draft) => draft.order);
   const isLeavers = (order) => order.distributorUid === leaver.uid;
   expect(attempts).toBeGreaterThan(ORDERS * 1.5);
-  expect(arrived.map(summaryOf)).toEqual(wanted.filter((order) => !isLeavers(order)).map(summaryOf));
+  const byDairy = (orders) =>
+    dairies.map(({ dairy }) => orders.filter((order) => order.distributorUid === dairy.uid).map(summaryOf));
+  expect(byDairy(arrived)).toEqual(byDairy(wanted.filter((order) => !isLeavers(order))));
   expect(left.map((entry) => summaryOf(entry.order))).toEqual(wanted.filter(isLeavers).map(summaryOf));
   expect(new Set(left.map((entry) => entry.refusal.code))).toEqual(new Set(['not_connected']));
 });

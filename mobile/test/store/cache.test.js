@@ -2,10 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 import { request } from '@/services/http';
+import { connectionQueries } from '@/store/api/connections';
 import { itemQueries } from '@/store/api/items';
 import { orderQueries, selectKnownOrder } from '@/store/api/orders';
 import { provisionallyMoved } from '@/store/api/orderVersions';
-import { ordersChanged } from '@/store/cache/changes';
+import { connectionChanged, ordersChanged } from '@/store/cache/changes';
 import { refetchKeptAnswers } from '@/store/cache/slice';
 import { closeApps, launchStore } from '../support/device';
 
@@ -81,6 +82,22 @@ test("a bulk move shows its reason at once, and gives way to the server's copy w
     move();
     expect(day()).toEqual([real]);
   }
+});
+
+test('a changed connection moves between cached lists', async () => {
+  const { connections, connectionPages, connection } = connectionQueries;
+  const [before, after] = ['pending', 'accepted'].map((status) => ({ id: 'a', status }));
+  const cases = [
+    [connections, undefined, listOf([before]), [after]],
+    [connections, 'pending', listOf([before]), []],
+    [connections, 'accepted', listOf([]), [after]],
+    [connectionPages, { status: 'pending' }, listOf([before]), { pages: [{ data: [] }] }],
+    [connection, 'a', { data: { ...before, orderCount: 3 } }, { ...after, orderCount: 3 }],
+  ];
+  for (const [query, arg, reply] of cases) await view(query, arg, reply);
+  app.dispatch(connectionChanged(after));
+  for (const [query, arg, , data] of cases)
+    expect(query.selectAnswer(app.getState(), arg)).toMatchObject(data);
 });
 
 test('an unchanged answer keeps its identity, so nothing is drawn again', async () => {
