@@ -124,7 +124,8 @@ inBrowser('Ordering offline', (server) => {
     await ok(dairy.patch(`/items/${toned.id}`, { price: 6000 }));
     await ok(dairy.patch(`/items/${curd.id}`, { active: false }));
     await phone.goOnline();
-    await phone.waitForText(/left out: 6\spacks of Curd 400 g\. You saw ₹770\.00\. The total is ₹600\.00\./);
+    await phone.waitForText(/left out: 6\spacks of Curd 400 g\. Toned milk is now ₹60\.00, not ₹56\.00\./);
+    await phone.waitForText(/You saw ₹770\.00\. The total is ₹600\.00\./);
     await phone.control('button', 'Edit').waitFor();
     assert.deepEqual(await ordersOn(dairy, TOMORROW), ['morning pending: 10 Toned milk']);
 

@@ -32,7 +32,8 @@ export function asEditOf(entry, order) {
   const { kind, earlier, request } = entry;
   if (kind === 'edit' && entry.order.id !== order.id) return { ...entry, earlier: undefined };
   // Any later version is someone else's change, which the server then refuses to overwrite unseen.
-  const version = Math.max(earlier.version ?? order.version, request.body.version ?? 0);
+  const ownVersion = Math.min(earlier.version ?? Infinity, order.version);
+  const version = Math.max(ownVersion, request.body.version ?? 0);
   const edit = orderEditEntry({ ...entry.order, id: order.id, version });
   return {
     ...entry,
@@ -72,7 +73,7 @@ export function reverting(entry, order) {
     ...entry.order,
     ...entry.before,
     id: order.id,
-    version: entry.earlier.version,
+    version: order.version,
   });
   return { ...entry, ...edit, ...untried(), state: 'waiting', dropped: [], before: contentsOf(order) };
 }
@@ -113,7 +114,7 @@ export function accepted(entry, order) {
     state: isNews ? 'changed' : 'sent',
     unanswered: 0,
     dropped,
-    accepted: { id, version: ownVersion, total, currency, ...differences },
+    accepted: { id, version: Math.min(ownVersion, version), total, currency, ...differences },
   };
 }
 

@@ -40,7 +40,7 @@ function undoRequest(entry, { id, status }) {
 const undoEdit = (entry, order) => async (dispatch) => {
   if (!isCountedOrder(order)) return dispatch(done(entry));
   if (order.status !== 'pending') return dispatch(keep(entry, order.status));
-  if (!entry.before || order.version !== entry.earlier.version) return dispatch(keep(entry, 'arrived'));
+  if (!entry.before || order.version > entry.earlier.version) return dispatch(keep(entry, 'arrived'));
   await dispatch(advanceEntry(entry, (stored) => reverting(stored, order)));
 };
 
