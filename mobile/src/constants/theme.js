@@ -72,7 +72,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 16
 
 export const radius = { control: 8, button: 12, card: 16, pill: 20, sheet: 24, hero: 28, round: 999 };
 
-export const size = { touch: 44, control: 48, header: 64, column: 520, floatingClearance: 88 };
+export const size = { touch: 44, control: 48, header: 64, column: 520 };
 
 /**
  * For the main part of a row that wraps: it takes the spare room, and below its `flexBasis` sends the rest to

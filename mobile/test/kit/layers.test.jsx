@@ -1,13 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import Toast from 'react-native-toast-message';
 import { Button } from '@/components/buttons/Button';
 import { Field } from '@/components/forms/Field';
 import { Screen } from '@/components/layout/Screen';
 import { Sheet } from '@/components/overlays/Sheet';
 import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
-import { size } from '@/constants/theme';
 import { pressBack } from '../support/system';
 import { renderInFrame } from './renderInFrame';
 
@@ -71,17 +69,25 @@ test('the back button closes the dialog with no choice, and then the sheet', asy
 
 test("a toast's action can be taken once", () => {
   const onPress = jest.fn();
-  renderInFrame(null);
+  renderInFrame(<Screen />);
   act(() => showToast({ text: 'Order placed', action: { label: 'Undo', onPress } }));
   press('Undo');
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(button('Undo')).not.toBeOnTheScreen();
 });
 
-test('a message leaves the header free, and a tap clears it', () => {
-  renderInFrame(<Screen title="Orders" />);
+test('a message shows once, in whatever is in front, and a tap clears it', () => {
+  const withSheet = (visible) => (
+    <Screen title="Orders">
+      <Sheet title="Reason" visible={visible} onClose={() => {}} />
+    </Screen>
+  );
+  renderInFrame(withSheet(true));
   act(() => showToast({ text: 'Saved' }));
-  expect(screen.UNSAFE_getByType(Toast).props.topOffset).toBeGreaterThan(size.header);
+  expect(within(screen.getByLabelText('Reason')).getByText('Saved')).toBeOnTheScreen();
+  expect(screen.getAllByText('Saved', { includeHiddenElements: true })).toHaveLength(1);
+
+  screen.rerender(withSheet(false));
   fireEvent.press(screen.getByText('Saved'));
   expect(screen.queryByText('Saved')).toBeNull();
 });

@@ -18,9 +18,9 @@ test('a line that is not supplied as it was ordered says so, with its own latest
   ).toEqual([
     ['toned', 26, ''],
     ['cream', 10, '15 ordered · short'],
-    ['lassi', 2, 'not ordered'],
-    ['ghee', 1, '2 ordered'],
     ['curd', 0, '6 ordered · damaged'],
+    ['ghee', 1, '2 ordered'],
+    ['lassi', 2, 'not ordered'],
   ]);
 });
 

@@ -1,30 +1,26 @@
-import { useEffect } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { colors, radius, shadows, size, space } from '@/constants/theme';
+import { colors, radius, shadows, size, space, tones } from '@/constants/theme';
 import { Button } from '../buttons/Button';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { useLargeText } from '../base/useLargeText';
-import { useTextScale } from '../base/useTextScale';
+import { MessageContext } from '../layout/Screen';
 
-const ICONS = {
-  success: { name: 'checkmark-circle', color: 'success' },
-  error: { name: 'alert-circle', color: 'danger' },
-  info: { name: 'notifications', color: 'info' },
+const LOOKS = {
+  success: { icon: 'checkmark-circle', ...tones.success },
+  error: { icon: 'alert-circle', ...tones.danger },
+  info: { icon: 'notifications', ...tones.info },
 };
 
-function Message({ text, kind, action, hide }) {
+function Message({ text, kind, action }) {
   // Beside an icon and a button, large text would run a word a line down half the screen.
   const stacked = useLargeText();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  const { icon, color } = LOOKS[kind];
 
   function act() {
-    hide();
+    Toast.hide();
     action.onPress();
   }
 
@@ -33,10 +29,10 @@ function Message({ text, kind, action, hide }) {
       role="status"
       accessible={false}
       tabIndex={-1}
-      onPress={() => hide()}
-      style={[styles.toast, !stacked && styles.row]}
+      onPress={() => Toast.hide()}
+      style={[styles.toast, { borderColor: color }, !stacked && styles.row]}
     >
-      {stacked ? null : <Icon size={22} {...ICONS[kind]} />}
+      {stacked ? null : <Icon size={22} name={icon} color={color} />}
       <Text variant="label" style={[styles.text, !stacked && styles.textBeside]}>
         {text}
       </Text>
@@ -52,27 +48,35 @@ function Message({ text, kind, action, hide }) {
   );
 }
 
-// The library only slides a toast out of view, which would leave its button for the keyboard to find.
-const CONFIG = {
-  message: ({ isVisible, props, hide }) => (isVisible ? <Message {...props} hide={hide} /> : null),
-};
+// The library says what shows and for how long. Its own view floats over the screen, so it draws nothing.
+const CONFIG = { message: () => null };
 
-/** Messages come under the header, so that Back and the screen's action stay within reach. A tap clears one. */
-export function ToastHost() {
-  const { top } = useSafeAreaInsets();
-  // In large text a header takes a second line.
-  const header = size.header + size.touch * (useTextScale() - 1);
-  return <Toast config={CONFIG} type="message" topOffset={top + header + space.xs} />;
+/** Hands the message of the moment to the screen, sheet or dialog in front, which makes room for it. */
+export function ToastHost({ children }) {
+  const [message, setMessage] = useState(null);
+
+  function show({ props }) {
+    AccessibilityInfo.announceForAccessibility(props.text);
+    setMessage(<Message {...props} />);
+  }
+
+  return (
+    <MessageContext value={message}>
+      {children}
+      <Toast config={CONFIG} type="message" onShow={show} onHide={() => setMessage(null)} />
+    </MessageContext>
+  );
 }
 
 const styles = StyleSheet.create({
   toast: {
-    ...shadows.raised,
-    alignSelf: 'stretch',
+    ...shadows.card,
     minHeight: size.control,
     marginHorizontal: space.md,
+    marginVertical: space.sm,
     paddingHorizontal: 14,
     borderRadius: radius.button,
+    borderWidth: 1,
     backgroundColor: colors.card,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },

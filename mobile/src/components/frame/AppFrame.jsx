@@ -24,8 +24,7 @@ export function AppFrame({ role, children }) {
         <AccentProvider role={role}>
           <View role="main" style={styles.column}>
             <CrashBoundary>
-              {ready ? <LayerHost>{children}</LayerHost> : null}
-              <ToastHost />
+              <ToastHost>{ready ? <LayerHost>{children}</LayerHost> : null}</ToastHost>
             </CrashBoundary>
           </View>
         </AccentProvider>

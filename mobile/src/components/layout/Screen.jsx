@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { createContext, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, shadows, size, space } from '@/constants/theme';
+import { colors, shadows, space } from '@/constants/theme';
 import { KEYBOARD_PROPS } from './keyboard';
 import { ScreenHeader } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -10,8 +11,21 @@ import { useRefreshControl } from './useRefreshControl';
 /** Holds the node that every screen shows under its header, such as the Offline banner. */
 export const ScreenBannerContext = createContext(null);
 
-/** The room that a Screen's scrolling content leaves at its end, for the home bar and a floating button. */
+/** The room that a Screen's scrolling content leaves at its end, for the home bar. */
 export const BottomClearanceContext = createContext(0);
+
+/** Holds the toast of the moment, or null. */
+export const MessageContext = createContext(null);
+
+const WhileFocused = ({ children }) => (useIsFocused() ? children : null);
+
+/** A toast takes its room from the end of the body, so it covers nothing, and no button moves. */
+function MessageRoom({ clearance }) {
+  const message = use(MessageContext);
+  if (!message) return null;
+  const room = <View style={{ paddingBottom: clearance }}>{message}</View>;
+  return use(NavigationContext) ? <WhileFocused>{room}</WhileFocused> : room;
+}
 
 function ScrollBody({ onRefresh, contentStyle, children }) {
   const refreshControl = useRefreshControl(onRefresh);
@@ -38,7 +52,6 @@ function ScrollBody({ onRefresh, contentStyle, children }) {
  * @param {boolean} [props.scroll] Scrolls `children`. Leave it off round a List.
  * @param {Function} [props.onRefresh] With `scroll`, adds pull to refresh.
  * @param {ReactNode} [props.footer] Stays in place below the body, and rises with the keyboard.
- * @param {ReactNode} [props.floating] A FloatingButton, which the body leaves room for.
  */
 export function Screen({
   title,
@@ -49,7 +62,6 @@ export function Screen({
   onRefresh,
   contentStyle,
   footer,
-  floating,
   style,
   children,
 }) {
@@ -70,7 +82,7 @@ export function Screen({
       {banner ? <View style={title ? null : { paddingTop: insets.top }}>{banner}</View> : null}
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       <View style={styles.body}>
-        <BottomClearanceContext value={belowBody + (floating ? size.floatingClearance : 0)}>
+        <BottomClearanceContext value={belowBody}>
           {scroll ? (
             <ScrollBody onRefresh={onRefresh} contentStyle={contentStyle}>
               {children}
@@ -79,8 +91,8 @@ export function Screen({
             children
           )}
         </BottomClearanceContext>
-        {floating ? <View style={[styles.floating, { bottom: belowBody }]}>{floating}</View> : null}
       </View>
+      <MessageRoom clearance={belowBody} />
       {footer ? <View style={[styles.footer, { paddingBottom: space.md + homeBar }]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
@@ -90,7 +102,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   toolbar: { gap: space.xs, paddingHorizontal: space.gutter, paddingTop: space.md },
   body: { flex: 1 },
-  floating: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   footer: {
     ...shadows.bar,
     gap: space.sm,

@@ -8,7 +8,7 @@ import { Text } from '../base/Text';
 export function ConfirmDialog({ title, message, content, choices, cancelLabel = 'Go back', onAnswer }) {
   const insets = useSafeAreaInsets();
   return (
-    <ModalFrame label={title} onClose={() => onAnswer(null)} style={styles.frame}>
+    <ModalFrame label={title} onClose={() => onAnswer(null)} centred>
       <View
         style={[
           styles.dialog,
@@ -41,7 +41,6 @@ export function ConfirmDialog({ title, message, content, choices, cancelLabel = 
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xxl },
   dialog: {
     ...shadows.raised,
     flexShrink: 1,

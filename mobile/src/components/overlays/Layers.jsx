@@ -1,5 +1,6 @@
 import { createContext, use, useId, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MessageContext } from '../layout/Screen';
 
 const LayersContext = createContext(null);
 
@@ -7,7 +8,7 @@ const coveredIf = (covered) => ({ 'aria-hidden': covered, inert: covered, collap
 
 /**
  * Stacks sheets and dialogs over the app, and hides all but the top one from the keyboard and screen readers.
- * React Native's Modal will not do: iOS shows one at a time, and it would cover the toasts.
+ * React Native's Modal will not do: iOS shows one at a time.
  */
 export function LayerHost({ children }) {
   const [layers, setLayers] = useState(() => new Map());
@@ -15,14 +16,15 @@ export function LayerHost({ children }) {
     show: (id, node) => setLayers((shown) => new Map(shown).set(id, node)),
     hide: (id) => setLayers((shown) => new Map([...shown].filter(([other]) => other !== id))),
   }));
+  const message = use(MessageContext);
   return (
     <LayersContext value={controls}>
       <View style={styles.app} {...coveredIf(layers.size > 0)}>
-        {children}
+        <MessageContext value={layers.size > 0 ? null : message}>{children}</MessageContext>
       </View>
       {[...layers].map(([id, node], depth) => (
         <View key={id} style={StyleSheet.absoluteFill} {...coveredIf(depth < layers.size - 1)}>
-          {node}
+          <MessageContext value={depth < layers.size - 1 ? null : message}>{node}</MessageContext>
         </View>
       ))}
     </LayersContext>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Card } from '@/components/layout/Card';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { FloatingButton } from '@/components/buttons/FloatingButton';
+import { Button } from '@/components/buttons/Button';
 import { List } from '@/components/layout/List';
 import { ListRow } from '@/components/layout/ListRow';
 import { QueryState } from '@/components/feedback/QueryState';
@@ -45,7 +45,7 @@ export function ItemsScreen() {
           <SearchField label="Search items" value={search} onChangeText={setSearch} />
         )
       }
-      floating={items.length > 0 && <FloatingButton title="Add item" onPress={add} />}
+      action={items.length > 0 && <Button compact icon="add" title="Add item" onPress={add} />}
     >
       <List
         data={[...found.filter((item) => item.active), ...found.filter((item) => !item.active)]}

@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { FloatingButton } from '@/components/buttons/FloatingButton';
+import { Button } from '@/components/buttons/Button';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useOpen } from '@/hooks/useOpen';
@@ -33,9 +33,9 @@ export function ShopOrdersScreen() {
       title="Orders"
       scroll
       onRefresh={refresh}
-      floating={
+      action={
         partners?.some((partner) => partner.connected) ? (
-          <FloatingButton title="New order" onPress={() => open('OrderForm')} />
+          <Button compact icon="add" title="New order" onPress={() => open('OrderForm')} />
         ) : null
       }
     >
