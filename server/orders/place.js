@@ -1,4 +1,5 @@
-import { COUNTED_STATUSES, OPEN_STATUSES } from '../../rules/order-status.js';
+import { COUNTED_STATUSES, OPEN_STATUSES, isCountedOrder } from '../../rules/order-status.js';
+import { isFor } from '../../rules/usual-offer.js';
 import { conflict } from '../base/refusals.js';
 import { inBatches } from '../db/batches.js';
 import { isUnavailable } from '../db/unavailable.js';
@@ -10,7 +11,7 @@ import { reviseOrder } from './edit.js';
 import { addParties, newOrder } from './fields.js';
 import { lockPricing } from './pricing.js';
 import { placedPush } from './pushes.js';
-import { findOrder, findOrders, lockOrders } from './queries.js';
+import { findOrder, findOrders, lockOrders, readOrdersBetween } from './queries.js';
 import { storeOrders } from './write-queries.js';
 
 /**
@@ -28,14 +29,40 @@ const inSlotOf = ({ retailerUid, distributorUid, deliveryDate, slot }, statuses)
   statuses,
 });
 
-const orderExists = ({ id }, message) => conflict('order_exists', message, { orderId: id });
+function orderExists({ id, status }) {
+  const message =
+    status === 'delivered'
+      ? 'Your order for this day and time has already been delivered'
+      : 'You already have an order for this day and time';
+  return conflict('order_exists', message, { orderId: id });
+}
 
 /** A delivered order leaves its slot free, but a replacement that comes so late would double it. */
 export async function refuseIfDelivered(tx, request) {
   // The open ones are locked too, so that none is delivered between this check and the insert.
   const counted = await lockOrders(tx, inSlotOf(request, COUNTED_STATUSES));
   const delivered = counted.find(({ status }) => status === 'delivered');
-  if (delivered) throw orderExists(delivered, 'Your order for this day and time has already been delivered');
+  if (delivered) throw orderExists(delivered);
+}
+
+/** The entries again, with a refusal for each whose slot holds a delivered order that is not in its `seenDelivered`. */
+async function refuseUnseenDeliveries(tx, entries) {
+  const isChecked = ({ request, priced }) =>
+    request.seenDelivered && !request.replacesRepetition && !priced.refusal;
+  const checked = entries.filter(isChecked).map(({ request }) => request);
+  if (checked.length === 0) return entries;
+  const dates = checked.map(({ deliveryDate }) => deliveryDate).sort();
+  const ordersOf = await readOrdersBetween(tx.db, checked, dates[0], dates.at(-1));
+
+  return entries.map((entry) => {
+    if (!isChecked(entry)) return entry;
+    const { request } = entry;
+    // An open order is refused here too, or it could be delivered between this check and the insert.
+    const existing = ordersOf(request)
+      .filter(isFor(request.deliveryDate, request.slot))
+      .find((order) => isCountedOrder(order) && !request.seenDelivered.includes(order.id));
+    return existing ? { request, priced: { refusal: orderExists(existing) } } : entry;
+  });
 }
 
 /** The outcome of a request whose slot already held an open order. */
@@ -48,11 +75,12 @@ async function resolveTakenSlot(tx, { request, priced }) {
   if (replacesRepetition && existing.standingOrderId && existing.status === 'pending') {
     return reviseOrder(tx, existing, { lines: priced.lines, note, byUid });
   }
-  return orderExists(existing, 'You already have an order for this day and time');
+  return orderExists(existing);
 }
 
 /** Stores and announces each `{ request, priced }` (see `lockPricing`). Returns an Order or a Refusal for each. */
-export async function placePriced(tx, entries) {
+export async function placePriced(tx, unchecked) {
+  const entries = await refuseUnseenDeliveries(tx, unchecked);
   const orders = entries.map(({ request, priced: { refusal, lines, parties } }) =>
     refusal ? null : newOrder(tx, { ...request, lines, currency: parties.currency }),
   );

@@ -1,5 +1,5 @@
 import { newId } from '../db/ids.js';
-import { boolean, date, id, nullable, object } from '../http/schemas.js';
+import { arrayOf, boolean, date, id, nullable, object } from '../http/schemas.js';
 import { claimOf, idempotencyHeaders } from '../idempotency/once.js';
 import { orderSchema } from '../orders/fields.js';
 import { checkLines } from '../orders/pricing.js';
@@ -21,6 +21,7 @@ export function orderWorkflowRoutes(app, context) {
           note,
           repeat: nullable(object({ weekdays: weekdaysSchema }, { lines: wantedLines })),
           replacesRepetition: boolean,
+          seenDelivered: arrayOf(id, { maxItems: 100 }),
         },
       ),
       response: { 201: orderSchema },

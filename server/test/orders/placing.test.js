@@ -210,4 +210,25 @@ onBothDatabases('placing an order', (server) => {
     await place({ slot: 'evening', replacesRepetition: true });
     await refused(post({ slot: 'evening', replacesRepetition: true }), 409, 'order_exists');
   });
+
+  test('with `seenDelivered`, a second order follows only the deliveries that it names', async () => {
+    const { shop, post, place, move, orders } = await trade(server.url);
+    const first = await place({ seenDelivered: [] });
+    assert.equal((await refused(post({ seenDelivered: [] }), 409, 'order_exists')).orderId, first.id);
+    for (const status of ['confirmed', 'delivered']) await ok(move(first, status));
+
+    for (const repeat of [null, { weekdays: EVERY_DAY }]) {
+      const late = await refused(post({ seenDelivered: [], repeat }), 409, 'order_exists');
+      assert.equal(late.orderId, first.id);
+      assert.match(late.message, /already been delivered/);
+    }
+    assert.deepEqual((await ok(shop.get('/standing-orders'))).data, []);
+    await place({ seenDelivered: [], slot: 'evening' });
+
+    const second = await place({ seenDelivered: [first.id] });
+    for (const status of ['confirmed', 'delivered']) await ok(move(second, status));
+    await refused(post({ seenDelivered: [first.id] }), 409, 'order_exists');
+    await place();
+    assert.equal((await orders()).length, 4);
+  });
 });
