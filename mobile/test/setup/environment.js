@@ -1,4 +1,5 @@
 const PhoneEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const serverHost = require('./serverHost');
 
 /**
  * Hands the tests Node's own networking, which the presets replace with stubs.
@@ -10,6 +11,7 @@ module.exports = class extends PhoneEnvironment {
   constructor(...settings) {
     super(...settings);
     this.global.nodeNetworking = { fetch, AbortController, AbortSignal, TextDecoder };
+    this.global.serverHost = serverHost;
     for (const name of ['setTimeout', 'setInterval']) {
       const start = this.global[name];
       this.global[name] = (...call) => {

@@ -1,0 +1,28 @@
+// One process holds the servers of all this worker's test files, since loading the code costs ten times a start.
+const { fork } = require('node:child_process');
+const { once } = require('node:events');
+
+let host;
+
+function startHost() {
+  const child = fork(require.resolve('./serverProcess.mjs'), { env: {}, execArgv: [] });
+  child.unref();
+  child.channel.unref();
+  return { child, exited: once(child, 'exit').finally(() => (host = undefined)) };
+}
+
+async function ask(message) {
+  host ??= startHost();
+  const { child, exited } = host;
+  child.send(message);
+  const died = exited.then(() => Promise.reject(new Error("The server's process ended")));
+  const [answer] = await Promise.race([once(child, 'message'), died]);
+  return answer;
+}
+
+module.exports = {
+  /** Resolves to `{ url }`. */
+  start: (settings) => ask({ settings }),
+  stop: () => ask({}),
+  kill: () => host.child.kill('SIGKILL') && host.exited,
+};
