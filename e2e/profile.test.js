@@ -47,10 +47,12 @@ inBrowser('Profile', (server) => {
 
   test('signing out asks about unsent orders, and reaches every tab', async () => {
     const { shop } = await tradingPair(server.url);
-    const phone = await server.openPhone(shop);
+    const phone = await server.openPhone(shop, { path: 'metadata.json' });
+    // The other tab starts first and never gets its standing orders, yet must show the waiting order.
     const otherTab = await phone.context.newPage();
-    await otherTab.goto(`${server.url}/app/`);
-    await otherTab.getByText('No orders for this day').first().waitFor();
+    await otherTab.route(`${server.url}/standing-orders*`, (route) => route.abort());
+    await Promise.all([otherTab.waitForEvent('requestfailed'), otherTab.goto(`${server.url}/app/`)]);
+    await phone.goTo('');
     // A tab in the background draws a frame a second, and each tap waits for several.
     await phone.page.bringToFront();
     await waitUntilReadyForOffline(phone);
