@@ -121,6 +121,7 @@ const ZONES = [
     ROLES_APART,
   ),
   ...appPartsInOrder('components', KIT),
+  ...appPartsInOrder('store', ['session', 'server', 'cache', 'api', 'queue', 'live']),
   ...appPartsInOrder('screens/common', COMMON_SCREENS),
   ...appPartsInOrder('screens/distributor', DISTRIBUTOR_SCREENS),
   ...appPartsInOrder('screens/retailer', ['distributors', 'orders']),

@@ -2,6 +2,7 @@
 import { api } from '../api/base';
 import { callAndShow, fetchResult, settleKey } from './calls';
 import { holdCaller } from './callers';
+import { isForShop } from './entries';
 import { advanceEntry } from './stored';
 import { accepted, asEditOf, nextBest, refused, untried } from './transitions';
 import { undo } from './undo';
@@ -12,6 +13,8 @@ import { undo } from './undo';
  * @property {object} [result] The order or connection, when sent.
  * @property {import('@/services/http').ApiError} [error]
  */
+
+const ALREADY_SENT = { code: 'order_exists', message: 'This order had already been sent. Open it to adjust it.' };
 
 const finish = (entry, result) => async (dispatch) =>
   (await dispatch(advanceEntry(entry, (stored) => (stored.order ? accepted(stored, result) : null)))) && {
@@ -80,6 +83,8 @@ const followEarlier = (entry) => async (dispatch) => {
   const { data, error } = await dispatch(fetchResult(entry, entry.earlier.id));
   if (error) return error.temporary ? { state: 'waiting', error } : dispatch(refuse(entry, error));
   if (!entry.order) return dispatch(finish(entry, data));
+  // A distributor does not edit orders. It adjusts them, with a reason, from the order itself.
+  if (isForShop(entry)) return dispatch(refuse(entry, { ...ALREADY_SENT, orderId: data.id }));
   await dispatch(advanceEntry(entry, (stored) => asEditOf(stored, data)));
 };
 

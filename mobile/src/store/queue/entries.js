@@ -75,6 +75,9 @@ export function isCancelling({ kind, state, earlier, order: sent }, order) {
 export const looksLike = (sent, order) =>
   isFor(sent.deliveryDate, sent.slot)(order) && changedLines(sent.lines, order.lines).length === 0;
 
+/** Whether a distributor is ordering for a shop. */
+export const isForShop = ({ order }) => Boolean(order?.retailerUid);
+
 /** The other party, `{ uid, name }`. A queued order names only that one. */
 export function partnerOf({ order, distributor }) {
   if (distributor) return { uid: distributor.uid, name: distributor.businessName };

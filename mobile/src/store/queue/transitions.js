@@ -1,7 +1,7 @@
 // What an entry turns into as it is changed, discarded and answered. Nothing here stores or sends.
 import { v4 as newKey } from 'uuid';
 import { requestedLines } from '@rules/order-lines';
-import { orderEditEntry, withBody } from './entries';
+import { isForShop, orderEditEntry, withBody } from './entries';
 
 export const untried = () => ({ key: newKey(), unanswered: 0, earlier: undefined, accepted: undefined });
 
@@ -58,7 +58,7 @@ export function waiting(draft, replaced, edited) {
     before: (earlier && replaced.before) ?? contentsOf(edited),
   };
   const isKnownToHaveArrived = earlier && !earlier.key && replaced.accepted;
-  return isKnownToHaveArrived ? asEditOf(entry, { ...replaced.order, ...replaced.accepted }) : entry;
+  return isKnownToHaveArrived && !isForShop(entry) ? asEditOf(entry, { ...replaced.order, ...replaced.accepted }) : entry;
 }
 
 /** The entry once it is discarded, or null if nothing of it can have reached the server. */

@@ -2,16 +2,20 @@
 import { isCountedOrder } from '@rules/order-status';
 import { api } from '../api/base';
 import { callAndShow, callAsOwner, fetchResult } from './calls';
+import { isForShop } from './entries';
 import { advanceEntry } from './stored';
 import { reverting } from './transitions';
 
 const WHY_KEPT = {
-  confirmed: 'It had already arrived and been confirmed. Call the distributor to change it.',
+  confirmed: 'It had already arrived and been confirmed.',
   delivered: 'It had already arrived and been delivered.',
   replacedRepetition: 'It had already taken the place of your standing order for that day.',
   arrived: 'It had already arrived. Open the order to change it.',
   accepted: 'Your request had already been accepted.',
 };
+
+// A distributor has no other way to end a pending order.
+const REJECTION = { status: 'rejected', reason: 'Entered by mistake' };
 
 const done = (entry) => async (dispatch) =>
   (await dispatch(advanceEntry(entry, () => null))) && { state: 'discarded' };
@@ -23,8 +27,8 @@ const keep = (entry, code) => async (dispatch) => {
   return (await dispatch(advanceEntry(entry, kept))) && { state: 'kept', error };
 };
 
-const move = (entry, path, status) => async (dispatch) => {
-  const { error } = await dispatch(callAndShow(entry, { method: 'PATCH', path, body: { status } }));
+const move = (entry, path, body) => async (dispatch) => {
+  const { error } = await dispatch(callAndShow(entry, { method: 'PATCH', path, body }));
   if (!error) return dispatch(done(entry));
   // After a conflict the status has moved on, and the next try looks at it again.
   return error.temporary || error.status === 409
@@ -33,7 +37,7 @@ const move = (entry, path, status) => async (dispatch) => {
 };
 
 function undoRequest(entry, { id, status }) {
-  if (status === 'pending') return move(entry, `/connections/${id}`, 'disconnected');
+  if (status === 'pending') return move(entry, `/connections/${id}`, { status: 'disconnected' });
   return status === 'accepted' ? keep(entry, status) : done(entry);
 }
 
@@ -57,7 +61,7 @@ const undoOrder = (entry, order) => async (dispatch) => {
   if (status !== 'pending') return dispatch(keep(entry, status));
   // Cancelling would take away the day's usual milk as well.
   if (standingOrderId && !repeats) return dispatch(keep(entry, 'replacedRepetition'));
-  return dispatch(move(entry, `/orders/${id}/status`, 'cancelled'));
+  return dispatch(move(entry, `/orders/${id}/status`, isForShop(entry) ? REJECTION : { status: 'cancelled' }));
 };
 
 const UNDO_BY_KIND = { order: undoOrder, edit: undoEdit, request: undoRequest };
