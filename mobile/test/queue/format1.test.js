@@ -66,9 +66,14 @@ test('a connection request is sent', async () => {
 test('a refused order and a notice stay on show, and the order can be fixed', async () => {
   await leaveBehind(ORDER, '"state":"changed","doubtful":false,"accepted":{"id":"x","total":42000}');
   await upgrade();
-  expect(queue()).toMatchObject([{ state: 'changed', accepted: { total: 42000, currency: 'INR', renamed: [] } }]);
+  expect(queue()).toMatchObject([
+    { state: 'changed', accepted: { total: 42000, currency: 'INR', renamed: [] } },
+  ]);
 
-  await leaveBehind(ORDER, '"state":"refused","doubtful":true,"refusal":{"code":"slot_closed","message":"Closed"}');
+  await leaveBehind(
+    ORDER,
+    '"state":"refused","doubtful":true,"refusal":{"code":"slot_closed","message":"Closed"}',
+  );
   await upgrade();
   expect(queue()).toMatchObject([{ state: 'refused', refusal: { message: 'Closed' } }]);
   expect((await phone.place({ toned: 9 }, {}, { replaces: 'a' })).state).toBe('sent');

@@ -52,23 +52,27 @@ describe('with writes failing at a proxy while reads pass', () => {
     jest.useRealTimers();
   });
 
-  test.each(['badGateway', 'requestLost'])('an order backs off, and goes once they pass (%s)', async (fault) => {
-    await openApp(fault);
-    place({ toned: 10 });
-    await pass(10_000);
-    expect(requests.filter((method) => method === 'POST').length).toBeGreaterThanOrEqual(4);
-    expect(requests.length).toBeLessThanOrEqual(12);
-    expect(selectIsOffline(phone.app.getState())).toBe(false);
+  test.each(['badGateway', 'requestLost'])(
+    'an order backs off, and goes once they pass (%s)',
+    async (fault) => {
+      await openApp(fault);
+      place({ toned: 10 });
+      await pass(10_000);
+      expect(requests.filter((method) => method === 'POST').length).toBeGreaterThanOrEqual(4);
+      expect(requests.length).toBeLessThanOrEqual(12);
+      expect(selectIsOffline(phone.app.getState())).toBe(false);
 
-    network.proxy.faultFor = () => 'none';
-    await pass(22_000);
-    expect(queue()).toEqual([]);
-    expect(await quantitiesOnServer()).toEqual([[10]]);
-  });
+      network.proxy.faultFor = () => 'none';
+      await pass(22_000);
+      expect(queue()).toEqual([]);
+      expect(await quantitiesOnServer()).toEqual([[10]]);
+    },
+  );
 
   test('orders to 50 parties make at most 40 requests in 10 seconds, and each gets its turn', async () => {
     loseSignal();
-    for (let party = 0; party < 50; party += 1) await place({ toned: 1 }, { distributorUid: `party${party}` });
+    for (let party = 0; party < 50; party += 1)
+      await place({ toned: 1 }, { distributorUid: `party${party}` });
     await phone.app.dispatch(sendQueue());
     network.proxy.faultFor = ({ method }) => (method === 'POST' ? 'badGateway' : 'none');
     await openApp('badGateway');
@@ -120,5 +124,8 @@ test("a distributor's order for a shop goes through the same queue, once, and ca
   const again = await phone.app.dispatch(submit(entry));
   const changed = await phone.app.dispatch(submit(entry, { replaces: again.entryId }));
   expect(again.result.id).not.toBe(id);
-  expect(changed).toMatchObject({ state: 'refused', error: { code: 'order_exists', orderId: again.result.id } });
+  expect(changed).toMatchObject({
+    state: 'refused',
+    error: { code: 'order_exists', orderId: again.result.id },
+  });
 });

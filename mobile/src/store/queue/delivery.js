@@ -14,7 +14,10 @@ import { undo } from './undo';
  * @property {import('@/services/http').ApiError} [error]
  */
 
-const ALREADY_SENT = { code: 'order_exists', message: 'This order had already been sent. Open it to adjust it.' };
+const ALREADY_SENT = {
+  code: 'order_exists',
+  message: 'This order had already been sent. Open it to adjust it.',
+};
 
 const finish = (entry, result) => async (dispatch) =>
   (await dispatch(advanceEntry(entry, (stored) => (stored.order ? accepted(stored, result) : null)))) && {

@@ -58,7 +58,9 @@ export function waiting(draft, replaced, edited) {
     before: (earlier && replaced.before) ?? contentsOf(edited),
   };
   const isKnownToHaveArrived = earlier && !earlier.key && replaced.accepted;
-  return isKnownToHaveArrived && !isForShop(entry) ? asEditOf(entry, { ...replaced.order, ...replaced.accepted }) : entry;
+  return isKnownToHaveArrived && !isForShop(entry)
+    ? asEditOf(entry, { ...replaced.order, ...replaced.accepted })
+    : entry;
 }
 
 /** The entry once it is discarded, or null if nothing of it can have reached the server. */

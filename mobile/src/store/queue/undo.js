@@ -61,7 +61,9 @@ const undoOrder = (entry, order) => async (dispatch) => {
   if (status !== 'pending') return dispatch(keep(entry, status));
   // Cancelling would take away the day's usual milk as well.
   if (standingOrderId && !repeats) return dispatch(keep(entry, 'replacedRepetition'));
-  return dispatch(move(entry, `/orders/${id}/status`, isForShop(entry) ? REJECTION : { status: 'cancelled' }));
+  return dispatch(
+    move(entry, `/orders/${id}/status`, isForShop(entry) ? REJECTION : { status: 'cancelled' }),
+  );
 };
 
 const UNDO_BY_KIND = { order: undoOrder, edit: undoEdit, request: undoRequest };
