@@ -4,6 +4,7 @@ import { runStandingOrders } from '../server/standing-orders/job.js';
 import { ok } from '../server/test/support/client.js';
 import { TODAY, TOMORROW } from '../server/test/support/clock.js';
 import { tradingPair } from '../server/test/support/people.js';
+import { eventually } from '../server/test/support/pushes.js';
 import { EVERY_DAY, enterQuantities, orderElsewhere, ordersOn, placeOrder } from './support/order-form.js';
 import { waitUntilReadyForOffline } from './support/storage.js';
 import { inBrowser } from './support/suite.js';
@@ -133,6 +134,64 @@ inBrowser('Ordering offline', (server) => {
     await phone.tap('Cancel order');
     await phone.waitForText('Cancelled');
     await phone.waitForNoText(/You saw/);
+  });
+
+  test('a line removed from a queued order stays out, though the order was sent during the edit', async () => {
+    const { shop, dairy, toned } = await tradingPair(server.url);
+    const phone = await phoneWithoutSignal(shop);
+    await placeOrder(phone, { 'Toned milk': 10, 'Curd 400 g': 1 });
+    await phone.tap('Edit');
+    await phone.tap('Less Curd 400 g');
+    await phone.goOnline();
+    await eventually(async () => (await ordersOn(dairy, TOMORROW)).length === 1);
+    await phone.tap('Save changes');
+    await phone.waitForText('Pending');
+    await phone.waitForNoText('Waiting to sync');
+    assert.deepEqual(await ordersOn(dairy, TOMORROW), ['morning pending: 10 Toned milk']);
+
+    await phone.goOffline();
+    await phone.tap('New order');
+    await phone.tap('Sat 9 Jan');
+    await enterQuantities(phone, { 'Toned milk': 4 });
+    await phone.tap('Place order');
+    await phone.waitForText('Waiting to sync');
+    await ok(dairy.patch(`/items/${toned.id}`, { name: 'Double toned' }));
+    await phone.goOnline();
+    await phone.waitForText(/Toned milk is now called Double toned\./);
+    await phone.waitForNoText('Sent at new prices');
+    await phone.screenshot('q-renamed');
+  });
+
+  test('an order whose replies are lost is discarded at once, and says why it stands after all', async () => {
+    const { shop, dairy } = await tradingPair(server.url);
+    const phone = await server.openPhone(shop, { serviceWorkers: 'allow' });
+    await waitUntilReadyForOffline(phone);
+    await phone.page.evaluate(() => navigator.serviceWorker.ready);
+    const isOrdering = (url) => /^\/(orders|idempotency-keys\/.*)$/.test(url.pathname) && !url.search;
+    await phone.page.route(isOrdering, (route) => route.abort());
+    const sending = phone.page.waitForRequest((request) => request.method() === 'POST');
+    await placeOrder(phone, { 'Toned milk': 40 });
+    const request = await sending;
+    await phone.waitForText('Waiting to sync');
+    await phone.goOffline();
+    await phone.tap('Discard');
+    await phone.waitForText(/If it has already arrived, it will be cancelled/);
+    await phone.screenshot('q-question');
+    await phone.tap('Discard');
+    await phone.waitForText('Discarded');
+    await phone.page.reload();
+    await phone.waitForText('Discarded');
+    await phone.assertAccessible();
+    await phone.screenshot('q-discarded');
+
+    const key = { 'idempotency-key': request.headers()['idempotency-key'] };
+    const { id } = await ok(shop.post('/orders', request.postDataJSON(), key));
+    await ok(dairy.patch(`/orders/${id}/status`, { status: 'confirmed' }));
+    await phone.page.unroute(isOrdering);
+    await phone.goOnline();
+    await phone.waitForText('Your order was not cancelled');
+    await phone.waitForText(/already arrived and been confirmed/);
+    await phone.screenshot('q-kept');
   });
 
   test('a queued order takes the place of a repetition that was made meanwhile', async () => {

@@ -77,6 +77,9 @@ inBrowser('Profile', (server) => {
     await ok(shop.post('/auth/logout'));
     await phone.goOnline();
     await phone.waitForText(/You were signed out/);
+    await phone.page.reload();
+    await phone.waitForText('1 order is waiting on this phone');
+    await phone.screenshot('q-signin');
 
     await signInByEmail(phone, shop.email);
     await phone.waitForText('Pending');
