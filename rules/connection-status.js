@@ -9,6 +9,7 @@ import { DAY_MS } from './dates.js';
  * @property {'pending' | 'accepted' | 'rejected' | 'disconnected'} status
  * @property {string} requestedAt
  * @property {?string} decidedAt
+ * @property {boolean} listed The shop has no account: see listed-shops.js.
  * @property {string} retailerName
  * @property {?string} retailerArea
  * @property {?string} retailerPhone Shown while pending or accepted.

@@ -16,6 +16,8 @@ export const LIMITS = Object.freeze({
   passwordMax: 200,
   smsCodeDigits: 6,
   ordersPerMove: 5000,
+  listedShops: 5000,
+  shopsAtOnce: 1000,
   pageSize: 500,
   listedDates: 366,
 });

@@ -4,6 +4,7 @@ import { lengthOf, withoutInvisibleMarks } from './text.js';
 
 export const TEXT_FIELDS = {
   businessName: { max: LIMITS.businessName, whenEmpty: 'Enter your business name' },
+  shopName: { max: LIMITS.businessName, whenEmpty: 'Enter the shop’s name' },
   area: { max: LIMITS.area },
   itemName: { max: LIMITS.itemName, whenEmpty: 'Enter a name for this item' },
   description: { max: LIMITS.longText },

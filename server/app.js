@@ -8,6 +8,7 @@ import { callerWith } from './accounts/sessions.js';
 import { notFound, rateLimited } from './base/refusals.js';
 import { calendarRoutes } from './calendar/routes.js';
 import { connectionRoutes } from './connections/routes.js';
+import { shopRoutes } from './connections/shop-routes.js';
 import { dashboardRoutes } from './dashboard/routes.js';
 import { eventRoutes } from './events/routes.js';
 import { enforceAccess, identifyCallers } from './http/access.js';
@@ -31,6 +32,7 @@ const ROUTES = [
   serviceRoutes,
   accountRoutes,
   connectionRoutes,
+  shopRoutes,
   itemRoutes,
   calendarRoutes,
   orderRoutes,

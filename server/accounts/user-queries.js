@@ -1,6 +1,6 @@
 import { newId } from '../db/ids.js';
 import { prepared } from '../db/prepared.js';
-import { isAnyOf } from '../db/sets.js';
+import { insertRows, isAnyOf } from '../db/sets.js';
 
 const userWhere = (db, column, value) =>
   db.selectFrom('users').selectAll().where(column, '=', value).where('deletedAt', 'is', null);
@@ -19,6 +19,8 @@ export const insertUser = (tx, signIn) =>
     .onConflict((clash) => clash.doNothing())
     .returningAll()
     .executeTakeFirst();
+
+export const insertUsers = (tx, rows) => insertRows(tx.db, 'users', rows);
 
 export const updateUser = (tx, uid, changes) =>
   tx.db.updateTable('users').set(changes).where('uid', '=', uid).returningAll().executeTakeFirst();

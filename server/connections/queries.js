@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { DELETED_NAME } from '../../rules/deleted-account.js';
+import { isListedShop } from '../../rules/listed-shops.js';
 import { COUNTED_STATUSES } from '../../rules/order-status.js';
 import { searchForm } from '../../rules/text.js';
 import { newId } from '../db/ids.js';
@@ -30,6 +31,7 @@ const selectConnections = (db) =>
 
 const toConnection = (row) => ({
   ...row,
+  listed: isListedShop(row.retailerUid),
   retailerName: row.retailerName ?? DELETED_NAME,
   distributorName: row.distributorName ?? DELETED_NAME,
   distributorDeleted: row.distributorName === null,

@@ -10,6 +10,7 @@ export const connectionFields = {
   status: connectionStatus,
   requestedAt: string,
   decidedAt: nullable(string),
+  listed: { ...boolean, description: 'The shop has no account, and the distributor keeps its orders' },
   retailerName: string,
   retailerArea: nullable(string),
   retailerPhone: nullable(string),

@@ -40,6 +40,7 @@ const RULES = {
   'GET /connections': ownOnly(BOTH),
   'GET /connections/{id}': hidden(BOTH),
   'PATCH /connections/{id}': hidden(BOTH),
+  'POST /shops': ownOnly('distributor'),
   'GET /items': notConnected(BOTH),
   'POST /items': ownOnly('distributor'),
   'GET /items/{id}': hidden('distributor'),

@@ -72,6 +72,7 @@ export async function furnish(url) {
     'PUT /devices': { platform: 'android', token: 'token' },
     'POST /connections': { distributorUid: dairy.uid },
     'PATCH /connections/{id}': { status: 'disconnected' },
+    'POST /shops': { businessName: 'Joshi Tea Stall', phone: '98200 12345', area: 'Baner' },
     'POST /items': { name: 'Ghee', unit: 'kg', price: 1 },
     'PATCH /items/{id}': { price: 1 },
     'PUT /me/ordering': { ...DEFAULT_HOURS, closedDates: ['2027-01-15'] },

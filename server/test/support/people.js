@@ -20,6 +20,10 @@ export async function connect(shop, dairy) {
   return ok(dairy.patch(`/connections/${id}`, { status: 'accepted' }));
 }
 
+/** The Connection of a shop without an account, newly listed by the dairy. */
+export const listShop = (dairy, details) =>
+  ok(dairy.post('/shops', { businessName: 'Joshi Tea Stall', ...details }));
+
 /** A dairy with three items, and a shop connected to it. */
 export async function tradingPair(url, { dairy: dairyProfile, shop: shopProfile } = {}) {
   const dairy = await signUp(url, 'distributor', { businessName: 'Sahyadri Dairy', ...dairyProfile });
