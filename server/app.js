@@ -18,6 +18,7 @@ import { answerBrokenHttp, answerError } from './http/errors.js';
 import { serviceRoutes } from './http/routes.js';
 import { acceptJson, compileValidator, describeInvalid, screenInput } from './http/validation.js';
 import { PACKAGED_WEB_DIR, webAppRoutes } from './http/web-app.js';
+import { honourKeys } from './idempotency/answers.js';
 import { idempotencyRoutes } from './idempotency/routes.js';
 import { itemRoutes } from './items/routes.js';
 import { orderRoutes } from './orders/routes.js';
@@ -76,6 +77,7 @@ export async function buildApp(context, { webDir = PACKAGED_WEB_DIR } = {}) {
   acceptJson(app);
   closeGracefully(app, context);
 
+  honourKeys(app, context);
   await collectDocs(app, context);
   await app.register(compress, { globalDecompression: false, threshold: 2048, encodings: ['br', 'gzip'] });
   app.addHook('onRequest', (request, reply, done) => {

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { MINUTE_MS } from '../../rules/dates.js';
 import { conflict, invalid, unauthorized } from '../base/refusals.js';
+import { wasAnswered, writeUnder } from '../idempotency/answers.js';
 import { checkQuota, useQuota } from '../quotas/quotas.js';
 import { hashPassword, passwordMatches } from './hashing.js';
 import { findSession } from './session-queries.js';
@@ -75,12 +76,15 @@ async function proveOwner(context, caller, user, { current, address }) {
   throw invalid('current', problem);
 }
 
-export async function changePassword(context, caller, { password, ...proof }) {
+export async function changePassword(context, caller, { password, ...proof }, claim) {
   const user = await findSelf(context.db, caller);
+  // A repeat's `current` is no longer the password.
+  if (await wasAnswered(context.db, claim)) return;
   if (!user.email) throw invalid('password', 'This account signs in by SMS code, so it needs no password');
   await proveOwner(context, caller, user, proof);
   const passwordHash = await hashPassword(password);
-  await context.write(async (tx) => {
+  const write = writeUnder(context, claim);
+  await write(async (tx) => {
     await lockSelf(tx, caller);
     // A change that came first, from another phone or the operator, has ended this session.
     if (!(await findSession(tx.db, caller))) throw unauthorized();

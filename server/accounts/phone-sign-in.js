@@ -6,8 +6,8 @@ import { deleteUser, insertUser, isListedByEmailAccount, lockUser, updateUser } 
 import { lockSelf, profileOf } from './users.js';
 
 /** A code opens only the account that verified its number. A contact phone that was merely typed opens nothing. */
-export const signInByCode = (context, { phone, code }) =>
-  writeWithCode(context, { phone, code }, unauthorized, async (tx) => {
+export const signInByCode = (context, { phone, code, key }) =>
+  writeWithCode(context, { phone, code, key }, unauthorized, async (tx) => {
     const user = (await lockUser(tx, 'signInPhone', phone)) ?? (await insertUser(tx, { signInPhone: phone }));
     return {
       token: await startSession(tx, user.uid, 'sms'),
@@ -27,8 +27,8 @@ async function releaseSignInPhone(tx, owner) {
 const wrongCode = (problem) => invalid('code', problem);
 
 /** Makes the number the caller's contact phone and a way to sign in. Returns the User. */
-export const verifyPhone = (context, caller, { phone, code }) =>
-  writeWithCode(context, { phone, code }, wrongCode, async (tx) => {
+export const verifyPhone = (context, caller, { phone, code, key }) =>
+  writeWithCode(context, { phone, code, key }, wrongCode, async (tx) => {
     const user = await lockSelf(tx, caller);
     const owner = await lockUser(tx, 'signInPhone', phone);
     if (owner && owner.uid !== user.uid) await releaseSignInPhone(tx, owner);

@@ -2,6 +2,8 @@ import { readPhone } from '../../rules/contact.js';
 import { readNewPassword } from '../../rules/text-fields.js';
 import { Refusal, accepted } from '../base/refusals.js';
 import { noContent, nullable, object } from '../http/schemas.js';
+import { answerClaimOf } from '../idempotency/answers.js';
+import { keyIn } from '../idempotency/once.js';
 import { changePassword } from './passwords.js';
 import { verifyPhone } from './phone-sign-in.js';
 import { typed, userSchema } from './schemas.js';
@@ -30,10 +32,11 @@ export function accountRoutes(app, context) {
       body: object({ phone: typed, code: typed }),
       response: { 200: nullable(userSchema) },
     },
-    async handler({ caller, body }) {
+    async handler(request) {
+      const { caller, body } = request;
       const region = phoneRegionOf(await findSelf(context.db, caller), context.settings);
       const phone = accepted('phone', readPhone(body.phone, region));
-      return verifyPhone(context, caller, { phone, code: body.code });
+      return verifyPhone(context, caller, { phone, code: body.code, key: keyIn(request) });
     },
   });
 
@@ -44,9 +47,15 @@ export function accountRoutes(app, context) {
       body: object({ password: typed }, { current: typed }),
       response: { 204: noContent },
     },
-    async handler({ caller, body, ip }, reply) {
+    async handler(request, reply) {
+      const { caller, body, ip } = request;
       const password = accepted('password', readNewPassword(body.password));
-      await changePassword(context, caller, { password, current: body.current, address: ip });
+      await changePassword(
+        context,
+        caller,
+        { password, current: body.current, address: ip },
+        answerClaimOf(request),
+      );
       return reply.code(204).send();
     },
   });

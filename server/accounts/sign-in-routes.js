@@ -2,6 +2,8 @@ import { readEmail, readPhone } from '../../rules/contact.js';
 import { readNewPassword } from '../../rules/text-fields.js';
 import { accepted } from '../base/refusals.js';
 import { arrayOf, boolean, noContent, object, string } from '../http/schemas.js';
+import { answerClaimOf } from '../idempotency/answers.js';
+import { keyIn } from '../idempotency/once.js';
 import { createGoogleVerifier, signInByGoogle } from './google.js';
 import { register, signInByPassword } from './passwords.js';
 import { signInByCode } from './phone-sign-in.js';
@@ -74,8 +76,8 @@ export function signInRoutes(app, context) {
       body: object({ phone: typed }),
       response: { 204: noContent },
     },
-    async handler({ body, ip }, reply) {
-      await sendCode(context, { phone: phoneIn(body), address: ip });
+    async handler(request, reply) {
+      await sendCode(context, { phone: phoneIn(request.body), address: request.ip }, answerClaimOf(request));
       return reply.code(204).send();
     },
   });
@@ -87,7 +89,8 @@ export function signInRoutes(app, context) {
       body: object({ phone: typed, code: typed }),
       response: { 200: signedInByCodeSchema },
     },
-    handler: ({ body }) => signInByCode(context, { phone: phoneIn(body), code: body.code }),
+    handler: (request) =>
+      signInByCode(context, { phone: phoneIn(request.body), code: request.body.code, key: keyIn(request) }),
   });
 
   app.post('/auth/google', {

@@ -27,7 +27,7 @@ const calendarSchema = object({
   ),
 });
 
-export function calendarRoutes(app, { db, write, clock }) {
+export function calendarRoutes(app, { db, clock }) {
   const config = { access: 'distributor' };
 
   app.get('/distributors/:uid/calendar', {
@@ -59,6 +59,6 @@ export function calendarRoutes(app, { db, write, clock }) {
       body: object({ ...hours, closedDates }),
       response: { 200: orderingSchema },
     },
-    handler: ({ caller, body }) => write((tx) => saveOrdering(tx, caller.uid, body)),
+    handler: ({ caller, body, write }) => write((tx) => saveOrdering(tx, caller.uid, body)),
   });
 }

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { Refusal, unprocessable } from '../base/refusals.js';
 import { object, uuid } from '../http/schemas.js';
-import { claimId, claimKeys, readKey, recordResult, releaseKey } from './queries.js';
+import { claimId, claimKeys, readKey, recordAnswer, releaseKey } from './queries.js';
 
 export const idempotencyHeaders = object({}, { 'idempotency-key': uuid });
 
@@ -13,26 +13,33 @@ function canonical(value) {
   return `{${names.map((name) => `${name}:${canonical(value[name])}`)}}`;
 }
 
+export const fingerprintOf = (parts) => hash('sha256', canonical(parts), 'base64url');
+
+export const keyIn = ({ headers }) => headers['idempotency-key']?.toLowerCase();
+
 /**
  * A request's use of an Idempotency-Key. `uid` is the account that sent it, whoever the result belongs to.
  * @typedef {{ uid: string, key: string, fingerprint: ?string, resultId: ?string }} Claim
  */
 
 /** The request's Claim, or null without a key. Giving the `resultId` ahead saves a query. */
-export function claimOf({ headers, caller, routeOptions, params, body }, resultId = null) {
-  const key = headers['idempotency-key']?.toLowerCase();
+export function claimOf(request, resultId = null) {
+  const key = keyIn(request);
   if (!key) return null;
-  const fingerprint = hash('sha256', canonical([routeOptions.url, params, body]), 'base64url');
-  return { uid: caller.uid, key, fingerprint, resultId };
+  const { caller, routeOptions, params, body } = request;
+  return { uid: caller.uid, key, fingerprint: fingerprintOf([routeOptions.url, params, body]), resultId };
+}
+
+/** Why a Claim cannot be answered as the `earlier` use of its key was, or null when it can. */
+export function refusalToRepeat({ fingerprint, resultId }, claim) {
+  if (resultId === null) return unprocessable('key_reused', 'This request was withdrawn. Send it afresh');
+  if (fingerprint === claim.fingerprint) return null;
+  return unprocessable('key_reused', 'This key was already used for another request', { id: resultId });
 }
 
 async function answerAgain(tx, claim, replay) {
-  const { fingerprint, resultId } = await readKey(tx, claim);
-  if (resultId === null) return unprocessable('key_reused', 'This request was withdrawn. Send it afresh');
-  if (fingerprint !== claim.fingerprint) {
-    return unprocessable('key_reused', 'This key was already used for another request');
-  }
-  return replay(tx, resultId);
+  const earlier = await readKey(tx.db, claim);
+  return refusalToRepeat(earlier, claim) ?? replay(tx, earlier.resultId);
 }
 
 /** Splits jobs into the first to use each key, and those that use one of those keys again. */
@@ -58,7 +65,7 @@ async function runOnce(tx, jobs, { perform, replay }, outcomes) {
     const result = outcomes.get(job);
     if (!result) outcomes.set(job, await answerAgain(tx, job.claim, replay));
     else if (result instanceof Refusal) await releaseKey(tx, job.claim);
-    else if (result.id !== job.claim.resultId) await recordResult(tx, job.claim, result.id);
+    else if (result.id !== job.claim.resultId) await recordAnswer(tx, job.claim, { resultId: result.id });
   }
 }
 
@@ -95,5 +102,5 @@ export function writeOnce({ write }, request, { perform, replay }) {
 export async function settleKey(tx, uid, key) {
   const claim = { uid, key: key.toLowerCase(), fingerprint: null, resultId: null };
   await claimKeys(tx, [claim]);
-  return (await readKey(tx, claim)).resultId;
+  return (await readKey(tx.db, claim)).resultId;
 }

@@ -1,7 +1,7 @@
 import { compareText } from '../../rules/sorting.js';
 import { KEY_LIFETIME_MS } from '../base/lifetimes.js';
 import { prepared } from '../db/prepared.js';
-import { insertFrom } from '../db/sets.js';
+import { insertFrom, isAnyOf } from '../db/sets.js';
 
 const isKey =
   ({ uid, key }) =>
@@ -39,12 +39,21 @@ export async function claimKeys(tx, claims) {
   return new Set((await insertKeys(tx.db, { rows, oldest })).map(claimId));
 }
 
-export const readKey = (tx, claim) =>
-  tx.db.selectFrom('idempotencyKeys').selectAll().where(isKey(claim)).executeTakeFirstOrThrow();
+export const readKey = (db, claim) =>
+  db.selectFrom('idempotencyKeys').selectAll().where(isKey(claim)).executeTakeFirst();
 
-export const recordResult = (tx, claim, resultId) =>
-  tx.db.updateTable('idempotencyKeys').set({ resultId }).where(isKey(claim)).execute();
+/** Sets the key's `resultId`, and perhaps its `answer`. */
+export const recordAnswer = (tx, claim, columns) =>
+  tx.db.updateTable('idempotencyKeys').set(columns).where(isKey(claim)).execute();
 
 export const releaseKey = (tx, claim) => tx.db.deleteFrom('idempotencyKeys').where(isKey(claim)).execute();
 
 export const deleteKeysOf = (tx, uid) => tx.db.deleteFrom('idempotencyKeys').where('uid', '=', uid).execute();
+
+/** An answer that shows an account's details also holds its uid. Only the `others` that it dealt with have any. */
+export const deleteAnswersNaming = (tx, uid, others) =>
+  tx.db
+    .deleteFrom('idempotencyKeys')
+    .where(isAnyOf(tx.db, 'uid', others))
+    .where('answer', 'like', `%${uid}%`)
+    .execute();

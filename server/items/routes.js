@@ -3,7 +3,7 @@ import { id, pageOf, pageQuery } from '../http/schemas.js';
 import { addItem, listItems } from './catalogue.js';
 import { itemSchema, newItemBody } from './schemas.js';
 
-export function itemRoutes(app, { db, write }) {
+export function itemRoutes(app, { db }) {
   const config = { access: 'distributor' };
 
   app.get('/items', {
@@ -23,7 +23,7 @@ export function itemRoutes(app, { db, write }) {
   app.post('/items', {
     config,
     schema: { summary: 'Add an item', body: newItemBody, response: { 201: itemSchema } },
-    handler: async ({ caller, body }, reply) =>
+    handler: async ({ caller, body, write }, reply) =>
       reply.code(201).send(await write((tx) => addItem(tx, caller.uid, body))),
   });
 }

@@ -25,7 +25,7 @@ import { note, slot, status, version, wantedLines } from './schemas.js';
 const reason = nullable(text('note'));
 
 export function orderRoutes(app, context) {
-  const { db, write, clock } = context;
+  const { db, clock } = context;
 
   app.put('/orders/:id', {
     config: { access: 'retailer' },
@@ -53,7 +53,7 @@ export function orderRoutes(app, context) {
       body: object({ status }, { reason, version }),
       response: { 200: orderSchema },
     },
-    handler: ({ caller, params, body }) => write((tx) => moveOrder(tx, caller, params.id, body)),
+    handler: ({ caller, params, body, write }) => write((tx) => moveOrder(tx, caller, params.id, body)),
   });
 
   app.post('/orders/status', {
@@ -68,10 +68,11 @@ export function orderRoutes(app, context) {
         200: object({ moved: arrayOf(string), skipped: arrayOf(object({ id: string, code: string })) }),
       },
     },
-    async handler({ caller, body }) {
-      const { moved, skipped } = await write((tx) => moveOrders(tx, caller, body));
-      return { moved: moved.map((order) => order.id), skipped };
-    },
+    handler: ({ caller, body, write }) =>
+      write(async (tx) => {
+        const { moved, skipped } = await moveOrders(tx, caller, body);
+        return { moved: moved.map((order) => order.id), skipped };
+      }),
   });
 
   app.get('/orders/:id', {

@@ -17,7 +17,7 @@ const deviceSchema = object({
 
 const signedIn = { access: 'signed-in' };
 
-export function pushRoutes(app, { db, write }) {
+export function pushRoutes(app, { db }) {
   app.put('/devices', {
     config: signedIn,
     schema: {
@@ -25,7 +25,7 @@ export function pushRoutes(app, { db, write }) {
       body: deviceSchema,
       response: { 204: noContent },
     },
-    async handler({ caller, body }, reply) {
+    async handler({ caller, body, write }, reply) {
       await write((tx) => registerDevice(tx, caller, body));
       return reply.code(204).send();
     },
@@ -37,7 +37,7 @@ export function pushRoutes(app, { db, write }) {
       summary: "Stop pushes to this session's device",
       response: { 204: noContent },
     },
-    async handler({ caller }, reply) {
+    async handler({ caller, write }, reply) {
       await write((tx) => removeDevice(tx, caller));
       return reply.code(204).send();
     },
@@ -54,7 +54,7 @@ export function pushRoutes(app, { db, write }) {
 
   app.delete('/notices/:id', {
     schema: { summary: 'Dismiss a notice', params: idParams, response: { 204: noContent } },
-    async handler({ caller, params }, reply) {
+    async handler({ caller, params, write }, reply) {
       await write((tx) => dismissNotice(tx, caller.uid, params.id));
       return reply.code(204).send();
     },

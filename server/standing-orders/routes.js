@@ -8,7 +8,7 @@ import { changedSchema, newStandingOrder, standingOrderChange, standingOrderSche
 const forShops = { access: 'retailer' };
 
 export function standingOrderRoutes(app, context) {
-  const { db, write } = context;
+  const { db } = context;
 
   app.get('/standing-orders', {
     schema: {
@@ -53,7 +53,7 @@ export function standingOrderRoutes(app, context) {
       body: standingOrderChange,
       response: { 200: changedSchema },
     },
-    handler: ({ caller, params, body }) =>
+    handler: ({ caller, params, body, write }) =>
       write(async (tx) => {
         const effects = await changeStandingOrder(tx, caller, params.id, body);
         return { ...(await findStandingOrder(tx.db, caller, params.id)), ...effects };
@@ -67,7 +67,7 @@ export function standingOrderRoutes(app, context) {
       params: idParams,
       response: { 204: noContent },
     },
-    async handler({ caller, params }, reply) {
+    async handler({ caller, params, write }, reply) {
       await write((tx) => deleteStandingOrder(tx, caller.uid, params.id));
       return reply.code(204).send();
     },

@@ -13,7 +13,7 @@ const connectionDetailSchema = object({
   runningStandingOrders: integer,
 });
 
-export function connectionWorkflowRoutes(app, { db, write }) {
+export function connectionWorkflowRoutes(app, { db }) {
   app.get('/connections/:id', {
     schema: {
       summary: 'Read a connection, with its order activity',
@@ -34,7 +34,7 @@ export function connectionWorkflowRoutes(app, { db, write }) {
       body: object({ status: connectionStatus }),
       response: { 200: connectionSchema },
     },
-    handler: ({ caller, params, body }) =>
+    handler: ({ caller, params, body, write }) =>
       write((tx) => changeConnection(tx, caller, params.id, body.status)),
   });
 }

@@ -3,9 +3,10 @@ import { OPEN_STATUSES } from '../../rules/order-status.js';
 import { endSessions } from '../accounts/sessions.js';
 import { blankUser, findSelf, lockSelf } from '../accounts/users.js';
 import { endConnectionsOf } from '../connections/moves.js';
+import { partnersOf } from '../connections/pair-queries.js';
 import { ownedBy } from '../connections/queries.js';
 import { forgetNames } from '../db/names.js';
-import { deleteKeysOf } from '../idempotency/queries.js';
+import { deleteAnswersNaming, deleteKeysOf } from '../idempotency/queries.js';
 import { deleteItemsOf } from '../items/queries.js';
 import { eraseMentions, findMentions } from '../orders/mentions.js';
 import { cancelOrders } from '../orders/moves.js';
@@ -22,6 +23,7 @@ async function endTrade(tx, user, mentions) {
   // A deleted shop's confirmed orders are left for the distributor to finish.
   const statuses = role === 'retailer' ? ['pending'] : OPEN_STATUSES;
   await cancelOrders(tx, { ...ownedBy(user), statuses }, { byUid: uid, reason: 'The account was deleted' });
+  await deleteAnswersNaming(tx, uid, await partnersOf(tx.db, user));
 }
 
 async function erase(tx, caller, mentions) {
@@ -37,8 +39,8 @@ async function erase(tx, caller, mentions) {
 }
 
 /** All of it happens in one write, or none of it. */
-export async function deleteAccount(context, caller) {
+export async function deleteAccount(context, caller, write = context.write) {
   const user = await findSelf(context.db, caller);
   const mentions = user.role && (await findMentions(context, user, eraserFor(user)));
-  await context.write((tx) => erase(tx, caller, mentions));
+  await write((tx) => erase(tx, caller, mentions));
 }

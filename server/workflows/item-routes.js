@@ -5,7 +5,7 @@ import { itemChangeBody, itemSchema } from '../items/schemas.js';
 import { countStandingOrdersUsing } from '../standing-orders/queries.js';
 import { changeItem, retireItem } from './change-item.js';
 
-export function itemWorkflowRoutes(app, { db, write }) {
+export function itemWorkflowRoutes(app, { db }) {
   const config = { access: 'distributor' };
 
   app.get('/items/:id', {
@@ -30,7 +30,7 @@ export function itemWorkflowRoutes(app, { db, write }) {
       body: itemChangeBody,
       response: { 200: itemSchema },
     },
-    handler: ({ caller, params, body }) => write((tx) => changeItem(tx, caller.uid, params.id, body)),
+    handler: ({ caller, params, body, write }) => write((tx) => changeItem(tx, caller.uid, params.id, body)),
   });
 
   app.delete('/items/:id', {
@@ -40,7 +40,7 @@ export function itemWorkflowRoutes(app, { db, write }) {
       params: idParams,
       response: { 200: itemSchema, 204: noContent },
     },
-    handler: async ({ caller, params }, reply) =>
+    handler: async ({ caller, params, write }, reply) =>
       (await write((tx) => retireItem(tx, caller.uid, params.id))) ?? reply.code(204).send(),
   });
 }

@@ -1,8 +1,10 @@
 // Signing in and out: what spans the session and the queue.
+import { addListener } from '@reduxjs/toolkit';
 import { request } from '@/services/http';
 import { readSecret, removeSecret, writeSecret } from '@/services/secrets';
+import { defineWrites } from './api/define';
 import { clearQueue, loadQueue } from './queue/stored';
-import { SESSION_SECRET, selectSession, sessionClosed, sessionOpened } from './session/slice';
+import { SESSION_SECRET, accountDeleted, selectSession, sessionClosed, sessionOpened } from './session/slice';
 
 const LEFT_SESSIONS_SECRET = 'left-sessions';
 
@@ -29,14 +31,32 @@ const forgetAccount = (user) => async (dispatch) => {
   await Promise.all([user && dispatch(clearQueue(user.uid)), removeSecret(SESSION_SECRET)]);
 };
 
-/** Resolves to the error, if it failed. */
-export const deleteAccount = () => async (dispatch, getState) => {
-  // Not through callServer: the stream may report the session's end before this answer comes.
+async function deleteAccount(_, { dispatch, getState }, _options, call) {
   const { token, user } = selectSession(getState());
-  const { error } = await request({ method: 'DELETE', path: '/account', token });
-  if (!error) await dispatch(forgetAccount(user));
-  return error;
-};
+
+  async function send() {
+    // With its own token: the stream may report the session's end before this answer comes.
+    const outcome = await call({ method: 'DELETE', path: '/account', token });
+    if (outcome.error) return outcome;
+    await dispatch(forgetAccount(user));
+    dispatch(accountDeleted());
+    return outcome;
+  }
+
+  // With a session that has ended, a repeat deletes nothing, and tells whether the first try did.
+  function findOut({ payload: why }, { unsubscribe }) {
+    unsubscribe();
+    if (why === 'expired') send();
+  }
+
+  const outcome = await send();
+  if (outcome.error?.temporary) dispatch(addListener({ actionCreator: sessionClosed, effect: findOut }));
+  return outcome;
+}
+
+const writes = defineWrites({ deleteAccount: { queryFn: deleteAccount } });
+
+export const useDeleteAccount = writes.deleteAccount.useMutation;
 
 const readLeftSessions = async () => (await readSecret(LEFT_SESSIONS_SECRET).catch(() => null)) ?? [];
 

@@ -8,10 +8,11 @@ import { selectSession } from '@/store/session/slice';
 /** Says that a session has ended. Orders that it left unsent are counted on disk, so a restart does not hide them. */
 export function SignedOutBanner() {
   const dispatch = useDispatch();
-  const { expired } = useSelector(selectSession);
+  const { expired, deleted } = useSelector(selectSession);
   const [waiting, setWaiting] = useState(0);
   useEffect(() => void dispatch(countOrdersWaiting()).then(setWaiting, console.warn), [dispatch]);
 
+  if (deleted) return <Banner kind="info" text="Your account has been deleted." />;
   if (waiting > 0) {
     return (
       <Banner

@@ -6,12 +6,21 @@ const queries = defineQueries({ signInOptions: { query: () => ({ path: '/auth/op
 
 const post = (path) => (body) => ({ method: 'POST', path, body });
 
+const logIn = post('/auth/login');
+
+/** The account that has taken the email is the one just made, if the same password opens it. */
+async function logInIfOurs(error, credentials, call) {
+  if (error.code !== 'email_taken') return undefined;
+  const outcome = await call(logIn(credentials));
+  return outcome.error?.code === 'unauthorized' ? undefined : outcome;
+}
+
 const writes = defineWrites({
-  register: { query: post('/auth/register') },
-  logIn: { query: post('/auth/login') },
-  requestCode: { query: post('/auth/sms/request') },
-  signInByCode: { query: post('/auth/sms/verify') },
-  signInByGoogle: { query: post('/auth/google') },
+  register: { query: post('/auth/register'), recover: logInIfOurs },
+  logIn: { query: logIn, harmless: true },
+  requestCode: { query: post('/auth/sms/request'), harmless: true },
+  signInByCode: { query: post('/auth/sms/verify'), harmless: true },
+  signInByGoogle: { query: post('/auth/google'), harmless: true },
   verifyPhone: { query: post('/me/phone'), onQueryStarted: whenAnswered(adoptProfile) },
   changePassword: {
     query: (body) => ({ method: 'PUT', path: '/me/password', body }),

@@ -2,7 +2,7 @@ import { useDispatch } from 'react-redux';
 import { connectionChanged } from '../cache/changes';
 import { callServer } from '../server/callServer';
 import { pagedList, whenAnswered, wholeList } from './base';
-import { defineQueries, defineWrites } from './define';
+import { defineQueries, defineSearches, defineWrites } from './define';
 
 const oneConnection = (id) => ({ path: `/connections/${encodeURIComponent(id)}` });
 
@@ -39,12 +39,14 @@ export const connectionQueries = defineQueries({
   },
 });
 
-const writes = defineWrites({
-  // Not a query, because a search is rate-limited: it is neither cached nor refreshed unasked.
+const searches = defineSearches({
   findDistributor: {
     query: ({ key, uid }) =>
       uid ? { path: `/distributors/${encodeURIComponent(uid)}` } : { path: '/lookup', params: { key } },
   },
+});
+
+const writes = defineWrites({
   moveConnection: {
     query: ({ id, status }) => ({ method: 'PATCH', path: `/connections/${id}`, body: { status } }),
     onQueryStarted: whenAnswered((connection) => connectionChanged(connection)),
@@ -55,7 +57,7 @@ const writes = defineWrites({
 export const useConnections = connectionQueries.connections.useAnswer;
 export const useConnectionPages = connectionQueries.connectionPages.useAnswer;
 export const useConnection = connectionQueries.connection.useAnswer;
-export const useFindDistributor = writes.findDistributor.useMutation;
+export const useFindDistributor = searches.findDistributor.useMutation;
 export const useMoveConnection = writes.moveConnection.useMutation;
 
 /** `fetchConnection(id)` asks the server, never the cache, and resolves to `{ data }` or `{ error }`. */

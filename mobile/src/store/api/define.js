@@ -1,8 +1,10 @@
 // How endpoints are declared. docs/architecture.md has an example of a query and of a write.
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { dataIn, registerPolicy, releaseAnswer, selectAnswers } from '../cache/slice';
 import { api } from './base';
+import { createSender, performWrite } from './intents';
 
 const USUALLY_KEPT = 20;
 
@@ -75,6 +77,36 @@ export function defineQueries(declarations) {
   });
 }
 
-/** Declares writes by name, each with RTK Query's options for a mutation, and gives back their endpoints. */
+function buildWrite(build, declaration) {
+  const { onQueryStarted, invalidatesTags } = declaration;
+  return build.mutation({
+    queryFn: performWrite(declaration),
+    onQueryStarted: ({ arg }, lifecycle) => onQueryStarted?.(arg, lifecycle),
+    invalidatesTags:
+      typeof invalidatesTags === 'function'
+        ? (data, error, { arg }) => invalidatesTags(data, error, arg)
+        : invalidatesTags,
+  });
+}
+
+function writeHook({ useMutation }, policy) {
+  return function useWrite() {
+    const [start, state] = useMutation();
+    const [send] = useState(() => createSender(start, policy));
+    return [send, { ...state, originalArgs: state.originalArgs?.arg }];
+  };
+}
+
+/**
+ * Declares writes by name. Each takes RTK Query's options for a mutation, and those of `WritePolicy`.
+ * Each gets a `useMutation()`, whose `send(arg)` resolves to `{ data }` if the write happened, or else `{ error }`.
+ * With the code "outcome_unknown" it may have happened. A second tap on the same thing never resolves.
+ */
 export const defineWrites = (declarations) =>
+  mapValues(inject(declarations, buildWrite), (endpoint, name) => ({
+    useMutation: writeHook(endpoint, declarations[name]),
+  }));
+
+/** Declares reads that are rate-limited, and so are neither cached nor refreshed unasked. */
+export const defineSearches = (declarations) =>
   inject(declarations, (build, declaration) => build.mutation(declaration));

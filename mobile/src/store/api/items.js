@@ -14,12 +14,16 @@ export const itemQueries = defineQueries({
   },
 });
 
+const changeItem = (id, body) => ({ method: 'PATCH', path: `/items/${id}`, body });
+
 const writes = defineWrites({
-  saveItem: {
-    query: ({ id, ...body }) =>
-      id ? { method: 'PATCH', path: `/items/${id}`, body } : { method: 'POST', path: '/items', body },
+  addItem: {
+    query: (body) => ({ method: 'POST', path: '/items', body }),
+    creates: true,
+    amend: changeItem,
     invalidatesTags: ['Items'],
   },
+  changeItem: { query: ({ id, ...body }) => changeItem(id, body), invalidatesTags: ['Items'] },
   deleteItem: {
     query: (id) => ({ method: 'DELETE', path: `/items/${id}` }),
     invalidatesTags: ['Items'],
@@ -28,5 +32,6 @@ const writes = defineWrites({
 
 export const useItems = itemQueries.items.useAnswer;
 export const useItem = itemQueries.item.useAnswer;
-export const useSaveItem = writes.saveItem.useMutation;
+export const useAddItem = writes.addItem.useMutation;
+export const useChangeItem = writes.changeItem.useMutation;
 export const useDeleteItem = writes.deleteItem.useMutation;

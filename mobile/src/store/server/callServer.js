@@ -8,12 +8,12 @@ const SIGNED_OUT = { code: 'signed_out', message: 'You have been signed out.', t
 
 /**
  * Every call to the API goes through here, so that each one also tells whether we are online,
- * what time it is and whether the session still holds. Takes a `Call` without its token, and resolves to
- * `{ data }` or `{ error }` with an `ApiError`. services/http.js describes both.
+ * what time it is and whether the session still holds. Takes a `Call`, and resolves to `{ data }` or `{ error }`
+ * with an `ApiError`; services/http.js describes both. A call that brings its own token may outlive the session.
  */
 export const callServer = (call) => async (dispatch, getState) => {
   const token = selectToken(getState());
-  const { data, error, clockOffset, timedOut } = await request({ ...call, token });
+  const { data, error, clockOffset, timedOut } = await request({ token, ...call });
 
   if (clockOffset === undefined) {
     // A proxy may fail writes while reads pass. Going offline and back would refetch every list each time.
@@ -24,6 +24,7 @@ export const callServer = (call) => async (dispatch, getState) => {
     if (!selectIsOnline(getState())) dispatch(serverAnswered());
   }
 
+  if (call.token) return error ? { error } : { data };
   if (token !== selectToken(getState())) return { error: SIGNED_OUT };
   if (token && error?.status === 401) {
     dispatch(sessionClosed('expired'));

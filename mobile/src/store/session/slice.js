@@ -8,6 +8,8 @@ export const sessionSlice = createSlice({
     sessionOpened: (_, { payload: { token, user, phone } }) => ({ token, user, phone, expired: false }),
     /** Why: "left" by its user, "expired" on the server, or "absent" from this device. */
     sessionClosed: (_, { payload: why }) => ({ token: null, user: null, expired: why === 'expired' }),
+    /** Follows the session's end, so that Sign in can say so. */
+    accountDeleted: (session) => ({ ...session, deleted: true }),
   },
   selectors: {
     selectSession: (session) => session,
@@ -17,7 +19,7 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionOpened, sessionClosed } = sessionSlice.actions;
+export const { sessionOpened, sessionClosed, accountDeleted } = sessionSlice.actions;
 export const { selectSession, selectToken, selectUser, selectUid } = sessionSlice.selectors;
 
 export const SESSION_SECRET = 'session';

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '@/components/buttons/Button';
 import { FieldError } from '@/components/forms/FieldError';
@@ -6,7 +5,7 @@ import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueue } from '@/hooks/useQueue';
 import { useUser } from '@/hooks/useUser';
 import { isUnsent, mayHaveArrived } from '@/store/queue/entries';
-import { deleteAccount, signOut } from '@/store/account';
+import { signOut, useDeleteAccount } from '@/store/account';
 import { countOf } from '@rules/text';
 
 const DELETION_EFFECTS = {
@@ -48,8 +47,7 @@ export function LeaveButtons() {
   const confirm = useConfirm();
   const { role } = useUser();
   const queue = useQueue();
-  const [deleting, setDeleting] = useState(false);
-  const [problem, setProblem] = useState();
+  const [deleteAccount, deletion] = useDeleteAccount();
 
   async function leave() {
     const unsent = queue.filter(isUnsent);
@@ -58,17 +56,14 @@ export function LeaveButtons() {
   }
 
   async function remove() {
-    if (!(await confirm(deletionQuestion(role)))) return;
-    setDeleting(true);
-    setProblem((await dispatch(deleteAccount()))?.message);
-    setDeleting(false);
+    if (await confirm(deletionQuestion(role))) deleteAccount();
   }
 
   return (
     <>
       <Button variant="outline" icon="log-out-outline" title="Sign out" onPress={leave} />
-      <Button variant="dangerLink" title="Delete account" busy={deleting} onPress={remove} />
-      <FieldError>{problem}</FieldError>
+      <Button variant="dangerLink" title="Delete account" busy={deletion.isLoading} onPress={remove} />
+      <FieldError>{deletion.error?.message}</FieldError>
     </>
   );
 }

@@ -29,6 +29,7 @@ export function NotificationSettings({ children }) {
             role === 'retailer' ? 'Confirmations, deliveries and changes' : 'New orders, changes and requests'
           }
           value={isLoading ? originalArgs.notificationsOn : notificationsOn}
+          disabled={isLoading}
           onChange={change}
         />
         {children}

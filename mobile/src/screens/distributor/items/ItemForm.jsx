@@ -12,10 +12,10 @@ import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
 import { useForm } from '@/hooks/useForm';
 import { useUser } from '@/hooks/useUser';
 import { money } from '@/services/deviceFormat';
-import { useDeleteItem, useSaveItem } from '@/store/api/items';
+import { useAddItem, useChangeItem, useDeleteItem, useItems } from '@/store/api/items';
 import { UNITS, unitLabel } from '@rules/order-lines';
 import { READERS, draftOf } from './itemDraft';
-import { UNIT_NAMES, deleteQuestion, inactiveWarning, unitWarning } from './itemWords';
+import { UNIT_NAMES, deleteQuestion, inactiveWarning, saveQuestions, unitWarning } from './itemWords';
 
 // An item may have a unit that only a later version knows.
 const unitOptions = (current) =>
@@ -23,9 +23,12 @@ const unitOptions = (current) =>
 
 /** Adds an item, or changes `item`. Only what was touched is sent, so a change from another phone survives. */
 export function ItemForm({ item }) {
-  const { currency } = useUser();
+  const { uid, currency } = useUser();
+  const { data: items = [] } = useItems(uid);
   const confirm = useConfirm();
-  const [saveItem, saving] = useSaveItem();
+  const [addItem, adding] = useAddItem();
+  const [changeItem, changing] = useChangeItem();
+  const saving = item ? changing : adding;
   const [deleteItem, deleting] = useDeleteItem();
   const [initial] = useState(() => draftOf(item));
   const form = useForm(initial, READERS);
@@ -41,8 +44,14 @@ export function ItemForm({ item }) {
   async function save() {
     const values = form.read();
     if (!values) return;
-    const touched = Object.entries(values).filter(([name]) => !item || draft[name] !== initial[name]);
-    finish(await saveItem({ id: item?.id, ...Object.fromEntries(touched) }), 'Item saved');
+    // An earlier Save may have arrived unheard: its fields are sent again, and it is no namesake of itself.
+    const isTouched = (name) => !item || draft[name] !== initial[name] || name in (saving.originalArgs ?? {});
+    const changes = Object.fromEntries(Object.entries(values).filter(([name]) => isTouched(name)));
+    const others = items.filter(({ id }) => id !== item?.id);
+    for (const question of saveQuestions(changes, { others, tried: saving.originalArgs })) {
+      if (!(await confirm(question))) return;
+    }
+    finish(await (item ? changeItem({ id: item.id, ...changes }) : addItem(changes)), 'Item saved');
   }
 
   async function remove() {

@@ -1,4 +1,4 @@
-import { countOf } from '@rules/text';
+import { countOf, searchForm } from '@rules/text';
 
 export const UNIT_NAMES = {
   L: 'Litre (L)',
@@ -42,4 +42,29 @@ export function deleteQuestion(item) {
     message: [why, inactiveWarning(item)].filter(Boolean).join('\n\n'),
     choices: [{ label: 'Make inactive', variant: 'danger' }],
   };
+}
+
+const saveAnyway = (title, message) => ({
+  title,
+  message,
+  choices: [{ label: 'Save anyway' }],
+  cancelLabel: 'Keep editing',
+});
+
+/** What to ask before `changes` are saved. What an earlier Save `tried` has been asked about already. */
+export function saveQuestions({ name, price }, { others, tried }) {
+  const isNamed = (thing) => thing?.name !== undefined && searchForm(thing.name) === searchForm(name);
+  const namesake = name !== undefined && !isNamed(tried) && others.find(isNamed);
+  return [
+    namesake &&
+      saveAnyway(
+        `You already have ${namesake.name}`,
+        namesake.active
+          ? 'Shops would see two items with the same name.'
+          : 'It is inactive. You can open it and make it active again instead.',
+      ),
+    price === 0 &&
+      tried?.price !== 0 &&
+      saveAnyway('Give it away free?', 'At a price of 0, shops pay nothing for it.'),
+  ].filter(Boolean);
 }
