@@ -18,6 +18,8 @@ function instantOf(date, time, timeZone) {
   return new Date(shown - offset).toISOString();
 }
 
+export const endOfDay = (date, timeZone) => instantOf(date, '24:00', timeZone);
+
 function dayIn({ timeZone, hours, closedDates }, date) {
   const closing = ({ daysBefore, time }) => ({
     closesAt: instantOf(dateAfter(date, -daysBefore), time, timeZone),
@@ -25,7 +27,7 @@ function dayIn({ timeZone, hours, closedDates }, date) {
   return {
     date,
     closed: closedDates.includes(date),
-    endsAt: instantOf(date, '24:00', timeZone),
+    endsAt: endOfDay(date, timeZone),
     morning: closing(hours.morning),
     evening: closing(hours.evening),
   };

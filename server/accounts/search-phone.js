@@ -1,6 +1,7 @@
 import { todayIn } from '../../rules/zoned-calendar.js';
 import { conflict } from '../base/refusals.js';
-import { send } from '../push/send.js';
+import { send, withdrawNotices } from '../push/send.js';
+import { ABOUT_SEARCH_PHONE } from '../push/topics.js';
 import { lockName } from '../quotas/quotas.js';
 import { lockUser, updateUser } from './user-queries.js';
 import { isPhoneVerified } from './users.js';
@@ -13,6 +14,7 @@ async function releaseSearchPhone(tx, owner) {
     body: 'Another distributor proved by SMS that your contact phone is theirs. Check your number in Profile.',
     target: { type: 'day', id: todayIn(owner.timeZone, tx.now) },
     stored: true,
+    about: ABOUT_SEARCH_PHONE,
   });
 }
 
@@ -24,9 +26,10 @@ export async function claimSearchPhone(tx, before, after) {
   if (after.role !== 'distributor') return null;
   await lockName(tx, 'phone', after.phone);
   const owner = await lockUser(tx, 'searchPhone', after.phone);
-  if (!owner || owner.uid === after.uid) return after.phone;
-  if (isPhoneVerified(after)) {
-    await releaseSearchPhone(tx, owner);
+  const isTaken = owner && owner.uid !== after.uid;
+  if (!isTaken || isPhoneVerified(after)) {
+    if (isTaken) await releaseSearchPhone(tx, owner);
+    await withdrawNotices(tx, [{ uid: after.uid, about: ABOUT_SEARCH_PHONE }]);
     return after.phone;
   }
   // One who lost the number can still save the rest of the profile.

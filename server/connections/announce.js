@@ -1,4 +1,5 @@
 import { sendAll } from '../push/send.js';
+import { aboutConnection } from '../push/topics.js';
 import { OTHER_ROLE } from './queries.js';
 
 const ENDED = 'Pending orders are cancelled and standing orders are paused.';
@@ -31,6 +32,7 @@ export function pushChange(tx, connections, byRole, what) {
       uid: connection[`${OTHER_ROLE[byRole]}Uid`],
       target: { type: 'connection', id: connection.id },
       from: name && { uid: connection[`${byRole}Uid`], name },
+      about: aboutConnection(connection),
       ...MESSAGES[what](name),
     };
   };

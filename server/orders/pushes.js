@@ -1,6 +1,7 @@
 import { dateLabel } from '../../rules/dates.js';
 import { linesSummary } from '../../rules/order-lines.js';
 import { slotLabel } from '../../rules/slots.js';
+import { aboutSlot } from '../push/topics.js';
 
 const NAMED_LINES = 3;
 const NEEDS_ATTENTION = ['rejected', 'cancelled'];
@@ -22,7 +23,15 @@ function parties(order, byUid) {
 function quantitiesPush(order, byUid, title, verb) {
   const { uid, from } = parties(order, byUid);
   const body = `${from.name} ${verb} for ${when(order)}: ${linesSummary(order.lines, NAMED_LINES)}`;
-  return { uid, from, title, body, target: { type: 'order', id: order.id }, quiet: true };
+  return {
+    uid,
+    from,
+    title,
+    body,
+    target: { type: 'order', id: order.id },
+    quiet: true,
+    about: aboutSlot(order),
+  };
 }
 
 export const placedPush = (order) => quantitiesPush(order, order.history[0].byUid, 'New order', 'ordered');
@@ -37,12 +46,26 @@ function movedPush([order, ...others], byUid) {
   if (others.length === 0) {
     const whose = uid === order.retailerUid ? 'your' : 'their';
     const body = `${from.name} ${order.status} ${whose} order for ${when(order)}${because(order)}`;
-    return { ...push, title: `Order ${order.status}`, body, target: { type: 'order', id: order.id } };
+    const lifetime = loud && { lastDay: order.deliveryDate, about: aboutSlot(order) };
+    return {
+      ...push,
+      ...lifetime,
+      title: `Order ${order.status}`,
+      body,
+      target: { type: 'order', id: order.id },
+    };
   }
-  const [firstDate] = [order, ...others].map((each) => each.deliveryDate).sort();
+  const dates = [order, ...others].map((each) => each.deliveryDate).sort();
+  const [firstDate] = dates;
   const orders = `${others.length + 1} orders`;
   const body = `${from.name} ${order.status} ${orders}, starting ${dateLabel(firstDate)}${because(order)}`;
-  return { ...push, title: `${orders} ${order.status}`, body, target: { type: 'day', id: firstDate } };
+  return {
+    ...push,
+    title: `${orders} ${order.status}`,
+    body,
+    target: { type: 'day', id: firstDate },
+    lastDay: dates.at(-1),
+  };
 }
 
 /** A push for each order that `byUid` has just moved. */

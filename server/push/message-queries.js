@@ -1,16 +1,35 @@
-// The outbox and the notices hold the same messages: one until it is sent, the other until it is dismissed.
+// The outbox and the notices hold the same messages: one until it is sent, the other until it is dismissed or out of date.
 import { readPage } from '../db/paging.js';
 import { prepared } from '../db/prepared.js';
-import { insertFrom, updateFrom } from '../db/sets.js';
+import { hasKeyIn, insertFrom, isAnyOf, updateFrom } from '../db/sets.js';
 
 const COLUMNS = ['id', 'uid', 'fromUid', 'message', 'createdAt'];
 
 export const insertPushes = prepared((db, { rows }) => insertFrom(db, 'outbox', COLUMNS, rows));
 
-export const insertNotices = prepared((db, { rows }) => insertFrom(db, 'notices', COLUMNS, rows));
+export const insertNotices = prepared((db, { rows }) =>
+  insertFrom(db, 'notices', [...COLUMNS, 'about', 'expiresAt'], rows),
+);
 
-export const readNoticePage = (db, uid, { limit, cursor }) =>
-  readPage(db.selectFrom('notices').selectAll().where('uid', '=', uid), {
+/** `rows` holds `{ uid, about }`. Gives the `uid` of each notice that went. */
+export const deleteNoticesAbout = prepared((db, { rows }) =>
+  db
+    .deleteFrom('notices')
+    .where('about', 'is not', null)
+    .where(hasKeyIn(db, 'notices', ['uid', 'about'], rows))
+    .returning('uid'),
+);
+
+export const readZonesOfDistributors = prepared((db, { uids }) =>
+  db
+    .selectFrom('users')
+    .select(['uid', 'timeZone'])
+    .where(isAnyOf(db, 'uid', uids))
+    .where('role', '=', 'distributor'),
+);
+
+export const readNoticePage = (db, uid, at, { limit, cursor }) =>
+  readPage(db.selectFrom('notices').selectAll().where('uid', '=', uid).where('expiresAt', '>', at), {
     by: ['id'],
     direction: 'desc',
     limit,
@@ -26,6 +45,13 @@ export async function deleteNotice(tx, uid, id) {
     .executeTakeFirst();
   return Number(numDeletedRows) > 0;
 }
+
+export const deleteNoticesThrough = (tx, uid, lastId) =>
+  tx.db
+    .deleteFrom('notices')
+    .where('uid', '=', uid)
+    .$if(lastId !== undefined, (notices) => notices.where('id', '<=', lastId))
+    .execute();
 
 const KEY_OF_TABLE = { outbox: 'position', notices: 'id' };
 

@@ -1,12 +1,27 @@
 import { notFound } from '../base/refusals.js';
-import { deleteNotice, readNoticePage } from './message-queries.js';
+import { deleteNotice, deleteNoticesThrough, readNoticePage } from './message-queries.js';
 import { contentOf } from './outbox.js';
+import { announceNoticesGone } from './send.js';
 
-export async function listNotices(db, uid, page) {
-  const { data, next } = await readNoticePage(db, uid, page);
-  return { data: data.map((row) => ({ id: row.id, createdAt: row.createdAt, ...contentOf(row) })), next };
+const toNotice = (row) => ({
+  id: row.id,
+  createdAt: row.createdAt,
+  expiresAt: row.expiresAt,
+  ...contentOf(row),
+});
+
+export async function listNotices({ db, clock }, uid, page) {
+  const { data, next } = await readNoticePage(db, uid, new Date(clock.now()).toISOString(), page);
+  return { data: data.map(toNotice), next };
 }
 
 export async function dismissNotice(tx, uid, id) {
   if (!(await deleteNotice(tx, uid, id))) throw notFound('This notice');
+  announceNoticesGone(tx, [uid]);
+}
+
+/** With the id of the newest that was on show, any that has come since then stays. */
+export async function dismissNotices(tx, uid, lastId) {
+  await deleteNoticesThrough(tx, uid, lastId);
+  announceNoticesGone(tx, [uid]);
 }

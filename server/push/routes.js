@@ -1,6 +1,6 @@
-import { idParams, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
+import { id, idParams, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
 import { registerDevice, removeDevice } from './device-queries.js';
-import { dismissNotice, listNotices } from './notices.js';
+import { dismissNotice, dismissNotices, listNotices } from './notices.js';
 
 const noticeSchema = object({
   id: string,
@@ -8,6 +8,7 @@ const noticeSchema = object({
   body: string,
   target: object({ type: string, id: string }),
   createdAt: string,
+  expiresAt: string,
 });
 
 const deviceSchema = object({
@@ -17,7 +18,7 @@ const deviceSchema = object({
 
 const signedIn = { access: 'signed-in' };
 
-export function pushRoutes(app, { db }) {
+export function pushRoutes(app, context) {
   app.put('/devices', {
     config: signedIn,
     schema: {
@@ -49,7 +50,19 @@ export function pushRoutes(app, { db }) {
       querystring: pageQuery(),
       response: { 200: pageOf(noticeSchema) },
     },
-    handler: ({ caller, query }) => listNotices(db, caller.uid, query),
+    handler: ({ caller, query }) => listNotices(context, caller.uid, query),
+  });
+
+  app.delete('/notices', {
+    schema: {
+      summary: 'Dismiss all your notices, or all up to and including one',
+      querystring: object({}, { through: id }),
+      response: { 204: noContent },
+    },
+    async handler({ caller, query, write }, reply) {
+      await write((tx) => dismissNotices(tx, caller.uid, query.through));
+      return reply.code(204).send();
+    },
   });
 
   app.delete('/notices/:id', {

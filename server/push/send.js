@@ -1,22 +1,72 @@
 import { eraserFor } from '../../rules/deleted-account.js';
+import { endOfDay } from '../../rules/zoned-calendar.js';
+import { NOTICE_LIFETIME_MS } from '../base/lifetimes.js';
 import { newId } from '../db/ids.js';
-import { insertNotices, insertPushes, rewriteMessagesFrom } from './message-queries.js';
+import {
+  deleteNoticesAbout,
+  insertNotices,
+  insertPushes,
+  readZonesOfDistributors,
+  rewriteMessagesFrom,
+} from './message-queries.js';
 
 /**
- * Stores pushes in the transaction of their cause, and shows them on open streams.
- * Each is `{ uid, title, body, target: { type, id }, quiet, stored, from }`. A stored one is also a notice,
- * and `from` is the `{ uid, name }` of the account that its words name.
+ * @typedef {object} Push
+ * @property {string} uid Who it is for.
+ * @property {string} title
+ * @property {string} body
+ * @property {{ type: string, id: string }} target
+ * @property {{ uid: string, name: string }} [from] The account that its words name.
+ * @property {boolean} [quiet]
+ * @property {boolean} [stored] It is also a notice.
+ * @property {string} [lastDay] The notice goes when this date ends for the distributor, or else after a week.
+ * @property {string} [about] One of topics.js. Earlier notices on it go, the receiver's and the sender's.
  */
+
+// Where a date ends last.
+const LATEST_ZONE = 'Etc/GMT+12';
+
+const partiesTo = ({ uid, from }) => (from ? [uid, from.uid] : [uid]);
+
+export const announceNoticesGone = (tx, uids) => tx.emit(uids, 'notices', {});
+
+/** Removes notices that are no longer true. Takes a list of `{ uid, about }`. */
+export async function withdrawNotices(tx, topics) {
+  if (topics.length === 0) return;
+  const gone = await deleteNoticesAbout(tx.db, { rows: JSON.stringify(topics) });
+  if (gone.length > 0) announceNoticesGone(tx, [...new Set(gone.map(({ uid }) => uid))]);
+}
+
+/** Gives `expiryOf(push)` for these stored pushes. */
+async function readExpiries(tx, pushes) {
+  const uids = [...new Set(pushes.filter(({ lastDay }) => lastDay).flatMap(partiesTo))];
+  const rows = uids.length > 0 ? await readZonesOfDistributors(tx.db, { uids }) : [];
+  const zones = new Map(rows.map(({ uid, timeZone }) => [uid, timeZone]));
+  return ({ uid, from, lastDay }) =>
+    lastDay
+      ? endOfDay(lastDay, zones.get(uid) ?? zones.get(from?.uid) ?? LATEST_ZONE)
+      : new Date(tx.now + NOTICE_LIFETIME_MS).toISOString();
+}
+
+const topicsOf = (push) => (push.about ? partiesTo(push).map((uid) => ({ uid, about: push.about })) : []);
+
+/** Stores Pushes in the transaction of their cause, and shows them on open streams. */
 export async function sendAll(tx, pushes) {
   if (pushes.length === 0) return;
+  await withdrawNotices(tx, pushes.flatMap(topicsOf));
+  const expiryOf = await readExpiries(
+    tx,
+    pushes.filter(({ stored }) => stored),
+  );
   const outbox = [];
   const notices = [];
-  for (const { uid, title, body, target, from, quiet = false, stored = false } of pushes) {
+  for (const push of pushes) {
+    const { uid, title, body, target, from, about, quiet = false, stored = false } = push;
     const id = newId();
     const message = { title, body, target, quiet, fromName: from?.name };
     const row = { id, uid, fromUid: from?.uid, message, createdAt: tx.at };
     outbox.push(row);
-    if (stored) notices.push(row);
+    if (stored) notices.push({ ...row, about, expiresAt: expiryOf(push) });
     tx.emit([uid], 'notice', { id, title, body, target, quiet, stored });
   }
   await insertPushes(tx.db, { rows: JSON.stringify(outbox) });

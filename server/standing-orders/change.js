@@ -2,6 +2,8 @@ import { readDistributor } from '../accounts/user-queries.js';
 import { calendarOf } from '../calendar/calendar.js';
 import { lockPair, pairOf } from '../connections/pair-queries.js';
 import { findOrders, lockOrders } from '../orders/queries.js';
+import { withdrawNotices } from '../push/send.js';
+import { aboutItem } from '../push/topics.js';
 import { amend, withDayInLists } from './amend.js';
 import { announceChange } from './announce.js';
 import { refuseClash } from './create.js';
@@ -19,6 +21,13 @@ async function lockOwnStandingOrder(tx, retailerUid, id) {
   if (!row) throw standingOrderNotFound();
   return { before: fromRow(row), connected };
 }
+
+// Such a notice says what the standing order will do with the item.
+const withdrawPriceNotices = (tx, { retailerUid, lines }) =>
+  withdrawNotices(
+    tx,
+    lines.map(({ itemId }) => ({ uid: retailerUid, about: aboutItem(itemId) })),
+  );
 
 /** Changes a shop's standing order, with what follows for its orders. Returns `{ orders, warnings }`. */
 export async function changeStandingOrder(tx, caller, id, body) {
@@ -46,6 +55,7 @@ export async function changeStandingOrder(tx, caller, id, body) {
   const warnings = await followChange(tx, change);
 
   await updateStandingOrder(tx, after);
+  if (body.lines) await withdrawPriceNotices(tx, before);
   announceChange(tx, after);
   const ordersNow = await findOrders(tx.db, { ...pair, from: calendar.today });
   return { orders: ordersNow.filter((order) => order.standingOrderId === id), warnings };
@@ -55,5 +65,6 @@ export async function changeStandingOrder(tx, caller, id, body) {
 export async function deleteStandingOrder(tx, retailerUid, id) {
   const deleted = await deleteOwnRow(tx, retailerUid, id);
   if (!deleted) throw standingOrderNotFound();
+  await withdrawPriceNotices(tx, fromRow(deleted));
   announceChange(tx, deleted);
 }

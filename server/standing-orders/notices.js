@@ -5,6 +5,7 @@ import { unitLabel } from '../../rules/order-lines.js';
 import { droppedReason } from '../../rules/schedule-words.js';
 import { slotLabel } from '../../rules/slots.js';
 import { countOf, listOf } from '../../rules/text.js';
+import { aboutItem, aboutSlot } from '../push/topics.js';
 
 const MOST_DATES_NAMED = 4;
 
@@ -22,7 +23,8 @@ const toShop = ({ id, retailerUid }, distributor, title, body) => ({
 export function shortfallNotice(standingOrder, distributor, { date, slot, state, dropped }) {
   const when = slotLabel(date, slot);
   const name = distributor.businessName;
-  const say = (title, body) => toShop(standingOrder, distributor, title, body);
+  const about = aboutSlot({ ...standingOrder, deliveryDate: date, slot });
+  const say = (title, body) => ({ ...toShop(standingOrder, distributor, title, body), lastDay: date, about });
   if (state === 'closed') return say(`No order for ${when}`, `${name} is closed that day.`);
   if (state === 'unavailable') {
     return say(`No order for ${when}`, `${droppedReason(dropped)}, so nothing was ordered from ${name}.`);
@@ -53,7 +55,10 @@ export function priceNotices(standingOrders, distributor, item, before) {
     inOldUnit
       ? `It is left out of your standing order until you enter a new quantity${onceBack}.`
       : `Your standing order will use the new price${onceBack}.`;
-  return standingOrders.map((each) => toShop(each, distributor, title, `${news} ${effect(each)}`));
+  return standingOrders.map((each) => ({
+    ...toShop(each, distributor, title, `${news} ${effect(each)}`),
+    about: aboutItem(item.id),
+  }));
 }
 
 /** `days` is `[{ deliveryDate, count }]`, earliest first. */

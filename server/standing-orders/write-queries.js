@@ -13,7 +13,7 @@ export const deleteOwnRow = (tx, retailerUid, id) =>
   tx.db
     .deleteFrom('standingOrders')
     .where((where) => where.and({ id, retailerUid }))
-    .returning(PARTIES)
+    .returningAll()
     .executeTakeFirst();
 
 export const deleteRowsOf = (tx, uid) =>

@@ -17,6 +17,7 @@ export function expiriesAt(now) {
     { table: 'quotas', key: 'key', isExpired: before('expiresAt', 0) },
     { table: 'idempotencyKeys', key: 'createdAt', isExpired: before('createdAt', KEY_LIFETIME_MS) },
     { table: 'renames', key: 'position', isExpired: before('createdAt', DAY_MS) },
+    { table: 'notices', key: 'id', isExpired: before('expiresAt', 0) },
     { table: 'outbox', key: 'position', isExpired: before('createdAt', PUSH_LIFETIME_MS) },
   ];
 }

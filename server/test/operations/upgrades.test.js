@@ -6,14 +6,15 @@ import { DAY_MS } from '../../../rules/dates.js';
 import { sqliteFileIn } from '../../db/sqlite.js';
 import { runStandingOrders } from '../../standing-orders/job.js';
 import { clientFor, ok } from '../support/client.js';
+import { START } from '../support/clock.js';
 import { briefLines } from '../support/lines.js';
 import { DIALECTS, createDatabase } from '../support/databases.js';
 import { PASSWORD } from '../support/people.js';
 import { startTestServer } from '../support/server.js';
 import { withSqlite } from './support/installation.js';
 
-async function databaseOfRelease(release, dialect) {
-  const dump = readFileSync(new URL(`releases/${release}-${dialect}.sql`, import.meta.url), 'utf8');
+async function databaseOfRelease(release, dialect, change = '') {
+  const dump = readFileSync(new URL(`releases/${release}-${dialect}.sql`, import.meta.url), 'utf8') + change;
   const database = await createDatabase(dialect);
   const { DATA_DIR, DATABASE_URL } = database.settings;
   if (DATA_DIR) {
@@ -26,11 +27,41 @@ async function databaseOfRelease(release, dialect) {
   return database;
 }
 
+const signIn = { email: 'shop@example.com', password: PASSWORD };
+
+/** SQL that stores a notice for the shop as 1.0.0 and 1.1.0 did, about its order of 7 January or else a standing order. */
+const oldNotice = (dialect, title, type) => {
+  const schema = dialect === 'postgres' ? 'public.' : '';
+  return `insert into ${schema}notices select '${title}', "retailerUid", null,
+    '{"title":"${title}","body":"","target":{"type":"${type}","id":"' || ${type === 'order' ? 'id' : "'1'"} || '"}}', '${START}'
+    from ${schema}orders where "deliveryDate" = '2027-01-07' limit 1;`;
+};
+
 for (const dialect of DIALECTS) {
+  test(`notices stored before they had a last day go once they are old news (${dialect})`, async (t) => {
+    const notices = [
+      ['Order rejected', 'order'],
+      ['No order for Thu', 'standing-order'],
+      ['New price', 'standing-order'],
+    ];
+    const inserts = notices.map((notice) => oldNotice(dialect, ...notice)).join('');
+    const server = await startTestServer({ database: await databaseOfRelease('1.0.0', dialect, inserts) });
+    t.after(server.stop);
+    const { token } = await ok(clientFor(server.url).post('/auth/login', signIn));
+    const { data } = await ok(clientFor(server.url, token).get('/notices'));
+    assert.deepEqual(
+      Object.fromEntries(data.map(({ title, expiresAt }) => [title, expiresAt.slice(0, 13)])),
+      {
+        'Order rejected': '2027-01-08T12',
+        'No order for Thu': '2027-01-08T04',
+        'New price': '2027-01-13T04',
+      },
+    );
+  });
+
   test(`a database of 1.0.0 opens whole, and its standing orders go on (${dialect})`, async (t) => {
     const server = await startTestServer({ database: await databaseOfRelease('1.0.0', dialect) });
     t.after(server.stop);
-    const signIn = { email: 'shop@example.com', password: PASSWORD };
     const { token, user } = await ok(clientFor(server.url).post('/auth/login', signIn));
     assert.equal(user.businessName, 'आशा Stores');
 

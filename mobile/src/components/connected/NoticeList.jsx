@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useOpenTarget } from '@/hooks/useOpen';
-import { useDismissNotice, useNotices } from '@/store/api/notices';
+import { useDismissNotice, useDismissNotices, useNotices } from '@/store/api/notices';
 import { countOf } from '@rules/text';
 import { Banner } from '../feedback/Banner';
 import { Button } from '../buttons/Button';
@@ -12,27 +12,24 @@ import { showToast } from '../feedback/toast';
 // More would push the day's orders off the screen.
 const SHOWN_AT_FIRST = 2;
 
-/** The account's stored notices, newest first, each until it is dismissed. */
+/** The account's stored notices, newest first, each until it is dismissed or out of date. */
 export function NoticeList() {
-  const { data = [] } = useNotices();
-  const [dismissNotice] = useDismissNotice();
+  const current = useNotices();
+  const [dismissOne] = useDismissNotice();
+  const [dismissAll] = useDismissNotices();
   const openTarget = useOpenTarget();
   const [dismissed, setDismissed] = useState([]);
   const [showAll, setShowAll] = useState(false);
 
-  async function dismiss(ids) {
+  async function dismiss(ids, send) {
     setDismissed((others) => [...others, ...ids]);
-    for (const [place, id] of ids.entries()) {
-      const { error } = await dismissNotice(id);
-      if (!error?.temporary) continue;
-      const kept = ids.slice(place);
-      setDismissed((all) => all.filter((other) => !kept.includes(other)));
-      showToast({ kind: 'error', text: error.message });
-      return;
-    }
+    const { error } = await send(ids);
+    if (!error?.temporary) return;
+    setDismissed((all) => all.filter((other) => !ids.includes(other)));
+    showToast({ kind: 'error', text: error.message });
   }
 
-  const notices = data.filter(({ id }) => !dismissed.includes(id));
+  const notices = current.filter(({ id }) => !dismissed.includes(id));
   if (notices.length === 0) return null;
   const shown = showAll ? notices : notices.slice(0, SHOWN_AT_FIRST);
 
@@ -44,7 +41,7 @@ export function NoticeList() {
           title={title}
           text={body}
           action={target && { label: 'Open', onPress: () => openTarget(target) }}
-          onDismiss={() => dismiss([id])}
+          onDismiss={() => dismiss([id], dismissOne)}
         />
       ))}
       {notices.length > SHOWN_AT_FIRST && (
@@ -59,7 +56,12 @@ export function NoticeList() {
             variant="link"
             compact
             title="Dismiss all"
-            onPress={() => dismiss(notices.map(({ id }) => id))}
+            onPress={() =>
+              dismiss(
+                notices.map(({ id }) => id),
+                dismissAll,
+              )
+            }
           />
         </Row>
       )}

@@ -18,6 +18,7 @@ const STALE_AFTER = {
   calendar: ['Calendar'],
   profile: ['Me'],
   notice: [],
+  notices: ['Notices'],
 };
 
 export const EVENT_NAMES = Object.keys(STALE_AFTER);

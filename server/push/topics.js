@@ -1,0 +1,13 @@
+// What a notice is about. Later news on the same topic takes its place.
+
+/** Whether an order is coming in a pair's slot. */
+export const aboutSlot = ({ retailerUid, distributorUid, deliveryDate, slot }) =>
+  `slot ${retailerUid} ${distributorUid} ${deliveryDate} ${slot}`;
+
+export const aboutConnection = ({ retailerUid, distributorUid }) =>
+  `connection ${retailerUid} ${distributorUid}`;
+
+/** An item's price and unit. */
+export const aboutItem = (itemId) => `item ${itemId}`;
+
+export const ABOUT_SEARCH_PHONE = 'search-phone';
