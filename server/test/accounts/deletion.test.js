@@ -58,6 +58,8 @@ onBothDatabases(
       const pending = await ok(order(pair, { deliveryDate: '2027-01-08', repeat: { weekdays: [1, 3] } }));
       await ok(shop.put(`/orders/${pending.id}`, { lines: [{ itemId: toned.id, quantity: 5 }], version: 1 }));
       await ok(dairy.patch(`/items/${toned.id}`, { price: 5800 }));
+      const dropped = await ok(order(pair, { deliveryDate: '2027-01-09' }));
+      await ok(shop.patch(`/orders/${dropped.id}/status`, { status: 'cancelled' }));
       return { ...pair, orders: [pending, confirmed, delivered] };
     }
 

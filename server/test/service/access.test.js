@@ -33,6 +33,7 @@ const RULES = {
   'PUT /devices': OWN_ACCOUNT,
   'DELETE /devices': OWN_ACCOUNT,
   'GET /notices': ownOnly(BOTH),
+  'DELETE /notices': ownOnly(BOTH),
   'DELETE /notices/{id}': hidden(BOTH),
   'GET /lookup': { access: 'retailer', stranger: 'finds the dairy' },
   'GET /distributors/{uid}': { access: 'retailer', stranger: 'finds the dairy' },

@@ -1,3 +1,4 @@
+import { dateAfter } from '../../../rules/dates.js';
 import { DEFAULT_HOURS } from '../../../rules/slots.js';
 import { freshKey, line, trade } from '../orders/support.js';
 import { clientFor, ok } from '../support/client.js';
@@ -38,7 +39,9 @@ export async function call(
 /** A trading pair with one of everything, and for each route a well-formed request aimed at their things. */
 export async function furnish(url) {
   const { dairy, shop, connection, toned, wish, post, place, move } = await trade(url);
-  await ok(move(await place(), 'rejected', { reason: 'Van broke down' }));
+  await ok(
+    move(await place({ deliveryDate: dateAfter(TOMORROW, 1) }), 'rejected', { reason: 'Van broke down' }),
+  );
   const key = freshKey();
   const order = await ok(post({ repeat: { weekdays: [1] } }, key));
   const [notice] = (await ok(shop.get('/notices'))).data;

@@ -98,13 +98,14 @@ withJobOnBothDatabases('The standing order job', (server) => {
     await setItem(curd, { active: true });
     await setItem(toned, { active: true });
     await server.runJob();
+    const told = await notices();
     await server.passDays(1);
 
     assert.deepEqual(await ledger(), [
       '01-07 pending 12 Toned milk',
       '01-09 pending 12 Toned milk, 6 Curd 400 g',
     ]);
-    assert.deepEqual(await notices(), [
+    assert.deepEqual(told, [
       'Smaller order for Thu 7 Jan, morning: Curd 400 g is not available. The rest was ordered from Sahyadri Dairy.',
       'No order for Fri 8 Jan, morning: Toned milk and Curd 400 g are not available, so nothing was ordered from Sahyadri Dairy.',
     ]);
@@ -115,11 +116,11 @@ withJobOnBothDatabases('The standing order job', (server) => {
     const standingOrder = await stand();
     await setItem(toned, { unit: 'crate' });
     await server.runJob();
+    const [atOnce, forTheDay] = await notices();
     await change(standingOrder, { lines: standingOrder.lines });
     await change(standingOrder, { lines: [line(toned, 12)] });
     await server.passDays(1);
     assert.deepEqual(await orders(), []);
-    const [atOnce, forTheDay] = await notices();
     assert.match(atOnce, /^New unit for Toned milk/);
     assert.match(forTheDay, /Toned milk is now sold in another unit/);
 

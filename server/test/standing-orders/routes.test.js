@@ -138,12 +138,20 @@ withJobOnBothDatabases('Standing orders over HTTP', (server) => {
 
     await setItem(fullCream, { price: 1 });
     await setItem(toned, { description: 'Fresh' });
-    await setItem(toned, { price: 5800 });
-    await setItem(curd, { price: 4000 });
-    await setItem(toned, { unit: 'crate', price: 36_000 });
-    await setItem(toned, { price: 37_000 });
-    await setItem(toned, { unit: 'L', price: 5900 });
-    assert.deepEqual(await notices(), [
+    assert.deepEqual(await notices(), []);
+    const told = [];
+    for (const [item, change] of [
+      [toned, { price: 5800 }],
+      [curd, { price: 4000 }],
+      [toned, { unit: 'crate', price: 36_000 }],
+      [toned, { price: 37_000 }],
+      [toned, { unit: 'L', price: 5900 }],
+    ]) {
+      await setItem(item, change);
+      told.push((await notices()).at(-1));
+    }
+    assert.deepEqual(await notices(), [told[1], told[4]]);
+    assert.deepEqual(told, [
       'New price for Toned milk: Sahyadri Dairy now charges ₹58.00 / L. It was ₹56.00. Your standing order will use the new price.',
       'New price for Curd 400 g: Sahyadri Dairy now charges ₹40.00 / pack. It was ₹35.00. Your standing order will use the new price, once the item is available again.',
       'New unit for Toned milk: Sahyadri Dairy now charges ₹360.00 / crate. It was ₹58.00 / L. It is left out of your standing order until you enter a new quantity.',
