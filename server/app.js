@@ -22,6 +22,7 @@ import { honourKeys } from './idempotency/answers.js';
 import { idempotencyRoutes } from './idempotency/routes.js';
 import { itemRoutes } from './items/routes.js';
 import { orderRoutes } from './orders/routes.js';
+import { supplyRoutes } from './orders/supply-routes.js';
 import { pushRoutes } from './push/routes.js';
 import { standingOrderRoutes } from './standing-orders/routes.js';
 import { accountWorkflowRoutes } from './workflows/account-routes.js';
@@ -37,6 +38,7 @@ const ROUTES = [
   itemRoutes,
   calendarRoutes,
   orderRoutes,
+  supplyRoutes,
   idempotencyRoutes,
   standingOrderRoutes,
   dashboardRoutes,

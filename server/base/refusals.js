@@ -12,8 +12,8 @@ export const unauthorized = (message = 'Please sign in again') => new Refusal(40
 
 export const forbidden = (message) => new Refusal(403, 'forbidden', message);
 
-export const notConnected = () =>
-  new Refusal(403, 'not_connected', 'You are not connected to this distributor');
+export const notConnected = (message = 'You are not connected to this distributor') =>
+  new Refusal(403, 'not_connected', message);
 
 export const notFound = (thing) => new Refusal(404, 'not_found', `${thing} was not found`);
 

@@ -26,14 +26,12 @@ export function calendarOf(distributor, now) {
 }
 
 /** Why nothing can be ordered for that date and slot, or null when it can. */
-export function slotRefusal(calendar, { deliveryDate, slot }) {
+export function slotRefusal(calendar, { deliveryDate, slot, byUid, distributorUid }) {
   const day = dayOf(calendar, deliveryDate);
   if (!day)
     return unprocessable('date_out_of_range', `Choose a date from today to ${LIMITS.daysAhead} days ahead`);
   if (day[slot].open) return null;
   const date = dateLabel(deliveryDate);
-  return unprocessable(
-    'slot_closed',
-    day.closed ? `Your distributor is closed on ${date}` : `Ordering has closed for ${date}, ${slot}`,
-  );
+  const closed = byUid === distributorUid ? `You are closed on ${date}` : `Your distributor is closed on ${date}`;
+  return unprocessable('slot_closed', day.closed ? closed : `Ordering has closed for ${date}, ${slot}`);
 }

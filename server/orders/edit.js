@@ -1,45 +1,57 @@
-import { totalOf } from '../../rules/order-lines.js';
-import { conflict, notFound } from '../base/refusals.js';
+import { LIMITS } from '../../rules/limits.js';
+import { EDITED, editedLines, mayChangeAgain } from '../../rules/order-changes.js';
+import { Refusal, conflict, notFound } from '../base/refusals.js';
+import { newId } from '../db/ids.js';
 import { markOrdered } from '../items/queries.js';
 import { sendAll } from '../push/send.js';
 import { announceOrders } from './announce.js';
+import { CHANGED_FIELDS, withChange } from './changes.js';
 import { itemIdsOf } from './insert.js';
 import { isPartyTo, staleOrder } from './moves.js';
-import { lockPricing } from './pricing.js';
+import { lockTerms, totalRefusal, unavailableRefusal } from './pricing.js';
 import { editedPush } from './pushes.js';
 import { findOrder, lockOrders } from './queries.js';
 import { updateOrders } from './write-queries.js';
 
-/** Gives a locked, pending Order other priced lines and another note, and tells the other party. */
-export async function reviseOrder(tx, order, { lines, note, byUid }) {
-  const change = {
-    lines,
-    total: totalOf(lines),
-    note: note || null,
-    version: order.version + 1,
-    updatedAt: tx.at,
-  };
-  const revised = { ...order, ...change };
+/** Gives a locked, pending Order what `editedLines` made of it and a note, and tells the other party. */
+export async function reviseOrder(tx, order, { lines, orderedLines, note, byUid }) {
+  const cause = { id: newId(), at: tx.at, byUid, reason: EDITED, note: null };
+  const revised = withChange(order, { lines, orderedLines, note: note || null }, cause);
+  if (revised === order) return order;
   await markOrdered(tx, itemIdsOf([revised]));
-  await updateOrders(tx, [revised], Object.keys(change));
+  await updateOrders(tx, [revised], CHANGED_FIELDS);
   announceOrders(tx, [revised]);
   await sendAll(tx, [editedPush(revised, byUid)]);
   return revised;
 }
 
-export async function editOrder(tx, caller, id, { lines, note, version }) {
+const tooManyChanges = () =>
+  conflict('too_many_changes', `An order can be changed ${LIMITS.changesPerParty} times at most`);
+
+/** Lays a shop's `{ lines, note, expectedTotal, byUid }` over a locked, pending Order. Gives it or a Refusal. */
+export async function applyEdit(tx, order, request, catalogue) {
+  const { note, byUid } = request;
+  if (!mayChangeAgain(order, byUid)) return tooManyChanges();
+  const edited = editedLines(order, request.lines, catalogue);
+  if (edited.unavailable.length > 0) return unavailableRefusal(edited.unavailable, catalogue);
+  // It asks only for what the distributor has taken off.
+  if (edited.lines.length === 0) return unavailableRefusal(edited.capped, catalogue);
+  return totalRefusal(request, edited.total) ?? reviseOrder(tx, order, { ...edited, note, byUid });
+}
+
+export async function editOrder(tx, caller, id, { lines, note, version, expectedTotal }) {
   // Read without a lock first, because its connection and items must be locked before it is.
   const unlocked = await findOrder(tx.db, id);
   if (!isPartyTo(unlocked, caller)) throw notFound('This order');
-  const request = { ...unlocked, lines };
-  const price = await lockPricing(tx, [request]);
-  const priced = price(request);
+  const request = { ...unlocked, lines, note, expectedTotal, byUid: caller.uid };
+  const { refusal, catalogue } = (await lockTerms(tx, [request]))(request);
 
   const [order] = await lockOrders(tx, { id });
   if (order.status !== 'pending') {
     throw conflict('not_pending', `This order is already ${order.status}, so it cannot be changed`);
   }
   if (order.version !== version) throw staleOrder();
-  if (priced.refusal) throw priced.refusal;
-  return reviseOrder(tx, order, { lines: priced.lines, note, byUid: caller.uid });
+  const outcome = refusal ?? (await applyEdit(tx, order, request, catalogue));
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }

@@ -28,6 +28,19 @@ const orderLines = arrayOf(
   object({ itemId: string, name: string, unit: string, unitPrice: integer, quantity: integer }),
 );
 
+const orderChange = object({
+  id: string,
+  at: string,
+  byUid: string,
+  version: integer,
+  reason: string,
+  note: nullable(string),
+  orderNote: nullable(object({ from: nullable(string), to: nullable(string) })),
+  lines: arrayOf(
+    object({ itemId: string, name: string, unit: string, from: integer, to: integer, wanted: integer }),
+  ),
+});
+
 /**
  * The columns of `orders`. Each has its `schema` in the API, the way that its `json` is written (see
  * db/json-text.js), and its `initial(draft, tx)` value in a new order, which is null when left out.
@@ -39,6 +52,7 @@ export const STORED_FIELDS = {
   deliveryDate: { schema: string, json: plain, initial: (draft) => draft.deliveryDate },
   slot: { schema: slot, json: plain, initial: (draft) => draft.slot },
   lines: { schema: orderLines, json: verbatim, initial: (draft) => draft.lines },
+  orderedLines: { schema: nullable(orderLines), json: verbatim },
   total: { schema: integer, json: verbatim, initial: (draft) => totalOf(draft.lines) },
   currency: { schema: string, json: plain, initial: (draft) => draft.currency },
   note: { schema: nullable(string), json: escaped, initial: (draft) => draft.note || null },
@@ -52,6 +66,7 @@ export const STORED_FIELDS = {
     json: verbatim,
     initial: ({ byUid }, { at }) => [{ status: 'pending', at, byUid }],
   },
+  changes: { schema: arrayOf(orderChange), json: verbatim, initial: () => [] },
   createdAt: { schema: string, json: plain, initial: (_, { at }) => at },
   updatedAt: { schema: string, json: plain, initial: (_, { at }) => at },
 };

@@ -7,15 +7,15 @@ import { onceEach } from '../idempotency/once.js';
 import { markOrdered } from '../items/queries.js';
 import { sendAll } from '../push/send.js';
 import { MOST_ANNOUNCED_WHOLE, announceOrders } from './announce.js';
-import { reviseOrder } from './edit.js';
+import { applyEdit } from './edit.js';
 import { addParties, newOrder } from './fields.js';
-import { lockPricing } from './pricing.js';
+import { isForShop, lockPricing } from './pricing.js';
 import { placedPush } from './pushes.js';
 import { findOrder, findOrders, lockOrders, readOrdersBetween } from './queries.js';
 import { storeOrders } from './write-queries.js';
 
 /**
- * The body of POST /orders, with the new order's `id`, its `retailerUid`, the `byUid` of whoever sent it, and
+ * The body of POST /orders, with the new order's `id`, both its parties, the `byUid` of whoever sent it, and
  * its idempotency `claim`.
  * @typedef {object} OrderRequest
  */
@@ -29,12 +29,20 @@ const inSlotOf = ({ retailerUid, distributorUid, deliveryDate, slot }, statuses)
   statuses,
 });
 
-function orderExists({ id, status }) {
-  const message =
-    status === 'delivered'
-      ? 'Your order for this day and time has already been delivered'
-      : 'You already have an order for this day and time';
-  return conflict('order_exists', message, { orderId: id });
+const SLOT_TAKEN = {
+  own: {
+    open: 'You already have an order for this day and time',
+    delivered: 'Your order for this day and time has already been delivered',
+  },
+  forShop: {
+    open: 'This shop already has an order for this day and time',
+    delivered: "This shop's order for this day and time has already been delivered",
+  },
+};
+
+function orderExists({ id, status }, request) {
+  const { open, delivered } = isForShop(request) ? SLOT_TAKEN.forShop : SLOT_TAKEN.own;
+  return conflict('order_exists', status === 'delivered' ? delivered : open, { orderId: id });
 }
 
 /** A delivered order leaves its slot free, but a replacement that comes so late would double it. */
@@ -42,7 +50,7 @@ export async function refuseIfDelivered(tx, request) {
   // The open ones are locked too, so that none is delivered between this check and the insert.
   const counted = await lockOrders(tx, inSlotOf(request, COUNTED_STATUSES));
   const delivered = counted.find(({ status }) => status === 'delivered');
-  if (delivered) throw orderExists(delivered);
+  if (delivered) throw orderExists(delivered, request);
 }
 
 /** The entries again, with a refusal for each whose slot holds a delivered order that is not in its `seenDelivered`. */
@@ -61,21 +69,21 @@ async function refuseUnseenDeliveries(tx, entries) {
     const existing = ordersOf(request)
       .filter(isFor(request.deliveryDate, request.slot))
       .find((order) => isCountedOrder(order) && !request.seenDelivered.includes(order.id));
-    return existing ? { request, priced: { refusal: orderExists(existing) } } : entry;
+    return existing ? { request, priced: { refusal: orderExists(existing, request) } } : entry;
   });
 }
 
 /** The outcome of a request whose slot already held an open order. */
 async function resolveTakenSlot(tx, { request, priced }) {
-  const { replacesRepetition, note, byUid } = request;
+  const { replacesRepetition } = request;
   const filter = inSlotOf(request, OPEN_STATUSES);
   const [existing] = await (replacesRepetition ? lockOrders(tx, filter) : findOrders(tx.db, filter));
   // It has just been closed by someone else, so the slot is free after all.
   if (!existing) return (await placePriced(tx, [{ request, priced }]))[0];
   if (replacesRepetition && existing.standingOrderId && existing.status === 'pending') {
-    return reviseOrder(tx, existing, { lines: priced.lines, note, byUid });
+    return applyEdit(tx, existing, request, priced.catalogue);
   }
-  return orderExists(existing);
+  return orderExists(existing, request);
 }
 
 /** Stores and announces each `{ request, priced }` (see `lockPricing`). Returns an Order or a Refusal for each. */

@@ -1,6 +1,8 @@
 // What a change to a standing order does at once to the orders around it.
 import { isDeepStrictEqual } from 'node:util';
 import { dateAfter } from '../../rules/dates.js';
+import { editedLines, mayChangeAgain } from '../../rules/order-changes.js';
+import { linesSummary } from '../../rules/order-lines.js';
 import { isCountedOrder } from '../../rules/order-status.js';
 import {
   bringsMilk,
@@ -11,6 +13,7 @@ import {
   overrideOn,
   pricedOn,
   repetitionOn,
+  wantedOn,
 } from '../../rules/schedule.js';
 import { droppedReason, nothingComes, staysAsItIs } from '../../rules/schedule-words.js';
 import { isSlotOpen } from '../../rules/slots.js';
@@ -47,13 +50,18 @@ async function reviseChanged(tx, order, { after, inputs, byUid }) {
   const date = order.deliveryDate;
   if (order.status !== 'pending') return noLongerPending(order);
   if (!isSlotOpen(inputs.calendar, date, order.slot)) return staysAsItIs(order, 'Ordering has closed');
-  const { lines, dropped } = pricedOn(after, date, inputs.itemsById);
-  if (lines.length === 0) return staysAsItIs(order, droppedReason(dropped));
+  if (!mayChangeAgain(order, byUid)) return staysAsItIs(order, 'It has been changed too many times');
 
-  if (!isDeepStrictEqual(lines, order.lines))
-    await reviseOrder(tx, order, { lines, note: order.note, byUid });
+  const edited = editedLines(order, wantedOn(after, date), inputs.itemsById);
+  const isLeftOut = ({ itemId }) => edited.unavailable.some((line) => line.itemId === itemId);
+  const dropped = pricedOn(after, date, inputs.itemsById).dropped.filter(isLeftOut);
+  const cut = edited.capped.length > 0 && `Your distributor is sending ${linesSummary(edited.capped)}`;
+  const shortfall = [droppedReason(dropped), cut].filter(Boolean).join('. ');
+  if (edited.lines.length === 0) return staysAsItIs(order, shortfall);
+
+  await reviseOrder(tx, order, { ...edited, note: order.note, byUid });
   noteDropped(after, date, dropped);
-  return dropped.length > 0 ? `${droppedReason(dropped)}.` : null;
+  return shortfall ? `${shortfall}.` : null;
 }
 
 async function decideAgain(tx, date, orders, { after, distributor, inputs, byUid }) {

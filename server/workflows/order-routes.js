@@ -1,24 +1,45 @@
+import { forbidden, invalid } from '../base/refusals.js';
 import { newId } from '../db/ids.js';
 import { arrayOf, boolean, date, id, nullable, object } from '../http/schemas.js';
 import { claimOf, idempotencyHeaders } from '../idempotency/once.js';
 import { orderSchema } from '../orders/fields.js';
 import { checkLines } from '../orders/pricing.js';
-import { note, slot, wantedLines } from '../orders/schemas.js';
+import { expectedTotal, note, slot, wantedLines } from '../orders/schemas.js';
 import { weekdaysSchema } from '../standing-orders/schemas.js';
 import { createOrderPlacer } from './place-order.js';
+
+function ownOrder(caller, body) {
+  if (!body.distributorUid) throw invalid('distributorUid', 'distributorUid is missing');
+  return { ...body, retailerUid: caller.uid };
+}
+
+function orderForShop(caller, body) {
+  if (!body.retailerUid) {
+    throw body.distributorUid
+      ? forbidden('Only a retailer can order from a distributor')
+      : invalid('retailerUid', 'retailerUid is missing');
+  }
+  if (body.repeat) throw forbidden('Only the shop can start its standing order');
+  // A distributor changes an order that is already there by adjusting it, with a reason.
+  return { ...body, distributorUid: caller.uid, replacesRepetition: false };
+}
+
+const WITH_PARTIES = { retailer: ownOrder, distributor: orderForShop };
 
 export function orderWorkflowRoutes(app, context) {
   const place = createOrderPlacer(context);
 
   app.post('/orders', {
-    config: { access: 'retailer' },
     schema: {
-      summary: 'Place an order, and with `repeat` start a standing order after it',
+      summary: 'Place an order with a distributor, or for a shop. `repeat` starts a standing order after it',
       headers: idempotencyHeaders,
       body: object(
-        { distributorUid: id, deliveryDate: date, slot, lines: wantedLines },
+        { deliveryDate: date, slot, lines: wantedLines },
         {
+          distributorUid: id,
+          retailerUid: id,
           note,
+          expectedTotal,
           repeat: nullable(object({ weekdays: weekdaysSchema }, { lines: wantedLines })),
           replacesRepetition: boolean,
           seenDelivered: arrayOf(id, { maxItems: 100 }),
@@ -27,10 +48,11 @@ export function orderWorkflowRoutes(app, context) {
       response: { 201: orderSchema },
     },
     async handler(request, reply) {
-      checkLines(request.body.lines);
+      const { caller, body } = request;
+      const asked = WITH_PARTIES[caller.role](caller, body);
+      checkLines(body.lines);
       const id = newId();
-      const { uid } = request.caller;
-      const orderRequest = { ...request.body, id, retailerUid: uid, byUid: uid, claim: claimOf(request, id) };
+      const orderRequest = { ...asked, id, byUid: caller.uid, claim: claimOf(request, id) };
       return reply.code(201).send(await place(orderRequest));
     },
   });

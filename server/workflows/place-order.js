@@ -2,16 +2,18 @@ import { lockUser } from '../accounts/user-queries.js';
 import { Refusal } from '../base/refusals.js';
 import { lockPair } from '../connections/pair-queries.js';
 import { createOrderBatcher, placeOnce, placePriced, refuseIfDelivered } from '../orders/place.js';
-import { lockPricing } from '../orders/pricing.js';
+import { lockPricing, totalRefusal } from '../orders/pricing.js';
 import { startRepeating } from '../standing-orders/create.js';
 
 async function placeWithStandingOrder(tx, [request]) {
   const price = await lockPricing(tx, [request]);
-  const priced = price(request);
+  // An order that is replaced keeps its agreed prices, so the total is checked last.
+  const priced = price({ ...request, expectedTotal: undefined });
   if (priced.refusal) return [priced.refusal];
   if (request.replacesRepetition) await refuseIfDelivered(tx, request);
   const standingOrderId = request.repeat && (await startRepeating(tx, { ...request, lines: priced.lines }));
-  return placePriced(tx, [{ request: { ...request, standingOrderId }, priced }]);
+  const [outcome] = await placePriced(tx, [{ request: { ...request, standingOrderId }, priced }]);
+  return [outcome instanceof Refusal ? outcome : (totalRefusal(request, outcome.total) ?? outcome)];
 }
 
 /**

@@ -61,6 +61,7 @@ export async function furnish(url) {
     'GET /items': { distributorUid: dairy.uid },
     'GET /orders': ofPair,
     'GET /standing-orders': ofPair,
+    'GET /usual-orders': { date: '2027-01-08', retailerUid: shop.uid },
     'GET /dashboard': { date: TOMORROW },
   };
   const bodies = {
@@ -79,10 +80,11 @@ export async function furnish(url) {
     'POST /items': { name: 'Ghee', unit: 'kg', price: 1 },
     'PATCH /items/{id}': { price: 1 },
     'PUT /me/ordering': { ...DEFAULT_HOURS, closedDates: ['2027-01-15'] },
-    'POST /orders': wish({ slot: 'evening', lines }),
+    'POST /orders': wish({ slot: 'evening', lines, retailerUid: shop.uid }),
     'PUT /orders/{id}': { lines, version: 1 },
     'PATCH /orders/{id}/status': { status: 'cancelled' },
     'POST /orders/status': { status: 'confirmed', orders: [{ id: order.id, version: 1 }] },
+    'POST /orders/adjust': { reason: 'short', orders: [{ id: order.id, version: 1, lines }] },
     'POST /standing-orders': { distributorUid: dairy.uid, weekdays: [2], slot: 'evening', lines },
     'PATCH /standing-orders/{id}': { lines },
   };
