@@ -1,3 +1,4 @@
+import { isListedShop } from '../../rules/listed-shops.js';
 import { forbidden, invalid } from '../base/refusals.js';
 import { newId } from '../db/ids.js';
 import { arrayOf, boolean, date, id, nullable, object } from '../http/schemas.js';
@@ -19,7 +20,9 @@ function orderForShop(caller, body) {
       ? forbidden('Only a retailer can order from a distributor')
       : invalid('retailerUid', 'retailerUid is missing');
   }
-  if (body.repeat) throw forbidden('Only the shop can start its standing order');
+  if (body.repeat && !isListedShop(body.retailerUid)) {
+ throw forbidden('Only the shop can start its standing order');
+}
   // A distributor changes an order that is already there by adjusting it, with a reason.
   return { ...body, distributorUid: caller.uid, replacesRepetition: false };
 }

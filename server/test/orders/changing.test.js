@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dateAfter } from '../../../rules/dates.js';
 import { ORDER_STATUSES } from '../../../rules/order-status.js';
 import { ok, refused } from '../support/client.js';
-import { START, TOMORROW } from '../support/clock.js';
+import { START } from '../support/clock.js';
 import { pushesTo } from '../support/pushes.js';
 import { onBothDatabases } from '../support/server.js';
-import { line, together, trade } from './support.js';
+import { line, nthSlot, together, trade } from './support.js';
 
 const ALLOWED = [
   'retailer: pending to cancelled',
@@ -24,10 +23,8 @@ const WAY_TO = {
   cancelled: ['confirmed', 'cancelled'],
 };
 
-const nthSlot = (n) => ({ deliveryDate: dateAfter(TOMORROW, n >> 1), slot: n % 2 ? 'evening' : 'morning' });
-
 onBothDatabases('editing an order', (server) => {
-  test("an edit takes today's prices, raises the version, clears a left-out note and tells the dairy", async () => {
+  test("a changed line takes today's price, and the edit raises the version, clears a left-out note and tells the dairy", async () => {
     const { dairy, shop, toned, curd, place } = await trade(server.url);
     const order = await place({ note: 'Early please' });
     await ok(dairy.patch(`/items/${toned.id}`, { price: 6000 }));
