@@ -13,6 +13,10 @@ export const ADJUST_REASON_LABELS = {
 
 export const ADJUST_REASONS = Object.keys(ADJUST_REASON_LABELS);
 
+/** "Short", or "Short: The plant is down" */
+export const adjustmentReason = ({ reason, note }) =>
+  [ADJUST_REASON_LABELS[reason], note].filter(Boolean).join(': ');
+
 /** An open order at any time, and a delivered one for a few days. `today` is the distributor's. */
 export const mayAdjust = (order, today) =>
   isOpenOrder(order) ||

@@ -68,13 +68,15 @@ export function priceLines(wanted, itemsById) {
 export const requestedLines = (lines) =>
   lines.map(({ itemId, quantity, unit }) => ({ itemId, quantity, unit }));
 
-function listLines(lines, gap, mostNamed = lines.length) {
-  const named = lines
-    .slice(0, mostNamed)
-    .map(({ name, unit, quantity }) =>
-      quantity > 0 ? `${amountLabel(quantity, unit).replace(' ', gap)} of ${name}` : `no ${name}`,
-    );
-  return (lines.length > mostNamed ? [...named, `+${lines.length - mostNamed} more`] : named).join(', ');
+/** "one, two, +3 more" */
+export const firstFew = (texts, most = texts.length) =>
+  (texts.length > most ? [...texts.slice(0, most), `+${texts.length - most} more`] : texts).join(', ');
+
+function listLines(lines, gap, mostNamed) {
+  const named = lines.map(({ name, unit, quantity }) =>
+    quantity > 0 ? `${amountLabel(quantity, unit).replace(' ', gap)} of ${name}` : `no ${name}`,
+  );
+  return firstFew(named, mostNamed);
 }
 
 /** "10 L of Toned milk, 9 packs of Curd 400 g, +1 more". Names hold figures too, so a quantity never touches one. */

@@ -32,6 +32,7 @@ export function slotRefusal(calendar, { deliveryDate, slot, byUid, distributorUi
     return unprocessable('date_out_of_range', `Choose a date from today to ${LIMITS.daysAhead} days ahead`);
   if (day[slot].open) return null;
   const date = dateLabel(deliveryDate);
-  const closed = byUid === distributorUid ? `You are closed on ${date}` : `Your distributor is closed on ${date}`;
+  const closed =
+    byUid === distributorUid ? `You are closed on ${date}` : `Your distributor is closed on ${date}`;
   return unprocessable('slot_closed', day.closed ? closed : `Ordering has closed for ${date}, ${slot}`);
 }

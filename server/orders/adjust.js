@@ -1,10 +1,5 @@
 // A distributor changes what any number of orders supply, in one transaction.
-import {
-  ADJUST_REASON_LABELS,
-  adjustedLines,
-  mayAdjust,
-  statusAfterAdjusting,
-} from '../../rules/adjustments.js';
+import { adjustedLines, adjustmentReason, mayAdjust, statusAfterAdjusting } from '../../rules/adjustments.js';
 import { mayChangeAgain } from '../../rules/order-changes.js';
 import { indexItems } from '../../rules/order-lines.js';
 import { isCountedOrder, statusFields } from '../../rules/order-status.js';
@@ -43,11 +38,11 @@ function obstacleTo(order, version, caller, today) {
 }
 
 /** An open order that is left with nothing is closed, within the same version. */
-function closedIfEmptied(order, { at, byUid, reason, note }) {
+function closedIfEmptied(order, cause) {
   const status = statusAfterAdjusting(order, order.lines);
   if (status === order.status) return order;
-  const why = [ADJUST_REASON_LABELS[reason], note].filter(Boolean).join(': ');
-  return { ...order, ...statusFields(status, why), history: [...order.history, { status, at, byUid }] };
+  const history = [...order.history, { status, at: cause.at, byUid: cause.byUid }];
+  return { ...order, ...statusFields(status, adjustmentReason(cause)), history };
 }
 
 async function storeAdjusted(tx, orders, { catalogue, today }) {

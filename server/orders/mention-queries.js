@@ -6,7 +6,8 @@ export const TYPED_FIELDS = ['note', 'rejectReason', 'cancelReason'];
 
 const PAGE = { by: ['deliveryDate', 'id'], limit: 2000 };
 
-const selectTexts = (db) => db.selectFrom('orders').select(['id', 'deliveryDate', 'status', 'changes', ...TYPED_FIELDS]);
+const selectTexts = (db) =>
+  db.selectFrom('orders').select(['id', 'deliveryDate', 'status', 'changes', ...TYPED_FIELDS]);
 
 const ordersOf = (db, { uid, role }) => selectTexts(db).where(`${role}Uid`, '=', uid);
 

@@ -1,5 +1,8 @@
-import { dateLabel } from '../../rules/dates.js';
-import { linesSummary } from '../../rules/order-lines.js';
+import { adjustmentReason } from '../../rules/adjustments.js';
+import { dateAfter, dateLabel } from '../../rules/dates.js';
+import { supplyRows } from '../../rules/order-changes.js';
+import { amountLabel, firstFew, linesSummary } from '../../rules/order-lines.js';
+import { isCountedOrder } from '../../rules/order-status.js';
 import { slotLabel } from '../../rules/slots.js';
 import { aboutSlot } from '../push/topics.js';
 
@@ -20,24 +23,78 @@ function parties(order, byUid) {
     : { uid: order.retailerUid, from: { uid: byUid, name: order.distributorName } };
 }
 
-function quantitiesPush(order, byUid, title, verb) {
+/** A push about what `byUid` has made of an order's quantities. A shop keeps what its distributor did as a notice. */
+function quantitiesPush(order, byUid, title, body) {
   const { uid, from } = parties(order, byUid);
-  const body = `${from.name} ${verb} for ${when(order)}: ${linesSummary(order.lines, NAMED_LINES)}`;
+  const stored = byUid === order.distributorUid;
   return {
     uid,
     from,
     title,
     body,
     target: { type: 'order', id: order.id },
-    quiet: true,
+    quiet: !stored,
+    stored,
+    lastDay: order.deliveryDate,
     about: aboutSlot(order),
   };
 }
 
-export const placedPush = (order) => quantitiesPush(order, order.history[0].byUid, 'New order', 'ordered');
+export function placedPush(order) {
+  const [{ byUid }] = order.history;
+  const lines = linesSummary(order.lines, NAMED_LINES);
+  if (byUid === order.retailerUid) {
+    return quantitiesPush(
+      order,
+      byUid,
+      'New order',
+      `${order.retailerName} ordered for ${when(order)}: ${lines}`,
+    );
+  }
+  const body = `${order.distributorName} entered your order for ${when(order)}: ${lines}`;
+  return quantitiesPush(order, byUid, 'Order entered for you', body);
+}
 
-export const editedPush = (order, byUid) =>
-  quantitiesPush(order, byUid, 'Order changed', 'changed their order');
+function changedPush(order, byUid, change) {
+  const body =
+    byUid === order.retailerUid
+      ? `${order.retailerName} changed their order for ${when(order)}: ${change}`
+      : `${order.distributorName} changed your order for ${when(order)}: ${change}`;
+  return quantitiesPush(order, byUid, 'Order changed', body);
+}
+
+export const editedPush = (order, byUid) => changedPush(order, byUid, linesSummary(order.lines, NAMED_LINES));
+
+/** What the change did, then what earlier ones still hold back, since its notice takes the place of theirs. */
+function adjustedSummary(order, { lines }) {
+  const changed = lines.map(
+    ({ name, unit, from, to }) =>
+      `${linesSummary([{ name, unit, quantity: to }])} (was ${amountLabel(from, unit)})`,
+  );
+  const earlier = supplyRows(order)
+    .filter((row) => row.quantity !== row.wanted && !lines.some(({ itemId }) => itemId === row.itemId))
+    .map((row) => `${linesSummary([row])} (${amountLabel(row.wanted, row.unit)} ordered)`);
+  return firstFew([...changed, ...earlier], NAMED_LINES);
+}
+
+/** Tells the shop of the order's last change, which is an adjustment. `today` is the distributor's. */
+export function adjustedPush(order, today) {
+  const change = order.changes.at(-1);
+  const { byUid } = change;
+  const { status, deliveryDate } = order;
+  const why = adjustmentReason(change);
+  const push = isCountedOrder(order)
+    ? changedPush(order, byUid, `${adjustedSummary(order, change)}. ${why}`)
+    : quantitiesPush(
+        order,
+        byUid,
+        `Order ${status}`,
+        `${order.distributorName} ${status} your order for ${when(order)}. ${why}`,
+      );
+  // A correction after the event must still be there when the shop next looks.
+  const isAfterTheEvent = deliveryDate < today || (deliveryDate === today && status === 'delivered');
+  return isAfterTheEvent ? { ...push, lastDay: dateAfter(today, 1) } : push;
+}
 
 function movedPush([order, ...others], byUid) {
   const { uid, from } = parties(order, byUid);

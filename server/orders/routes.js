@@ -19,7 +19,7 @@ import { readOrders } from './list-queries.js';
 import { isPartyTo, moveOrder, moveOrders } from './moves.js';
 import { checkLines } from './pricing.js';
 import { findOrder, findShownOrder } from './queries.js';
-import { note, slot, status, version, wantedLines } from './schemas.js';
+import { expectedTotal, note, skippedOrders, slot, status, version, wantedLines } from './schemas.js';
 
 // Only a rejection needs one, which `moveOrders` sees to.
 const reason = nullable(text('note'));
@@ -33,7 +33,7 @@ export function orderRoutes(app, context) {
       summary: 'Change the lines and note of a pending order',
       headers: idempotencyHeaders,
       params: idParams,
-      body: object({ lines: wantedLines, version }, { note }),
+      body: object({ lines: wantedLines, version }, { note, expectedTotal }),
       response: { 200: orderSchema },
     },
     handler(request) {
@@ -65,7 +65,7 @@ export function orderRoutes(app, context) {
         { reason },
       ),
       response: {
-        200: object({ moved: arrayOf(string), skipped: arrayOf(object({ id: string, code: string })) }),
+        200: object({ moved: arrayOf(string), skipped: skippedOrders }),
       },
     },
     handler: ({ caller, body, write }) =>

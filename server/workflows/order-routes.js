@@ -21,8 +21,8 @@ function orderForShop(caller, body) {
       : invalid('retailerUid', 'retailerUid is missing');
   }
   if (body.repeat && !isListedShop(body.retailerUid)) {
- throw forbidden('Only the shop can start its standing order');
-}
+    throw forbidden('Only the shop can start its standing order');
+  }
   // A distributor changes an order that is already there by adjusting it, with a reason.
   return { ...body, distributorUid: caller.uid, replacesRepetition: false };
 }

@@ -148,7 +148,9 @@ onBothDatabases('adjusting orders', (server) => {
   test("the dashboard and an item's open orders follow what is supplied", async () => {
     const { dairy, toned, curd, place, move, adjusted } = await trade(server.url);
     const lines = [line(toned, 10), line(curd, 2)];
-    const [cut, emptied, delivered, confirmed, pending] = await together(5, (n) => place({ ...nthSlot(n), lines }));
+    const [cut, emptied, delivered, confirmed, pending] = await together(5, (n) =>
+      place({ ...nthSlot(n), lines }),
+    );
     await adjusted(cut, [line(toned, 7)]);
     await adjusted(emptied, []);
     for (const order of [delivered, confirmed]) await ok(move(order, 'confirmed'));
@@ -158,6 +160,9 @@ onBothDatabases('adjusting orders', (server) => {
     assert.deepEqual([briefLines(items), total, rejected], ['7 Toned milk', 1, 1]);
     const first = await ok(dairy.get(`/items/${curd.id}/open-orders?limit=1`));
     const second = await ok(dairy.get(`/items/${curd.id}/open-orders?cursor=${first.next}`));
-    assert.deepEqual([first.data, second.data.map(({ id }) => id), second.next], [[pending], [confirmed.id], null]);
+    assert.deepEqual(
+      [first.data, second.data.map(({ id }) => id), second.next],
+      [[pending], [confirmed.id], null],
+    );
   });
 });

@@ -23,7 +23,10 @@ onBothDatabases('what an edit touches', (server) => {
     const noted = await ok(edit(order, lines, { note: 'Back door', expectedTotal: order.total }));
     assert.deepEqual([noted.lines, noted.total, noted.orderedLines], [order.lines, order.total, null]);
     const more = await ok(edit(noted, [line(toned, 11), ...lines.slice(1)]));
-    assert.deepEqual(more.lines, [{ ...order.lines[0], unitPrice: 6000, quantity: 11 }, ...order.lines.slice(1)]);
+    assert.deepEqual(more.lines, [
+      { ...order.lines[0], unitPrice: 6000, quantity: 11 },
+      ...order.lines.slice(1),
+    ]);
     const refusal = await refused(edit(more, [line(fullCream, 3)]), 422, 'item_unavailable');
     assert.deepEqual(refusal.itemIds, [fullCream.id]);
   });
@@ -78,7 +81,11 @@ onBothDatabases('what an edit touches', (server) => {
     const order = await ok(post({ expectedTotal: 60000 }, key));
     await ok(dairy.patch(`/items/${toned.id}`, { price: 7000 }));
     assert.deepEqual(await ok(post({ expectedTotal: 60000 }, key)), order);
-    const refusal = await refused(edit(order, [line(toned, 2)], { expectedTotal: 12000 }), 409, 'total_changed');
+    const refusal = await refused(
+      edit(order, [line(toned, 2)], { expectedTotal: 12000 }),
+      409,
+      'total_changed',
+    );
     assert.deepEqual([refusal.total, await orders()], [14000, [order]]);
   });
 
@@ -112,7 +119,9 @@ onBothDatabases('what an edit touches', (server) => {
     const order = await place();
     const allUsed = async ({ id }, byUid) => {
       const changes = JSON.stringify(Array(LIMITS.changesPerParty).fill({ ...change, byUid }));
-      await server.context.write((tx) => tx.db.updateTable('orders').set({ changes }).where('id', '=', id).execute());
+      await server.context.write((tx) =>
+        tx.db.updateTable('orders').set({ changes }).where('id', '=', id).execute(),
+      );
     };
     const edited = await ok(edit(order, [line(toned, 9)]));
     const [change] = edited.changes;

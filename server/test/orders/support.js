@@ -13,7 +13,10 @@ export const together = (count, call) =>
   Promise.all(Array.from({ length: count }, (_, index) => call(index)));
 
 /** A date and slot of its own for each number, from tomorrow morning on. */
-export const nthSlot = (n) => ({ deliveryDate: dateAfter(TOMORROW, n >> 1), slot: n % 2 ? 'evening' : 'morning' });
+export const nthSlot = (n) => ({
+  deliveryDate: dateAfter(TOMORROW, n >> 1),
+  slot: n % 2 ? 'evening' : 'morning',
+});
 
 /** A trading pair with short ways to order 10 Toned milk for tomorrow morning, and to change an order. */
 export async function trade(url, profiles) {
