@@ -39,6 +39,8 @@ onBothDatabases('placing an order', (server) => {
         updatedAt: START,
       },
       history: [{ status: 'pending', at: START, byUid: shop.uid }],
+      orderedLines: null,
+      changes: [],
       ...{ retailerName: 'Asha Stores', retailerArea: 'Kothrud', retailerPhone: shop.phone },
       ...{ distributorName: 'Sahyadri Dairy', distributorPhone: dairy.phone },
     });
