@@ -66,7 +66,7 @@ inBrowser('The dashboard and ordering hours', (server) => {
     assert.deepEqual(evening, { daysBefore: 0, time: '24:00' });
   });
 
-  test('closing a date offers to reject and cancel its orders, or to keep them', async () => {
+  test('closing a date offers to reject and cancel its orders, or to keep them; no date that was picked stays open', async () => {
     const trade = await openDairy(server.url);
     const [pending, confirmed] = (await trade.addOrders(2)).map(({ order }) => order);
     await trade.move(confirmed, 'confirmed');
@@ -90,5 +90,22 @@ inBrowser('The dashboard and ordering hours', (server) => {
     await phone.tap('Reopen Thu 7 Jan');
     await phone.waitForNoText('Reopen');
     assert.deepEqual(await closedDates(), []);
+
+    let arrive;
+    const slowLink = new Promise((resolve) => (arrive = resolve));
+    await phone.context.route('**/closed-dates/2027-01-11', (route) => slowLink.then(() => route.continue()));
+    await phone.field('Date to close').fill('2027-01-11');
+    await phone.tap('Close Mon 11 Jan');
+    await phone.field('Date to close').fill('2027-01-12');
+    await phone.tap('Close Tue 12 Jan');
+    await phone.field('Date to close').fill('2027-01-13');
+    arrive();
+    await phone.waitForText('Mon 11 Jan');
+    await phone.field('Morning time').fill('05:00');
+    await phone.waitForText('Saving also closes Wed 13 Jan.');
+    await phone.assertAccessible();
+    await phone.tap('Save hours');
+    await phone.waitForText('Ordering hours saved, and Wed 13 Jan is closed');
+    assert.deepEqual(await closedDates(), ['2027-01-11', '2027-01-12', '2027-01-13']);
   });
 });

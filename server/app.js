@@ -26,6 +26,7 @@ import { supplyRoutes } from './orders/supply-routes.js';
 import { pushRoutes } from './push/routes.js';
 import { standingOrderRoutes } from './standing-orders/routes.js';
 import { accountWorkflowRoutes } from './workflows/account-routes.js';
+import { calendarWorkflowRoutes } from './workflows/calendar-routes.js';
 import { connectionWorkflowRoutes } from './workflows/connection-routes.js';
 import { itemWorkflowRoutes } from './workflows/item-routes.js';
 import { orderWorkflowRoutes } from './workflows/order-routes.js';
@@ -45,6 +46,7 @@ const ROUTES = [
   eventRoutes,
   pushRoutes,
   accountWorkflowRoutes,
+  calendarWorkflowRoutes,
   connectionWorkflowRoutes,
   itemWorkflowRoutes,
   orderWorkflowRoutes,

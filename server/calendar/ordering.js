@@ -1,7 +1,9 @@
+import { LIMITS } from '../../rules/limits.js';
 import { SLOTS, closingProblem } from '../../rules/slots.js';
+import { todayIn } from '../../rules/zoned-calendar.js';
 import { updateUser } from '../accounts/user-queries.js';
 import { lockSelf } from '../accounts/users.js';
-import { invalid } from '../base/refusals.js';
+import { invalid, unprocessable } from '../base/refusals.js';
 import { connectedShops } from '../connections/pair-queries.js';
 import { orderingOf } from './calendar.js';
 
@@ -14,16 +16,30 @@ export async function announceCalendar(tx, uid) {
   tx.emit([uid, ...(await connectedShops(tx.db, uid))], 'calendar', { id: uid });
 }
 
-/** Saves when slots close. Orders already placed stay as they are. */
-export async function saveOrdering(tx, uid, { closedDates, ...hours }) {
-  for (const slot of SLOTS) {
+/** Adds a date to a distributor's closed ones, and forgets those that have passed. */
+function withClosed(closedDates, date, today) {
+  if (date < today) throw unprocessable('date_out_of_range', 'That date has already passed');
+  const dates = new Set(closedDates.filter((each) => each >= today)).add(date);
+  if (dates.size > LIMITS.listedDates)
+    throw invalid('date', `At most ${LIMITS.listedDates} dates can be closed`);
+  return [...dates];
+}
+
+/**
+ * Changes any of a distributor's `hours` and `closedDates`, or one date to `close` or `reopen`.
+ * Orders already placed stay as they are.
+ */
+export async function saveOrdering(tx, uid, { hours, closedDates, close, reopen }) {
+  for (const slot of hours ? SLOTS : []) {
     const problem = closingProblem(slot, hours[slot]);
     if (problem) throw invalid(slot, problem);
   }
-  await lockSelf(tx, { uid });
+  const before = await lockSelf(tx, { uid });
+  const kept = (closedDates ?? orderingOf(before).closedDates).filter((date) => date !== reopen);
+  const dates = close ? withClosed(kept, close, todayIn(before.timeZone, tx.now)) : kept;
   const columns = {
-    hours: JSON.stringify(hours),
-    closedDates: JSON.stringify([...new Set(closedDates)].sort()),
+    hours: hours ? JSON.stringify(hours) : before.hours,
+    closedDates: JSON.stringify([...new Set(dates)].sort()),
   };
   await updateUser(tx, uid, columns);
   await announceCalendar(tx, uid);

@@ -1,35 +1,13 @@
-import { LIMITS } from '../../rules/limits.js';
-import { CLOSING_TIME_PATTERN } from '../../rules/slots.js';
 import { findUser } from '../accounts/user-queries.js';
 import { findSelf } from '../accounts/users.js';
 import { notFound } from '../base/refusals.js';
 import { pairStatus } from '../connections/pair-queries.js';
-import { arrayOf, boolean, date, id, object, string } from '../http/schemas.js';
+import { id, object } from '../http/schemas.js';
 import { calendarOf } from './calendar.js';
-import { describeOrdering, saveOrdering } from './ordering.js';
-
-const closing = object({
-  daysBefore: { type: 'integer', minimum: 0, maximum: 1 },
-  time: { type: 'string', pattern: CLOSING_TIME_PATTERN.source },
-});
-const hours = { morning: closing, evening: closing };
-const closedDates = arrayOf(date, { maxItems: LIMITS.listedDates });
-const orderingSchema = object({ ...hours, closedDates, configured: boolean });
-
-const slotSchema = object({ open: boolean, closesAt: string });
-const calendarSchema = object({
-  now: string,
-  today: string,
-  hours: object(hours),
-  closedDates,
-  days: arrayOf(
-    object({ date: string, closed: boolean, endsAt: string, morning: slotSchema, evening: slotSchema }),
-  ),
-});
+import { describeOrdering } from './ordering.js';
+import { calendarSchema, orderingSchema } from './schemas.js';
 
 export function calendarRoutes(app, { db, clock }) {
-  const config = { access: 'distributor' };
-
   app.get('/distributors/:uid/calendar', {
     schema: {
       summary: "Today and the next 14 days in the distributor's zone, with when each slot closes",
@@ -47,18 +25,8 @@ export function calendarRoutes(app, { db, clock }) {
   });
 
   app.get('/me/ordering', {
-    config,
+    config: { access: 'distributor' },
     schema: { summary: 'Read your ordering hours and closed dates', response: { 200: orderingSchema } },
     handler: async ({ caller }) => describeOrdering(await findSelf(db, caller)),
-  });
-
-  app.put('/me/ordering', {
-    config,
-    schema: {
-      summary: 'Set your ordering hours and closed dates',
-      body: object({ ...hours, closedDates }),
-      response: { 200: orderingSchema },
-    },
-    handler: ({ caller, body, write }) => write((tx) => saveOrdering(tx, caller.uid, body)),
   });
 }

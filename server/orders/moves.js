@@ -31,6 +31,17 @@ export async function cancelOrders(tx, filter, { byUid, reason }) {
   return applyMove(tx, orders, { status: 'cancelled', byUid, reason }, movedSummaries);
 }
 
+const ENDINGS = { pending: 'rejected', confirmed: 'cancelled' };
+
+/** Rejects the pending orders that match an OrderFilter, and cancels the confirmed ones. */
+export async function endOrders(tx, filter, { byUid, reason }) {
+  const orders = await lockOrders(tx, { ...filter, statuses: OPEN_STATUSES });
+  for (const [from, status] of Object.entries(ENDINGS)) {
+    const ending = orders.filter((order) => order.status === from);
+    await applyMove(tx, ending, { status, byUid, reason }, movedPushes);
+  }
+}
+
 export const isPartyTo = (order, { role, uid }) => order?.[`${role}Uid`] === uid;
 
 export const staleOrder = () => conflict('stale', 'This order has just changed. Please look at it again');

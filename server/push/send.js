@@ -1,4 +1,5 @@
 import { eraserFor } from '../../rules/deleted-account.js';
+import { isListedShop } from '../../rules/listed-shops.js';
 import { endOfDay } from '../../rules/zoned-calendar.js';
 import { NOTICE_LIFETIME_MS } from '../base/lifetimes.js';
 import { newId } from '../db/ids.js';
@@ -51,9 +52,11 @@ async function readExpiries(tx, pushes) {
 const topicsOf = (push) => (push.about ? partiesTo(push).map((uid) => ({ uid, about: push.about })) : []);
 
 /** Stores Pushes in the transaction of their cause, and shows them on open streams. */
-export async function sendAll(tx, pushes) {
+export async function sendAll(tx, news) {
+  await withdrawNotices(tx, news.flatMap(topicsOf));
+  // A listed shop has no phone to tell.
+  const pushes = news.filter(({ uid }) => !isListedShop(uid));
   if (pushes.length === 0) return;
-  await withdrawNotices(tx, pushes.flatMap(topicsOf));
   const expiryOf = await readExpiries(
     tx,
     pushes.filter(({ stored }) => stored),

@@ -50,6 +50,8 @@ const RULES = {
   'GET /distributors/{uid}/calendar': hidden(BOTH),
   'GET /me/ordering': ownOnly('distributor'),
   'PUT /me/ordering': ownOnly('distributor'),
+  'PUT /me/closed-dates/{date}': ownOnly('distributor'),
+  'DELETE /me/closed-dates/{date}': ownOnly('distributor'),
   'POST /orders': notConnected(BOTH),
   'GET /orders': ownOnly(BOTH),
   'GET /orders/{id}': hidden(BOTH),

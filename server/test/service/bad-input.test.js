@@ -59,7 +59,8 @@ function* spoiledRequests(operation, good) {
   }
   const schema = operation.requestBody?.content['application/json'].schema;
   if (!schema) return;
-  for (const text of ['', '{', '[]', '{"__proto__":{"role":"distributor"}}']) yield [{ ...good, text }, true];
+  yield [{ ...good, text: '' }, schema.required?.length > 0];
+  for (const text of ['{', '[]', '{"__proto__":{"role":"distributor"}}']) yield [{ ...good, text }, true];
   yield [{ ...good, headers: { 'content-type': 'text/plain' } }, true];
   for (const [body, wrong] of spoiled(schema, good.body)) yield [{ ...good, body }, wrong];
 }

@@ -80,6 +80,7 @@ export async function furnish(url) {
     'POST /items': { name: 'Ghee', unit: 'kg', price: 1 },
     'PATCH /items/{id}': { price: 1 },
     'PUT /me/ordering': { ...DEFAULT_HOURS, closedDates: ['2027-01-15'] },
+    'PUT /me/closed-dates/{date}': { reason: 'Holiday' },
     'POST /orders': wish({ slot: 'evening', lines, retailerUid: shop.uid }),
     'PUT /orders/{id}': { lines, version: 1 },
     'PATCH /orders/{id}/status': { status: 'cancelled' },
@@ -91,7 +92,12 @@ export async function furnish(url) {
 
   function requestFor(route) {
     const [method, path] = route.split(' ');
-    const params = { id: ids[path.split('/')[1]], uid: dairy.uid, key: key['idempotency-key'] };
+    const params = {
+      id: ids[path.split('/')[1]],
+      uid: dairy.uid,
+      key: key['idempotency-key'],
+      date: TOMORROW,
+    };
     return { method, path, params, query: queries[route], body: bodies[route] };
   }
 

@@ -4,33 +4,35 @@ import { Button } from '@/components/buttons/Button';
 import { Card } from '@/components/layout/Card';
 import { DatePicker } from '@/components/pickers/DatePicker';
 import { Divider } from '@/components/layout/Divider';
-import { FieldError } from '@/components/forms/FieldError';
 import { Row } from '@/components/layout/Row';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { Text } from '@/components/base/Text';
-import { useSaveOrderingHours } from '@/store/api/calendar';
+import { useCloseDate, useReopenDate } from '@/store/api/calendar';
 import { useSummary } from '@/store/api/orders';
 import { dateLabel } from '@rules/dates';
 import { countOf } from '@rules/text';
-import { useClearDate } from './useClearDate';
 
-/** Closing and reopening a date each take effect at once. */
-export function ClosedDates({ ordering, today }) {
-  const [saveOrdering, { isLoading, error }] = useSaveOrderingHours();
+/** Closing and reopening a date each take effect at once. `onClosed(date)` follows a date that was `picked`. */
+export function ClosedDates({ closedDates, today, picked, onPick, onClosed, onClear }) {
+  const [closeDate] = useCloseDate();
+  const [reopenDate] = useReopenDate();
   const { data: summary } = useSummary();
-  const offerToClear = useClearDate();
-  const [picked, setPicked] = useState(null);
-  const { morning, evening } = ordering;
-  const dates = ordering.closedDates.filter((date) => date >= today);
-  const save = (closedDates) => saveOrdering({ morning, evening, closedDates });
+  // By date, as several may be on their way at once: `{ busy }` or `{ error }`.
+  const [tries, setTries] = useState({});
 
   const openOrdersOn = (date) =>
     summary?.openDays.reduce((sum, day) => sum + (day.date === date ? day.pending + day.confirmed : 0), 0);
 
-  async function close() {
-    if ((await save([...dates, picked])).error) return;
-    setPicked(null);
-    await offerToClear(picked);
+  async function attempt(date, send) {
+    const note = (state) => setTries((others) => ({ ...others, [date]: state }));
+    note({ busy: true });
+    const { error } = await send();
+    note({ error });
+    return !error;
+  }
+
+  async function close(date) {
+    if (await attempt(date, () => closeDate({ date }))) await onClosed(date);
   }
 
   return (
@@ -42,20 +44,30 @@ export function ClosedDates({ ordering, today }) {
           value={picked}
           min={today}
           hint="No new orders, and no standing orders."
-          onChange={setPicked}
+          onChange={onPick}
         />
-        {picked ? <Button title={`Close ${dateLabel(picked)}`} busy={isLoading} onPress={close} /> : null}
-        <FieldError>{error?.message}</FieldError>
-        {dates.map((date) => (
-          <ClosedDate
-            key={date}
-            date={date}
-            openOrders={openOrdersOn(date)}
-            busy={isLoading}
-            onReopen={() => save(dates.filter((other) => other !== date))}
-            onClear={() => offerToClear(date)}
+        {picked ? (
+          <Button
+            title={`Close ${dateLabel(picked)}`}
+            busy={tries[picked]?.busy}
+            onPress={() => close(picked)}
           />
-        ))}
+        ) : null}
+        {Object.entries(tries).map(([date, { error }]) =>
+          error ? <Banner key={date} kind="error" title={dateLabel(date)} text={error.message} /> : null,
+        )}
+        {closedDates
+          .filter((date) => date >= today)
+          .map((date) => (
+            <ClosedDate
+              key={date}
+              date={date}
+              openOrders={openOrdersOn(date)}
+              busy={tries[date]?.busy}
+              onReopen={() => attempt(date, () => reopenDate(date))}
+              onClear={() => onClear(date)}
+            />
+          ))}
       </Card>
     </>
   );

@@ -8,9 +8,11 @@ import { showToast } from '@/components/feedback/toast';
 import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
 import { useUser } from '@/hooks/useUser';
 import { useCalendar, useOrderingHours, useSaveOrderingHours } from '@/store/api/calendar';
+import { dateLabel } from '@rules/dates';
 import { SLOTS, closingProblem } from '@rules/slots';
 import { ClosedDates } from './ClosedDates';
 import { ClosingTime } from './ClosingTime';
+import { useClearDate } from './useClearDate';
 
 export function OrderingHoursScreen() {
   const { uid, timeZone } = useUser();
@@ -18,21 +20,34 @@ export function OrderingHoursScreen() {
   const calendar = useCalendar(uid);
   const [saveOrdering, { isLoading, error }] = useSaveOrderingHours();
   const [edits, setEdits] = useState({});
+  const [picked, setPicked] = useState(null);
+  const offerToClear = useClearDate();
   const hasChanges = Object.keys(edits).length > 0;
-  const leave = useLeaveGuard(hasChanges);
+  const toClose = ordering.data?.closedDates.includes(picked) ? null : picked;
+  const leave = useLeaveGuard(hasChanges || Boolean(toClose));
   const today = calendar.data?.today;
   const draft = { ...ordering.data, ...edits };
 
+  function followClosing(date) {
+    setPicked((now) => (now === date ? null : now));
+    return offerToClear(date);
+  }
+
   async function save() {
-    const { morning, evening, closedDates } = draft;
-    if ((await saveOrdering({ morning, evening, closedDates })).error) return;
-    showToast({ text: 'Ordering hours saved' });
-    leave();
+    const { morning, evening } = draft;
+    if ((await saveOrdering({ morning, evening, close: toClose || undefined })).error) return;
+    showToast({
+      text: toClose ? `Ordering hours saved, and ${dateLabel(toClose)} is closed` : 'Ordering hours saved',
+    });
+    if (!toClose) return leave();
+    setEdits({});
+    await followClosing(toClose);
   }
 
   const footer = hasChanges && (
     <>
       {error ? <Banner kind="error" text={error.message} /> : null}
+      {toClose ? <Text variant="meta">{`Saving also closes ${dateLabel(toClose)}.`}</Text> : null}
       <Button
         title="Save hours"
         busy={isLoading}
@@ -56,7 +71,14 @@ export function OrderingHoursScreen() {
                 onChange={(closing) => setEdits({ ...edits, [slot]: closing })}
               />
             ))}
-            <ClosedDates ordering={saved} today={today} />
+            <ClosedDates
+              closedDates={saved.closedDates}
+              today={today}
+              picked={picked}
+              onPick={setPicked}
+              onClosed={followClosing}
+              onClear={offerToClear}
+            />
           </>
         )}
       </QueryState>
