@@ -1,11 +1,12 @@
-// The lines of a form that is being filled in: `{ itemId, name, unit, unitPrice, quantity, problem }`.
-import { linesProblem, priceLines } from './order-lines.js';
+// The lines of a form that is being filled in: `{ itemId, name, unit, unitPrice, quantity }`.
+// Text that is no quantity counts as 0, and stays on its line as `text`, with its `problem`.
+import { isOnSale, linesProblem, priceLines } from './order-lines.js';
 
 /** The lines with that item's quantity set. A line keeps the price at which it was first chosen. */
-export function withQuantity(lines, item, quantity, problem) {
+export function withQuantity(lines, item, quantity, problem, text) {
   const known = lines.find((line) => line.itemId === item.id);
   const unitPrice = known?.unit === item.unit ? known.unitPrice : item.price;
-  const line = { itemId: item.id, name: item.name, unit: item.unit, unitPrice, quantity, problem };
+  const line = { itemId: item.id, name: item.name, unit: item.unit, unitPrice, quantity, problem, text };
   return known ? lines.map((other) => (other === known ? line : other)) : [...lines, line];
 }
 
@@ -16,12 +17,15 @@ export function repriced(wanted, itemsById) {
   return { lines, total, dropped: unavailable.map((line) => ({ ...line, why: why(line) })) };
 }
 
-/** Why these lines cannot be sent, or null when they can. */
-export function chosenLinesProblem(lines, itemsById) {
-  const mistyped = lines.find((line) => line.problem && itemsById.get(line.itemId)?.unit === line.unit);
-  if (mistyped) return `${mistyped.name}: ${mistyped.problem}`;
-  return linesProblem(priceLines(lines, itemsById).lines);
+/** The problem of a line whose text is no quantity, or null. Only a row that is on show can be put right. */
+export function mistypedLineProblem(lines, itemsById) {
+  const mistyped = lines.find((line) => line.problem && isOnSale(itemsById.get(line.itemId), line.unit));
+  return mistyped ? `${mistyped.name}: ${mistyped.problem}` : null;
 }
+
+/** Why these lines cannot be sent, or null when they can. */
+export const chosenLinesProblem = (lines, itemsById) =>
+  mistypedLineProblem(lines, itemsById) ?? linesProblem(priceLines(lines, itemsById).lines);
 
 /** The first lines, with the quantities and the items of the second laid over them. */
 export function mergedLines(first, second) {

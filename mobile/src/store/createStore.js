@@ -7,7 +7,7 @@ import { persistCache } from './cache/persistCache';
 import { cacheReducer } from './cache/slice';
 import { createQueueWork } from './queue/sender';
 import { queueSlice } from './queue/slice';
-import { savedSlice } from './saved';
+import { SAVED_FORMAT, savedSlice } from './saved';
 import { clockSlice, tick } from './server/clock';
 import { reachabilitySlice } from './server/reachability';
 import { ownedByAccount } from './session/ownedByAccount';
@@ -29,7 +29,7 @@ export function createStore() {
       reachability: reachabilitySlice.reducer,
       queue: ownedByAccount(queueSlice.reducer),
       clock: persisted('clock', clockSlice.reducer, { whitelist: ['offset'] }),
-      saved: persisted('saved', ownedByAccount(savedSlice.reducer)),
+      saved: persisted('saved', ownedByAccount(savedSlice.reducer), SAVED_FORMAT),
       cache: ownedByAccount(cacheReducer),
     },
     // The development checks walk the whole state on every action, which thousands of orders make slow.

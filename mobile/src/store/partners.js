@@ -19,6 +19,7 @@ import { selectServerMinute } from './server/clock';
  * @property {string} uid
  * @property {string} name
  * @property {?string} area
+ * @property {?string} phone
  * @property {string} currency
  * @property {boolean} connected Whether orders can be placed.
  * @property {boolean} complete Whether every list has arrived. Nothing is offered until then.
@@ -52,6 +53,7 @@ function gatherPartner(party, answers, queue, now) {
     uid,
     name: party.distributorName,
     area: party.distributorArea,
+    phone: party.distributorPhone,
     currency: party.currency,
     connected,
     complete: Boolean(calendar && upcoming && standingOrders && (!connected || (items && recent))),

@@ -17,13 +17,14 @@ const BORDER = 2;
  * @param {object} props
  * @param {string} props.name The item, for the buttons' labels.
  * @param {number} props.value
- * @param {(quantity: number, problem?: string) => void} props.onChange Text that is no quantity stays on show
- *   with its `problem` and counts as 0, so "1.5" never becomes 15.
+ * @param {(quantity: number, problem?: string, text?: string) => void} props.onChange Text that is no quantity
+ *   stays on show with its `problem` and counts as 0, so "1.5" never becomes 15.
+ * @param {{ problem: string, text?: string }} [props.mistyped] Such text from earlier, to show again.
  * @param {number} [props.first] The quantity that ADD starts from.
  * @param {(how?: 'typing') => void} [props.onActivate] Called on each step, and when typing starts.
  * @param {object} [props.ref] Gets `step(by)`, for buttons outside it.
  */
-export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
+export function Stepper({ name, value, onChange, mistyped, first = 1, onActivate, ref }) {
   const accent = useAccent();
   const scale = useTextScale();
   const width = 98 + 40 * scale;
@@ -32,7 +33,7 @@ export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
   // Both carry the name, because a long list reuses one stepper for many items.
   const [typed, setTyped] = useState(null);
   const [typingIn, setTypingIn] = useState(null);
-  const draft = typed?.name === name && typed.value === value ? typed : null;
+  const draft = typed?.name === name && typed.value === value ? typed : mistyped;
   const typing = typingIn === name;
   if (typingIn !== null && !typing) setTypingIn(null);
   const shown = draft?.text ?? String(value);
@@ -59,7 +60,7 @@ export function Stepper({ name, value, onChange, first = 1, onActivate, ref }) {
   function type(text) {
     const { value: quantity = 0, problem } = readQuantity(text);
     setTyped({ name, text, value: quantity, problem });
-    onChange(quantity, problem);
+    onChange(quantity, problem, problem && text);
   }
 
   function startTyping() {

@@ -2,13 +2,12 @@ import { isSlotOpen, slotLabel } from '@rules/slots';
 import { closesInFull } from '../slots/slotWords';
 import { DateStrip } from './DateStrip';
 import { DistributorChoice } from './DistributorChoice';
-import { withPartner } from './draft';
 import { SlotChoice } from './SlotChoice';
 
 const NONE = [];
 
 /** From whom and for when. Once the order exists these are `fixed`, and only shown. */
-export function DeliveryChoice({ partner, partners, date, slot, fixed, onEdit }) {
+export function DeliveryChoice({ partner, partners, date, slot, fixed, onEdit, onSwitch }) {
   const { calendar } = partner;
   if (fixed) {
     const closing = calendar && isSlotOpen(calendar, date, slot) && closesInFull(calendar, date, slot);
@@ -19,11 +18,7 @@ export function DeliveryChoice({ partner, partners, date, slot, fixed, onEdit })
   const change = (part) => onEdit((draft) => ({ ...draft, ...part }));
   return (
     <>
-      <DistributorChoice
-        partner={partner}
-        partners={partners}
-        onChange={(other) => onEdit((draft) => withPartner(draft, other))}
-      />
+      <DistributorChoice partner={partner} partners={partners} onChange={onSwitch} />
       {calendar ? (
         <>
           <DateStrip calendar={calendar} value={date} onChange={(next) => change({ date: next })} />

@@ -1,4 +1,3 @@
-import { droppedReason } from '@rules/schedule-words';
 import { countOf } from '@rules/text';
 import { useAfterFrame } from '@/components/base/afterFrame';
 import { Banner } from '@/components/feedback/Banner';
@@ -20,15 +19,15 @@ function Obstacle({ obstacle, onEdit }) {
 }
 
 /** The total and the main button, under whatever the shop must see however far it has scrolled. */
-export function FormFooter({ date, slot, priced, currency, obstacle, error, button, onEdit }) {
-  const { lines, dropped, total } = useAfterFrame(priced);
+export function FormFooter({ date, slot, priced, currency, obstacle, error, button, onEdit, children }) {
+  const { lines, total } = useAfterFrame(priced);
   const isTextLarge = useLargeText();
   // Together with a button that cannot be used, it would leave no room for the form.
   if (obstacle && isTextLarge) return <Obstacle obstacle={obstacle} onEdit={onEdit} />;
   return (
     <>
       {obstacle ? <Obstacle obstacle={obstacle} onEdit={onEdit} /> : null}
-      {dropped.length > 0 && !obstacle ? <Banner text={`Left out: ${droppedReason(dropped)}`} /> : null}
+      {obstacle ? null : children}
       {obstacle ? null : <FieldError>{error}</FieldError>}
       <TotalBar
         caption={`${countOf(lines.length, 'item')} · ${weekdayLabel(date)} ${slot}`}

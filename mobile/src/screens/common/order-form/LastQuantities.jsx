@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { wantedLines } from '@rules/order-changes';
 import { linesLabel } from '@rules/order-lines';
 import { lastOrder, ordersUpTo } from '@rules/usual';
 import { repriced } from '@rules/usual-lines';
@@ -30,7 +31,7 @@ function FillButton({ lines, onUse }) {
 export function LastQuantities({ partner, date, slot, onUse }) {
   const hasRoom = !useLargeText();
   const last = lastOrder(ordersUpTo(partner.orders, date), slot);
-  const { lines } = repriced(last?.lines ?? [], partner.itemsById);
+  const { lines } = repriced(last ? wantedLines(last) : [], partner.itemsById);
   if (lines.length === 0) return null;
   return (
     <Row style={styles.row}>

@@ -1,28 +1,34 @@
 import { useMemo, useState } from 'react';
 import { readText } from '@rules/text-fields';
 import { ordersUpTo, usualLines } from '@rules/usual';
-import { chosenLinesProblem, mergedLines, repriced } from '@rules/usual-lines';
+import { mergedLines } from '@rules/usual-lines';
 import { Banner } from '@/components/feedback/Banner';
 import { Field } from '@/components/forms/Field';
 import { Screen } from '@/components/layout/Screen';
 import { useStableCallback } from '@/components/base/useStableCallback';
-import { partnerFor } from '@/store/partners';
+import { partnerFor, usePartnerQueries } from '@/store/partners';
+import { QuantityList } from '../quantities/QuantityList';
 import { RepeatCard } from '../standing/RepeatCard';
+import { UnavailableLines } from '../standing/UnavailableLines';
 import { DeliveryChoice } from './DeliveryChoice';
 import { editedOrder, existingOrderFor, ownEntries } from './draft';
 import { FormFooter } from './FormFooter';
 import { LastQuantities } from './LastQuantities';
+import { LineWarnings } from './LineWarnings';
 import { NoItems } from './NoItems';
 import { obstacleOf } from './obstacles';
-import { QuantityList } from '../quantities/QuantityList';
+import { pricedDraft, withLeftOut, withoutLines } from './pricing';
 import { SlotRemark } from './SlotRemark';
 import { usePlacing } from './usePlacing';
 import { useDraftKeeping } from './useSavedDrafts';
 
 const NOTE = 'Note for the distributor';
 
-/** The form itself, from its `first` draft on. `onStartAgain` is given when that draft was a saved one. */
-export function OrderForm({ params, partners, first, onStartAgain }) {
+/**
+ * The form itself, from its `first` draft on. `onSwitch(partner, draft)` asks for another partner's form.
+ * `onStartAgain` is given when the first draft was a saved one. With `goesBack` it ends where it began, not on Orders.
+ */
+export function OrderForm({ partners, first, onSwitch, onStartAgain, goesBack }) {
   const [draft, setDraft] = useState(first);
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState(null);
@@ -30,12 +36,13 @@ export function OrderForm({ params, partners, first, onStartAgain }) {
   const partner = partnerFor(partners, party);
   // Nothing can be ordered without a calendar, so the items wait for it.
   const items = partner.calendar && partner.items;
-  const keepNow = useDraftKeeping(params, draft);
-  const { place, sending } = usePlacing({ params, partner, setDraft, keepNow, onFailure: setFailure });
+  usePartnerQueries(partner);
+  const keepNow = useDraftKeeping(draft);
+  const { place, sending } = usePlacing({ goesBack, partner, setDraft, keepNow, onFailure: setFailure });
 
   function edit(update) {
     setFailure(null);
-    setDraft((before) => ({ ...update(before), touched: true }));
+    setDraft(update);
   }
   const editLines = (update) => edit((before) => ({ ...before, lines: update(before.lines) }));
 
@@ -51,7 +58,16 @@ export function OrderForm({ params, partners, first, onStartAgain }) {
   const { order: existingOrder, entry: existingEntry } = existingOrderFor(draft, partner) ?? {};
   const showsRemark = !sending && !obstacle;
   const noteProblem = readText('note', note).problem;
-  const problem = chosenLinesProblem(lines, partner.itemsById) ?? (noteProblem && `Note: ${noteProblem}`);
+  const priced = pricedDraft(items ? draft : { ...draft, lines: [] }, partner);
+  // Marked, so that a line which was shown as left out does not come back by itself with its item.
+  if (priced.dropped.length > 0) setDraft({ ...draft, lines: withLeftOut(lines, priced.dropped, true) });
+  const problem = priced.problem ?? (noteProblem && `Note: ${noteProblem}`);
+  const agreedOnly = priced.agreedOnly.length > 0 ? priced.agreedOnly : undefined;
+
+  const switchTo = useStableCallback((other) => {
+    keepNow();
+    onSwitch(other, draft);
+  });
 
   function startAgain() {
     keepNow();
@@ -71,7 +87,7 @@ export function OrderForm({ params, partners, first, onStartAgain }) {
         <FormFooter
           date={date}
           slot={slot}
-          priced={repriced(items ? lines : [], partner.itemsById)}
+          priced={priced}
           currency={partner.currency}
           obstacle={obstacle}
           error={failure ?? (tried ? problem : null)}
@@ -82,13 +98,20 @@ export function OrderForm({ params, partners, first, onStartAgain }) {
             disabled: Boolean(obstacle) || !items,
             onPress: submit,
           }}
-        />
+        >
+          <LineWarnings
+            lines={lines}
+            capped={priced.capped}
+            itemsById={partner.itemsById}
+            onChange={editLines}
+          />
+        </FormFooter>
       }
     >
       <QuantityList
-        key={`${partner.uid} ${isChange}`}
+        key={isChange}
         items={items}
-        lines={lines}
+        lines={priced.rows}
         onChange={editLines}
         currency={partner.currency}
         earlier={earlier}
@@ -108,6 +131,7 @@ export function OrderForm({ params, partners, first, onStartAgain }) {
               date={date}
               slot={slot}
               fixed={isChange}
+              onSwitch={switchTo}
               onEdit={edit}
             />
             {showsRemark ? (
@@ -119,6 +143,12 @@ export function OrderForm({ params, partners, first, onStartAgain }) {
                 entry={existingEntry}
                 repeats={Boolean(repeat)}
                 onEdit={edit}
+              />
+            ) : null}
+            {agreedOnly ? (
+              <UnavailableLines
+                lines={agreedOnly.map((line) => ({ ...line, why: 'agreed' }))}
+                onRemove={(itemId) => editLines((before) => withoutLines(before, [{ itemId }]))}
               />
             ) : null}
             {isChange ? null : (

@@ -10,24 +10,22 @@ import { useOrder } from '@/store/api/orders';
 import { partnerFor, usePartners, usePartnerQueries } from '@/store/partners';
 import { isUnsent } from '@/store/queue/entries';
 import { NoDistributor } from '../connections/NoDistributor';
-import { firstDraft } from './draft';
+import { firstDraft, newDraft } from './draft';
 import { OrderForm } from './OrderForm';
-import { isDraftUsable, keepDraft, originOf, useDraftReader } from './useSavedDrafts';
+import { forgetDraft, useDraftFinder } from './useSavedDrafts';
 
 const NO_PARAMS = {};
 const NONE = [];
 
 /** Waits for the data that the first draft needs. Once shown, the form stays even if that data changes or fails. */
-function FormLoader({ params, onStartAgain }) {
-  const readDraft = useDraftReader();
+function FormLoader({ params }) {
+  const dispatch = useDispatch();
+  const findDraft = useDraftFinder();
   const all = usePartners();
-  const [saved] = useState(() => {
-    const draft = readDraft(params);
-    return draft && (!all.data || isDraftUsable(draft, all.data)) ? draft : undefined;
-  });
-  const [first, setFirst] = useState(saved);
+  const [opened, setOpened] = useState(null);
+  const [isStartedAgain, setStartedAgain] = useState(false);
   const ownTomorrow = dateAfter(fromLocalTime(useServerNow()), 1);
-  const orderId = first ? undefined : (params.editOrderId ?? params.fromOrderId);
+  const orderId = opened ? undefined : (params.editOrderId ?? params.fromOrderId);
   const order = useOrder(orderId, { skip: !orderId });
   const entry = useQueue().find((each) => each.id === params.entryKey && isUnsent(each));
 
@@ -35,15 +33,41 @@ function FormLoader({ params, onStartAgain }) {
   const source = entry?.order ?? order.data;
   const asked = partners.find(({ uid }) => uid === params.distributorUid);
   const partner = source ? partnerFor(partners, source) : (asked ?? likelyPartner(partners));
-  const chosen = usePartnerQueries(first ? undefined : partner);
+  const chosen = usePartnerQueries(opened ? undefined : partner);
 
-  if (first && all.data) {
+  /** Each partner has a draft of its own, so what was typed for the last one stays saved. */
+  function switchTo(other, { date, slot, repeat }) {
+    const saved = findDraft({ distributorUid: other.uid }, partners);
+    setOpened({ draft: saved ?? newDraft(other, { date, slot, repeat }), wasSaved: Boolean(saved) });
+  }
+
+  function startAgain() {
+    const { draft } = opened;
+    dispatch(forgetDraft(draft.id));
+    setStartedAgain(true);
+    const isOtherPartner = partnerFor(partners, draft.party).uid !== partner?.uid && !draft.editOrderId;
+    const { date, slot } = draft;
+    setOpened(isOtherPartner ? { draft: newDraft(partnerFor(partners, draft.party), { date, slot }) } : null);
+  }
+
+  if (opened && all.data) {
     return (
-      <OrderForm params={params} partners={partners} first={first} onStartAgain={saved && onStartAgain} />
+      <OrderForm
+        key={opened.draft.id}
+        partners={partners}
+        first={opened.draft}
+        onSwitch={switchTo}
+        onStartAgain={opened.wasSaved ? startAgain : undefined}
+        goesBack={Boolean(params.editOrderId)}
+      />
     );
   }
   const awaited = [all, orderId && order, partner && chosen].find((query) => query && !query.data);
-  if (!awaited && partner) setFirst(firstDraft(params, partner, { order: order.data, entry }, ownTomorrow));
+  const saved = all.data && !isStartedAgain && findDraft(params, partners);
+  if (saved) setOpened({ draft: saved, wasSaved: true });
+  else if (!awaited && partner) {
+    setOpened({ draft: firstDraft(params, partner, { order: order.data, entry }, ownTomorrow) });
+  }
   return (
     <Screen title={params.editOrderId ? 'Edit order' : 'New order'} back scroll>
       {awaited ? <QueryState query={awaited} rows={5} /> : <NoDistributor />}
@@ -52,13 +76,5 @@ function FormLoader({ params, onStartAgain }) {
 }
 
 export function OrderFormScreen({ route: { params = NO_PARAMS } }) {
-  const dispatch = useDispatch();
-  const [round, setRound] = useState(0);
-
-  function startAgain() {
-    dispatch(keepDraft(params));
-    setRound(round + 1);
-  }
-
-  return <FormLoader key={`${round} ${originOf(params)}`} params={params} onStartAgain={startAgain} />;
+  return <FormLoader key={JSON.stringify(params)} params={params} />;
 }

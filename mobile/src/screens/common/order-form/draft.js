@@ -1,28 +1,31 @@
 /**
  * What the order form holds. It is saved on the phone, so its fields keep their names.
  * @typedef {object} Draft
+ * @property {string} id
  * @property {{ distributorUid: string, distributorName: string, currency: string }} party
  * @property {string} date
  * @property {string} slot
- * @property {object[]} lines
+ * @property {object[]} lines One that could not be ordered is marked `leftOut`, until the person adds it back.
  * @property {string} note
+ * @property {{ lines: object[], note: string }} opening What was there before anything was typed.
+ * @property {string} [fromOrderId] The past order that it started from.
  * @property {{ weekdays: number[] } | null} repeat
  * @property {string} [editOrderId] The placed order that it changes, as that stood at `version`.
  * @property {number} [version]
  * @property {string[]} entryIds The queue entries that it replaces.
- * @property {Record<string, object[]>} linesElsewhere What was chosen from other distributors, by uid.
  * @property {string[]} largeLines The unusually large quantities that the shop has already confirmed.
  * @property {boolean} [lostRepeat] Repeat was on when the draft became an edit, which cannot repeat.
- * @property {boolean} [touched] The shop has changed it, so it is worth saving.
  */
 
 /**
  * The order that a slot already has: a placed `order`, an unsent queue `entry`, or an order with its unsent edit.
  * @typedef {{ order?: object, entry?: object }} ExistingOrder
  */
+import { v4 as newId } from 'uuid';
 import { weekdayOf } from '@rules/dates';
+import { wantedLines } from '@rules/order-changes';
 import { isOpenOrder } from '@rules/order-status';
-import { mergedLines } from '@rules/usual-lines';
+import { changedLines, mergedLines } from '@rules/usual-lines';
 import { isFor, likelySlot, tomorrowOf } from '@rules/usual-offer';
 import {
   isCancelling,
@@ -33,9 +36,7 @@ import {
   orderEditEntry,
 } from '@/store/queue/entries';
 
-const BLANK = { lines: [], note: '', repeat: null, entryIds: [], linesElsewhere: {}, largeLines: [] };
-
-const partyOf = ({ uid, name, currency }) => ({
+export const partyOf = ({ uid, name, currency }) => ({
   distributorUid: uid,
   distributorName: name,
   currency,
@@ -47,12 +48,33 @@ function withUnsentEdit(partner, order) {
   return { order, entry };
 }
 
+/** The draft with nothing in it counted as typed. */
+export const asOpened = (draft) => ({ ...draft, opening: { lines: draft.lines, note: draft.note } });
+
+/** Only typing makes a draft worth keeping: opening a form, or choosing a day, does not. */
+export const isTyped = ({ lines, note, opening }) =>
+  note.trim() !== opening.note.trim() ||
+  changedLines(opening.lines, lines).length > 0 ||
+  lines.some((line) => line.problem);
+
+export const newDraft = (partner, fields) =>
+  asOpened({
+    id: newId(),
+    party: partyOf(partner),
+    lines: [],
+    note: '',
+    repeat: null,
+    entryIds: [],
+    largeLines: [],
+    ...fields,
+  });
+
 export const contentsOf = ({ order, entry }) => entry?.order ?? order;
 
 function editFieldsOf(existing) {
   const { order, entry } = existing;
   const { deliveryDate: date, slot, lines, note, repeat = null, id } = contentsOf(existing);
-  return {
+  return asOpened({
     date,
     slot,
     lines,
@@ -61,33 +83,23 @@ function editFieldsOf(existing) {
     editOrderId: id,
     version: entry?.request.body.version ?? order?.version,
     entryIds: entry ? [entry.id] : [],
-  };
+  });
 }
 
 /** The draft on which the form opens. `order` and `entry` are those that its `params` name. */
 export function firstDraft(params, partner, { order, entry }, ownTomorrow) {
-  const blank = { ...BLANK, party: partyOf(partner) };
-  if (entry) return { ...blank, ...editFieldsOf({ entry }) };
-  if (params.editOrderId) return { ...blank, ...editFieldsOf(withUnsentEdit(partner, order)) };
+  if (entry) return newDraft(partner, editFieldsOf({ entry }));
+  if (params.editOrderId) return newDraft(partner, editFieldsOf(withUnsentEdit(partner, order)));
 
   const date = params.date ?? (partner.calendar ? tomorrowOf(partner) : ownTomorrow);
-  return {
-    ...blank,
+  return newDraft(partner, {
     date,
     slot: params.slot ?? order?.slot ?? likelySlot(partner, date),
-    lines: order?.lines ?? [],
+    lines: order ? wantedLines(order) : [],
+    fromOrderId: order?.id,
     repeat: params.repeat ? { weekdays: [weekdayOf(date)] } : null,
-  };
+  });
 }
-
-export const hasContent = ({ lines, note }) => note.trim() !== '' || lines.some((line) => line.quantity > 0);
-
-export const withPartner = (draft, partner) => ({
-  ...draft,
-  party: partyOf(partner),
-  lines: draft.linesElsewhere[partner.uid] ?? [],
-  linesElsewhere: { ...draft.linesElsewhere, [draft.party.distributorUid]: draft.lines },
-});
 
 /** The entries that the draft replaces. One that has been sent since counts too: the queue changes its order. */
 export const ownEntries = (draft, entries) =>
@@ -116,30 +128,38 @@ export function existingOrderFor(draft, partner) {
   return entry && { entry };
 }
 
-/** The draft as an edit of the existing order, whose lines give way to the draft's. */
+/** The draft as an edit of the existing order, whose lines and note give way to the draft's. */
 export function replacing(draft, existing) {
   const change = editFieldsOf(existing);
   return {
     ...draft,
     ...change,
     lines: draft.lines,
-    note: draft.note.trim() || change.note,
+    note: draft.note,
     repeat: change.editOrderId ? null : (draft.repeat ?? change.repeat),
     lostRepeat: Boolean(change.editOrderId && draft.repeat),
     entryIds: [...draft.entryIds, ...change.entryIds],
   };
 }
 
-/** As `replacing`, but the existing order keeps its other items, so adding one item does not drop the rest. */
-export const joining = (draft, existing) => ({
-  ...replacing(draft, existing),
-  lines: mergedLines(contentsOf(existing).lines, draft.lines),
-});
+function joinedNotes(earlier, typed) {
+  if (typed.includes(earlier)) return typed;
+  if (earlier.includes(typed)) return earlier;
+  return /[.!?।]$/.test(earlier) ? `${earlier} ${typed}` : `${earlier}. ${typed}`;
+}
 
-/** The queue entry for a draft. `details` is `{ lines (priced), closesAt, replacesRepetition }`. */
+/** As `replacing`, but the existing order keeps its other items and its note, so adding one thing drops nothing. */
+export function joining(draft, existing) {
+  const replaced = replacing(draft, existing);
+  const { lines, note } = replaced.opening;
+  const typed = draft.lines.filter((line) => !line.leftOut);
+  return { ...replaced, lines: mergedLines(lines, typed), note: joinedNotes(note, draft.note.trim()) };
+}
+
+/** The queue entry for a draft. `details` are its party and `{ lines (priced), closesAt, replacesRepetition }`. */
 export function entryFor(draft, details) {
-  const { party, date, slot, note, repeat, editOrderId, version } = draft;
-  const order = { ...party, deliveryDate: date, slot, note: note.trim(), ...details };
+  const { date, slot, note, repeat, editOrderId, version } = draft;
+  const order = { deliveryDate: date, slot, note: note.trim(), ...details };
   return editOrderId
     ? orderEditEntry({ ...order, id: editOrderId, version })
     : newOrderEntry({ ...order, repeat });

@@ -1,16 +1,34 @@
 // What the order form asks before it sends, each as a question for `confirm`.
 import { rhythmOf } from '@rules/schedule-words';
 import { slotLabel } from '@rules/slots';
+import { Text } from '@/components/base/Text';
+import { money } from '@/services/deviceFormat';
 import { Comparison } from '../quantities/Comparison';
 import { contentsOf } from './draft';
 
 export const NO_REPEAT_ON_EDIT = 'An edit does not repeat: to start Repeat, choose a day with no order.';
 
-/** Answers "edit", "replace" or "open". */
-export function askAboutExistingOrder(existing, draft, lines) {
+/** An order beside the draft that would take its place: the quantities, and the notes if they differ. */
+function BothVersions({ titles, order, lines, note }) {
+  const notes = [order.note ?? '', note.trim()];
+  return (
+    <>
+      <Comparison titles={titles} before={order.lines} after={lines} />
+      {notes[0] === notes[1] ? null : (
+        <>
+          <Text>{notes[0] ? `Note on the order: ${notes[0]}` : 'The order has no note.'}</Text>
+          <Text>{notes[1] ? `Your note: ${notes[1]}` : 'Yours has no note.'}</Text>
+        </>
+      )}
+    </>
+  );
+}
+
+/** Answers "edit", "replace" or "open". The third argument is the PricedDraft that "replace" would send. */
+export function askAboutExistingOrder(existing, draft, { requested: lines, total }) {
   const title = `You already have an order for ${slotLabel(draft.date, draft.slot)}`;
   const content = (
-    <Comparison titles={['Ordered', 'New']} before={contentsOf(existing).lines} after={lines} />
+    <BothVersions titles={['Ordered', 'New']} order={contentsOf(existing)} lines={lines} note={draft.note} />
   );
   if (existing.order && existing.order.status !== 'pending') {
     const { status } = existing.order;
@@ -24,6 +42,7 @@ export function askAboutExistingOrder(existing, draft, lines) {
 
   const remarks = [
     existing.order ? 'You can edit it instead.' : 'It is waiting to sync. You can edit it instead.',
+    lines.length > 0 && `The new one comes to ${money(total, draft.party.currency)}.`,
     existing.order && draft.repeat && NO_REPEAT_ON_EDIT,
   ];
   const choices = [
@@ -33,10 +52,10 @@ export function askAboutExistingOrder(existing, draft, lines) {
   return { title, message: remarks.filter(Boolean).join(' '), content, choices };
 }
 
-export const askToOverwrite = (order, lines) => ({
+export const askToOverwrite = (order, draft, lines) => ({
   title: 'This order was changed meanwhile',
-  message: 'It has other quantities than when you began.',
-  content: <Comparison titles={['Ordered', 'Yours']} before={order.lines} after={lines} />,
+  message: 'It is not as it was when you began.',
+  content: <BothVersions titles={['Ordered', 'Yours']} order={order} lines={lines} note={draft.note} />,
   choices: [{ label: 'Use my quantities' }],
 });
 

@@ -1,13 +1,14 @@
 import { dayOf, slotLabel } from '@rules/slots';
-import { repriced } from '@rules/usual-lines';
 import { awaitsRepetition } from '@rules/usual-offer';
 import { showToast } from '@/components/feedback/toast';
 import { money } from '@/services/deviceFormat';
-import { discard, dismiss, submit } from '@/store/queue/actions';
+import { discard, dismiss } from '@/store/queue/actions';
 import { isUnsent } from '@/store/queue/entries';
 import { selectAllEntries } from '@/store/queue/slice';
-import { entryFor, ownEntries } from './draft';
-import { keepDraft } from './useSavedDrafts';
+import { entryFor, ownEntries, partyOf } from './draft';
+import { pricedDraft } from './pricing';
+import { submitAsShown } from './submitAsShown';
+import { forgetDraft } from './useSavedDrafts';
 
 const STORED = ['sent', 'waiting', 'refused'];
 
@@ -21,23 +22,27 @@ function confirmationOf({ state, result }, { date, slot, editOrderId, repeat, lo
   return { text: repeat ? `${done}. It will repeat.` : done };
 }
 
-/** Hands the draft of the form opened with `params` to the queue, and resolves to the queue's outcome. */
-export const sendDraft = (params, draft, partner) => async (dispatch, getState) => {
-  const entry = entryFor(draft, {
-    lines: repriced(draft.lines, partner.itemsById).lines,
-    closesAt: dayOf(partner.calendar, draft.date)[draft.slot].closesAt,
-    replacesRepetition: awaitsRepetition(partner, draft.date, draft.slot),
-  });
+/** Hands the draft to the queue at the prices that `partner` holds, and resolves as `submitAsShown` does. */
+export const sendDraft = (draft, partner, confirm) => async (dispatch, getState) => {
+  const { requested, total } = pricedDraft(draft, partner);
+  const entryOf = (lines) =>
+    entryFor(draft, {
+      ...partyOf(partner),
+      lines,
+      closesAt: dayOf(partner.calendar, draft.date)[draft.slot].closesAt,
+      replacesRepetition: awaitsRepetition(partner, draft.date, draft.slot),
+    });
+  const entry = entryOf(requested);
   const { entries } = partner;
-  // Entries of another distributor too: Fix may have moved the order here.
   const own = ownEntries(draft, selectAllEntries(getState()));
   const candidates = entry.kind === 'edit' ? [...entries.filter(isUnsent), ...own] : own;
   const replaced = candidates.find(({ subject }) => subject === entry.subject) ?? own[0];
-  const outcome = await dispatch(submit(entry, { replaces: replaced?.id }));
+  const shown = { lines: requested, total, currency: partner.currency };
+  const outcome = await dispatch(submitAsShown(shown, entryOf, confirm, replaced?.id));
   if (!STORED.includes(outcome.state)) return outcome;
 
   // The queue has it now. Drop the saved draft, the entries that it replaces, and any notice of an older total.
-  dispatch(keepDraft(params));
+  dispatch(forgetDraft(draft.id));
   for (const { id, state } of own) if (state === 'refused' && id !== replaced.id) dispatch(discard(id));
   for (const { id, accepted } of entries)
     if (accepted && accepted.id === draft.editOrderId && id !== replaced?.id) dispatch(dismiss(id));

@@ -3,22 +3,23 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { clashingStandingOrder } from '@rules/schedule';
 import { farAboveUsual } from '@rules/usual';
-import { repriced } from '@rules/usual-lines';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useOpen } from '@/hooks/useOpen';
 import { fetchOrder } from '@/store/api/orders';
-import { editedOrder, existingOrderFor, joining, replacing } from './draft';
-import { askAboutExistingOrder, askAboutStandingOrder, askToOverwrite } from './questions';
 import { confirmLargeQuantities } from '../quantities/largeQuantities';
+import { asOpened, editedOrder, existingOrderFor, joining, replacing } from './draft';
+import { pricedDraft } from './pricing';
+import { askAboutExistingOrder, askAboutStandingOrder, askToOverwrite } from './questions';
 import { sendDraft } from './sendDraft';
 
 const DUPLICATE = 'An order for then is already waiting to sync.';
 
 /**
  * Asks the shop any questions that a valid draft raises, then hands it to the queue.
+ * `place` keeps the prices on show at its tap, however long a question stays open.
  * Gives `{ place, sending }`; `onFailure(message)` is for what the form should show.
  */
-export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
+export function usePlacing({ goesBack, partner, setDraft, keepNow, onFailure }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const open = useOpen();
@@ -27,20 +28,20 @@ export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
   // A ref, because the second tap of a double tap comes before state has updated.
   const isSending = useRef(false);
 
-  const linesOf = (draft) => repriced(draft.lines, partner.itemsById).lines;
+  const linesOf = (draft) => pricedDraft(draft, partner).requested;
 
   function leave() {
     if (!navigation.isFocused()) return;
-    if (params.editOrderId) navigation.goBack();
+    if (goesBack) navigation.goBack();
     else open('Orders');
   }
 
-  async function send(draft) {
+  async function send(draft, known = partner) {
     if (isSending.current) return;
     isSending.current = true;
     setSending(true);
     keepNow();
-    const { state, error, entryId } = await dispatch(sendDraft(params, draft, partner));
+    const { state, error, entryId, declined } = await dispatch(sendDraft(draft, known, confirm));
     if (state === 'sent' || state === 'waiting') return leave();
 
     const order = error?.code === 'order_exists' && (await dispatch(fetchOrder(error.orderId)));
@@ -48,8 +49,10 @@ export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
     setSending(false);
     if (state !== 'refused') return onFailure(state === 'duplicate' ? DUPLICATE : error.message);
 
-    const refused = { ...draft, entryIds: [entryId], touched: false };
+    // The queue keeps it as "Not sent", so it is no draft as well.
+    const refused = asOpened({ ...draft, entryIds: [entryId] });
     setDraft(refused);
+    if (declined) return undefined;
     if (order) return resolveExistingOrder(refused, { order });
     if (error.code === 'standing_order_exists')
       return resolveStandingOrderClash(refused, error.standingOrderId);
@@ -57,10 +60,13 @@ export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
   }
 
   async function resolveExistingOrder(draft, existing) {
-    const answer = await confirm(askAboutExistingOrder(existing, draft, linesOf(draft)));
+    // The order may have only just been fetched.
+    const known = existing.order ? { ...partner, orders: [existing.order, ...partner.orders] } : partner;
+    const replacement = replacing(draft, existing);
+    const answer = await confirm(askAboutExistingOrder(existing, draft, pricedDraft(replacement, known)));
     if (answer === 'open') open('OrderDetail', { orderId: existing.order.id });
-    if (answer === 'edit') setDraft({ ...joining(draft, existing), touched: true });
-    if (answer === 'replace') await send(replacing(draft, existing));
+    if (answer === 'edit') setDraft(joining(draft, existing));
+    if (answer === 'replace') await send(replacement, known);
   }
 
   async function resolveStandingOrderClash(draft, standingOrderId) {
@@ -94,7 +100,7 @@ export function usePlacing({ params, partner, setDraft, keepNow, onFailure }) {
 
     const order = editedOrder(draft, partner);
     if (!order || order.version === draft.version) return send(draft);
-    if (await confirm(askToOverwrite(order, linesOf(draft))))
+    if (await confirm(askToOverwrite(order, draft, linesOf(draft))))
       await send({ ...draft, version: order.version });
   }
 

@@ -1,63 +1,85 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import { selectSaved, valueSaved } from '@/store/saved';
-import { hasContent } from './draft';
+import { dateAfter, earliestToday } from '@rules/dates';
+import { ORDER_DRAFTS, selectSaved, valueSaved } from '@/store/saved';
+import { selectServerMinute } from '@/store/server/clock';
+import { isTyped } from './draft';
 
-const NAME = 'order drafts';
-const MOST_KEPT = 5;
+// Long enough for its owner to learn that it was never ordered.
+const DAYS_KEPT_AFTER_ITS_DATE = 7;
 // Saving waits this long, so that the tap is drawn first.
 const KEEP_AFTER_MS = 100;
 const NONE = [];
-const PARAMS = ['distributorUid', 'date', 'slot', 'editOrderId', 'fromOrderId', 'entryKey', 'repeat'];
 
-/** Each way into the form has a draft of its own, so that one never overwrites another. */
-export const originOf = (params) => PARAMS.map((name) => params[name]).join();
+const selectStored = (state) => selectSaved(state, ORDER_DRAFTS) ?? NONE;
+const selectOldestDate = (state) =>
+  dateAfter(earliestToday(selectServerMinute(state)), -DAYS_KEPT_AFTER_ITS_DATE);
+const since = (oldestDate, drafts) => drafts.filter(({ date }) => date >= oldestDate);
 
-const selectDrafts = (state) => selectSaved(state, NAME) ?? NONE;
-
-/** Saves the draft of the form that was opened with `params`, or with no draft forgets it. */
-export const keepDraft = (params, draft) => (dispatch, getState) => {
-  const others = selectDrafts(getState()).filter((saved) => originOf(saved.params) !== originOf(params));
-  const value = draft ? [{ params, draft }, ...others].slice(0, MOST_KEPT) : others;
-  dispatch(valueSaved({ name: NAME, value }));
+const replaceDraft = (id, drafts) => (dispatch, getState) => {
+  const stored = selectStored(getState());
+  const others = since(selectOldestDate(getState()), stored).filter((draft) => draft.id !== id);
+  if (drafts.length > 0 || others.length < stored.length) {
+    dispatch(valueSaved({ name: ORDER_DRAFTS, value: [...drafts, ...others] }));
+  }
 };
 
+export const forgetDraft = (id) => replaceDraft(id, NONE);
+
 /**
- * Saves each touched draft a moment after it changes. Gives `keepNow()`, to call before the draft is sent or
- * forgotten, so that a late save cannot bring it back.
+ * Saves the draft a moment after it changes, for as long as it holds any typing. Gives `keepNow()`, to call before
+ * the draft is sent, forgotten or swapped for another, so that nothing is lost and a late save brings nothing back.
  */
-export function useDraftKeeping(params, draft) {
+export function useDraftKeeping(draft) {
   const dispatch = useDispatch();
   const unsaved = useRef(null);
 
   function keepNow() {
-    if (unsaved.current) dispatch(unsaved.current);
+    const latest = unsaved.current;
     unsaved.current = null;
+    if (latest) dispatch(replaceDraft(latest.id, isTyped(latest) ? [latest] : NONE));
   }
 
   const keepSoon = useEffectEvent(() => setTimeout(keepNow, KEEP_AFTER_MS));
   useEffect(() => {
-    if (!draft.touched) return;
-    unsaved.current = keepDraft(params, hasContent(draft) ? draft : undefined);
+    unsaved.current = draft;
     keepSoon();
-  }, [params, draft]);
+  }, [draft]);
 
   return keepNow;
 }
 
-/** A draft for a day that is over, or for a distributor that is gone, is neither listed nor reopened. */
-export const isDraftUsable = ({ party, date }, partners) =>
-  partners.some(({ uid, calendar }) => uid === party.distributorUid && !(date < calendar?.today));
+/** Every saved draft, latest first. */
+export const useSavedDrafts = () => since(useSelector(selectOldestDate), useSelector(selectStored));
 
-/** Every `{ params, draft }`, latest first, and a way to forget one. */
-export function useSavedDrafts() {
-  const dispatch = useDispatch();
-  return [useSelector(selectDrafts), (params) => dispatch(keepDraft(params))];
+/** The params that open the form on this draft, or on what it started from once it is forgotten. */
+export const paramsOf = ({ id, party, editOrderId, entryIds }) => ({
+  draftId: id,
+  distributorUid: party.distributorUid,
+  editOrderId,
+  entryKey: entryIds.at(-1),
+});
+
+/** Whether a form opened with these params is about the same thing as the draft. A new order never reopens an edit. */
+function continues(params, draft, partners) {
+  if (params.draftId) return draft.id === params.draftId;
+  if (params.entryKey) return draft.entryIds.includes(params.entryKey);
+  if (params.editOrderId) return draft.editOrderId === params.editOrderId;
+  if (draft.editOrderId || draft.entryIds.length > 0 || (params.repeat && !draft.repeat)) return false;
+
+  const fields = { ...draft, ...draft.party };
+  const partner = partners.find(({ uid }) => uid === fields.distributorUid);
+  const isAsked = (name) => !params[name] || params[name] === fields[name];
+  return (
+    ['distributorUid', 'date', 'slot', 'fromOrderId'].every(isAsked) &&
+    Boolean(partner?.connected) &&
+    !(draft.date < partner.calendar?.today)
+  );
 }
 
-/** Gives `readDraft(params)`, without following the draft as it is typed. */
-export function useDraftReader() {
+/** Gives `findDraft(params, partners)`: the latest one to go on with, if any. It does not follow the typing. */
+export function useDraftFinder() {
   const store = useStore();
-  return (params) =>
-    selectDrafts(store.getState()).find((saved) => originOf(saved.params) === originOf(params))?.draft;
+  return (params, partners) =>
+    selectStored(store.getState()).find((draft) => continues(params, draft, partners));
 }

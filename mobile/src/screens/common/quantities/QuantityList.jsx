@@ -39,6 +39,7 @@ function shownItems(items, leadingIds, search, unfolded) {
 /**
  * A catalogue with a stepper for each item. `onChange` is given an updater of `lines`, as a state setter is.
  * `earlier` are lines to list first: each shows its quantity after `earlierLabel`, and ADD starts from it.
+ * A line with an `agreedPrice` shows that in place of its item's.
  */
 export function QuantityList({
   items = NONE,

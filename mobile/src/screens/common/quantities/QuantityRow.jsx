@@ -30,10 +30,17 @@ export const QuantityRow = memo(function QuantityRow({
 }) {
   const stepper = useRef(null);
   const flexBasis = NARROWEST_WORDS * useTextScale();
-  const { quantity, unitPrice } = inUnitOf(item, line) ?? { quantity: 0, unitPrice: item.price };
+  const { quantity, unitPrice, agreedPrice, problem, text } = inUnitOf(item, line) ?? {
+    quantity: 0,
+    unitPrice: item.price,
+  };
   const earlierQuantity = inUnitOf(item, earlier)?.quantity;
-  const price = `${money(item.price, currency)} / ${unitLabel(item.unit)}`;
-  const set = (next, problem) => onChange((lines) => withQuantity(lines, item, next, problem));
+  const price = `${money(agreedPrice ?? item.price, currency)} / ${unitLabel(item.unit)}`;
+  const set = (...typed) => onChange((lines) => withQuantity(lines, item, ...typed));
+  const priceRemark =
+    agreedPrice === undefined
+      ? unitPrice !== item.price && `Price was ${money(unitPrice, currency)}`
+      : `A new quantity costs ${money(item.price, currency)}`;
 
   return (
     <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
@@ -43,14 +50,17 @@ export const QuantityRow = memo(function QuantityRow({
           <Text variant="meta">
             {earlierQuantity ? `${price} · ${unbroken(`${earlierLabel} ${earlierQuantity}`)}` : price}
           </Text>
-          {unitPrice === item.price ? null : (
-            <Text variant="meta" color="notice">{`Price was ${money(unitPrice, currency)}`}</Text>
-          )}
+          {priceRemark ? (
+            <Text variant="meta" color="notice">
+              {priceRemark}
+            </Text>
+          ) : null}
         </View>
         <Stepper
           ref={stepper}
           name={item.name}
           value={quantity}
+          mistyped={problem ? { problem, text } : undefined}
           first={earlierQuantity}
           onChange={set}
           onActivate={(how) => onActivate(item.id, how)}

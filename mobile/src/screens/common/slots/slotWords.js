@@ -28,3 +28,9 @@ export function closesInFull(calendar, date, slot) {
   const day = nearDayName(closing.date, calendar.today)?.toLowerCase() ?? `on ${dateLabel(closing.date)}`;
   return `closes at ${closing.time} ${day}${closing.whose}`;
 }
+
+/** "Closed at 22:00" */
+export function closedAt(calendar, date, slot) {
+  const { time, whose } = closingOf(calendar, date, slot);
+  return `Closed at ${time}${whose}`;
+}

@@ -8,9 +8,10 @@ import { ListRow } from '@/components/layout/ListRow';
 const ADVICE = {
   inactive: 'Not available now. It is ordered again when it is back.',
   unit: 'Now sold in another unit. Enter a new quantity below.',
+  agreed: 'No longer sold like this. It stays as agreed.',
 };
 
-/** Lines that cannot be ordered today. They stay on the standing order unless the shop removes them. */
+/** Lines that cannot be ordered today. They stay on their order or standing order until they are removed. */
 export function UnavailableLines({ lines, onRemove }) {
   if (lines.length === 0) return null;
   return (

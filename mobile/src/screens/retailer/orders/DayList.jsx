@@ -6,8 +6,8 @@ import { SectionTitle } from '@/components/layout/SectionTitle';
 import { Text } from '@/components/base/Text';
 import { useServerNow } from '@/hooks/useServerNow';
 import { NoDistributor } from '@/screens/common/connections/NoDistributor';
+import { DraftList } from '@/screens/common/order-form/DraftList';
 import { arrangeDays } from './days';
-import { DraftList } from './DraftList';
 import { PartnerCard } from './PartnerCard';
 import { QueueProblemCard } from './QueueProblemCard';
 import { useOneTap } from './useOneTap';
@@ -24,26 +24,36 @@ export function DayList({ partners }) {
   const firstOfferOf = (partner) =>
     cards.find((card) => card.partner === partner && card.offers.length > 0)?.offers[0].offer;
 
-  return (
+  // Messages come first, unless they would push a one-tap order down the screen.
+  const lastLeadingOffer = days[0].cards.filter((card) => card.offers.length > 0).at(-1);
+  const messages = (
     <>
       {queueProblems.map(({ partner, entry }) => (
         <QueueProblemCard key={entry.id} partner={partner} entry={entry} />
       ))}
       <NoticeList />
       <DraftList partners={partners} />
+    </>
+  );
+
+  return (
+    <>
+      {lastLeadingOffer ? null : messages}
       {days
         .filter((day) => canOrder || day.cards.length > 0)
         .map((day) => (
           <Fragment key={day.title}>
             <SectionTitle title={day.title} detail={day.date && dateLabel(day.date)} />
             {day.cards.map((card) => (
-              <PartnerCard
-                key={card.partner.uid}
-                card={card}
-                showsDate={!day.date}
-                mainOffer={firstOfferOf(card.partner)}
-                oneTap={oneTap}
-              />
+              <Fragment key={card.partner.uid}>
+                <PartnerCard
+                  card={card}
+                  showsDate={!day.date}
+                  mainOffer={firstOfferOf(card.partner)}
+                  oneTap={oneTap}
+                />
+                {card === lastLeadingOffer ? messages : null}
+              </Fragment>
             ))}
             {day.cards.length === 0 ? (
               <Card>

@@ -1,21 +1,20 @@
 import { StyleSheet, View } from 'react-native';
-import { linesLabel } from '@rules/order-lines';
 import { droppedReason } from '@rules/schedule-words';
 import { Button } from '@/components/buttons/Button';
-import { Card } from '@/components/layout/Card';
 import { Icon } from '@/components/base/Icon';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/base/Text';
 import { useTextScale } from '@/components/base/useTextScale';
-import { mainPart, size } from '@/constants/theme';
+import { mainPart, size, space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 import { money } from '@/services/deviceFormat';
-import { weekdayLabel } from '@/screens/common/slots/slotWords';
+import { LineList } from '@/screens/common/quantities/LineList';
+import { closesInFull, weekdayLabel } from '@/screens/common/slots/slotWords';
 
 const NARROWEST = { main: 170, side: 92 };
 
 const SENDING = { icon: 'ellipsis-horizontal-circle', color: 'secondary', words: 'One moment…' };
-const SAVED = { icon: 'cloud-upload-outline', color: 'neutral', words: 'Saved on this phone' };
+const SAVED = { icon: 'cloud-upload-outline', color: 'neutral', words: 'Waiting to sync' };
 const NOT_SENT = { icon: 'alert-circle', color: 'danger', words: 'Could not be sent' };
 
 function progressOf({ offer, entryId }, partner) {
@@ -45,21 +44,24 @@ function Progress({ tappedOffer, partner }) {
 function Places({ main, side }) {
   const scale = useTextScale();
   return (
-    <Row wrap>
+    <Row wrap style={styles.places}>
       <View style={[styles.main, { flexBasis: NARROWEST.main * scale }]}>{main}</View>
       <View style={[mainPart, { flexBasis: NARROWEST.side * scale }]}>{side}</View>
     </Row>
   );
 }
 
-/** The last order again, in one tap. Once ordered it stays in place, with Undo away from where the tap was. */
-export function OfferBox({ partner, offer, tappedOffer, isMain, onOrder, onUndo }) {
+/** The usual order, in one tap. Once ordered it stays in place, with Undo away from where the tap was. */
+export function OfferBox({ partner, offer, title, tappedOffer, isMain, onOrder, onUndo }) {
   const open = useOpen();
   const { deliveryDate: date, slot, fromOrderId, lines, dropped, total } = offer;
   return (
-    <Card dashed>
-      <Text variant="meta">{`Your last ${slot} order, at today's prices`}</Text>
-      <Text>{linesLabel(lines)}</Text>
+    <View style={styles.offer}>
+      <View>
+        {title ? <Text variant="cardTitle">{title}</Text> : null}
+        <Text variant="meta">{`Your usual ${slot} order · ${closesInFull(partner.calendar, date, slot)}`}</Text>
+      </View>
+      <LineList lines={lines} />
       {dropped.length > 0 ? (
         <Text variant="meta" color="notice">{`Left out: ${droppedReason(dropped)}`}</Text>
       ) : null}
@@ -94,11 +96,13 @@ export function OfferBox({ partner, offer, tappedOffer, isMain, onOrder, onUndo 
           }
         />
       )}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  offer: { gap: 6, paddingVertical: space.md },
+  places: { marginTop: 6 },
   main: { ...mainPart, flexGrow: 9 },
   order: { paddingHorizontal: 8 },
   progress: { minHeight: size.control },

@@ -2,7 +2,7 @@
 import { dateAfter } from '@rules/dates';
 import { isCountedOrder } from '@rules/order-status';
 import { isWithdrawn } from '@rules/schedule';
-import { SLOTS, dayOf, inDeliveryOrder } from '@rules/slots';
+import { SLOTS, dayAt, dayOf, inDeliveryOrder, isSlotOpen } from '@rules/slots';
 import { usualSlots } from '@rules/usual';
 import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
 import { isCancelling, looksLike } from '@/store/queue/entries';
@@ -46,6 +46,15 @@ function rowsOf(partner, isShown) {
     .sort((a, b) => earliestFirst(a.order, b.order));
 }
 
+/** The slots that would have an offer, had their cut-off not passed. */
+function missedSlots(partner, date) {
+  const { calendar } = partner;
+  const beforeAnyCutOff = { ...calendar, days: calendar.days.map((day) => dayAt(day, 0)) };
+  return offersOn({ ...partner, calendar: beforeAnyCutOff }, date)
+    .map(({ slot }) => slot)
+    .filter((slot) => !isSlotOpen(calendar, date, slot));
+}
+
 function dayCard(partner, date, justOrdered) {
   const tappedOffers = justOrdered
     .filter(({ uid, offer }) => uid === partner.uid && offer.deliveryDate === date)
@@ -67,13 +76,17 @@ function dayCard(partner, date, justOrdered) {
       partner.complete &&
       dayOf(partner.calendar, date).closed &&
       usualSlots(partner.orders).length > 0,
-    rows: rowsOf(partner, (shown) => shown === date),
+    missed: partner.complete ? missedSlots(partner, date) : [],
+    // While a tapped offer keeps its place, a row with the same lines would look like a second order.
+    rows: rowsOf(partner, (shown) => shown === date).filter(
+      ({ order }) => !tappedOffers.some(({ offer }) => offer.slot === order.slot),
+    ),
     repetitions: partner.complete ? repetitionsOn(partner, date).filter(needsRow) : [],
   };
 }
 
-const hasContent = ({ isClosed, offers, rows, repetitions }) =>
-  isClosed || offers.length + rows.length + repetitions.length > 0;
+const hasContent = ({ isClosed, offers, missed, rows, repetitions }) =>
+  isClosed || offers.length + missed.length + rows.length + repetitions.length > 0;
 
 function needsAttention({ state, order, accepted, earlier }, { orders }, today) {
   if (state === 'refused') return true;

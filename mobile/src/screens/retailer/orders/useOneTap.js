@@ -1,6 +1,10 @@
 import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { showToast } from '@/components/feedback/toast';
+import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueueActions } from '@/hooks/useQueue';
+import { partyOf } from '@/screens/common/order-form/draft';
+import { submitAsShown } from '@/screens/common/order-form/submitAsShown';
 import { newOrderEntry } from '@/store/queue/entries';
 
 const UNDO_MS = 10_000;
@@ -17,7 +21,9 @@ const keyOf = (uid, { deliveryDate, slot }) => `${uid} ${deliveryDate} ${slot}`;
  * moment to undo. Each of those is `{ key, uid, offer, entryId }`, without `entryId` while it is being sent.
  */
 export function useOneTap() {
-  const { submit, discard } = useQueueActions();
+  const dispatch = useDispatch();
+  const confirm = useConfirm();
+  const { discard } = useQueueActions();
   const [justOrdered, setJustOrdered] = useState([]);
 
   const forget = (key) => setJustOrdered((all) => all.filter((other) => other.key !== key));
@@ -31,15 +37,20 @@ export function useOneTap() {
     return () => clearTimeout(timer);
   }, [justOrdered]);
 
-  async function order({ uid, name, currency }, offer) {
+  async function order(partner, offer) {
+    const { uid, currency } = partner;
     const tappedOffer = { key: keyOf(uid, offer), uid, offer };
     keep(tappedOffer);
-    const { state, entryId, error } = await submit(
-      newOrderEntry({ ...offer, distributorUid: uid, distributorName: name, currency }),
+    const entryOf = (lines) => newOrderEntry({ ...offer, ...partyOf(partner), lines });
+    const { state, entryId, error, result, declined } = await dispatch(
+      submitAsShown({ lines: offer.lines, total: offer.total, currency }, entryOf, confirm),
     );
     if (state === 'failed') showToast({ kind: 'error', text: error.message });
+    // Nothing was typed, and the offer comes back on today's terms.
+    if (declined) await discard(entryId);
     if (state === 'failed' || state === 'refused') forget(tappedOffer.key);
-    else if (entryId) keep({ ...tappedOffer, entryId });
+    else if (entryId)
+      keep({ ...tappedOffer, offer: { ...offer, lines: result?.lines ?? offer.lines }, entryId });
   }
 
   async function undo(tappedOffer) {
