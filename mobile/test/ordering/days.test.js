@@ -29,25 +29,47 @@ test('a waiting order is not mistaken for another one in its slot', () => {
   expect(rowsWith(10, { unanswered: 0 })).toEqual(['queued', 'placed']);
 });
 
+const delivered = (deliveryDate, quantity) => ({
+  id: deliveryDate,
+  deliveryDate,
+  slot: 'morning',
+  status: 'delivered',
+  lines: linesOf(quantity),
+});
+
+/** A distributor at noon, from whom the shop has had 10 L this morning. */
+const regular = (uid, { closedDates = [], hours = DEFAULT_HOURS, orders = [delivered(TODAY, 10)] } = {}) => ({
+  uid,
+  connected: true,
+  complete: true,
+  calendar: calendarFor({ timeZone: 'UTC', hours, closedDates }, Date.parse(`${TODAY}T12:00Z`)),
+  itemsById: indexItems([{ id: 'toned', unit: 'L', price: 5600, active: true }]),
+  orders,
+  standingOrders: [],
+  entries: [],
+  unsent: [],
+});
+
+const tomorrowsCards = (...partners) => arrangeDays(partners, [], TODAY).days[0].cards;
+
 test('a distributor with an offer comes first, and a regular one that is closed stays on show', () => {
-  const regular = (uid, closedDates) => ({
-    uid,
-    connected: true,
-    complete: true,
-    calendar: calendarFor(
-      { timeZone: 'UTC', hours: DEFAULT_HOURS, closedDates },
-      Date.parse(`${TODAY}T12:00Z`),
-    ),
-    itemsById: indexItems([{ id: 'toned', unit: 'L', price: 5600, active: true }]),
-    orders: [{ id: uid, deliveryDate: TODAY, slot: 'morning', status: 'delivered', lines: linesOf(10) }],
-    standingOrders: [],
-    entries: [],
-    unsent: [],
-  });
-  const partners = [regular('closed', [inSlot.deliveryDate]), regular('open', [])];
-  const [tomorrow] = arrangeDays(partners, [], TODAY).days;
-  expect(tomorrow.cards).toMatchObject([
+  expect(tomorrowsCards(regular('closed', { closedDates: [inSlot.deliveryDate] }), regular('open'))).toMatchObject([
     { partner: { uid: 'open' }, isClosed: false, offers: [{ offer: { total: 56000 } }] },
-    { partner: { uid: 'closed' }, isClosed: true, offers: [] },
+    { partner: { uid: 'closed' }, isClosed: true, offers: [], missed: [] },
   ]);
+});
+
+test('a cut-off that passes is missed only when nothing is ordered', () => {
+  const hours = { ...DEFAULT_HOURS, morning: { daysBefore: 1, time: '12:00' } };
+  const orders = [delivered(TODAY, 10), { ...delivered(inSlot.deliveryDate, 10), status: 'pending' }];
+  expect(tomorrowsCards(regular('late', { hours }), regular('in time', { hours, orders }))).toMatchObject([
+    { offers: [], missed: ['morning'] },
+    { offers: [], missed: [] },
+  ]);
+});
+
+test("the offer is the usual order, not a festival's", () => {
+  const orders = [delivered('2027-01-04', 10), delivered('2027-01-05', 11), delivered(TODAY, 60)];
+  const [{ offers }] = tomorrowsCards(regular('dairy', { orders }));
+  expect(offers).toMatchObject([{ offer: { lines: linesOf(11) } }]);
 });

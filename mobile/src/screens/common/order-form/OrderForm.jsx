@@ -37,8 +37,8 @@ export function OrderForm({ partners, first, onSwitch, onStartAgain, goesBack })
   // Nothing can be ordered without a calendar, so the items wait for it.
   const items = partner.calendar && partner.items;
   usePartnerQueries(partner);
-  const keepNow = useDraftKeeping(draft);
-  const { place, sending } = usePlacing({ goesBack, partner, setDraft, keepNow, onFailure: setFailure });
+  const keeping = useDraftKeeping(draft);
+  const { place, sending } = usePlacing({ goesBack, partner, setDraft, keeping, onFailure: setFailure });
 
   function edit(update) {
     setFailure(null);
@@ -65,12 +65,12 @@ export function OrderForm({ partners, first, onSwitch, onStartAgain, goesBack })
   const agreedOnly = priced.agreedOnly.length > 0 ? priced.agreedOnly : undefined;
 
   const switchTo = useStableCallback((other) => {
-    keepNow();
+    keeping.keepNow();
     onSwitch(other, draft);
   });
 
   function startAgain() {
-    keepNow();
+    keeping.forget();
     onStartAgain();
   }
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { dateAfter, fromLocalTime } from '@rules/dates';
 import { likelyPartner } from '@rules/usual-offer';
 import { QueryState } from '@/components/feedback/QueryState';
@@ -12,14 +11,13 @@ import { isUnsent } from '@/store/queue/entries';
 import { NoDistributor } from '../connections/NoDistributor';
 import { firstDraft, newDraft } from './draft';
 import { OrderForm } from './OrderForm';
-import { forgetDraft, useDraftFinder } from './useSavedDrafts';
+import { useDraftFinder } from './useSavedDrafts';
 
 const NO_PARAMS = {};
 const NONE = [];
 
 /** Waits for the data that the first draft needs. Once shown, the form stays even if that data changes or fails. */
 function FormLoader({ params }) {
-  const dispatch = useDispatch();
   const findDraft = useDraftFinder();
   const all = usePartners();
   const [opened, setOpened] = useState(null);
@@ -43,7 +41,6 @@ function FormLoader({ params }) {
 
   function startAgain() {
     const { draft } = opened;
-    dispatch(forgetDraft(draft.id));
     setStartedAgain(true);
     const isOtherPartner = partnerFor(partners, draft.party).uid !== partner?.uid && !draft.editOrderId;
     const { date, slot } = draft;

@@ -19,7 +19,7 @@ const DUPLICATE = 'An order for then is already waiting to sync.';
  * `place` keeps the prices on show at its tap, however long a question stays open.
  * Gives `{ place, sending }`; `onFailure(message)` is for what the form should show.
  */
-export function usePlacing({ goesBack, partner, setDraft, keepNow, onFailure }) {
+export function usePlacing({ goesBack, partner, setDraft, keeping, onFailure }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const open = useOpen();
@@ -30,7 +30,8 @@ export function usePlacing({ goesBack, partner, setDraft, keepNow, onFailure }) 
 
   const linesOf = (draft) => pricedDraft(draft, partner).requested;
 
-  function leave() {
+  function finish() {
+    keeping.forget();
     if (!navigation.isFocused()) return;
     if (goesBack) navigation.goBack();
     else open('Orders');
@@ -40,9 +41,9 @@ export function usePlacing({ goesBack, partner, setDraft, keepNow, onFailure }) 
     if (isSending.current) return;
     isSending.current = true;
     setSending(true);
-    keepNow();
+    keeping.keepNow();
     const { state, error, entryId, declined } = await dispatch(sendDraft(draft, known, confirm));
-    if (state === 'sent' || state === 'waiting') return leave();
+    if (state === 'sent' || state === 'waiting') return finish();
 
     const order = error?.code === 'order_exists' && (await dispatch(fetchOrder(error.orderId)));
     isSending.current = false;

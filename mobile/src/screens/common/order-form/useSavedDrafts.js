@@ -28,16 +28,22 @@ export const forgetDraft = (id) => replaceDraft(id, NONE);
 
 /**
  * Saves the draft a moment after it changes, for as long as it holds any typing. Gives `keepNow()`, to call before
- * the draft is sent, forgotten or swapped for another, so that nothing is lost and a late save brings nothing back.
+ * the draft is sent or swapped for another, and `forget()`, after which no late save brings it back.
  */
 export function useDraftKeeping(draft) {
   const dispatch = useDispatch();
   const unsaved = useRef(null);
+  const isForgotten = useRef(false);
 
   function keepNow() {
     const latest = unsaved.current;
     unsaved.current = null;
-    if (latest) dispatch(replaceDraft(latest.id, isTyped(latest) ? [latest] : NONE));
+    if (latest && !isForgotten.current) dispatch(replaceDraft(latest.id, isTyped(latest) ? [latest] : NONE));
+  }
+
+  function forget() {
+    isForgotten.current = true;
+    dispatch(forgetDraft(draft.id));
   }
 
   const keepSoon = useEffectEvent(() => setTimeout(keepNow, KEEP_AFTER_MS));
@@ -46,7 +52,7 @@ export function useDraftKeeping(draft) {
     keepSoon();
   }, [draft]);
 
-  return keepNow;
+  return { keepNow, forget };
 }
 
 /** Every saved draft, latest first. */
