@@ -4,6 +4,7 @@ import { ok } from '../server/test/support/client.js';
 import { TODAY, TOMORROW } from '../server/test/support/clock.js';
 import { connect, signUp, tradingPair } from '../server/test/support/people.js';
 import { EVERY_DAY, enterQuantities, orderElsewhere, ordersOn, placeOrder } from './support/order-form.js';
+import { coveredControls } from './support/overflow.js';
 import { waitUntilStored } from './support/storage.js';
 import { inBrowser } from './support/suite.js';
 
@@ -84,6 +85,10 @@ inBrowser('Daily ordering', (server) => {
     assert.deepEqual(await ordersOn(dairy, TOMORROW), [`morning pending: ${USUAL}`]);
 
     await phone.tap('Undo');
+    await phone.waitForText('Order undone');
+    await phone.waitForText('Cancelled');
+    assert.equal(await phone.text(/\b1 order\b/).count(), 0);
+    assert.deepEqual(await coveredControls(phone.page), []);
     await phone.control('button', 'Order Thu · ₹2,402.00').dblclick();
     await phone.waitForText('Ordered for Thu');
     assert.deepEqual(await ordersOn(dairy, TOMORROW), [

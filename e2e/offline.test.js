@@ -140,7 +140,7 @@ inBrowser('Ordering offline', (server) => {
   });
 
   test('a line removed from a queued order stays out, though the order was sent during the edit', async () => {
-    const { shop, dairy, toned } = await tradingPair(server.url);
+    const { shop, dairy, toned, curd } = await tradingPair(server.url);
     const phone = await phoneWithoutSignal(shop);
     await placeOrder(phone, { 'Toned milk': 10, 'Curd 400 g': 1 });
     await phone.tap('Edit');
@@ -162,6 +162,17 @@ inBrowser('Ordering offline', (server) => {
     await phone.goOnline();
     await phone.waitForText(/Toned milk is now called Double toned\./);
     await phone.waitForNoText('Sent at new prices');
+    await phone.tap('Dismiss');
+
+    await phone.goOffline();
+    await phone.tap('New order');
+    await phone.tap('Sun 10 Jan');
+    await enterQuantities(phone, { 'Curd 400 g': 2 });
+    await phone.tap('Place order');
+    await phone.waitForText('Waiting to sync');
+    await ok(dairy.patch(`/items/${curd.id}`, { price: 4000 }));
+    await phone.goOnline();
+    await phone.waitForText('Sent at new prices');
   });
 
   test('an order whose replies are lost is discarded at once, and says why it stands after all', async () => {

@@ -36,7 +36,9 @@ inBrowser("A shop's Orders", (server) => {
 
     const phone = await server.openPhone(shop);
     await phone.waitForText('Entered by Sahyadri Dairy');
-    await ok(dairy.post('/orders/adjust', { reason: 'short', orders: [{ id, version, lines: linesWith(10) }] }));
+    await ok(
+      dairy.post('/orders/adjust', { reason: 'short', orders: [{ id, version, lines: linesWith(10) }] }),
+    );
     await phone.waitForText('15 ordered · short');
     await phone.waitForText('Morning · ₹2,906.00');
     await phone.control('button', 'Order Thu · ₹3,246.00').waitFor();

@@ -40,3 +40,16 @@ export async function assertFitsWidth(page, width) {
   const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);
   assert.equal(pageWidth, width, 'The page scrolls sideways');
 }
+
+/** The names of the buttons on screen whose middle lies under something that floats over them. */
+export const coveredControls = (page) =>
+  page.getByRole('button').evaluateAll((buttons) =>
+    buttons
+      .filter((button) => {
+        const { x, y, width, height } = button.getBoundingClientRect();
+        // A button that is scrolled out of view is not at that point at all.
+        const stack = document.elementsFromPoint(x + width / 2, y + height / 2);
+        return stack.includes(button) && !button.contains(stack[0]);
+      })
+      .map((button) => button.ariaLabel ?? button.textContent),
+  );

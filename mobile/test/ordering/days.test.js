@@ -53,7 +53,9 @@ const regular = (uid, { closedDates = [], hours = DEFAULT_HOURS, orders = [deliv
 const tomorrowsCards = (...partners) => arrangeDays(partners, [], TODAY).days[0].cards;
 
 test('a distributor with an offer comes first, and a regular one that is closed stays on show', () => {
-  expect(tomorrowsCards(regular('closed', { closedDates: [inSlot.deliveryDate] }), regular('open'))).toMatchObject([
+  expect(
+    tomorrowsCards(regular('closed', { closedDates: [inSlot.deliveryDate] }), regular('open')),
+  ).toMatchObject([
     { partner: { uid: 'open' }, isClosed: false, offers: [{ offer: { total: 56000 } }] },
     { partner: { uid: 'closed' }, isClosed: true, offers: [], missed: [] },
   ]);

@@ -19,7 +19,7 @@ test('the reminder is set before each cut-off, and goes with the order and with 
   await ok(shop.post('/orders', draft({ toned: 10 }, { daysAhead: 0, slot: 'evening' }).request.body));
   const dates = calendar.days.map(({ date }) => date);
   const { dispatch } = await renderApp(shop);
-  await screen.findByText("Your last evening order, at today's prices");
+  await screen.findByText(/^Your usual evening order/);
   expect(reminders()).toEqual([]);
 
   await tap('Profile', 'tab');

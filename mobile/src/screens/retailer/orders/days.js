@@ -58,7 +58,10 @@ function missedSlots(partner, date) {
 function dayCard(partner, date, justOrdered) {
   const tappedOffers = justOrdered
     .filter(({ uid, offer }) => uid === partner.uid && offer.deliveryDate === date)
-    .filter(({ offer, entryId }) => !entryId || activeOrders(partner).some(isFor(date, offer.slot)));
+    // Once its order is changed or cancelled, the offer no longer says what will come.
+    .filter(
+      ({ offer, entryId }) => !entryId || activeOrders(partner).some((order) => looksLike(offer, order)),
+    );
   const fresh = partner.complete ? offersOn(partner, date) : [];
   // An offer that was just ordered keeps its place, so that a second tap cannot land on the next one.
   const offers = SLOTS.flatMap((slot) => {
