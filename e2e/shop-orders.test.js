@@ -49,7 +49,6 @@ inBrowser("A shop's Orders", (server) => {
     await ok(agency.put('/me/ordering', { ...hours, morning: { daysBefore: 1, time: '22:00' } }));
     await phone.waitForText('Closed at 22:00. No milk is ordered.');
     await phone.control('button', 'Call Kulkarni Milk Agency').waitFor();
-    await phone.screenshot('orders');
     await phone.assertAccessible();
 
     await phone.tap('Order Thu · ₹3,246.00');
@@ -57,6 +56,5 @@ inBrowser("A shop's Orders", (server) => {
     const [order] = (await ok(dairy.get(`/orders?date=${TOMORROW}`))).data;
     assert.equal(order.total, 324600);
     await assertFitsWidth(phone.page, 320);
-    await phone.screenshot('orders320');
   });
 });
