@@ -33,13 +33,23 @@ export const changesSince = (order, version) => changesOf(order).filter((change)
 export const mayChangeAgain = (order, byUid) =>
   changesOf(order).filter((change) => change.byUid === byUid).length < LIMITS.changesPerParty;
 
+// Naming the fields is several times quicker than spreading the line, which tells over 2,000 orders.
+const lineOf = ({ itemId, name, unit, unitPrice }, quantity) => ({ itemId, name, unit, unitPrice, quantity });
+const rowOf = ({ itemId, name, unit, unitPrice }, quantity, wanted) => ({
+  itemId,
+  name,
+  unit,
+  unitPrice,
+  quantity,
+  wanted,
+});
+
 /** An order's SupplyRows. */
 export function supplyRows(order) {
   const rows = new Map();
-  for (const line of wantedLines(order))
-    rows.set(line.itemId, { ...line, quantity: 0, wanted: line.quantity });
+  for (const line of wantedLines(order)) rows.set(line.itemId, rowOf(line, 0, line.quantity));
   for (const line of order.lines)
-    rows.set(line.itemId, { ...line, wanted: rows.get(line.itemId)?.wanted ?? 0 });
+    rows.set(line.itemId, rowOf(line, line.quantity, rows.get(line.itemId)?.wanted ?? 0));
   return [...rows.values()];
 }
 
@@ -54,16 +64,7 @@ export function suppliedAndWanted(order) {
   }));
 }
 
-const linesAt = (rows, field) =>
-  rows
-    .filter((row) => row[field] > 0)
-    .map(({ itemId, name, unit, unitPrice, ...row }) => ({
-      itemId,
-      name,
-      unit,
-      unitPrice,
-      quantity: row[field],
-    }));
+const linesAt = (rows, field) => rows.filter((row) => row[field] > 0).map((row) => lineOf(row, row[field]));
 
 /**
  * Lays a whole new list of RequestedLines over an order, in which a missing line asks for 0.

@@ -55,8 +55,12 @@ const keyOf = ({ itemId, unit }) => `${itemId} ${unit}`;
 
 /** A UsualRange for each item and unit in those lines: the middle quantity, and the largest. */
 function rangesOf(lines) {
-  const groups = new Map(lines.map((line) => [keyOf(line), []]));
-  for (const line of lines) groups.get(keyOf(line)).push(line);
+  const groups = new Map();
+  for (const line of lines) {
+    const key = keyOf(line);
+    if (groups.has(key)) groups.get(key).push(line);
+    else groups.set(key, [line]);
+  }
   return [...groups.values()].map((group) => {
     group.sort((a, b) => a.quantity - b.quantity);
     const { itemId, unit, quantity: usual } = group[Math.floor((group.length - 1) / 2)];
@@ -64,7 +68,8 @@ function rangesOf(lines) {
   });
 }
 
-const rangeFor = (line, ranges) => ranges.find((range) => keyOf(range) === keyOf(line));
+const rangeFor = ({ itemId, unit }, ranges) =>
+  ranges.find((range) => range.itemId === itemId && range.unit === unit);
 
 /** As `lastOrder`, but it passes over orders that were far from usual, as for a festival. */
 export function usualOrder(orders, slot) {

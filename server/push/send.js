@@ -43,10 +43,15 @@ async function readExpiries(tx, pushes) {
   const uids = [...new Set(pushes.filter(({ lastDay }) => lastDay).flatMap(partiesTo))];
   const rows = uids.length > 0 ? await readZonesOfDistributors(tx.db, { uids }) : [];
   const zones = new Map(rows.map(({ uid, timeZone }) => [uid, timeZone]));
-  return ({ uid, from, lastDay }) =>
-    lastDay
-      ? endOfDay(lastDay, zones.get(uid) ?? zones.get(from?.uid) ?? LATEST_ZONE)
-      : new Date(tx.now + NOTICE_LIFETIME_MS).toISOString();
+  // Thousands of notices may share a day, and a zone's rules are slow to apply.
+  const ends = new Map();
+  return ({ uid, from, lastDay }) => {
+    if (!lastDay) return new Date(tx.now + NOTICE_LIFETIME_MS).toISOString();
+    const zone = zones.get(uid) ?? zones.get(from?.uid) ?? LATEST_ZONE;
+    const day = `${lastDay} ${zone}`;
+    if (!ends.has(day)) ends.set(day, endOfDay(lastDay, zone));
+    return ends.get(day);
+  };
 }
 
 const topicsOf = (push) => (push.about ? partiesTo(push).map((uid) => ({ uid, about: push.about })) : []);

@@ -31,6 +31,13 @@ describe('demo', () => {
 
       const tomorrow = await ordersOf(TOMORROW);
       assert.ok(tomorrow.some((order) => order.standingOrderId));
+      assert.ok(tomorrow.some((order) => order.history[0].byUid === order.distributorUid));
+      const reasonsOf = async (date) =>
+        new Set((await ordersOf(date)).flatMap((order) => order.changes.map(({ reason }) => reason)));
+      assert.deepEqual(
+        await Promise.all(['2027-01-05', TODAY, TOMORROW].map(reasonsOf)),
+        ['damaged', 'short', 'edited'].map((reason) => new Set([reason])),
+      );
       assert.ok(tomorrow.every((order) => Date.parse(order.updatedAt) <= clock.now()));
     });
   }

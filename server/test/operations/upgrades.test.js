@@ -13,8 +13,10 @@ import { PASSWORD } from '../support/people.js';
 import { startTestServer } from '../support/server.js';
 import { withSqlite } from './support/installation.js';
 
+const readRelease = (file) => readFileSync(new URL(`releases/${file}`, import.meta.url), 'utf8');
+
 async function databaseOfRelease(release, dialect, change = '') {
-  const dump = readFileSync(new URL(`releases/${release}-${dialect}.sql`, import.meta.url), 'utf8') + change;
+  const dump = readRelease(`${release}-${dialect}.sql`) + change;
   const database = await createDatabase(dialect);
   const { DATA_DIR, DATABASE_URL } = database.settings;
   if (DATA_DIR) {
@@ -25,6 +27,13 @@ async function databaseOfRelease(release, dialect, change = '') {
     await client.query(dump).finally(() => client.end());
   }
   return database;
+}
+
+/** The value with only the fields that `model` has, at any depth, since later releases add others. */
+function withFieldsOf(model, value) {
+  if (Array.isArray(value)) return value.map((each, index) => withFieldsOf(model?.[index], each));
+  if (!model || !value || typeof value !== 'object') return value;
+  return Object.fromEntries(Object.keys(model).map((name) => [name, withFieldsOf(model[name], value[name])]));
 }
 
 const signIn = { email: 'shop@example.com', password: PASSWORD };
@@ -57,6 +66,40 @@ for (const dialect of DIALECTS) {
         'New price': '2027-01-13T04',
       },
     );
+  });
+
+  test(`a database of 1.1.0 answers as it did, and its orders can be changed (${dialect})`, async (t) => {
+    // What 1.1.0 itself answered the shop, and an order that it was sent under a key.
+    const { answers, sent } = JSON.parse(readRelease(`1.1.0-${dialect}.json`));
+    const server = await startTestServer({ database: await databaseOfRelease('1.1.0', dialect) });
+    t.after(server.stop);
+    const signedIn = async (email) =>
+      clientFor(
+        server.url,
+        (await ok(clientFor(server.url).post('/auth/login', { ...signIn, email }))).token,
+      );
+    const [shop, dairy] = await Promise.all([signIn.email, 'dairy@example.com'].map(signedIn));
+
+    for (const [path, rows] of Object.entries(answers)) {
+      assert.deepEqual(withFieldsOf(rows, (await ok(shop.get(path))).data), rows, path);
+    }
+    const orders = (await ok(dairy.get('/orders'))).data;
+    for (const order of orders) assert.deepEqual([order.orderedLines, order.changes], [null, []]);
+    const [pending, , , delivered] = orders;
+    assert.deepEqual(await ok(shop.post('/orders', sent.body, { 'idempotency-key': sent.key })), pending);
+
+    // Toned milk has become dearer since both were ordered.
+    const edited = await ok(shop.put(`/orders/${pending.id}`, { ...pending, note: 'Early' }));
+    assert.deepEqual([edited.lines, edited.changes.map(({ version }) => version)], [pending.lines, [3]]);
+    const lines = [{ ...delivered.lines[0], quantity: 14 }];
+    await ok(dairy.post('/orders/adjust', { reason: 'damaged', orders: [{ ...delivered, lines }] }));
+    const corrected = await ok(shop.get(`/orders/${delivered.id}`));
+    assert.deepEqual([corrected.total, corrected.orderedLines], [14 * 5600, delivered.lines]);
+
+    server.clock.advance(DAY_MS);
+    await runStandingOrders(server.context);
+    const [made] = (await ok(shop.get('/orders?date=2027-01-08&slot=morning'))).data;
+    assert.equal(briefLines(made.lines), '6 Curd 400 g');
   });
 
   test(`a database of 1.0.0 opens whole, and its standing orders go on (${dialect})`, async (t) => {

@@ -19,7 +19,8 @@ const RIVALS = {
     'cancelled 10 Toned milk',
   ],
   'Confirm all': [
-    ({ dairy }, { id }) => dairy.post('/orders/status', { status: 'confirmed', orders: [{ id, version: 1 }] }),
+    ({ dairy }, { id }) =>
+      dairy.post('/orders/status', { status: 'confirmed', orders: [{ id, version: 1 }] }),
     'confirmed 10 Toned milk',
   ],
   "a second phone's adjustment": [({ adjust }, order) => adjust(order, []), 'rejected '],
@@ -47,7 +48,10 @@ onBothDatabases('an adjustment in a race', (server) => {
         assert.match((body.error ?? body.skipped[0]).code, /^(stale|bad_transition)$/);
 
         const after = await ok(pair.shop.get(`/orders/${order.id}`));
-        assert.deepEqual([inWords(after), after.version], [adjusted ? 'pending 4 Toned milk' : ifRivalWins, 2]);
+        assert.deepEqual(
+          [inWords(after), after.version],
+          [adjusted ? 'pending 4 Toned milk' : ifRivalWins, 2],
+        );
       });
     });
   }

@@ -22,7 +22,14 @@ const quantityOf = (lines, { id }) => lines.find(({ itemId }) => itemId === id)?
 const anyStep = fc.record({
   reason: fc.constantFrom(EDITED, EDITED, ...ADJUST_REASONS),
   quantities: fc.array(fc.constantFrom(0, 3, 10, 10, 15), { minLength: 3, maxLength: 3 }),
-  itemChange: fc.constantFrom(null, null, { price: 100 }, { price: 7300 }, { active: false }, { active: true }),
+  itemChange: fc.constantFrom(
+    null,
+    null,
+    { price: 100 },
+    { price: 7300 },
+    { active: false },
+    { active: true },
+  ),
   changedItem: fc.nat(2),
 });
 
@@ -39,7 +46,9 @@ onBothDatabases('totals', (server) => {
       for (const { reason, quantities, itemChange, changedItem } of steps) {
         if (itemChange) await ok(dairy.patch(`/items/${items[changedItem].id}`, itemChange));
         const lines = items.map((item, index) => line(item, quantities[index]));
-        const { status, body } = await (reason === EDITED ? edit(order, lines) : adjust(order, lines, { reason }));
+        const { status, body } = await (reason === EDITED
+          ? edit(order, lines)
+          : adjust(order, lines, { reason }));
         assert.ok(status < 500);
         const before = order;
         order = await ok(shop.get(`/orders/${order.id}`));
