@@ -3,7 +3,7 @@ import { DEFAULT_LOCALE } from '../../rules/zones.js';
 import { accepted } from '../base/refusals.js';
 import { noteRename } from '../db/names.js';
 import { claimSearchPhone } from './search-phone.js';
-import { updateUser } from './user-queries.js';
+import { partnersOf, updateUser } from './user-queries.js';
 import { listingColumns, phoneRegionOf, profileOf } from './users.js';
 import { readCurrency, readTimeZone } from './zones-and-currencies.js';
 
@@ -23,6 +23,11 @@ export function profileChanges(user, body, settings) {
   };
 }
 
+const SHOWN_TO_PARTNERS = ['businessName', 'phone', 'area', 'currency'];
+
+/** Tells the other parties' open apps that what they show of this account is out of date. */
+export const announceToPartners = (tx, { uid }, partners) => tx.emit(partners, 'partner', { id: uid });
+
 /** Stores changes to a locked user's profile, with the columns that follow from them. Returns the User. */
 export async function storeProfile(tx, user, changes) {
   const after = { ...user, ...changes };
@@ -30,5 +35,8 @@ export async function storeProfile(tx, user, changes) {
   const saved = await updateUser(tx, user.uid, { ...changes, ...listingColumns(after), searchPhone });
   if (user.role && saved.sortName !== user.sortName) await noteRename(tx, { ...user, id: user.uid });
   tx.emit([user.uid], 'profile', { id: user.uid });
+  if (user.role && SHOWN_TO_PARTNERS.some((name) => saved[name] !== user[name])) {
+    announceToPartners(tx, user, await partnersOf(tx.db, user));
+  }
   return profileOf(saved);
 }

@@ -41,3 +41,10 @@ export const readDistributors = prepared((db, { uids }) =>
 );
 
 export const readDistributor = async (db, uid) => (await readDistributors(db, { uids: [uid] }))[0];
+
+/** Everyone who has or had a connection with the account, and so may have its details on show. */
+export async function partnersOf(db, { uid, role }) {
+  const other = role === 'retailer' ? 'distributorUid' : 'retailerUid';
+  const rows = await db.selectFrom('connections').select(other).where(`${role}Uid`, '=', uid).execute();
+  return rows.map((row) => row[other]);
+}

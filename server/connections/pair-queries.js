@@ -33,10 +33,3 @@ export async function connectedShops(db, distributorUid) {
     .execute();
   return rows.map((row) => row.retailerUid);
 }
-
-/** Everyone who has or had a connection with the account, and so may have its details on show. */
-export async function partnersOf(db, { uid, role }) {
-  const other = role === 'retailer' ? 'distributorUid' : 'retailerUid';
-  const rows = await db.selectFrom('connections').select(other).where(`${role}Uid`, '=', uid).execute();
-  return rows.map((row) => row[other]);
-}

@@ -28,6 +28,13 @@ export const totalRefusal = ({ expectedTotal }, total) =>
     ? null
     : conflict('total_changed', 'The total has changed. Please look at the order again', { total });
 
+const currencyRefusal = ({ expectedCurrency }, { currency }) =>
+  expectedCurrency === undefined || expectedCurrency === currency
+    ? null
+    : conflict('currency_changed', `Prices are now in ${currency}. Please look at the order again`, {
+        currency,
+      });
+
 /** Whether the distributor sends this request, for one of its shops. */
 export const isForShop = ({ byUid, distributorUid }) => byUid === distributorUid;
 
@@ -51,7 +58,8 @@ export async function lockTerms(tx, requests) {
     if (parties?.status !== 'accepted') {
       return { refusal: isForShop(request) ? shopNotConnected() : notConnected() };
     }
-    const refusal = slotRefusal(calendarForRequest(request, parties, tx.now), request);
+    const refusal =
+      slotRefusal(calendarForRequest(request, parties, tx.now), request) ?? currencyRefusal(request, parties);
     if (refusal) return { refusal };
 
     const wanted = request.lines.map((line) => items.get(line.itemId));

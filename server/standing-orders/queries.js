@@ -71,6 +71,11 @@ export async function readSchedulesOfPair(db, pair) {
   return rows.map((row) => ({ ...row, weekdays: JSON.parse(row.weekdays) }));
 }
 
+export const hasAnyStandingOrder = async (db, distributorUid) =>
+  Boolean(
+    await selectStandingOrders(db).where('distributorUid', '=', distributorUid).limit(1).executeTakeFirst(),
+  );
+
 /** Those that will order again by themselves, so a pause with an end counts. */
 export async function countRunningStandingOrders(db, pair) {
   const { count } = await db

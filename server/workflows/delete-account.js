@@ -1,9 +1,10 @@
 import { eraserFor } from '../../rules/deleted-account.js';
 import { OPEN_STATUSES } from '../../rules/order-status.js';
+import { announceToPartners } from '../accounts/profile.js';
 import { endSessions } from '../accounts/sessions.js';
+import { partnersOf } from '../accounts/user-queries.js';
 import { blankUser, findSelf, lockSelf } from '../accounts/users.js';
 import { endConnectionsOf } from '../connections/moves.js';
-import { partnersOf } from '../connections/pair-queries.js';
 import { ownedBy } from '../connections/queries.js';
 import { forgetNames } from '../db/names.js';
 import { deleteAnswersNaming, deleteKeysOf } from '../idempotency/queries.js';
@@ -23,7 +24,9 @@ async function endTrade(tx, user, mentions) {
   // A deleted shop's confirmed orders are left for the distributor to finish.
   const statuses = role === 'retailer' ? ['pending'] : OPEN_STATUSES;
   await cancelOrders(tx, { ...ownedBy(user), statuses }, { byUid: uid, reason: 'The account was deleted' });
-  await deleteAnswersNaming(tx, uid, await partnersOf(tx.db, user));
+  const partners = await partnersOf(tx.db, user);
+  await deleteAnswersNaming(tx, uid, partners);
+  announceToPartners(tx, user, partners);
 }
 
 async function erase(tx, caller, mentions) {

@@ -43,6 +43,7 @@ export function orderWorkflowRoutes(app, context) {
           retailerUid: id,
           note,
           expectedTotal,
+          expectedCurrency: { type: 'string', pattern: '^[A-Z]{3}$' },
           repeat: nullable(object({ weekdays: weekdaysSchema }, { lines: wantedLines })),
           replacesRepetition: boolean,
           seenDelivered: arrayOf(id, { maxItems: 100 }),

@@ -5,13 +5,14 @@ import { conflict } from '../base/refusals.js';
 import { announceCalendar } from '../calendar/ordering.js';
 import { lockConnectionsOf } from '../connections/queries.js';
 import { hasAnyOrder } from '../orders/queries.js';
+import { hasAnyStandingOrder } from '../standing-orders/queries.js';
 import { rescheduleStandingOrders } from '../standing-orders/write-queries.js';
 
 async function refuseNewCurrency(tx, distributorUid) {
   // An order is placed under a lock on its connection, so this waits for any that is on its way.
   await lockConnectionsOf(tx, distributorUid);
-  if (await hasAnyOrder(tx.db, distributorUid)) {
-    throw conflict('currency_fixed', 'The currency cannot change once you have an order');
+  if ((await hasAnyOrder(tx.db, distributorUid)) || (await hasAnyStandingOrder(tx.db, distributorUid))) {
+    throw conflict('currency_fixed', 'The currency cannot change once you have an order or a standing order');
   }
 }
 

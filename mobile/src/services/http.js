@@ -12,7 +12,7 @@ import { TimeLimitError, withinTimeLimit } from './timeLimit';
  */
 
 /**
- * @typedef {object} ApiError The server's `error` with all its fields, or "unreachable".
+ * @typedef {object} ApiError The server's `error` with all its fields, or else "unreachable" or "server_down".
  * @property {string} code
  * @property {string} message A sentence to show.
  * @property {boolean} temporary Whether the same call may work later. A write that failed so may have happened.
@@ -24,6 +24,15 @@ const UNREACHABLE = {
   message: 'No connection. Check your signal and try again.',
   temporary: true,
 };
+
+export const SERVER_DOWN = {
+  code: 'server_down',
+  message: 'The server is not answering. Your signal is fine. Try again in a moment.',
+  temporary: true,
+};
+
+// What a proxy says for a server that is down or busy.
+const PROXY_FAILURES = [429, 500, 502, 503, 504];
 
 function addressOf(path, params = {}) {
   const given = Object.entries(params).filter(([, value]) => value != null && value !== '');
@@ -45,7 +54,7 @@ async function exchange({ method = 'GET', path, params, body, token, idempotency
   });
   // A proxy's error page or a Wi-Fi sign-in page is no answer from our server.
   const serverTime = response.headers.get('X-Server-Time');
-  if (!serverTime) return { error: UNREACHABLE };
+  if (!serverTime) return { error: PROXY_FAILURES.includes(response.status) ? SERVER_DOWN : UNREACHABLE };
 
   const clockOffset = Number(serverTime) - Date.now();
   const { ok, status } = response;

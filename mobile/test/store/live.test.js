@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { connectionQueries } from '@/store/api/connections';
 import { orderQueries } from '@/store/api/orders';
-import { selectIsOffline } from '@/store/server/reachability';
+import { probeServer } from '@/store/server/callServer';
+import { selectIsOffline, selectIsServerDown } from '@/store/server/reachability';
 import { submit } from '@/store/queue/actions';
 import { runInForeground } from '@/store/runInForeground';
 import { valueSaved } from '@/store/saved';
@@ -104,6 +106,51 @@ test('when the signal returns, the queue is sent and lists catch up', async () =
   expect(selectIsOffline(app.getState())).toBe(true);
   setSignal(true);
   await waitFor(() => expect(totalsShown()).toEqual([3500, 56000]));
+});
+
+test("a proxy's error page is not taken for a lost signal", async () => {
+  await openApp();
+  network.proxy.faultFor = () => 'badGateway';
+  const { error } = await app.dispatch(probeServer());
+  expect([error.message, selectIsServerDown(app.getState())]).toEqual([
+    expect.stringMatching(/^The server is not answering/),
+    true,
+  ]);
+  setSignal(false);
+  expect((await app.dispatch(probeServer())).error.message).toMatch(/^No connection/);
+  expect(selectIsServerDown(app.getState())).toBe(false);
+});
+
+test("the other party's new currency, name and phone, and its deletion, reach an open app", async () => {
+  await openApp();
+  await app.dispatch(connectionQueries.connections.initiate());
+  const { dairy } = trade;
+  const save = (changes) =>
+    ok(
+      dairy.put('/me', {
+        role: 'distributor',
+        businessName: 'Sahyadri Dairy',
+        phone: dairy.phone,
+        ...changes,
+      }),
+    );
+  const expectShown = ({ selectAnswer }, fields) =>
+    waitFor(() => expect(selectAnswer(app.getState())).toMatchObject([fields]));
+
+  await save({ currency: 'USD' });
+  await expectShown(connectionQueries.connections, { currency: 'USD' });
+  const inRupees = await app.dispatch(submit(trade.draft({ toned: 1 })));
+  expect(inRupees).toMatchObject({ state: 'refused', error: { code: 'currency_changed' } });
+
+  await orderElsewhere();
+  await expectShown(orderQueries.upcomingOrders, { currency: 'USD' });
+  await save({ businessName: 'Gokul Dairy', phone: '+919700000001' });
+  await expectShown(orderQueries.upcomingOrders, {
+    distributorName: 'Gokul Dairy',
+    distributorPhone: '+919700000001',
+  });
+  await ok(dairy.delete('/account'));
+  await expectShown(connectionQueries.connections, { distributorName: 'Deleted account' });
 });
 
 test('lists open from the cache on a cold start, for their own account only', async () => {

@@ -80,14 +80,23 @@ onBothDatabases('Profiles', (server) => {
     const { dairy, shop, toned } = await tradingPair(server.url);
     await ok(save(dairy, { currency: 'NPR' }));
     const lines = [{ itemId: toned.id, quantity: 1 }];
-    await ok(
-      shop.post('/orders', { distributorUid: dairy.uid, deliveryDate: TOMORROW, slot: 'morning', lines }),
-    );
+    const order = { distributorUid: dairy.uid, deliveryDate: TOMORROW, slot: 'morning', lines };
+    await refused(shop.post('/orders', { ...order, expectedCurrency: 'INR' }), 409, 'currency_changed');
+    await ok(shop.post('/orders', { ...order, expectedCurrency: 'NPR' }));
     await refused(save(dairy, { currency: 'INR' }), 409, 'currency_fixed');
     await ok(save(dairy, { currency: 'NPR' }));
   });
 
-  it("tells the owner's other phones of a change, and the shops of a new zone", async (t) => {
+  it('fixes it at a standing order too, which would else order in money that the shop never saw', async () => {
+    const { dairy, shop, toned } = await tradingPair(server.url);
+    const lines = [{ itemId: toned.id, quantity: 1 }];
+    await ok(
+      shop.post('/standing-orders', { distributorUid: dairy.uid, weekdays: [1], slot: 'morning', lines }),
+    );
+    await refused(save(dairy, { currency: 'NPR' }), 409, 'currency_fixed');
+  });
+
+  it("tells the owner's other phones of a change, and the shops of what they show", async (t) => {
     const { dairy, shop } = await tradingPair(server.url);
     const heard = { dairy: [], shop: [] };
     for (const [who, { uid }] of Object.entries({ dairy, shop })) {
@@ -95,7 +104,7 @@ onBothDatabases('Profiles', (server) => {
     }
     await ok(save(dairy, { area: 'Pune' }));
     await ok(save(dairy, { timeZone: 'Asia/Dubai' }));
-    const [profile, calendar] = ['profile', 'calendar'].map((name) => [name, dairy.uid]);
-    assert.deepEqual(heard, { dairy: [profile, calendar, profile], shop: [calendar] });
+    const [profile, calendar, partner] = ['profile', 'calendar', 'partner'].map((name) => [name, dairy.uid]);
+    assert.deepEqual(heard, { dairy: [profile, calendar, profile], shop: [partner, calendar] });
   });
 });

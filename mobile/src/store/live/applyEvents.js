@@ -13,6 +13,7 @@ const STALE_AFTER = {
   order: ['OrderViews'],
   orders: ['Orders', 'OrderViews'],
   connection: ['Connections', 'Items'],
+  partner: ['Connections', 'Orders', 'OrderViews', 'StandingOrders', 'Notices'],
   item: ['Items'],
   'standing-order': ['StandingOrders'],
   calendar: ['Calendar'],

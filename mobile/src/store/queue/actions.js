@@ -36,8 +36,10 @@ function deliveredInSlot(state, draft) {
 /** Tells the server what the person saw, so that it refuses to do anything else. */
 function withWhatWasSeen(state, draft, expectedTotal = draft.order?.total) {
   if (draft.kind === 'request') return draft;
-  const seenDelivered = draft.kind === 'order' ? deliveredInSlot(state, draft) : undefined;
-  return withBody(draft, { expectedTotal, seenDelivered });
+  // A distributor's currency is fixed by its first order, so an edit cannot meet another.
+  if (draft.kind === 'edit') return withBody(draft, { expectedTotal });
+  const seenDelivered = deliveredInSlot(state, draft);
+  return withBody(draft, { expectedTotal, expectedCurrency: draft.order.currency, seenDelivered });
 }
 
 // A discarded order is cancelled before a new one is placed, but a discarded edit is simply edited over.

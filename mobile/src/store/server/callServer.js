@@ -18,7 +18,7 @@ export const callServer = (call) => async (dispatch, getState) => {
   if (clockOffset === undefined) {
     // A proxy may fail writes while reads pass. Going offline and back would refetch every list each time.
     const isWrite = (call.method ?? 'GET') !== 'GET';
-    dispatch(isWrite && !timedOut ? probeServer() : serverSilent());
+    dispatch(isWrite && !timedOut ? probeServer() : serverSilent(error));
   } else {
     dispatch(noteClockOffset(clockOffset));
     if (!selectIsOnline(getState())) dispatch(serverAnswered());

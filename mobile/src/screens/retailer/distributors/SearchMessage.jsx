@@ -5,6 +5,7 @@ import { Button } from '@/components/buttons/Button';
 import { Card } from '@/components/layout/Card';
 import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/base/Text';
+import { useIsServerDown } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
 import { shareText } from '@/screens/common/connections/sharing';
 import { serverAddress } from '@/services/serverAddress';
@@ -67,6 +68,7 @@ function Failure({ wanted, error, onRetry }) {
 
 /** Why a search shows no distributor. */
 export function SearchMessage({ search: { state, wanted, error, searchNow } }) {
+  const isServerDown = useIsServerDown();
   switch (state) {
     case 'problem':
       return <Banner kind={wanted.incomplete ? 'info' : 'error'} text={wanted.problem} />;
@@ -77,7 +79,7 @@ export function SearchMessage({ search: { state, wanted, error, searchNow } }) {
         <Banner
           kind="neutral"
           icon="cloud-offline-outline"
-          title="Searching needs a signal"
+          title={isServerDown ? 'The server is not answering' : 'Searching needs a signal'}
           text="We will search as soon as it is back."
         />
       );
