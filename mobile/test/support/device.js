@@ -41,10 +41,10 @@ export async function closeApps() {
 }
 
 /** Gives a test file a real `server` behind a `proxy`, and each test a phone with nothing stored. */
-export function withRealServer() {
+export function withRealServer(readSettings) {
   const network = {};
   beforeAll(async () => {
-    network.server = await startRealServer();
+    network.server = await startRealServer(readSettings?.());
     network.proxy = await startFaultyProxy(network.server.url);
     process.env.EXPO_PUBLIC_API_URL = network.proxy.url;
   });

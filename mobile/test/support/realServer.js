@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 /** The real server in another process, on the real clock and a throwaway SQLite database. */
-export async function startRealServer() {
+export async function startRealServer(settings) {
   const { serverHost } = globalThis;
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'milk-orders-'));
-  const serve = (PORT) => serverHost.start({ DATA_DIR, PORT, REQUESTS_PER_MINUTE: 1_000_000 });
+  const serve = (PORT) => serverHost.start({ DATA_DIR, PORT, REQUESTS_PER_MINUTE: 1_000_000, ...settings });
   const { url } = await serve(0);
   return {
     url,

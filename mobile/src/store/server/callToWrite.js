@@ -1,4 +1,5 @@
 // One call of a write that is not queued, sent until its outcome is known or that is given up.
+import { pause } from '@/services/pause';
 import { callServer, probeServer } from './callServer';
 import { selectIsOffline } from './reachability';
 
@@ -11,8 +12,6 @@ export const OUTCOME_UNKNOWN = {
   message: 'No answer came, so this may or may not have been done. Try again: it will not be done twice.',
   temporary: true,
 };
-
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 const isUnanswered = (error) => error?.temporary && !error.status && error.code !== 'signed_out';
 

@@ -1,0 +1,60 @@
+import { orderEditEntry } from '@/store/queue/entries';
+import { count } from '../world';
+
+const forShop = (shop) => ({
+  distributorUid: undefined,
+  retailerUid: shop.uid,
+  retailerName: shop.businessName,
+});
+
+export const cases = {
+  newOrderEntry: ({ shop, draft }) => ({
+    by: shop,
+    draft: draft({ toned: 10 }),
+    effects: () => count(shop, '/orders'),
+  }),
+  'newOrderEntry, undone': ({ shop, draft }) => ({
+    by: shop,
+    draft: draft({ toned: 10 }),
+    takesBack: true,
+    effects: () => count(shop, '/orders', { status: 'cancelled' }),
+  }),
+  'newOrderEntry, for a shop': ({ dairy, shop, draft }) => ({
+    by: dairy,
+    draft: draft({ toned: 10 }, forShop(shop)),
+    effects: () => count(shop, '/orders'),
+  }),
+  'newOrderEntry, for a shop, undone': ({ dairy, shop, draft }) => ({
+    by: dairy,
+    draft: draft({ toned: 10 }, forShop(shop)),
+    takesBack: true,
+    effects: () => count(shop, '/orders', { status: 'rejected' }),
+  }),
+  'newOrderEntry, with Repeat': ({ shop, draft }) => ({
+    by: shop,
+    draft: draft({ toned: 10 }, { repeat: { weekdays: [1] } }),
+    effects: () => count(shop, '/standing-orders'),
+  }),
+  async orderEditEntry({ shop, place }) {
+    const order = await place();
+    return {
+      by: shop,
+      draft: orderEditEntry({ ...order, note: 'Back door' }),
+      effects: () => count(shop, '/orders', { note: 'Back door', version: 2 }),
+    };
+  },
+  async moveOrder({ shop, place }) {
+    const { id, version } = await place();
+    return {
+      by: shop,
+      arg: { id, version, status: 'cancelled' },
+      effects: () => count(shop, '/orders', { status: 'cancelled' }),
+    };
+  },
+  moveOrders: async ({ dairy, place }) => ({
+    by: dairy,
+    arg: { status: 'confirmed', orders: [await place()] },
+    answer: { skipped: [] },
+    effects: () => count(dairy, '/orders', { status: 'confirmed' }),
+  }),
+};
