@@ -42,6 +42,7 @@ const COMMON_SCREENS = [
   'slots',
   'quantities',
   'orders',
+  'queue',
   'standing',
   'order-form',
   'order-detail',

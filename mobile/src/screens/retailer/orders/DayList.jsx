@@ -9,7 +9,7 @@ import { NoDistributor } from '@/screens/common/connections/NoDistributor';
 import { DraftList } from '@/screens/common/order-form/DraftList';
 import { arrangeDays } from './days';
 import { PartnerCard } from './PartnerCard';
-import { QueueProblemCard } from './QueueProblemCard';
+import { EntryCard } from '@/screens/common/queue/EntryCard';
 import { useOneTap } from './useOneTap';
 
 export function DayList({ partners }) {
@@ -29,7 +29,7 @@ export function DayList({ partners }) {
   const messages = (
     <>
       {queueProblems.map(({ partner, entry }) => (
-        <QueueProblemCard key={entry.id} partner={partner} entry={entry} />
+        <EntryCard key={entry.id} partner={partner} entry={entry} />
       ))}
       <NoticeList />
       <DraftList partners={partners} />

@@ -10,8 +10,8 @@ import { useOpen } from '@/hooks/useOpen';
 import { closedAt } from '@/screens/common/slots/slotWords';
 import { RepetitionRow } from '@/screens/common/standing/RepetitionRow';
 import { OfferBox } from './OfferBox';
-import { OrderRow } from './OrderRow';
-import { WaitingRow } from './WaitingRow';
+import { OrderRow } from '@/screens/common/orders/OrderRow';
+import { WaitingRow } from '@/screens/common/queue/WaitingRow';
 
 const NONE = [];
 

@@ -5,6 +5,7 @@ import { isWithdrawn } from '@rules/schedule';
 import { SLOTS, dayAt, dayOf, inDeliveryOrder, isSlotOpen } from '@rules/slots';
 import { usualSlots } from '@rules/usual';
 import { isFor, offersOn, repetitionsOn } from '@rules/usual-offer';
+import { isOnItsWay, needsAttention } from '@/screens/common/queue/entryStates';
 import { isCancelling, looksLike } from '@/store/queue/entries';
 
 const earliestFirst = inDeliveryOrder((order) => order.deliveryDate);
@@ -14,21 +15,12 @@ const needsRow = ({ order, dropped }) => !order || dropped.length > 0;
 
 const activeOrders = ({ unsent, orders }) => [...unsent, ...orders.filter(isCountedOrder)];
 
-/** The stream can bring an order whose own reply was lost. Shown twice, it would look doubled. */
-const hasArrived = ({ kind, unanswered, order: sent }, orders) =>
-  kind === 'order' &&
-  unanswered > 0 &&
-  orders.some((order) => isCountedOrder(order) && looksLike(sent, order));
-
 /**
  * Orders and due entries on those dates, as `{ order, entry }`. A waiting edit stands in for its order, and so does
  * a discarded order that had arrived.
  */
 function rowsOf(partner, isShown) {
-  const due = partner.entries.filter(
-    (entry) =>
-      entry.state === 'discarding' || (entry.state === 'waiting' && !hasArrived(entry, partner.orders)),
-  );
+  const due = partner.entries.filter((entry) => isOnItsWay(entry, partner.orders));
   const hasStandIn = (order) =>
     due.some(
       (entry) => (entry.state === 'waiting' && entry.order.id === order.id) || isCancelling(entry, order),
@@ -91,15 +83,6 @@ function dayCard(partner, date, justOrdered) {
 const hasContent = ({ isClosed, offers, missed, rows, repetitions }) =>
   isClosed || offers.length + missed.length + rows.length + repetitions.length > 0;
 
-function needsAttention({ state, order, accepted, earlier }, { orders }, today) {
-  if (state === 'refused') return true;
-  if (state === 'waiting') return order.deliveryDate < today;
-  if (state === 'discarding') return false;
-  // A notice goes by itself once its order is off, or its day has passed.
-  const placed = orders.find(({ id }) => id === (accepted ?? earlier).id);
-  return order.deliveryDate >= today && (!placed || isCountedOrder(placed));
-}
-
 const offersFirst = (a, b) => (b.offers.length > 0) - (a.offers.length > 0);
 
 /**
@@ -122,7 +105,7 @@ export function arrangeDays(partners, justOrdered, ownToday) {
   return {
     queueProblems: partners.flatMap((partner) =>
       partner.entries
-        .filter((entry) => needsAttention(entry, partner, todayOf(partner)))
+        .filter((entry) => needsAttention(entry, partner.orders, todayOf(partner)))
         .map((entry) => ({ partner, entry })),
     ),
     days: isTodayDue ? [today, tomorrow] : [tomorrow, today],

@@ -4,14 +4,18 @@ import { Row } from '@/components/layout/Row';
 import { space } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
 import { useOpen } from '@/hooks/useOpen';
-import { orderToSend } from '@/screens/common/orders/orderWords';
-import { OrderRow } from './OrderRow';
+import { isForShop } from '@/store/queue/entries';
+import { orderToSend } from '../orders/orderWords';
+import { OrderRow } from '../orders/OrderRow';
+import { kindOf } from './entryStates';
 import { useDiscard } from './useDiscard';
 
 const TOO_LATE = 'Ordering has closed, so this may be refused. Call the distributor.';
+const TOO_LATE_FOR_SHOP = 'Ordering has closed, so this may be refused.';
 
 const BEING_UNDONE = {
   order: 'This may have reached the distributor. If so, it will be cancelled as soon as possible.',
+  forShop: 'This may have reached your book. If so, it will be rejected as soon as possible.',
   edit: 'This change may have reached the distributor. If so, it will be undone as soon as possible.',
 };
 
@@ -19,6 +23,7 @@ function UnsentRow({ entry, dated }) {
   const open = useOpen();
   const discardEntry = useDiscard();
   const isLate = useServerNow() >= Date.parse(entry.order.closesAt);
+  const lateWarning = isForShop(entry) ? TOO_LATE_FOR_SHOP : TOO_LATE;
   const change = () => open('OrderForm', { entryKey: entry.id });
   const remark = entry.kind === 'edit' ? 'The distributor still sees the earlier quantities.' : null;
   return (
@@ -27,7 +32,7 @@ function UnsentRow({ entry, dated }) {
         order={orderToSend(entry)}
         status="waiting"
         dated={dated}
-        warning={isLate ? TOO_LATE : remark}
+        warning={isLate ? lateWarning : remark}
         onPress={change}
       />
       <Row gap={space.xxl} style={styles.actions}>
@@ -45,7 +50,7 @@ export function WaitingRow({ entry, dated }) {
       order={orderToSend(entry)}
       status="discarded"
       dated={dated}
-      warning={BEING_UNDONE[entry.kind]}
+      warning={BEING_UNDONE[kindOf(entry)]}
     />
   ) : (
     <UnsentRow entry={entry} dated={dated} />

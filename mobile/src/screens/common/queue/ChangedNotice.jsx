@@ -4,8 +4,9 @@ import { listOf } from '@rules/text';
 import { Banner } from '@/components/feedback/Banner';
 import { useQueueActions } from '@/hooks/useQueue';
 import { useOpen } from '@/hooks/useOpen';
-import { useOrderMove } from '@/screens/common/orders/useOrderMove';
+import { useOrderMove } from '../orders/useOrderMove';
 import { money } from '@/services/deviceFormat';
+import { isForShop } from '@/store/queue/entries';
 
 /** What the standing order that began with this order does about the lines that were left out. */
 function repeatRemarks(dropped, standingOrder) {
@@ -25,16 +26,17 @@ function titleOf({ order, accepted, dropped }) {
   return accepted.repeatUnchanged ? 'Changed for this day only' : 'Sent at another total';
 }
 
-/** An order that was accepted, but not quite as the shop saw it. */
+/** An order that was accepted, but not quite as it was shown. */
 export function ChangedNotice({ partner, entry }) {
   const open = useOpen();
   const { move } = useOrderMove();
   const { dismiss } = useQueueActions();
   const { order: shown, accepted, dropped } = entry;
   const order = partner.orders.find(({ id }) => id === accepted.id);
-  const isPending = order?.status === 'pending';
+  // A distributor adjusts or rejects it from the order's page.
+  const mayChange = order?.status === 'pending' && !isForShop(entry);
   const isEditable =
-    isPending && partner.calendar && isSlotOpen(partner.calendar, order.deliveryDate, order.slot);
+    mayChange && partner.calendar && isSlotOpen(partner.calendar, order.deliveryDate, order.slot);
   const started = shown.repeat && partner.standingOrders.find(({ id }) => id === order?.standingOrderId);
   const [saw, total] = [shown, accepted].map((each) => money(each.total, each.currency));
 
@@ -53,11 +55,11 @@ export function ChangedNotice({ partner, entry }) {
   ];
   const actions = [
     isEditable && { label: 'Edit', onPress: () => open('OrderForm', { editOrderId: order.id }) },
-    isPending && {
+    mayChange && {
       label: 'Cancel',
       onPress: async () => (await move(order, 'cancelled')) && dismiss(entry.id),
     },
-    !isPending && { label: 'Open', onPress: () => open('OrderDetail', { orderId: accepted.id }) },
+    !mayChange && { label: 'Open', onPress: () => open('OrderDetail', { orderId: accepted.id }) },
   ];
   return (
     <Banner

@@ -11,11 +11,18 @@ import { ListRow } from '@/components/layout/ListRow';
 import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 import { useQueueActions } from '@/hooks/useQueue';
-import { orderToSend } from '@/screens/common/orders/orderWords';
+import { orderToSend } from '../orders/orderWords';
 import { ChangedNotice } from './ChangedNotice';
-import { OrderRow } from './OrderRow';
+import { OrderRow } from '../orders/OrderRow';
+import { kindOf } from './entryStates';
 import { useDiscard } from './useDiscard';
 import { WaitingRow } from './WaitingRow';
+
+const WORDS = {
+  order: { subject: 'Your order', kept: 'Your order was not cancelled' },
+  forShop: { subject: 'Entered by you', kept: 'The order was not taken back' },
+  edit: { subject: 'A change to your order', kept: 'Your change was not undone' },
+};
 
 function Refused({ entry }) {
   const open = useOpen();
@@ -32,13 +39,14 @@ function Refused({ entry }) {
   );
 }
 
-function KeptNotice({ partner, entry: { id, kind, order, earlier, refusal } }) {
+function KeptNotice({ partner, entry }) {
+  const { id, order, earlier, refusal } = entry;
   const open = useOpen();
   const { dismiss } = useQueueActions();
   return (
     <Banner
       kind="error"
-      title={kind === 'edit' ? 'Your change was not undone' : 'Your order was not cancelled'}
+      title={WORDS[kindOf(entry)].kept}
       text={`${partner.name}, ${slotLabel(order.deliveryDate, order.slot)}. ${refusal.message}`}
       action={{ label: 'Open', onPress: () => open('OrderDetail', { orderId: earlier.id }) }}
       onDismiss={() => dismiss(id)}
@@ -46,16 +54,16 @@ function KeptNotice({ partner, entry: { id, kind, order, earlier, refusal } }) {
   );
 }
 
-/** A queue entry that did not go as the shop expected, or still waits though its day is over. */
-export function QueueProblemCard({ partner, entry }) {
+/** A queue entry on a card of its own, with what can be done about it. */
+export function EntryCard({ partner, entry }) {
   if (entry.state === 'changed') return <ChangedNotice partner={partner} entry={entry} />;
   if (entry.state === 'kept') return <KeptNotice partner={partner} entry={entry} />;
   return (
-    <Card rows highlighted>
+    <Card rows highlighted role="group" aria-label={`${partner.name}, not sent yet`}>
       <ListRow
         left={<Avatar name={partner.name} />}
         title={partner.name}
-        subtitle={entry.kind === 'edit' ? 'A change to your order' : 'Your order'}
+        subtitle={WORDS[kindOf(entry)].subject}
       />
       <Divider />
       {entry.state === 'refused' ? <Refused entry={entry} /> : <WaitingRow entry={entry} dated />}

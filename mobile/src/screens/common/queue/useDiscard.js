@@ -4,6 +4,7 @@ import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueueActions } from '@/hooks/useQueue';
 import { mayHaveArrived } from '@/store/queue/entries';
+import { kindOf } from './entryStates';
 
 const ITEMS_NAMED = 3;
 
@@ -12,6 +13,11 @@ const QUESTIONS = {
     title: 'Discard this order?',
     certain: 'It will not be sent.',
     inDoubt: 'If it has already arrived, it will be cancelled.',
+  },
+  forShop: {
+    title: 'Discard this order?',
+    certain: 'It will not be sent.',
+    inDoubt: 'If it has already arrived, it will be rejected.',
   },
   edit: {
     title: 'Discard this change?',
@@ -28,7 +34,7 @@ export function useDiscard() {
   return async (entry) => {
     const { id, kind, order } = entry;
     const what = `${slotLabel(order.deliveryDate, order.slot)}: ${linesLabel(order.lines, ITEMS_NAMED)}`;
-    const { title, certain, inDoubt } = QUESTIONS[kind];
+    const { title, certain, inDoubt } = QUESTIONS[kindOf(entry)];
     const sure = await confirm({
       title,
       message: `${what}. ${mayHaveArrived(entry) ? inDoubt : certain}`,

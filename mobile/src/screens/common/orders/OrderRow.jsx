@@ -7,7 +7,7 @@ import { Touchable } from '@/components/base/Touchable';
 import { slotLook } from '@/constants/looks';
 import { space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
-import { LineList } from '@/screens/common/quantities/LineList';
+import { LineList } from '../quantities/LineList';
 
 const wasEnteredByDistributor = ({ history, distributorUid, standingOrderId }) =>
   !standingOrderId && history?.[0]?.byUid === distributorUid && Boolean(distributorUid);
