@@ -20,4 +20,6 @@ export const LIMITS = Object.freeze({
   shopsAtOnce: 1000,
   pageSize: 500,
   listedDates: 366,
+  linesPerStandingOrder: 5000,
+  holidays: 24,
 });

@@ -1,7 +1,8 @@
 import { dateAfter, dateLabel, datesFrom, nearDayName, shortWeekdayName, weekdayOf } from './dates.js';
+import { isListedShop } from './listed-shops.js';
 import { isCountedOrder } from './order-status.js';
-import { isPausedOn, nextDelivery, takesPlaceOf } from './schedule.js';
-import { isSlotOpen } from './slots.js';
+import { deliveriesOn, isPausedOn, nextDelivery, takesPlaceOf } from './schedule.js';
+import { isOffered, isSlotOpen } from './slots.js';
 import { listOf } from './text.js';
 
 /** Monday first, as weekdays are shown. */
@@ -46,29 +47,55 @@ export const droppedReason = (dropped) =>
 const STOP_REASONS = {
   skipped: 'Skipped',
   paused: 'Paused',
+  holiday: 'Shop holiday',
   closed: 'The distributor is closed',
+  reopened: 'It can be ordered again, but is not ordered',
   missed: 'Ordering closed before it could be placed',
   disconnected: 'You are not connected to this distributor',
 };
 
+export const notOffered = (slot) => `The distributor does not deliver in the ${slot}`;
+
 /** Why a repetition is stopped, replaced or smaller than agreed. Null when it runs as agreed. */
-export function repetitionReason({ state, dropped, order }) {
+export function repetitionReason({ state, slot, dropped, order }) {
   if (order?.status === 'cancelled' || order?.status === 'rejected') {
     return `${state === 'replaced' ? 'Another order' : 'The order'} for this day was ${order.status}`;
   }
   if (state === 'replaced') return 'Another order takes its place';
+  if (state === 'not_offered') return notOffered(slot);
   return STOP_REASONS[state] ?? (dropped.length > 0 ? droppedReason(dropped) : null);
 }
 
-export const nothingComes = (repetition) =>
-  `Nothing is coming on ${dateLabel(repetition.date)}. ${repetitionReason(repetition)}.`;
+/** For a repetition that brings no milk. It speaks of the whole day only when nothing else comes on it. */
+export function nothingComes(repetition, inputs) {
+  const { date } = repetition;
+  const [other] = deliveriesOn(inputs, date);
+  const what = other
+    ? `Only the ${other.slot} order is coming on ${dateLabel(date)}`
+    : `Nothing is coming on ${dateLabel(date)}`;
+  return `${what}. ${repetitionReason(repetition)}.`;
+}
+
+/** "Thu 14 Jan to Sun 17 Jan", or one date. */
+export const holidayLabel = ({ from, to }) =>
+  from === to ? dateLabel(from) : `${dateLabel(from)} to ${dateLabel(to)}`;
 
 export const staysAsItIs = (order, why) =>
   `The order for ${dateLabel(order.deliveryDate)} stays as it is. ${why}.`;
 
+/** Why an order can follow no change, or null while it can. */
+export function statusObstacle({ status, retailerUid }) {
+  if (status === 'pending') return null;
+  return isListedShop(retailerUid)
+    ? `It is already ${status}, so change it on the order itself`
+    : `It is already ${status}, so please call your distributor`;
+}
+
 /** Why an order cannot move to that slot of its day, or null when it can. */
-export function moveObstacle({ deliveryDate, status }, slot, { calendar, orders }) {
-  if (status !== 'pending') return `It is already ${status}, so please call your distributor`;
+export function moveObstacle(order, slot, { calendar, orders }) {
+  const { deliveryDate, status } = order;
+  if (status !== 'pending') return statusObstacle(order);
+  if (!isOffered(calendar, slot)) return notOffered(slot);
   if (!isSlotOpen(calendar, deliveryDate, slot)) return `Ordering has closed for the ${slot}`;
   const holdsSlot = (other) =>
     other.deliveryDate === deliveryDate && other.slot === slot && isCountedOrder(other);
@@ -79,13 +106,13 @@ export function moveObstacle({ deliveryDate, status }, slot, { calendar, orders 
  * What ending an order means for the shop's standing orders, or null. A distributor's app passes none.
  * `orders` are the shop's upcoming ones: a repetition that came, or is coming, has not been replaced.
  */
-export function cancelRemark(order, standingOrders, orders = []) {
+export function cancelRemark(order, standingOrders, orders = [], holidays = []) {
   if (!order.standingOrderId) {
     const sameDay = orders.filter(
       (other) => other.deliveryDate === order.deliveryDate && isCountedOrder(other),
     );
     const isReplaced = (standing) =>
-      takesPlaceOf(order, standing) && !sameDay.some((other) => other.standingOrderId === standing.id);
+      takesPlaceOf(order, standing, holidays) && !sameDay.some((other) => other.standingOrderId === standing.id);
     return standingOrders?.some(isReplaced)
       ? 'This order takes the place of your standing order, so nothing will come in that slot. Other days go on.'
       : null;
@@ -114,11 +141,20 @@ export function repeatSentence({ weekdays, slot, date, today }) {
 /** "Paused" or "Paused until Mon 18 Jan" */
 export const pauseLabel = ({ resumeOn }) => (resumeOn ? `Paused until ${dateLabel(resumeOn)}` : 'Paused');
 
+/** "Starts again on Mon 11 Jan": the first delivery after a pause, which need not be on its `resumeOn`. */
+export function resumeSentence(standingOrder, inputs) {
+  const { resumeOn } = standingOrder;
+  if (!resumeOn) return 'Paused until you switch it on';
+  const orders = inputs.orders.filter((order) => order.deliveryDate >= resumeOn);
+  const date = nextDelivery(standingOrder, { ...inputs, orders });
+  return date ? `Starts again on ${dateLabel(date)}` : pauseLabel(standingOrder);
+}
+
 /** "Next delivery tomorrow, Thu 7 Jan", or why there is none. */
 export function outlookOf(standingOrder, inputs) {
   const date = nextDelivery(standingOrder, inputs);
   const next = date && `Next delivery ${spokenDate(date, inputs.calendar.today)}`;
-  if (!standingOrder.paused) return next ?? 'No delivery is coming';
+  if (!standingOrder.paused) return next ?? 'This standing order brings nothing at present';
   // An order made before the pause still comes.
   return date && isPausedOn(standingOrder, date)
     ? `${pauseLabel(standingOrder)}. ${next}`

@@ -1,8 +1,10 @@
 // What a standing order does on a date. The job, the preview and the dashboard all ask here.
 import { DAY_MS, dateAfter, datesFrom, weekdayOf } from './dates.js';
 import { LIMITS } from './limits.js';
+import { isListedShop } from './listed-shops.js';
+import { priceLines } from './order-lines.js';
 import { isCountedOrder } from './order-status.js';
-import { dayOf } from './slots.js';
+import { dayOf, isOffered } from './slots.js';
 import { repriced } from './usual-lines.js';
 
 /**
@@ -13,6 +15,7 @@ import { repriced } from './usual-lines.js';
  * @property {number[]} weekdays 0 is Sunday.
  * @property {'morning' | 'evening'} slot
  * @property {RequestedLine[]} lines Without prices: each order takes those of the day it is made.
+ * @property {{ weekdays: number[], lines: RequestedLine[] }[]} weekdayLines Other lines for chosen weekdays.
  * @property {boolean} paused
  * @property {?string} resumeOn The first date after a pause that ends by itself.
  * @property {string[]} skipDates
@@ -32,38 +35,76 @@ import { repriced } from './usual-lines.js';
  * @property {Map<string, Item>} itemsById
  * @property {Order[]} orders The shop's orders with that distributor.
  * @property {boolean} connected
+ * @property {Holiday[]} [holidays] The shop's.
+ * @property {StandingOrder[]} [standingOrders] All that the shop has with that distributor.
  */
 
+/** @typedef {{ id: string, retailerUid: string, from: string, to: string }} Holiday Both dates are included. */
+
 const DAYS_SEARCHED_PAST_CALENDAR = 62;
+
+/** The uid of whoever keeps a pair's standing orders: the shop, or the distributor of a listed one. */
+export const keeperOf = ({ retailerUid, distributorUid }) =>
+  isListedShop(retailerUid) ? distributorUid : retailerUid;
 
 export const isPausedOn = ({ paused, resumeOn }, date) => paused && (!resumeOn || date < resumeOn);
 
 export const isOnSchedule = ({ weekdays, startsOn }, date) =>
   date >= startsOn && weekdays.includes(weekdayOf(date));
 
-/** The shop's own reason to want nothing on a date: "paused", "skipped" or null. */
-function heldBackOn(standingOrder, date) {
-  if (isPausedOn(standingOrder, date)) return 'paused';
-  return standingOrder.skipDates.includes(date) ? 'skipped' : null;
+export const holidayOn = (holidays, date) => holidays?.find(({ from, to }) => from <= date && date <= to);
+
+/** The shop's own reason to want nothing on a date, as part of a repetition, or null. */
+function heldBackOn(standingOrder, date, holidays) {
+  const holiday = holidayOn(holidays, date);
+  if (holiday) return { state: 'holiday', holiday };
+  if (isPausedOn(standingOrder, date)) return { state: 'paused' };
+  return standingOrder.skipDates.includes(date) ? { state: 'skipped' } : null;
 }
 
+export const isWantedOn = (standingOrder, date, holidays) =>
+  isOnSchedule(standingOrder, date) && !heldBackOn(standingOrder, date, holidays);
+
 /** Whether this order fills a slot that the standing order would otherwise fill. */
-export const takesPlaceOf = (order, standingOrder) =>
+export const takesPlaceOf = (order, standingOrder, holidays) =>
   order.distributorUid === standingOrder.distributorUid &&
   order.slot === standingOrder.slot &&
-  isOnSchedule(standingOrder, order.deliveryDate) &&
-  !heldBackOn(standingOrder, order.deliveryDate);
+  isWantedOn(standingOrder, order.deliveryDate, holidays);
+
+/** Cancelled only to follow something else, such as a skip. Once that is undone, the day can be ordered afresh. */
+export const isReleased = ({ endCause }) => Boolean(endCause) && endCause !== 'closed';
 
 export const overrideOn = ({ overrides }, date) => overrides.find((override) => override.date === date);
 
-/** That day's own lines, or else the usual ones. */
-export const wantedOn = (standingOrder, date) => (overrideOn(standingOrder, date) ?? standingOrder).lines;
+// Phones may still hold standing orders from before this field.
+export const weekdayLinesOf = ({ weekdayLines }) => weekdayLines ?? [];
 
-/** The day's wanted lines at today's prices. Each dropped line says why: "inactive" or "unit". */
+/** The lines of that date's weekday. */
+export function usualOn(standingOrder, date) {
+  const weekday = weekdayOf(date);
+  const own = weekdayLinesOf(standingOrder).find(({ weekdays }) => weekdays.includes(weekday));
+  return (own ?? standingOrder).lines;
+}
+
+/** That day's own lines, or else its weekday's. */
+export const wantedOn = (standingOrder, date) =>
+  overrideOn(standingOrder, date)?.lines ?? usualOn(standingOrder, date);
+
+/** The usual lines, and those of each weekday and changed day. */
+export const everyLineOf = (standingOrder) =>
+  [standingOrder, ...weekdayLinesOf(standingOrder), ...standingOrder.overrides].flatMap(({ lines }) => lines);
+
+/** Those of the lines that are not on sale, each with its `name` and `why`: "inactive" or "unit". */
+export const unavailableAmong = (lines, itemsById) =>
+  repriced(lines, itemsById).dropped.map(({ itemId, quantity, unit, name, why }) => ({
+    itemId, quantity, unit, why,
+    name: itemsById.get(itemId)?.name ?? name,
+  }));
+
+/** The day's wanted lines at today's prices, and the `dropped` ones (see `unavailableAmong`). */
 export function pricedOn(standingOrder, date, itemsById) {
-  const priced = repriced(wantedOn(standingOrder, date), itemsById);
-  const named = (line) => ({ ...line, name: itemsById.get(line.itemId)?.name ?? line.name });
-  return { ...priced, dropped: priced.dropped.map(named) };
+  const { lines, unavailable, total } = priceLines(wantedOn(standingOrder, date), itemsById);
+  return { lines, total, dropped: unavailableAmong(unavailable, itemsById) };
 }
 
 function madeOrder(order, outcome, itemsById) {
@@ -75,14 +116,30 @@ function madeOrder(order, outcome, itemsById) {
   return { state: 'ordered', order, lines, total, dropped };
 }
 
-function decide(standingOrder, date, { calendar, itemsById, orders, connected }) {
+/** What comes of a date that the shop wants, and that has no order, if it is decided now. */
+function decideNow(standingOrder, date, { calendar, itemsById }, outcome) {
+  const { slot } = standingOrder;
+  if (!isOffered(calendar, slot)) return { state: 'not_offered' };
+  if (calendar.closedDates.includes(date)) return { state: 'closed' };
+
+  const priced = pricedOn(standingOrder, date, itemsById);
+  const isTooLate = date < calendar.today || dayOf(calendar, date)?.[slot]?.open === false;
+  if (priced.lines.length === 0 && (!isTooLate || outcome?.state === 'unavailable')) {
+    return { state: 'unavailable', dropped: priced.dropped };
+  }
+  if (isTooLate) return { state: 'missed' };
+  return { state: overrideOn(standingOrder, date) ? 'changed' : 'scheduled', ...priced };
+}
+
+function decide(standingOrder, date, inputs) {
   const isOwn = (order) => order.standingOrderId === standingOrder.id;
-  const inTheWay = orders.filter(
-    (order) => order.deliveryDate === date && (order.slot === standingOrder.slot || isOwn(order)),
+  const inTheWay = inputs.orders.filter(
+    (order) =>
+      order.deliveryDate === date && (order.slot === standingOrder.slot || isOwn(order)) && !isReleased(order),
   );
   const outcome = standingOrder.outcomes.find((decided) => decided.date === date);
   const takenBy = (order) =>
-    isOwn(order) ? madeOrder(order, outcome, itemsById) : { state: 'replaced', order };
+    isOwn(order) ? madeOrder(order, outcome, inputs.itemsById) : { state: 'replaced', order };
 
   // An order already made is still shown after its weekday or slot is taken off the standing order.
   const counted = inTheWay.filter(isCountedOrder);
@@ -90,21 +147,16 @@ function decide(standingOrder, date, { calendar, itemsById, orders, connected })
   if (!isOnSchedule(standingOrder, date)) return null;
   if (counted.length > 0) return takenBy(counted[0]);
 
-  if (!connected) return { state: 'disconnected' };
-  const heldBack = heldBackOn(standingOrder, date);
-  if (heldBack) return { state: heldBack };
+  if (!inputs.connected) return { state: 'disconnected' };
+  const heldBack = heldBackOn(standingOrder, date, inputs.holidays);
+  if (heldBack) return heldBack;
   if (inTheWay.length > 0) return takenBy(inTheWay.reduce((a, b) => (a.id > b.id ? a : b)));
 
-  // A shop that was told "nothing is coming" may have bought elsewhere, so a decided date stays so.
-  if (date <= standingOrder.decidedThrough) return outcome?.state === 'ordered' ? null : outcome;
-  if (calendar.closedDates.includes(date)) return { state: 'closed' };
-  if (date < calendar.today || dayOf(calendar, date)?.[standingOrder.slot]?.open === false) {
-    return { state: 'missed' };
-  }
-
-  const priced = pricedOn(standingOrder, date, itemsById);
-  if (priced.lines.length === 0) return { state: 'unavailable', dropped: priced.dropped };
-  return { state: overrideOn(standingOrder, date) ? 'changed' : 'scheduled', ...priced };
+  const wasStopped = outcome !== undefined && outcome.state !== 'ordered';
+  if (!wasStopped && date <= standingOrder.decidedThrough) return null;
+  const decision = decideNow(standingOrder, date, inputs, outcome);
+  // A shop that was told "nothing is coming" may have bought elsewhere, so that date waits to be asked for.
+  return wasStopped && isToBeOrdered(decision) ? { ...decision, state: 'reopened' } : decision;
 }
 
 /**
@@ -114,7 +166,9 @@ function decide(standingOrder, date, { calendar, itemsById, orders, connected })
  * `inputs` are ScheduleInputs. The state is one of:
  * - still to be ordered: scheduled, changed;
  * - with an `order`, in any status: ordered (its own), replaced (another took the slot);
- * - stopped: skipped, paused, closed, missed, unavailable, disconnected.
+ * - stopped by the shop: skipped, paused, holiday (with that `holiday`);
+ * - stopped otherwise: closed, not_offered, missed, unavailable, disconnected;
+ * - reopened: it was stopped and its `lines` can be had again, but nothing comes unless the shop asks.
  */
 export function repetitionOn(standingOrder, date, inputs) {
   const decision = decide(standingOrder, date, inputs);
@@ -122,6 +176,17 @@ export function repetitionOn(standingOrder, date, inputs) {
   const slot = decision.order?.slot ?? standingOrder.slot;
   return { date, slot, lines: [], total: 0, dropped: [], order: null, ...decision };
 }
+
+/** As `repetitionOn`, as if the job had not yet dealt with that date. */
+export const repetitionAfresh = (standingOrder, date, inputs) =>
+  repetitionOn({ ...standingOrder, decidedThrough: '' }, date, inputs);
+
+/** What all of `inputs.standingOrders` do on a date: repetitions, each with its `standingOrder`. */
+export const repetitionsOn = (inputs, date) =>
+  (inputs.standingOrders ?? []).flatMap((standingOrder) => {
+    const repetition = repetitionOn(standingOrder, date, inputs);
+    return repetition ? [{ ...repetition, standingOrder }] : [];
+  });
 
 export const isToBeOrdered = ({ state }) => state === 'scheduled' || state === 'changed';
 
@@ -131,6 +196,23 @@ export const bringsMilk = (repetition) =>
 /** The repetitions of today and the 14 days after it. */
 export const repetitionsAhead = (standingOrder, inputs) =>
   inputs.calendar.days.map(({ date }) => repetitionOn(standingOrder, date, inputs)).filter(Boolean);
+
+/**
+ * All that the shop gets from that distributor on a date, as `{ date, slot, order, standingOrder }`: each order,
+ * and each standing order that is still to make one.
+ */
+export const deliveriesOn = (inputs, date) => [
+  ...inputs.orders
+    .filter((order) => order.deliveryDate === date && isCountedOrder(order))
+    .map((order) => ({ date, slot: order.slot, order, standingOrder: null })),
+  ...repetitionsOn(inputs, date).filter(isToBeOrdered),
+];
+
+/** The `deliveriesOn` today and the next 14 days that are still to arrive. */
+export const deliveriesAhead = (inputs) =>
+  inputs.calendar.days
+    .flatMap(({ date }) => deliveriesOn(inputs, date))
+    .filter(({ order }) => order?.status !== 'delivered');
 
 /** The date of the next delivery that is still to arrive, or null when none is in sight. */
 export function nextDelivery(standingOrder, inputs) {
@@ -142,7 +224,8 @@ export function nextDelivery(standingOrder, inputs) {
   if (soon) return soon.date;
 
   const pastCalendar = dateAfter(inputs.calendar.today, LIMITS.daysAhead + 1);
-  const from = standingOrder.resumeOn > pastCalendar ? standingOrder.resumeOn : pastCalendar;
+  let from = standingOrder.resumeOn > pastCalendar ? standingOrder.resumeOn : pastCalendar;
+  while (holidayOn(inputs.holidays, from)) from = dateAfter(holidayOn(inputs.holidays, from).to, 1);
   return datesFrom(from, DAYS_SEARCHED_PAST_CALENDAR).find(arrivesOn) ?? null;
 }
 
@@ -152,7 +235,7 @@ export const clashingStandingOrder = (standingOrders, { id, slot, weekdays }) =>
     (other) => other.id !== id && other.slot === slot && other.weekdays.some((day) => weekdays.includes(day)),
   );
 
-/** Cancelled before it was confirmed. Undoing a skip, or resuming, may place such an order afresh. */
+/** Cancelled before it was confirmed. */
 export const isWithdrawn = (order) =>
   order.status === 'cancelled' && !order.history.some((entry) => entry.status === 'confirmed');
 

@@ -3,6 +3,8 @@ import { compareText } from './sorting.js';
 
 export const SLOTS = ['morning', 'evening'];
 
+export const otherSlot = (slot) => SLOTS.find((each) => each !== slot);
+
 /** "Thu 7 Jan, morning" */
 export const slotLabel = (date, slot) => `${dateLabel(date)}, ${slot}`;
 
@@ -11,9 +13,18 @@ export const inDeliveryOrder = (dateOf) => (a, b) =>
   compareText(dateOf(a), dateOf(b)) || SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot);
 
 export const DEFAULT_HOURS = Object.freeze({
-  morning: { daysBefore: 0, time: '06:00' },
-  evening: { daysBefore: 0, time: '24:00' },
+  morning: { daysBefore: 0, time: '06:00', offered: true },
+  evening: { daysBefore: 0, time: '24:00', offered: true },
 });
+
+/** Whether the distributor delivers in that slot at all. Hours stored before 1.2.0 do not say. */
+export const isOffered = ({ hours }, slot) => hours[slot].offered !== false;
+
+export const offeredSlots = (calendar) => SLOTS.filter((slot) => isOffered(calendar, slot));
+
+/** The DEFAULT_HOURS, for the slots that these hours offer. */
+export const latestHours = (hours) =>
+  Object.fromEntries(SLOTS.map((slot) => [slot, { ...DEFAULT_HOURS[slot], offered: isOffered({ hours }, slot) }]));
 
 const EARLIEST_TIME_ON_DAY_BEFORE = '12:00';
 
@@ -31,9 +42,12 @@ export function closingProblem(slot, { daysBefore, time }) {
 }
 
 /** A calendar's day, with each slot open or not at the instant `now` (milliseconds). */
-export function dayAt(day, now) {
-  const slotAt = ({ closesAt }) => ({ open: !day.closed && now < Date.parse(closesAt), closesAt });
-  return { ...day, morning: slotAt(day.morning), evening: slotAt(day.evening) };
+export function dayAt(day, hours, now) {
+  function slotAt(slot) {
+    const { closesAt } = day[slot];
+    return { open: !day.closed && isOffered({ hours }, slot) && now < Date.parse(closesAt), closesAt };
+  }
+  return { ...day, morning: slotAt('morning'), evening: slotAt('evening') };
 }
 
 // The phone has no zone rules, so a guessed day may be an hour out. The server still decides.
@@ -60,12 +74,12 @@ export function calendarAt(calendar, now) {
     ...calendar,
     now: new Date(now).toISOString(),
     today: days[0].date,
-    days: days.map((day) => dayAt(day, now)),
+    days: days.map((day) => dayAt(day, calendar.hours, now)),
   };
 }
 
 /**
- * The calendar by which a distributor orders for a shop: its closed dates hold, but only the DEFAULT_HOURS.
+ * The calendar by which a distributor orders for a shop: its closed dates hold, but only its `latestHours`.
  * On a day when the clocks change this may be an hour out. The server still decides.
  */
 export function withoutOwnHours(calendar) {
@@ -73,13 +87,15 @@ export function withoutOwnHours(calendar) {
     const hoursLeft = 24 - Number.parseInt(DEFAULT_HOURS[slot].time, 10);
     return { closesAt: new Date(Date.parse(endsAt) - hoursLeft * HOUR_MS).toISOString() };
   };
+  const hours = latestHours(calendar.hours);
   const days = calendar.days.map((day) =>
     dayAt(
       { ...day, morning: latest(day, 'morning'), evening: latest(day, 'evening') },
+      hours,
       Date.parse(calendar.now),
     ),
   );
-  return { ...calendar, hours: DEFAULT_HOURS, days };
+  return { ...calendar, hours, days };
 }
 
 /** The next instant (milliseconds) at which a slot closes or the date changes. */

@@ -4,3 +4,6 @@
 export const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 export const compareNames = new Intl.Collator().compare;
+
+/** How weekdays and dates are kept. */
+export const sortedUnique = (values) => [...new Set(values)].sort();

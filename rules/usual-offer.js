@@ -3,7 +3,7 @@
 import { MINUTE_MS, dateAfter } from './dates.js';
 import { wantedLines } from './order-changes.js';
 import { isCountedOrder } from './order-status.js';
-import { isToBeOrdered, isWithdrawn, repetitionOn } from './schedule.js';
+import { isToBeOrdered, isWithdrawn, repetitionsOn } from './schedule.js';
 import { SLOTS, dayOf, isSlotOpen } from './slots.js';
 import { compareText } from './sorting.js';
 import { repriced } from './usual-lines.js';
@@ -13,13 +13,6 @@ import { usualOrder, usualSlots } from './usual.js';
 const DAYS_REMINDED = 4;
 
 export const isFor = (date, slot) => (order) => order.deliveryDate === date && order.slot === slot;
-
-/** What the shop's standing orders do on a date: repetitions, each with its `standingOrder`. */
-export const repetitionsOn = (partner, date) =>
-  partner.standingOrders.flatMap((standingOrder) => {
-    const repetition = repetitionOn(standingOrder, date, partner);
-    return repetition ? [{ ...repetition, standingOrder }] : [];
-  });
 
 /** Whether a standing order is still to fill that slot. */
 export const awaitsRepetition = (partner, date, slot) =>

@@ -40,7 +40,7 @@ function dayIn({ timeZone, hours, closedDates }, date) {
 export function calendarFor({ timeZone, hours, closedDates }, now) {
   const today = todayIn(timeZone, now);
   const days = datesFrom(today, LIMITS.daysAhead + 1).map((date) =>
-    dayAt(dayIn({ timeZone, hours, closedDates }, date), now),
+    dayAt(dayIn({ timeZone, hours, closedDates }, date), hours, now),
   );
   return { now: new Date(now).toISOString(), today, hours, closedDates, days };
 }
