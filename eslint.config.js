@@ -68,6 +68,7 @@ const SERVER_ORDER = [
   'items',
   'orders',
   'standing-orders',
+  'holidays',
   'dashboard',
   // What spans subjects in one transaction.
   'workflows',

@@ -3,6 +3,7 @@ import { dateAfter } from './dates.js';
 import { LIMITS } from './limits.js';
 import { isOpenOrder } from './order-status.js';
 import {
+  bringsMilk,
   datesAfter,
   holidayOn,
   isToBeOrdered,
@@ -11,7 +12,8 @@ import {
   repetitionOn,
   repetitionsOn,
 } from './schedule.js';
-import { inDeliveryOrder } from './slots.js';
+import { repetitionReason } from './schedule-words.js';
+import { inDeliveryOrder, slotLabel } from './slots.js';
 
 export { holidayOn };
 
@@ -83,4 +85,20 @@ export function holidayEffects(holiday, inputs, previous = null) {
       (order) => order.endCause === 'holiday' && !order.standingOrderId && givenUp.includes(order.deliveryDate),
     ),
   };
+}
+
+/** What the shop may not expect of those effects with the distributor of that name, in sentences. */
+export function holidayWarnings({ staying, decided, notRestored }, name) {
+  const when = ({ deliveryDate, slot }) => slotLabel(deliveryDate, slot);
+  const stillComes = (order) =>
+    order.status === 'confirmed'
+      ? `${name} has confirmed the order for ${when(order)}, so it still comes. Please call them to stop it.`
+      : `Your order with ${name} for ${when(order)} was placed during this holiday, so it still comes.`;
+  return [
+    ...staying.map(stillComes),
+    ...decided
+      .filter((repetition) => !bringsMilk(repetition))
+      .map((each) => `No order is made with ${name} for ${slotLabel(each.date, each.slot)}. ${repetitionReason(each)}.`),
+    ...notRestored.map((order) => `Your own order with ${name} for ${when(order)} was cancelled, and is not placed again.`),
+  ];
 }

@@ -25,10 +25,13 @@ function spokenDate(date, today) {
 
 const MOST_NAMED = 3;
 
-function namesOf(lines) {
-  const names = lines.slice(0, MOST_NAMED).map((line) => line.name);
-  return listOf(lines.length > MOST_NAMED ? [...names, `${lines.length - MOST_NAMED} more`] : names);
+/** "Curd, Ghee, Paneer and 2 more" */
+export function firstNames(names) {
+  const named = names.slice(0, MOST_NAMED);
+  return listOf(names.length > MOST_NAMED ? [...named, `${names.length - MOST_NAMED} more`] : named);
 }
+
+const namesOf = (lines) => firstNames(lines.map((line) => line.name));
 
 const DROP_CAUSES = {
   inactive: 'not available',
@@ -91,6 +94,8 @@ export function statusObstacle({ status, retailerUid }) {
     : `It is already ${status}, so please call your distributor`;
 }
 
+export const slotTaken = (slot) => `The ${slot} has another order`;
+
 /** Why an order cannot move to that slot of its day, or null when it can. */
 export function moveObstacle(order, slot, { calendar, orders }) {
   const { deliveryDate, status } = order;
@@ -99,7 +104,7 @@ export function moveObstacle(order, slot, { calendar, orders }) {
   if (!isSlotOpen(calendar, deliveryDate, slot)) return `Ordering has closed for the ${slot}`;
   const holdsSlot = (other) =>
     other.deliveryDate === deliveryDate && other.slot === slot && isCountedOrder(other);
-  return orders.some(holdsSlot) ? `The ${slot} has another order` : null;
+  return orders.some(holdsSlot) ? slotTaken(slot) : null;
 }
 
 /**

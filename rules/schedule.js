@@ -4,7 +4,7 @@ import { LIMITS } from './limits.js';
 import { isListedShop } from './listed-shops.js';
 import { priceLines } from './order-lines.js';
 import { isCountedOrder } from './order-status.js';
-import { dayOf, isOffered } from './slots.js';
+import { dayOf, isOffered, isSlotOpen } from './slots.js';
 import { repriced } from './usual-lines.js';
 
 /**
@@ -73,6 +73,15 @@ export const takesPlaceOf = (order, standingOrder, holidays) =>
 
 /** Cancelled only to follow something else, such as a skip. Once that is undone, the day can be ordered afresh. */
 export const isReleased = ({ endCause }) => Boolean(endCause) && endCause !== 'closed';
+
+/** Whether closing its date ended this order, and its slot is now open and still wanted, with no order since. */
+export const isReopened = (order, { calendar, orders, holidays }) =>
+  order.endCause === 'closed' &&
+  isSlotOpen(calendar, order.deliveryDate, order.slot) &&
+  !holidayOn(holidays, order.deliveryDate) &&
+  !orders.some(
+    (other) => other.deliveryDate === order.deliveryDate && other.slot === order.slot && other.id > order.id,
+  );
 
 export const overrideOn = ({ overrides }, date) => overrides.find((override) => override.date === date);
 

@@ -11,6 +11,7 @@ import { connectionRoutes } from './connections/routes.js';
 import { shopRoutes } from './connections/shop-routes.js';
 import { dashboardRoutes } from './dashboard/routes.js';
 import { eventRoutes } from './events/routes.js';
+import { holidayRoutes } from './holidays/routes.js';
 import { enforceAccess, identifyCallers } from './http/access.js';
 import { closeGracefully } from './http/closing.js';
 import { collectDocs } from './http/docs.js';
@@ -42,6 +43,7 @@ const ROUTES = [
   supplyRoutes,
   idempotencyRoutes,
   standingOrderRoutes,
+  holidayRoutes,
   dashboardRoutes,
   eventRoutes,
   pushRoutes,

@@ -11,3 +11,10 @@ export const aboutConnection = ({ retailerUid, distributorUid }) =>
 export const aboutItem = (itemId) => `item ${itemId}`;
 
 export const ABOUT_SEARCH_PHONE = 'search-phone';
+
+/** Whether the distributor delivers in the slot of a pair's standing orders. */
+export const aboutOffering = ({ retailerUid, distributorUid, slot }) =>
+  `offering ${retailerUid} ${distributorUid} ${slot}`;
+
+/** How many of a distributor's shops can order a date again. */
+export const aboutReopening = (date) => `reopening ${date}`;

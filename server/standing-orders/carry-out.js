@@ -1,7 +1,7 @@
-import { isToBeOrdered } from '../../rules/schedule.js';
+import { isToBeOrdered, keeperOf } from '../../rules/schedule.js';
 import { insertOrders } from '../orders/insert.js';
-import { sendAll } from '../push/send.js';
-import { missedNotice, shortfallNotice } from './notices.js';
+import { missedNews, shortfallNews } from './notices.js';
+import { tell } from './tell.js';
 
 /**
  * What one standing order is about to do.
@@ -10,13 +10,12 @@ import { missedNotice, shortfallNotice } from './notices.js';
  * @property {object} distributor The distributor's row.
  * @property {string} today
  * @property {object[]} repetitions See `repetitionOn`.
- * @property {string} byUid Who the orders are placed by.
  */
 
-const STOPS_TO_TELL = ['closed', 'missed', 'unavailable'];
+const STOPS_TO_NOTE = ['closed', 'missed', 'unavailable', 'not_offered'];
 
-const draftFor = ({ standingOrder, distributor, byUid }, { date, slot, lines }) => ({
-  byUid,
+const draftFor = ({ standingOrder, distributor }, { date, slot, lines }) => ({
+  byUid: keeperOf(standingOrder),
   retailerUid: standingOrder.retailerUid,
   distributorUid: standingOrder.distributorUid,
   deliveryDate: date,
@@ -27,7 +26,7 @@ const draftFor = ({ standingOrder, distributor, byUid }, { date, slot, lines }) 
 });
 
 /**
- * Notes on the standing order what came of its repetitions, and returns the notices that the shop is owed.
+ * Notes on the standing order what came of its repetitions, and returns the News that the shop is owed.
  * A date keeps its outcome until it has passed, so the shop is told about it once.
  */
 function recordOutcomes({ standingOrder, distributor, today, repetitions }, wasMade) {
@@ -39,16 +38,17 @@ function recordOutcomes({ standingOrder, distributor, today, repetitions }, wasM
     const made = isToBeOrdered(repetition) && wasMade(standingOrder, date);
     if (made && !(standingOrder.lastGeneratedDate > date)) standingOrder.lastGeneratedDate = date;
 
-    const fellShort = made ? dropped.length > 0 : STOPS_TO_TELL.includes(state);
+    const fellShort = made ? dropped.length > 0 : STOPS_TO_NOTE.includes(state);
     const alreadyTold = outcomes.has(date);
     if (fellShort || (made && alreadyTold))
       outcomes.set(date, { date, state: made ? 'ordered' : state, dropped });
-    if (!fellShort || alreadyTold) continue;
+    // The shop was told once when its slot was switched off, and is not told again for each date.
+    if (!fellShort || alreadyTold || state === 'not_offered') continue;
     if (state === 'missed') missed.push(date);
-    else if (date >= today) notices.push(shortfallNotice(standingOrder, distributor, repetition));
+    else if (date >= today) notices.push(shortfallNews(standingOrder, distributor, repetition));
   }
   standingOrder.outcomes = [...outcomes.values()].filter((outcome) => outcome.date >= today);
-  return missed.length > 0 ? [missedNotice(standingOrder, distributor, missed), ...notices] : notices;
+  return missed.length > 0 ? [missedNews(standingOrder, distributor, missed), ...notices] : notices;
 }
 
 /**
@@ -64,7 +64,7 @@ export async function carryOut(tx, plans) {
   // An order that a shop places at this very moment may have won its slot.
   const keys = new Set(made.map((order) => `${order.standingOrderId} ${order.deliveryDate}`));
   const wasMade = (standingOrder, date) => keys.has(`${standingOrder.id} ${date}`);
-  await sendAll(
+  await tell(
     tx,
     plans.flatMap((plan) => recordOutcomes(plan, wasMade)),
   );

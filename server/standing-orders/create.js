@@ -1,72 +1,87 @@
 import { dateAfter } from '../../rules/dates.js';
+import { LIMITS } from '../../rules/limits.js';
 import { requestedLines } from '../../rules/order-lines.js';
-import { weekdaysLabel } from '../../rules/schedule-words.js';
-import { clashingStandingOrder } from '../../rules/schedule.js';
+import { agreedLines, agreedWeekdayLines } from '../../rules/schedule-change.js';
+import { everyLineOf } from '../../rules/schedule.js';
+import { sortedUnique } from '../../rules/sorting.js';
 import { readDistributor } from '../accounts/user-queries.js';
-import { conflict, notConnected } from '../base/refusals.js';
+import { invalid, notConnected } from '../base/refusals.js';
 import { calendarOf } from '../calendar/calendar.js';
-import { lockPair } from '../connections/pair-queries.js';
+import { lockPair, pairOf } from '../connections/pair-queries.js';
 import { newId } from '../db/ids.js';
+import { pairFor } from './access.js';
 import { announceChange } from './announce.js';
-import { agreeLines, linesToKeep, lockCatalogue } from './lines.js';
-import { DUE_AT_ONCE, readSchedulesOfPair, sortedUnique } from './queries.js';
+import { checkLists, checkStandingOrder, listsIn } from './checks.js';
+import { lockCatalogue } from './lines.js';
+import { DUE_AT_ONCE, readOfPair } from './queries.js';
 import { insertStandingOrder } from './write-queries.js';
 
 /** The caller holds the pair's connection, so no other standing order of theirs can appear meanwhile. */
-export async function refuseClash(tx, standingOrder) {
-  const others = await readSchedulesOfPair(tx.db, standingOrder);
-  const other = clashingStandingOrder(others, standingOrder);
-  if (!other) return;
-  const message = `You already have a standing order for the ${other.slot}: ${weekdaysLabel(other.weekdays)}`;
-  throw conflict('standing_order_exists', message, { standingOrderId: other.id });
+async function readInputs(tx, pair, terms) {
+  const itemIds = listsIn(terms).flatMap(({ lines }) => lines.map((line) => line.itemId));
+  return {
+    calendar: calendarOf(await readDistributor(tx.db, pair.distributorUid), tx.now),
+    itemsById: await lockCatalogue(tx, pair.distributorUid, itemIds),
+    standingOrders: await readOfPair(tx.db, pair),
+    connected: true,
+  };
 }
 
-async function insert(tx, { weekdays, ...fields }) {
-  const standingOrder = {
-    id: newId(),
-    weekdays: sortedUnique(weekdays),
-    paused: false,
-    skipDates: [],
-    overrides: [],
-    outcomes: [],
-    dueAt: DUE_AT_ONCE,
-    createdAt: tx.at,
-    ...fields,
-  };
-  await refuseClash(tx, standingOrder);
+const newStandingOrder = (tx, { weekdays, lines, weekdayLines = [], ...fields }, { itemsById }) => ({
+  id: newId(),
+  weekdays: sortedUnique(weekdays),
+  lines: agreedLines(lines, itemsById),
+  weekdayLines: agreedWeekdayLines(weekdayLines, itemsById),
+  paused: false,
+  skipDates: [],
+  overrides: [],
+  outcomes: [],
+  decidedThrough: dateAfter(fields.startsOn, -1),
+  dueAt: DUE_AT_ONCE,
+  createdAt: tx.at,
+  ...fields,
+});
+
+async function insert(tx, standingOrder) {
   await insertStandingOrder(tx, standingOrder);
   announceChange(tx, standingOrder);
   return standingOrder.id;
 }
 
 /** For an order placed with Repeat on, in that order's transaction. Returns the standing order's id. */
-export const startRepeating = async (
-  tx,
-  { retailerUid, distributorUid, deliveryDate, slot, lines, repeat },
-) =>
-  insert(tx, {
-    retailerUid,
-    distributorUid,
-    weekdays: repeat.weekdays,
-    slot,
-    lines: repeat.lines ? await linesToKeep(tx, distributorUid, repeat.lines) : requestedLines(lines),
-    startsOn: deliveryDate,
-    decidedThrough: dateAfter(deliveryDate, -1),
-    lastGeneratedDate: deliveryDate,
-  });
+export async function startRepeating(tx, request) {
+  const { deliveryDate, slot, repeat } = request;
+  const pair = pairOf(request);
+  const asked = { lines: repeat.lines ?? requestedLines(request.lines), weekdayLines: repeat.weekdayLines ?? [] };
+  const inputs = await readInputs(tx, pair, asked);
+
+  // The request may have waited in a queue. An inactive item stays, since it may return. A deleted one is left out.
+  const known = (lines) => lines.filter(({ itemId }) => inputs.itemsById.has(itemId));
+  const terms = {
+    lines: known(asked.lines),
+    weekdayLines: asked.weekdayLines.map(({ weekdays, lines }) => ({ weekdays, lines: known(lines) })),
+  };
+  checkLists(terms, 'repeat');
+  const fields = { ...pair, weekdays: repeat.weekdays, slot, startsOn: deliveryDate };
+  const standingOrder = newStandingOrder(tx, { ...fields, ...terms, lastGeneratedDate: deliveryDate }, inputs);
+  checkStandingOrder(standingOrder, null, inputs, everyLineOf(standingOrder));
+  return insert(tx, standingOrder);
+}
 
 /** Returns the new standing order's id. The job makes its first order, for tomorrow at the earliest. */
-export async function createStandingOrder(tx, retailerUid, { distributorUid, weekdays, slot, lines }) {
-  if (!(await lockPair(tx, { retailerUid, distributorUid }))) throw notConnected();
-  const { today } = calendarOf(await readDistributor(tx.db, distributorUid), tx.now);
-  const itemIds = lines.map((line) => line.itemId);
-  return insert(tx, {
-    retailerUid,
-    distributorUid,
-    weekdays,
-    slot,
-    lines: agreeLines('lines', lines, await lockCatalogue(tx, distributorUid, itemIds)),
-    startsOn: dateAfter(today, 1),
-    decidedThrough: today,
-  });
+export async function createStandingOrder(tx, caller, body) {
+  const pair = pairFor(caller, body);
+  if (!(await lockPair(tx, pair))) throw notConnected();
+  checkLists(body);
+  const inputs = await readInputs(tx, pair, body);
+
+  const { today } = inputs.calendar;
+  const { weekdays, slot, lines, weekdayLines, startsOn: asked = today } = body;
+  if (asked > dateAfter(today, LIMITS.daysAhead)) {
+    throw invalid('startsOn', `Choose a first day up to ${LIMITS.daysAhead} days ahead`);
+  }
+  const startsOn = asked > today ? asked : dateAfter(today, 1);
+  const standingOrder = newStandingOrder(tx, { ...pair, weekdays, slot, lines, weekdayLines, startsOn }, inputs);
+  checkStandingOrder(standingOrder, null, inputs);
+  return insert(tx, standingOrder);
 }

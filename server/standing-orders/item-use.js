@@ -1,13 +1,13 @@
+import { weekOf } from '../../rules/schedule-week.js';
 import { readDistributor } from '../accounts/user-queries.js';
-import { sendAll } from '../push/send.js';
-import { priceNotices } from './notices.js';
-import { findRowsUsing } from './queries.js';
+import { priceNews } from './notices.js';
+import { readUsing } from './queries.js';
+import { tell } from './tell.js';
 
-function holdsOtherUnit({ lines, overrides, decidedThrough }, item) {
-  const daysAhead = JSON.parse(overrides).filter(({ date }) => date > decidedThrough);
-  return [...JSON.parse(lines), ...daysAhead.flatMap((day) => day.lines)].some(
-    ({ itemId, unit }) => itemId === item.id && unit !== item.unit,
-  );
+function holdsOtherUnit(standingOrder, item) {
+  const overrides = standingOrder.overrides.filter(({ date }) => date > standingOrder.decidedThrough);
+  const lines = [...weekOf(standingOrder), ...overrides].flatMap((each) => each.lines);
+  return lines.some(({ itemId, unit }) => itemId === item.id && unit !== item.unit);
 }
 
 /**
@@ -15,7 +15,7 @@ function holdsOtherUnit({ lines, overrides, decidedThrough }, item) {
  * quantity, if the shop has such.
  */
 export async function tellOfPriceChange(tx, item, before) {
-  const rows = await findRowsUsing(tx.db, item);
+  const rows = await readUsing(tx.db, item);
   if (rows.length === 0) return;
 
   const byShop = new Map();
@@ -24,5 +24,5 @@ export async function tellOfPriceChange(tx, item, before) {
     if (inOldUnit || !byShop.has(retailerUid)) byShop.set(retailerUid, { id, retailerUid, inOldUnit });
   }
   const distributor = await readDistributor(tx.db, item.distributorUid);
-  await sendAll(tx, priceNotices([...byShop.values()], distributor, item, before));
+  await tell(tx, priceNews([...byShop.values()], distributor, item, before));
 }

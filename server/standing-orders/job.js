@@ -4,12 +4,13 @@ import { Cron } from 'croner';
 import { indexItems } from '../../rules/order-lines.js';
 import { datesAfter, isPausedOn, isToBeOrdered, repetitionOn } from '../../rules/schedule.js';
 import { readDistributors } from '../accounts/user-queries.js';
-import { calendarOf } from '../calendar/calendar.js';
 import { isUnavailable } from '../db/unavailable.js';
 import { readItems } from '../items/queries.js';
 import { readOrdersBetween } from '../orders/queries.js';
 import { announceChange } from './announce.js';
 import { carryOut } from './carry-out.js';
+import { readHolidays } from './holiday-queries.js';
+import { calendarForShop } from './inputs.js';
 import { lockDue, readDue, storeProgress } from './job-queries.js';
 import { standingItemIds } from './lines.js';
 import { noteForSummary, sendSummaries } from './summary.js';
@@ -104,7 +105,7 @@ async function planRepetitions(tx, standingOrders) {
   const spans = new Map();
   const due = standingOrders.map((standingOrder) => {
     const distributor = distributors.get(standingOrder.distributorUid);
-    const calendar = calendarOf(distributor, tx.now);
+    const calendar = calendarForShop(standingOrder.retailerUid, distributor, tx.now);
     const tomorrow = calendar.days[1].date;
     const span = `${standingOrder.decidedThrough} ${tomorrow}`;
     if (!spans.has(span)) spans.set(span, datesAfter(standingOrder.decidedThrough, tomorrow));
@@ -113,12 +114,13 @@ async function planRepetitions(tx, standingOrders) {
 
   const everyDate = [...spans.values()].flat().sort();
   const ordersOf = await readOrdersBetween(tx.db, standingOrders, everyDate[0] ?? '', everyDate.at(-1) ?? '');
+  const holidaysOf = await readHolidays(tx.db, standingOrders, everyDate[0] ?? '');
   return due.map(({ standingOrder, distributor, calendar, dates }) => {
     // A disconnect pauses standing orders, so one that is due is connected.
-    const inputs = { calendar, itemsById, orders: ordersOf(standingOrder), connected: true };
+    const orders = ordersOf(standingOrder);
+    const inputs = { calendar, itemsById, orders, holidays: holidaysOf(standingOrder), connected: true };
     const repetitions = dates.map((date) => repetitionOn(standingOrder, date, inputs)).filter(Boolean);
-    const byUid = standingOrder.retailerUid;
-    return { standingOrder, distributor, calendar, today: calendar.today, dates, repetitions, byUid };
+    return { standingOrder, distributor, calendar, today: calendar.today, dates, repetitions };
   });
 }
 
@@ -138,9 +140,10 @@ function progressOf({ standingOrder, calendar, today, dates }) {
   };
 }
 
-/** A repetition that runs as agreed needs no event of its own: the order's event shows it. */
+/** A repetition that runs as agreed needs no event of its own: the order's event shows it. Nor does a holiday. */
 function needsEvent({ standingOrder, repetitions }) {
-  return standingOrder.paused || repetitions.some((each) => !isToBeOrdered(each) || each.dropped.length > 0);
+  const isExpected = (each) => each.state === 'holiday' || (isToBeOrdered(each) && each.dropped.length === 0);
+  return standingOrder.paused || !repetitions.every(isExpected);
 }
 
 /** Rests until the requests that piled up behind a chunk have been answered. */

@@ -1,14 +1,12 @@
 import { ofPair } from '../connections/pair-queries.js';
 import { readPage } from '../db/paging.js';
 import { prepared } from '../db/prepared.js';
+import { isAnyOf } from '../db/sets.js';
 
 /** A `dueAt` in the past, so that the job's next run takes the row. */
 export const DUE_AT_ONCE = new Date(0).toISOString();
 
-/** How weekdays and dates are stored. */
-export const sortedUnique = (values) => [...new Set(values)].sort();
-
-const JSON_COLUMNS = ['weekdays', 'lines', 'skipDates', 'overrides', 'outcomes'];
+const JSON_COLUMNS = ['weekdays', 'lines', 'weekdayLines', 'skipDates', 'overrides', 'outcomes'];
 
 export function fromRow(row) {
   const standingOrder = { ...row, paused: row.paused === 1 };
@@ -52,24 +50,22 @@ export function readVisiblePage(db, caller, { retailerUid, distributorUid, limit
   return readPage(query, { by: ['standingOrders.id'], limit, cursor });
 }
 
-const selectOwn = (db, retailerUid, id) =>
-  selectStandingOrders(db).where((where) => where.and({ id, retailerUid }));
-
-export const findOwnRow = (db, retailerUid, id) => selectOwn(db, retailerUid, id).executeTakeFirst();
-
-export const lockOwnRow = (tx, retailerUid, id) =>
-  tx.locking(selectOwn(tx.db, retailerUid, id)).executeTakeFirst();
-
-/** The `{ id, slot, weekdays }` of each of the pair's standing orders. */
-export async function readSchedulesOfPair(db, pair) {
-  const rows = await db
+/** The two parties of one of the caller's standing orders. */
+export const findRowOf = (db, { role, uid }, id) =>
+  db
     .selectFrom('standingOrders')
-    .select(['id', 'slot', 'weekdays'])
-    .where(ofPair(pair))
-    .orderBy('id')
-    .execute();
-  return rows.map((row) => ({ ...row, weekdays: JSON.parse(row.weekdays) }));
-}
+    .select(['retailerUid', 'distributorUid'])
+    .where('id', '=', id)
+    .where(`${role}Uid`, '=', uid)
+    .executeTakeFirst();
+
+const fetchAll = async (query) => (await query.execute()).map(fromRow);
+
+const selectOfPair = (db, pair) => selectStandingOrders(db).where(ofPair(pair)).orderBy('id');
+
+export const readOfPair = (db, pair) => fetchAll(selectOfPair(db, pair));
+
+export const lockOfPair = (tx, pair) => fetchAll(tx.locking(selectOfPair(tx.db, pair)));
 
 export const hasAnyStandingOrder = async (db, distributorUid) =>
   Boolean(
@@ -91,7 +87,7 @@ const using = (db, { id, distributorUid }) =>
   db
     .selectFrom('standingOrders')
     .where('standingOrders.distributorUid', '=', distributorUid)
-    .where((eb) => eb('lines', 'like', `%${id}%`).or('overrides', 'like', `%${id}%`));
+    .where((eb) => eb.or(['lines', 'weekdayLines', 'overrides'].map((column) => eb(column, 'like', `%${id}%`))));
 
 export async function countStandingOrdersUsing(db, item) {
   const { count } = await using(db, item)
@@ -100,14 +96,45 @@ export async function countStandingOrdersUsing(db, item) {
   return count;
 }
 
+const ofConnectedShops = (query) =>
+  joinConnection(query).where('connections.status', '=', 'accepted').orderBy('standingOrders.id');
+
 /** The standing orders of connected shops that hold the item. */
-export const findRowsUsing = (db, item) =>
-  using(db, item)
-    .$call(joinConnection)
+export const readUsing = (db, item) => fetchAll(ofConnectedShops(using(db, item).selectAll('standingOrders')));
+
+const selectOfDistributor = (db, uid) =>
+  ofConnectedShops(selectStandingOrders(db)).where('standingOrders.distributorUid', '=', uid);
+
+/** Those of a distributor's connected shops that have a date which fell short. */
+export const readWithOutcomes = (db, uid) => fetchAll(selectOfDistributor(db, uid).where('outcomes', '!=', '[]'));
+
+/** Those of a distributor's connected shops in that slot, unless they are paused without an end. */
+export const readInSlot = (db, uid, slot) =>
+  fetchAll(selectOfDistributor(db, uid).where('slot', '=', slot).where('dueAt', 'is not', null));
+
+/** The orders of a distributor's connected shops, from that date on, that closing their date has ended. */
+export const readClosedOut = (db, uid, from) =>
+  db
+    .selectFrom('orders')
+    .innerJoin('connections', (join) =>
+      join
+        .onRef('connections.retailerUid', '=', 'orders.retailerUid')
+        .onRef('connections.distributorUid', '=', 'orders.distributorUid'),
+    )
+    .select(['orders.id', 'orders.retailerUid', 'orders.distributorUid', 'deliveryDate', 'slot', 'endCause'])
+    .where('orders.distributorUid', '=', uid)
+    .where('deliveryDate', '>=', from)
+    .where('endCause', '=', 'closed')
     .where('connections.status', '=', 'accepted')
-    .select(['standingOrders.id', 'standingOrders.retailerUid', 'lines', 'overrides', 'decidedThrough'])
-    .orderBy('standingOrders.id')
     .execute();
+
+/** Reads the names of the shops of things with a `retailerUid`. Returns `nameOf(retailerUid)`. */
+export async function readShopNames(db, things) {
+  const uids = things.map(({ retailerUid }) => retailerUid);
+  const rows = await db.selectFrom('users').select(['uid', 'businessName']).where(isAnyOf(db, 'uid', uids)).execute();
+  const names = new Map(rows.map(({ uid, businessName }) => [uid, businessName]));
+  return (uid) => names.get(uid);
+}
 
 /** A page of a distributor's standing orders for which the job has not yet decided `date`. */
 export const readUndecided = prepared((db, { distributorUid, date, afterId, most }) =>

@@ -1,4 +1,5 @@
 // Standing orders as the API shows them, with the names of their parties and items.
+import { isListedShop } from '../../rules/listed-shops.js';
 import { indexItems } from '../../rules/order-lines.js';
 import { notFound } from '../base/refusals.js';
 import { readItems } from '../items/queries.js';
@@ -13,7 +14,8 @@ async function withItemNames(db, rows) {
     ...entry,
     lines: entry.lines.map((line) => ({ ...line, name: itemsById.get(line.itemId)?.name ?? '' })),
   });
-  return standingOrders.map((each) => ({ ...named(each), overrides: each.overrides.map(named) }));
+  return standingOrders.map((each) => ({
+...named(each), weekdayLines: each.weekdayLines.map(named), overrides: each.overrides.map(named), listed: isListedShop(each.retailerUid) }));
 }
 
 export const standingOrderNotFound = () => notFound('This standing order');

@@ -3,9 +3,7 @@ import { idempotencyHeaders, writeOnce } from '../idempotency/once.js';
 import { changeStandingOrder, deleteStandingOrder } from './change.js';
 import { createStandingOrder } from './create.js';
 import { findStandingOrder, listStandingOrders, standingOrderNotFound } from './read.js';
-import { changedSchema, newStandingOrder, standingOrderChange, standingOrderSchema } from './schemas.js';
-
-const forShops = { access: 'retailer' };
+import { changedSchema, followThrough, newStandingOrder, standingOrderChange, standingOrderSchema } from './schemas.js';
 
 export function standingOrderRoutes(app, context) {
   const { db } = context;
@@ -29,9 +27,8 @@ export function standingOrderRoutes(app, context) {
   });
 
   app.post('/standing-orders', {
-    config: forShops,
     schema: {
-      summary: 'Start a standing order, from tomorrow',
+      summary: 'Start a standing order, from tomorrow at the earliest',
       headers: idempotencyHeaders,
       body: newStandingOrder,
       // A repeated request is answered with the id alone once the standing order has been deleted.
@@ -40,15 +37,14 @@ export function standingOrderRoutes(app, context) {
     async handler(request, reply) {
       const { caller, body } = request;
       const read = async (tx, madeId) => (await findStandingOrder(tx.db, caller, madeId)) ?? { id: madeId };
-      const perform = async (tx) => read(tx, await createStandingOrder(tx, caller.uid, body));
+      const perform = async (tx) => read(tx, await createStandingOrder(tx, caller, body));
       return reply.code(201).send(await writeOnce(context, request, { perform, replay: read }));
     },
   });
 
   app.patch('/standing-orders/:id', {
-    config: forShops,
     schema: {
-      summary: 'Edit, pause or resume a standing order, or skip or change single days',
+      summary: 'Edit, pause, resume or join a standing order, or skip or change single days',
       params: idParams,
       body: standingOrderChange,
       response: { 200: changedSchema },
@@ -61,14 +57,14 @@ export function standingOrderRoutes(app, context) {
   });
 
   app.delete('/standing-orders/:id', {
-    config: forShops,
     schema: {
-      summary: 'Delete a standing order; orders that it has made stay',
+      summary: 'Delete a standing order',
       params: idParams,
+      querystring: object({}, followThrough),
       response: { 204: noContent },
     },
-    async handler({ caller, params, write }, reply) {
-      await write((tx) => deleteStandingOrder(tx, caller.uid, params.id));
+    async handler({ caller, params, query, write }, reply) {
+      await write((tx) => deleteStandingOrder(tx, caller, params.id, query));
       return reply.code(204).send();
     },
   });

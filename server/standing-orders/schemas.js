@@ -1,12 +1,28 @@
 import { LIMITS } from '../../rules/limits.js';
-import { arrayOf, boolean, date, id, integer, nullable, object, string } from '../http/schemas.js';
+import { arrayOf, boolean, date, id, integer, nullable, object, oneOf, string } from '../http/schemas.js';
 import { orderSchema } from '../orders/fields.js';
 import { slot, wantedLines } from '../orders/schemas.js';
 
-export const weekdaysSchema = arrayOf(
+const weekdaysSchema = arrayOf(
   { type: 'integer', minimum: 0, maximum: 6 },
   { minItems: 1, maxItems: 7, description: '0 is Sunday' },
 );
+
+const weekdayLines = arrayOf(object({ weekdays: weekdaysSchema, lines: wantedLines }), {
+  maxItems: 7,
+  description: 'Other lines for chosen weekdays',
+});
+
+export const repeatSchema = object({ weekdays: weekdaysSchema }, { lines: wantedLines, weekdayLines });
+
+export const followThrough = {
+  madeOrders: { ...oneOf(['keep', 'follow']), description: 'With "follow", its pending orders are made to match' },
+  followFrom: { ...date, description: 'Orders for earlier dates do not follow' },
+};
+
+export const warnings = arrayOf(string, {
+  description: 'Where an order did not follow the change, in words fit to show',
+});
 
 const line = { itemId: string, quantity: integer, unit: string, name: string };
 const lines = arrayOf(object(line));
@@ -21,6 +37,8 @@ export const standingOrderSchema = object({
   weekdays: arrayOf(integer),
   slot,
   lines,
+  weekdayLines: arrayOf(object({ weekdays: arrayOf(integer), lines })),
+  listed: { ...boolean, description: 'The shop has no account, so the distributor keeps this' },
   paused: boolean,
   resumeOn: nullable(string),
   skipDates: arrayOf(string),
@@ -40,16 +58,14 @@ export const standingOrderSchema = object({
 export const changedSchema = object({
   ...standingOrderSchema.properties,
   orders: arrayOf(orderSchema, { description: 'The orders that it has made, from today on' }),
-  warnings: arrayOf(string, {
-    description: 'Where an order did not follow the change, in words fit to show',
-  }),
+  warnings,
 });
 
-export const newStandingOrder = object({
+export const newStandingOrder = object({ weekdays: weekdaysSchema, slot, lines: wantedLines }, {
   distributorUid: id,
-  weekdays: weekdaysSchema,
-  slot,
-  lines: wantedLines,
+  retailerUid: { ...id, description: 'From a distributor: one of its listed shops' },
+  weekdayLines,
+  startsOn: { ...date, description: 'Tomorrow, unless this is later' },
 });
 
 export const standingOrderChange = object(
@@ -58,6 +74,9 @@ export const standingOrderChange = object(
     weekdays: weekdaysSchema,
     slot,
     lines: wantedLines,
+    weekdayLines,
+    ...followThrough,
+    joins: { ...id, description: 'Another standing order for the same slot, which becomes part of this one' },
     paused: boolean,
     resumeOn: nullable(date),
     skipDates: arrayOf(date, { maxItems: LIMITS.listedDates }),

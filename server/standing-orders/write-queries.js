@@ -9,12 +9,7 @@ export const insertStandingOrder = (tx, standingOrder) =>
 export const updateStandingOrder = (tx, standingOrder) =>
   tx.db.updateTable('standingOrders').set(toRow(standingOrder)).where('id', '=', standingOrder.id).execute();
 
-export const deleteOwnRow = (tx, retailerUid, id) =>
-  tx.db
-    .deleteFrom('standingOrders')
-    .where((where) => where.and({ id, retailerUid }))
-    .returningAll()
-    .executeTakeFirst();
+export const deleteRow = (tx, { id }) => tx.db.deleteFrom('standingOrders').where('id', '=', id).execute();
 
 export const deleteRowsOf = (tx, uid) =>
   tx.db

@@ -1,0 +1,124 @@
+// What shops are told when a date, a slot or an item comes back. Nothing is ordered: they may have bought elsewhere.
+import { isListedShop } from '../../rules/listed-shops.js';
+import { indexItems, isOnSale } from '../../rules/order-lines.js';
+import { isOpenOrder } from '../../rules/order-status.js';
+import { isReopened, keeperOf, repetitionOn } from '../../rules/schedule.js';
+import { SLOTS, isOffered } from '../../rules/slots.js';
+import { readDistributor } from '../accounts/user-queries.js';
+import { calendarOf } from '../calendar/calendar.js';
+import { pairKey, pairOf } from '../connections/pair-queries.js';
+import { readItems } from '../items/queries.js';
+import { readOrdersBetween } from '../orders/queries.js';
+import { sendAll, withdrawNotices } from '../push/send.js';
+import { aboutReopening, aboutSlot } from '../push/topics.js';
+import { readHolidays } from './holiday-queries.js';
+import { calendarForShop } from './inputs.js';
+import { standingItemIds } from './lines.js';
+import { itemBackNews, offeringNews, reopenedCount, reopenedNews } from './notices.js';
+import { readClosedOut, readInSlot, readWithOutcomes } from './queries.js';
+import { tell } from './tell.js';
+
+/**
+ * Each of a distributor's dates that fell short, with what it was under the terms `before` and is under those
+ * `after`: `{ pair, date, slot, wasReopened, isReopened, standingOrder?, repetition? }`.
+ * Terms are `{ distributor, item }`: the distributor's row, and the one item that differs, if any.
+ */
+async function compareShortfalls(tx, before, after) {
+  const { uid } = after.distributor;
+  const { today, days } = calendarOf(after.distributor, tx.now);
+  const standingOrders = await readWithOutcomes(tx.db, uid);
+  const closedOut = after.item ? [] : await readClosedOut(tx.db, uid, today);
+  const pairs = [...standingOrders, ...closedOut];
+  if (pairs.length === 0) return [];
+
+  const items = await readItems(tx.db, { ids: standingItemIds(standingOrders) });
+  const ordersOf = await readOrdersBetween(tx.db, pairs, today, days.at(-1).date);
+  const holidaysOf = await readHolidays(tx.db, pairs, today);
+  const [inputsBefore, inputsAfter] = [before, after].map(({ distributor, item }) => {
+    const itemsById = indexItems(item ? [...items, item] : items);
+    return (pair) => ({
+      calendar: calendarForShop(pair.retailerUid, distributor, tx.now),
+      itemsById,
+      orders: ordersOf(pair),
+      holidays: holidaysOf(pair),
+      connected: true,
+    });
+  });
+
+  const ofStandingOrders = standingOrders.flatMap((standingOrder) =>
+    standingOrder.outcomes
+      .filter(({ date }) => date >= today)
+      .map(({ date }) => {
+        const [was, is] = [inputsBefore, inputsAfter].map((of) => repetitionOn(standingOrder, date, of(standingOrder)));
+        const states = { wasReopened: was?.state === 'reopened', isReopened: is?.state === 'reopened' };
+        return { pair: pairOf(standingOrder), date, slot: standingOrder.slot, ...states, standingOrder, repetition: is };
+      }),
+  );
+  const ofOrders = closedOut.map((order) => ({
+    pair: pairOf(order),
+    date: order.deliveryDate,
+    slot: order.slot,
+    wasReopened: isReopened(order, inputsBefore(order)),
+    isReopened: isReopened(order, inputsAfter(order)),
+  }));
+  return [...ofStandingOrders, ...ofOrders];
+}
+
+/** How many shops with an account have each date, as `[date, count]`. */
+function shopsByDate(entries) {
+  const shops = new Map(entries.map(({ date }) => [date, new Set()]));
+  for (const { pair, date } of entries) if (!isListedShop(pair.retailerUid)) shops.get(date).add(pair.retailerUid);
+  return [...shops].map(([date, uids]) => [date, uids.size]).filter(([, count]) => count > 0);
+}
+
+async function tellOfReopened(tx, distributor, shortfalls) {
+  const closedAgain = shortfalls.filter((each) => each.wasReopened && !each.isReopened);
+  await withdrawNotices(tx, [
+    ...closedAgain.map(({ pair, date, slot }) => ({
+      uid: keeperOf(pair),
+      about: aboutSlot({ ...pair, deliveryDate: date, slot }),
+    })),
+    ...shopsByDate(closedAgain).map(([date]) => ({ uid: distributor.uid, about: aboutReopening(date) })),
+  ]);
+
+  const reopened = shortfalls.filter((each) => each.isReopened && !each.wasReopened);
+  await tell(
+    tx,
+    reopened.map((each) => reopenedNews(each.pair, distributor, each)),
+  );
+  await sendAll(
+    tx,
+    shopsByDate(reopened).map(([date, count]) => reopenedCount(distributor, date, count)),
+  );
+}
+
+/** After a change to a distributor's hours or closed dates. `before` is its row as it was. */
+export async function tellOfCalendarChange(tx, before) {
+  const distributor = await readDistributor(tx.db, before.uid);
+  const [was, is] = [before, distributor].map((row) => calendarOf(row, tx.now));
+  for (const slot of SLOTS.filter((each) => isOffered(was, each) !== isOffered(is, each))) {
+    const running = await readInSlot(tx.db, distributor.uid, slot);
+    const onePerShop = [...new Map(running.map((each) => [pairKey(each), each])).values()];
+    await tell(
+      tx,
+      onePerShop.map((each) => offeringNews(each, distributor, isOffered(is, slot))),
+    );
+  }
+  await tellOfReopened(tx, distributor, await compareShortfalls(tx, { distributor: before }, { distributor }));
+}
+
+/** After an item is switched on or off, or changes its unit. `before` is the item as it was. */
+export async function tellOfItemChange(tx, item, before) {
+  const distributor = await readDistributor(tx.db, item.distributorUid);
+  const shortfalls = await compareShortfalls(tx, { distributor, item: before }, { distributor, item });
+  await tellOfReopened(tx, distributor, shortfalls);
+
+  const isBack = ({ itemId, unit }) => itemId === item.id && isOnSale(item, unit) && !isOnSale(before, unit);
+  const without = shortfalls.filter(
+    ({ repetition }) => repetition?.order && isOpenOrder(repetition.order) && repetition.dropped.some(isBack),
+  );
+  await tell(
+    tx,
+    without.map(({ standingOrder, repetition }) => itemBackNews(standingOrder, distributor, repetition, item)),
+  );
+}
