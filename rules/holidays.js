@@ -82,7 +82,8 @@ export function holidayEffects(holiday, inputs, previous = null) {
     restored: freed.filter(isToBeOrdered),
     decided: freed.filter(({ isDue }) => isDue),
     notRestored: orders.filter(
-      (order) => order.endCause === 'holiday' && !order.standingOrderId && givenUp.includes(order.deliveryDate),
+      (order) =>
+        order.endCause === 'holiday' && !order.standingOrderId && givenUp.includes(order.deliveryDate),
     ),
   };
 }
@@ -98,7 +99,12 @@ export function holidayWarnings({ staying, decided, notRestored }, name) {
     ...staying.map(stillComes),
     ...decided
       .filter((repetition) => !bringsMilk(repetition))
-      .map((each) => `No order is made with ${name} for ${slotLabel(each.date, each.slot)}. ${repetitionReason(each)}.`),
-    ...notRestored.map((order) => `Your own order with ${name} for ${when(order)} was cancelled, and is not placed again.`),
+      .map(
+        (each) =>
+          `No order is made with ${name} for ${slotLabel(each.date, each.slot)}. ${repetitionReason(each)}.`,
+      ),
+    ...notRestored.map(
+      (order) => `Your own order with ${name} for ${when(order)} was cancelled, and is not placed again.`,
+    ),
   ];
 }

@@ -71,7 +71,9 @@ function outcomesAfter(before, after, request, inputs) {
     if (state === 'ordered') return false;
     if (asksFor(before, after, request, date)) return true;
     const differs = before.slot !== after.slot || linesDiffer(wantedOn(before, date), wantedOn(after, date));
-    return differs && date > inputs.calendar.today && repetitionOn(before, date, inputs)?.state !== 'reopened';
+    return (
+      differs && date > inputs.calendar.today && repetitionOn(before, date, inputs)?.state !== 'reopened'
+    );
   }
   return before.outcomes.filter((outcome) => !isTriedAgain(outcome));
 }

@@ -46,7 +46,9 @@ function withLinesFollowed(order, { before, after, request, inputs }) {
     const lines = [...requestedLines(order.lines).filter(isKept), ...asked.values()];
     return editedLines(order, inOrderOf(wanted, lines), inputs.itemsById);
   };
-  const asked = new Map(wanted.filter(({ itemId }) => touched.has(itemId)).map((line) => [line.itemId, line]));
+  const asked = new Map(
+    wanted.filter(({ itemId }) => touched.has(itemId)).map((line) => [line.itemId, line]),
+  );
 
   const dropped = unavailableAmong(edit(asked).unavailable, inputs.itemsById);
   // A line that cannot be changed stays as it is on the order.
@@ -142,7 +144,9 @@ export const isTaken = (step) => step.isChosen && !step.obstacle;
 function stepWarning({ order, action, obstacle, shortfall }, { slot }) {
   if (obstacle) return staysAsItIs(order, obstacle);
   if (!shortfall) return null;
-  return action === 'move' ? `Moved to ${slotLabel(order.deliveryDate, slot)}. ${shortfall}.` : `${shortfall}.`;
+  return action === 'move'
+    ? `Moved to ${slotLabel(order.deliveryDate, slot)}. ${shortfall}.`
+    : `${shortfall}.`;
 }
 
 /** What the shop would not expect of a date that has no order of its own. `now` is ScheduleInputs after the change. */
@@ -156,7 +160,8 @@ function dateWarning(date, { before, after, request, inputs }, decided, now) {
   if (isAsked) return bringsMilk(is) ? null : nothingComes(is, now);
 
   if (before.slot === after.slot || date === inputs.calendar.today) return null;
-  if (['missed', 'reopened'].includes(is.state) || (is.order && !bringsMilk(is))) return nothingComes(is, now);
+  if (['missed', 'reopened'].includes(is.state) || (is.order && !bringsMilk(is)))
+    return nothingComes(is, now);
   const was = repetitionOn(before, date, inputs);
   return isToBeOrdered(is) && was?.state === 'replaced' && bringsMilk(was)
     ? `Your own ${before.slot} order for ${dateLabel(date)} stays too. Skip that day if you do not want both.`

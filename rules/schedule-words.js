@@ -117,7 +117,8 @@ export function cancelRemark(order, standingOrders, orders = [], holidays = []) 
       (other) => other.deliveryDate === order.deliveryDate && isCountedOrder(other),
     );
     const isReplaced = (standing) =>
-      takesPlaceOf(order, standing, holidays) && !sameDay.some((other) => other.standingOrderId === standing.id);
+      takesPlaceOf(order, standing, holidays) &&
+      !sameDay.some((other) => other.standingOrderId === standing.id);
     return standingOrders?.some(isReplaced)
       ? 'This order takes the place of your standing order, so nothing will come in that slot. Other days go on.'
       : null;

@@ -106,7 +106,10 @@ export const everyLineOf = (standingOrder) =>
 /** Those of the lines that are not on sale, each with its `name` and `why`: "inactive" or "unit". */
 export const unavailableAmong = (lines, itemsById) =>
   repriced(lines, itemsById).dropped.map(({ itemId, quantity, unit, name, why }) => ({
-    itemId, quantity, unit, why,
+    itemId,
+    quantity,
+    unit,
+    why,
     name: itemsById.get(itemId)?.name ?? name,
   }));
 
@@ -144,7 +147,9 @@ function decide(standingOrder, date, inputs) {
   const isOwn = (order) => order.standingOrderId === standingOrder.id;
   const inTheWay = inputs.orders.filter(
     (order) =>
-      order.deliveryDate === date && (order.slot === standingOrder.slot || isOwn(order)) && !isReleased(order),
+      order.deliveryDate === date &&
+      (order.slot === standingOrder.slot || isOwn(order)) &&
+      !isReleased(order),
   );
   const outcome = standingOrder.outcomes.find((decided) => decided.date === date);
   const takenBy = (order) =>

@@ -24,7 +24,9 @@ export const offeredSlots = (calendar) => SLOTS.filter((slot) => isOffered(calen
 
 /** The DEFAULT_HOURS, for the slots that these hours offer. */
 export const latestHours = (hours) =>
-  Object.fromEntries(SLOTS.map((slot) => [slot, { ...DEFAULT_HOURS[slot], offered: isOffered({ hours }, slot) }]));
+  Object.fromEntries(
+    SLOTS.map((slot) => [slot, { ...DEFAULT_HOURS[slot], offered: isOffered({ hours }, slot) }]),
+  );
 
 const EARLIEST_TIME_ON_DAY_BEFORE = '12:00';
 

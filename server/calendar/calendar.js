@@ -1,7 +1,14 @@
 import { LRUCache } from 'lru-cache';
 import { dateLabel } from '../../rules/dates.js';
 import { LIMITS } from '../../rules/limits.js';
-import { DEFAULT_HOURS, dayOf, nextCalendarChange } from '../../rules/slots.js';
+import {
+  DEFAULT_HOURS,
+  SLOTS,
+  dayOf,
+  isOffered,
+  latestHours,
+  nextCalendarChange,
+} from '../../rules/slots.js';
 import { calendarFor } from '../../rules/zoned-calendar.js';
 import { unprocessable } from '../base/refusals.js';
 
@@ -9,10 +16,13 @@ import { unprocessable } from '../base/refusals.js';
 const calendars = new LRUCache({ max: 2000 });
 
 /** The ordering hours and closed dates in a distributor's row. */
-export const orderingOf = ({ hours, closedDates }) => ({
-  hours: hours ? JSON.parse(hours) : DEFAULT_HOURS,
-  closedDates: JSON.parse(closedDates),
-});
+export function orderingOf({ hours, closedDates }) {
+  const stored = hours ? JSON.parse(hours) : DEFAULT_HOURS;
+  return {
+    hours: Object.fromEntries(SLOTS.map((slot) => [slot, { offered: true, ...stored[slot] }])),
+    closedDates: JSON.parse(closedDates),
+  };
+}
 
 /** The calendar of a distributor's row at `now`. Callers share it, and its own `now` is when it was made. */
 export function calendarOf(distributor, now) {
@@ -25,12 +35,22 @@ export function calendarOf(distributor, now) {
   return calendar;
 }
 
+/** The calendar by which a distributor orders for a shop: its own earlier closing times do not count. */
+export function latestCalendarOf(distributor, now) {
+  const hours = JSON.stringify(latestHours(calendarOf(distributor, now).hours));
+  return calendarOf({ ...distributor, hours }, now);
+}
+
+export const notOfferedRefusal = (slot) =>
+  unprocessable('slot_closed', `There are no deliveries in the ${slot}`);
+
 /** Why nothing can be ordered for that date and slot, or null when it can. */
 export function slotRefusal(calendar, { deliveryDate, slot, byUid, distributorUid }) {
   const day = dayOf(calendar, deliveryDate);
   if (!day)
     return unprocessable('date_out_of_range', `Choose a date from today to ${LIMITS.daysAhead} days ahead`);
   if (day[slot].open) return null;
+  if (!isOffered(calendar, slot)) return notOfferedRefusal(slot);
   const date = dateLabel(deliveryDate);
   const closed =
     byUid === distributorUid ? `You are closed on ${date}` : `Your distributor is closed on ${date}`;

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../rules/limits.js';
-import { SLOTS, closingProblem } from '../../rules/slots.js';
+import { SLOTS, closingProblem, offeredSlots } from '../../rules/slots.js';
 import { todayIn } from '../../rules/zoned-calendar.js';
 import { updateUser } from '../accounts/user-queries.js';
 import { lockSelf } from '../accounts/users.js';
@@ -34,6 +34,8 @@ export async function saveOrdering(tx, uid, { hours, closedDates, close, reopen 
     const problem = closingProblem(slot, hours[slot]);
     if (problem) throw invalid(slot, problem);
   }
+  if (hours && offeredSlots({ hours }).length === 0)
+    throw invalid('evening', 'Offer the morning, the evening or both');
   const before = await lockSelf(tx, { uid });
   const kept = (closedDates ?? orderingOf(before).closedDates).filter((date) => date !== reopen);
   const dates = close ? withClosed(kept, close, todayIn(before.timeZone, tx.now)) : kept;

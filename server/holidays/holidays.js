@@ -65,9 +65,13 @@ async function followWith(tx, distributorUid, { shop, holiday, previous }) {
 async function follow(tx, change) {
   const { shop, holiday, previous } = change;
   const results = [];
-  for (const uid of await distributorsOf(tx.db, shop.uid, tx.now)) results.push(await followWith(tx, uid, change));
+  for (const uid of await distributorsOf(tx.db, shop.uid, tx.now))
+    results.push(await followWith(tx, uid, change));
   tx.emit([shop.uid], 'holiday', { id: (holiday ?? previous).id });
-  return { orders: results.flatMap((each) => each.orders), warnings: results.flatMap((each) => each.warnings) };
+  return {
+    orders: results.flatMap((each) => each.orders),
+    warnings: results.flatMap((each) => each.warnings),
+  };
 }
 
 /** Locks the shop, which puts its holidays in line with each other and with its orders. */

@@ -1,4 +1,14 @@
-import { arrayOf, date, id, idParams, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
+import {
+  arrayOf,
+  date,
+  id,
+  idParams,
+  noContent,
+  object,
+  pageOf,
+  pageQuery,
+  string,
+} from '../http/schemas.js';
 import { orderSchema } from '../orders/fields.js';
 import { warnings } from '../standing-orders/schemas.js';
 import { addHoliday, changeHoliday, listHolidays, takeBackHoliday } from './holidays.js';

@@ -19,6 +19,7 @@ import { slot, status } from './schemas.js';
  * @property {string} deliveryDate
  * @property {string} slot
  * @property {OrderLine[]} lines
+ * @property {?OrderLine[]} [orderedLines]
  * @property {string} currency
  * @property {?string} [note]
  * @property {?string} [standingOrderId]
@@ -52,13 +53,20 @@ export const STORED_FIELDS = {
   deliveryDate: { schema: string, json: plain, initial: (draft) => draft.deliveryDate },
   slot: { schema: slot, json: plain, initial: (draft) => draft.slot },
   lines: { schema: orderLines, json: verbatim, initial: (draft) => draft.lines },
-  orderedLines: { schema: nullable(orderLines), json: verbatim },
+  orderedLines: { schema: nullable(orderLines), json: verbatim, initial: (draft) => draft.orderedLines },
   total: { schema: integer, json: verbatim, initial: (draft) => totalOf(draft.lines) },
   currency: { schema: string, json: plain, initial: (draft) => draft.currency },
   note: { schema: nullable(string), json: escaped, initial: (draft) => draft.note || null },
   status: { schema: status, json: plain, initial: () => 'pending' },
   rejectReason: { schema: nullable(string), json: escaped },
   cancelReason: { schema: nullable(string), json: escaped },
+  endCause: {
+    schema: {
+      ...nullable(string),
+      description: 'What the server ended it for: schedule, moved, holiday, disconnect or closed',
+    },
+    json: plain,
+  },
   standingOrderId: { schema: nullable(string), json: plain, initial: (draft) => draft.standingOrderId },
   version: { schema: integer, json: verbatim, initial: () => 1 },
   history: {

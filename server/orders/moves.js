@@ -8,9 +8,9 @@ import { lockOrders } from './queries.js';
 import { updateMovedOrders } from './write-queries.js';
 
 /** Moves locked Orders, whose moves have been checked, and returns them as they now are. */
-async function applyMove(tx, orders, { status, byUid, reason }, pushesFor) {
+async function applyMove(tx, orders, { status, byUid, reason, cause = null }, pushesFor) {
   if (orders.length === 0) return [];
-  const change = statusFields(status, reason);
+  const change = { ...statusFields(status, reason), endCause: cause };
   const moved = orders.map((order) => ({
     ...order,
     ...change,
@@ -24,21 +24,21 @@ async function applyMove(tx, orders, { status, byUid, reason }, pushesFor) {
   return moved;
 }
 
-/** Cancels the open orders that match an OrderFilter, as part of something else that `byUid` did. */
-export async function cancelOrders(tx, filter, { byUid, reason }) {
+/** Cancels the open orders that match an OrderFilter, as part of something else that `byUid` did: the `cause`. */
+export async function cancelOrders(tx, filter, { byUid, reason, cause }) {
   const statuses = OPEN_STATUSES.filter((status) => filter.statuses?.includes(status) ?? true);
   const orders = await lockOrders(tx, { ...filter, statuses });
-  return applyMove(tx, orders, { status: 'cancelled', byUid, reason }, movedSummaries);
+  return applyMove(tx, orders, { status: 'cancelled', byUid, reason, cause }, movedSummaries);
 }
 
 const ENDINGS = { pending: 'rejected', confirmed: 'cancelled' };
 
 /** Rejects the pending orders that match an OrderFilter, and cancels the confirmed ones. */
-export async function endOrders(tx, filter, { byUid, reason }) {
+export async function endOrders(tx, filter, { byUid, reason, cause }) {
   const orders = await lockOrders(tx, { ...filter, statuses: OPEN_STATUSES });
   for (const [from, status] of Object.entries(ENDINGS)) {
     const ending = orders.filter((order) => order.status === from);
-    await applyMove(tx, ending, { status, byUid, reason }, movedPushes);
+    await applyMove(tx, ending, { status, byUid, reason, cause }, movedPushes);
   }
 }
 

@@ -1,7 +1,7 @@
 import { indexItems, linesProblem, priceLines } from '../../rules/order-lines.js';
 import { listOf } from '../../rules/text.js';
 import { conflict, invalid, notConnected, unprocessable } from '../base/refusals.js';
-import { calendarOf, slotRefusal } from '../calendar/calendar.js';
+import { calendarOf, latestCalendarOf, slotRefusal } from '../calendar/calendar.js';
 import { pairKey, pairOf } from '../connections/pair-queries.js';
 import { lockItems } from '../items/queries.js';
 import { itemIdsOf } from './insert.js';
@@ -42,7 +42,7 @@ const shopNotConnected = () => notConnected('This shop is not connected to you')
 
 /** A distributor's own closing times bind only its shops. */
 const calendarForRequest = (request, parties, now) =>
-  calendarOf(isForShop(request) ? { ...parties, hours: null } : parties, now);
+  (isForShop(request) ? latestCalendarOf : calendarOf)(parties, now);
 
 /**
  * Locks the connections and items of any number of order requests, in two queries. Returns `termsOf(request)`,

@@ -127,7 +127,16 @@ export async function hasAnyOrder(db, distributorUid) {
 const selectOrdersBetween = prepared((db, { retailerUids, from, to }) =>
   db
     .selectFrom('orders')
-    .select(['id', 'retailerUid', 'distributorUid', 'deliveryDate', 'slot', 'status', 'standingOrderId'])
+    .select([
+      'id',
+      'retailerUid',
+      'distributorUid',
+      'deliveryDate',
+      'slot',
+      'status',
+      'standingOrderId',
+      'endCause',
+    ])
     .where(isAnyOf(db, 'retailerUid', retailerUids))
     .where('deliveryDate', '>=', from)
     .where('deliveryDate', '<=', to),

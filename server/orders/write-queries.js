@@ -26,11 +26,20 @@ export function updateOrders(tx, orders, columns) {
   return updateFrom(tx.db, 'orders', 'id', columns, JSON.stringify(rows)).execute();
 }
 
-const storeMoves = prepared((db, { changes, status, rejectReason, cancelReason, at }) =>
+/** Gives the orders that a standing order has made to another. Nothing that is ordered changes, so versions stay. */
+export const passToStandingOrder = (tx, { id, retailerUid }, standingOrderId) =>
+  tx.db
+    .updateTable('orders')
+    .set({ standingOrderId })
+    .where((where) => where.and({ retailerUid, standingOrderId: id }))
+    .execute();
+
+const storeMoves = prepared((db, { changes, status, rejectReason, cancelReason, endCause, at }) =>
   updateFrom(db, 'orders', 'id', ['version', 'history'], changes).set({
     status,
     rejectReason,
     cancelReason,
+    endCause,
     updatedAt: at,
   }),
 );

@@ -43,7 +43,9 @@ async function join(tx, standingOrder, otherId, inputs) {
   const passed = inputs.orders.filter((order) => order.standingOrderId === other.id);
   announceDates(tx, passed);
 
-  const orders = inputs.orders.map((order) => (passed.includes(order) ? { ...order, standingOrderId: id } : order));
+  const orders = inputs.orders.map((order) =>
+    passed.includes(order) ? { ...order, standingOrderId: id } : order,
+  );
   const others = inputs.standingOrders.filter((each) => each !== other && each !== standingOrder);
   return { before: one, inputs: { ...inputs, orders, standingOrders: [one, ...others] } };
 }
@@ -73,7 +75,10 @@ export async function changeStandingOrder(tx, caller, id, request) {
   const warnings = await followChange(tx, { before, distributor, inputs, ...preview });
 
   await updateStandingOrder(tx, { ...after, dueAt: dueAtAfter(before, after) });
-  await withdrawOutdated(tx, before, { lines: request.lines ?? request.weekdayLines, slot: after.slot !== before.slot });
+  await withdrawOutdated(tx, before, {
+    lines: request.lines ?? request.weekdayLines,
+    slot: after.slot !== before.slot,
+  });
   announceChange(tx, after);
   const orders = await findOrders(tx.db, { ...pair, from: today });
   return { orders: orders.filter((order) => order.standingOrderId === id), warnings };

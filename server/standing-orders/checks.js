@@ -19,7 +19,10 @@ export function listsIn({ lines, weekdayLines = [], overrides = [], day }) {
 }
 
 const tooManyLines = () =>
-  invalid('lines', `A standing order can hold ${LIMITS.linesPerStandingOrder} quantities at most, over all its days`);
+  invalid(
+    'lines',
+    `A standing order can hold ${LIMITS.linesPerStandingOrder} quantities at most, over all its days`,
+  );
 
 /** Refuses what is wrong with a request whatever is stored. `field` is named in place of the list's own. */
 export function checkLists(request, field) {

@@ -52,7 +52,10 @@ async function insert(tx, standingOrder) {
 export async function startRepeating(tx, request) {
   const { deliveryDate, slot, repeat } = request;
   const pair = pairOf(request);
-  const asked = { lines: repeat.lines ?? requestedLines(request.lines), weekdayLines: repeat.weekdayLines ?? [] };
+  const asked = {
+    lines: repeat.lines ?? requestedLines(request.lines),
+    weekdayLines: repeat.weekdayLines ?? [],
+  };
   const inputs = await readInputs(tx, pair, asked);
 
   // The request may have waited in a queue. An inactive item stays, since it may return. A deleted one is left out.
@@ -63,7 +66,11 @@ export async function startRepeating(tx, request) {
   };
   checkLists(terms, 'repeat');
   const fields = { ...pair, weekdays: repeat.weekdays, slot, startsOn: deliveryDate };
-  const standingOrder = newStandingOrder(tx, { ...fields, ...terms, lastGeneratedDate: deliveryDate }, inputs);
+  const standingOrder = newStandingOrder(
+    tx,
+    { ...fields, ...terms, lastGeneratedDate: deliveryDate },
+    inputs,
+  );
   checkStandingOrder(standingOrder, null, inputs, everyLineOf(standingOrder));
   return insert(tx, standingOrder);
 }
@@ -81,7 +88,11 @@ export async function createStandingOrder(tx, caller, body) {
     throw invalid('startsOn', `Choose a first day up to ${LIMITS.daysAhead} days ahead`);
   }
   const startsOn = asked > today ? asked : dateAfter(today, 1);
-  const standingOrder = newStandingOrder(tx, { ...pair, weekdays, slot, lines, weekdayLines, startsOn }, inputs);
+  const standingOrder = newStandingOrder(
+    tx,
+    { ...pair, weekdays, slot, lines, weekdayLines, startsOn },
+    inputs,
+  );
   checkStandingOrder(standingOrder, null, inputs);
   return insert(tx, standingOrder);
 }

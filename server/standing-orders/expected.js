@@ -16,7 +16,13 @@ async function repetitionsToOrder(db, standingOrders, date, { distributor, now }
   const itemsById = indexItems(await readItems(db, { ids: standingItemIds(standingOrders) }));
   const ordersOf = await readOrdersBetween(db, standingOrders, date, date);
   const holidaysOf = await readHolidays(db, standingOrders, date);
-  const inputsOf = (each) => ({ calendar: calendarForShop(each.retailerUid, distributor, now), itemsById, orders: ordersOf(each), holidays: holidaysOf(each), connected: true });
+  const inputsOf = (each) => ({
+    calendar: calendarForShop(each.retailerUid, distributor, now),
+    itemsById,
+    orders: ordersOf(each),
+    holidays: holidaysOf(each),
+    connected: true,
+  });
   return standingOrders
     .map((each) => repetitionOn(each, date, inputsOf(each)))
     .filter((repetition) => repetition && isToBeOrdered(repetition));

@@ -54,7 +54,8 @@ const ACTIONS = {
 /** Takes the Steps that are chosen and can be taken. Returns warnings. */
 export async function takeSteps(tx, standingOrder, steps) {
   const warnings = [];
-  for (const step of steps.filter(isTaken)) warnings.push(await ACTIONS[step.action](tx, standingOrder, step));
+  for (const step of steps.filter(isTaken))
+    warnings.push(await ACTIONS[step.action](tx, standingOrder, step));
   return warnings.filter(Boolean);
 }
 
@@ -73,7 +74,9 @@ function passedOver(before, after, inputs) {
 /** Acts on a preview, and notes the outcomes on its `after` for the caller to store. Returns warnings. */
 export async function followChange(tx, { before, after, distributor, inputs, steps, decided, warnings }) {
   const late = await takeSteps(tx, after, steps);
-  const missed = passedOver(before, after, inputs).filter((each) => !decided.some(({ date }) => date === each.date));
+  const missed = passedOver(before, after, inputs).filter(
+    (each) => !decided.some(({ date }) => date === each.date),
+  );
   const repetitions = [...missed, ...decided];
   await decideNow(tx, { standingOrder: after, distributor, today: inputs.calendar.today, repetitions });
   return [...warnings, ...late];

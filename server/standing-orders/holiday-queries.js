@@ -2,7 +2,11 @@ import { prepared } from '../db/prepared.js';
 import { isAnyOf } from '../db/sets.js';
 
 const selectHolidays = prepared((db, { uids, date }) =>
-  db.selectFrom('holidays').selectAll().where(isAnyOf(db, 'retailerUid', uids)).where('to', '>=', date),
+  db
+    .selectFrom('holidays')
+    .selectAll()
+    .where(isAnyOf(db, 'retailerUid', uids))
+    .where('to', '>=', date),
 );
 
 /** Reads the holidays that end on `date` or later, for things with a `retailerUid`. Returns `holidaysOf(thing)`. */

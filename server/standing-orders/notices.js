@@ -75,7 +75,8 @@ export function priceNews(standingOrders, distributor, item, before) {
     ...newsOf(each, distributor),
     title: `New ${sameUnit ? 'price' : 'unit'} for ${item.name}`,
     body: `${news} ${effect(each)}`,
-    forListed: each.inOldUnit && !sameUnit && 'It is left out of a standing order until you enter a new quantity.',
+    forListed:
+      each.inOldUnit && !sameUnit && 'It is left out of a standing order until you enter a new quantity.',
     about: aboutItem(item.id),
   }));
 }

@@ -87,7 +87,9 @@ const using = (db, { id, distributorUid }) =>
   db
     .selectFrom('standingOrders')
     .where('standingOrders.distributorUid', '=', distributorUid)
-    .where((eb) => eb.or(['lines', 'weekdayLines', 'overrides'].map((column) => eb(column, 'like', `%${id}%`))));
+    .where((eb) =>
+      eb.or(['lines', 'weekdayLines', 'overrides'].map((column) => eb(column, 'like', `%${id}%`))),
+    );
 
 export async function countStandingOrdersUsing(db, item) {
   const { count } = await using(db, item)
@@ -100,13 +102,15 @@ const ofConnectedShops = (query) =>
   joinConnection(query).where('connections.status', '=', 'accepted').orderBy('standingOrders.id');
 
 /** The standing orders of connected shops that hold the item. */
-export const readUsing = (db, item) => fetchAll(ofConnectedShops(using(db, item).selectAll('standingOrders')));
+export const readUsing = (db, item) =>
+  fetchAll(ofConnectedShops(using(db, item).selectAll('standingOrders')));
 
 const selectOfDistributor = (db, uid) =>
   ofConnectedShops(selectStandingOrders(db)).where('standingOrders.distributorUid', '=', uid);
 
 /** Those of a distributor's connected shops that have a date which fell short. */
-export const readWithOutcomes = (db, uid) => fetchAll(selectOfDistributor(db, uid).where('outcomes', '!=', '[]'));
+export const readWithOutcomes = (db, uid) =>
+  fetchAll(selectOfDistributor(db, uid).where('outcomes', '!=', '[]'));
 
 /** Those of a distributor's connected shops in that slot, unless they are paused without an end. */
 export const readInSlot = (db, uid, slot) =>
@@ -131,7 +135,11 @@ export const readClosedOut = (db, uid, from) =>
 /** Reads the names of the shops of things with a `retailerUid`. Returns `nameOf(retailerUid)`. */
 export async function readShopNames(db, things) {
   const uids = things.map(({ retailerUid }) => retailerUid);
-  const rows = await db.selectFrom('users').select(['uid', 'businessName']).where(isAnyOf(db, 'uid', uids)).execute();
+  const rows = await db
+    .selectFrom('users')
+    .select(['uid', 'businessName'])
+    .where(isAnyOf(db, 'uid', uids))
+    .execute();
   const names = new Map(rows.map(({ uid, businessName }) => [uid, businessName]));
   return (uid) => names.get(uid);
 }

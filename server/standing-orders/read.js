@@ -15,7 +15,11 @@ async function withItemNames(db, rows) {
     lines: entry.lines.map((line) => ({ ...line, name: itemsById.get(line.itemId)?.name ?? '' })),
   });
   return standingOrders.map((each) => ({
-...named(each), weekdayLines: each.weekdayLines.map(named), overrides: each.overrides.map(named), listed: isListedShop(each.retailerUid) }));
+    ...named(each),
+    weekdayLines: each.weekdayLines.map(named),
+    overrides: each.overrides.map(named),
+    listed: isListedShop(each.retailerUid),
+  }));
 }
 
 export const standingOrderNotFound = () => notFound('This standing order');

@@ -49,9 +49,18 @@ async function compareShortfalls(tx, before, after) {
     standingOrder.outcomes
       .filter(({ date }) => date >= today)
       .map(({ date }) => {
-        const [was, is] = [inputsBefore, inputsAfter].map((of) => repetitionOn(standingOrder, date, of(standingOrder)));
+        const [was, is] = [inputsBefore, inputsAfter].map((of) =>
+          repetitionOn(standingOrder, date, of(standingOrder)),
+        );
         const states = { wasReopened: was?.state === 'reopened', isReopened: is?.state === 'reopened' };
-        return { pair: pairOf(standingOrder), date, slot: standingOrder.slot, ...states, standingOrder, repetition: is };
+        return {
+          pair: pairOf(standingOrder),
+          date,
+          slot: standingOrder.slot,
+          ...states,
+          standingOrder,
+          repetition: is,
+        };
       }),
   );
   const ofOrders = closedOut.map((order) => ({
@@ -67,7 +76,8 @@ async function compareShortfalls(tx, before, after) {
 /** How many shops with an account have each date, as `[date, count]`. */
 function shopsByDate(entries) {
   const shops = new Map(entries.map(({ date }) => [date, new Set()]));
-  for (const { pair, date } of entries) if (!isListedShop(pair.retailerUid)) shops.get(date).add(pair.retailerUid);
+  for (const { pair, date } of entries)
+    if (!isListedShop(pair.retailerUid)) shops.get(date).add(pair.retailerUid);
   return [...shops].map(([date, uids]) => [date, uids.size]).filter(([, count]) => count > 0);
 }
 
@@ -104,7 +114,11 @@ export async function tellOfCalendarChange(tx, before) {
       onePerShop.map((each) => offeringNews(each, distributor, isOffered(is, slot))),
     );
   }
-  await tellOfReopened(tx, distributor, await compareShortfalls(tx, { distributor: before }, { distributor }));
+  await tellOfReopened(
+    tx,
+    distributor,
+    await compareShortfalls(tx, { distributor: before }, { distributor }),
+  );
 }
 
 /** After an item is switched on or off, or changes its unit. `before` is the item as it was. */
@@ -119,6 +133,8 @@ export async function tellOfItemChange(tx, item, before) {
   );
   await tell(
     tx,
-    without.map(({ standingOrder, repetition }) => itemBackNews(standingOrder, distributor, repetition, item)),
+    without.map(({ standingOrder, repetition }) =>
+      itemBackNews(standingOrder, distributor, repetition, item),
+    ),
   );
 }

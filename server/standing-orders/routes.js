@@ -3,7 +3,13 @@ import { idempotencyHeaders, writeOnce } from '../idempotency/once.js';
 import { changeStandingOrder, deleteStandingOrder } from './change.js';
 import { createStandingOrder } from './create.js';
 import { findStandingOrder, listStandingOrders, standingOrderNotFound } from './read.js';
-import { changedSchema, followThrough, newStandingOrder, standingOrderChange, standingOrderSchema } from './schemas.js';
+import {
+  changedSchema,
+  followThrough,
+  newStandingOrder,
+  standingOrderChange,
+  standingOrderSchema,
+} from './schemas.js';
 
 export function standingOrderRoutes(app, context) {
   const { db } = context;

@@ -16,7 +16,10 @@ const weekdayLines = arrayOf(object({ weekdays: weekdaysSchema, lines: wantedLin
 export const repeatSchema = object({ weekdays: weekdaysSchema }, { lines: wantedLines, weekdayLines });
 
 export const followThrough = {
-  madeOrders: { ...oneOf(['keep', 'follow']), description: 'With "follow", its pending orders are made to match' },
+  madeOrders: {
+    ...oneOf(['keep', 'follow']),
+    description: 'With "follow", its pending orders are made to match',
+  },
   followFrom: { ...date, description: 'Orders for earlier dates do not follow' },
 };
 
@@ -61,12 +64,15 @@ export const changedSchema = object({
   warnings,
 });
 
-export const newStandingOrder = object({ weekdays: weekdaysSchema, slot, lines: wantedLines }, {
-  distributorUid: id,
-  retailerUid: { ...id, description: 'From a distributor: one of its listed shops' },
-  weekdayLines,
-  startsOn: { ...date, description: 'Tomorrow, unless this is later' },
-});
+export const newStandingOrder = object(
+  { weekdays: weekdaysSchema, slot, lines: wantedLines },
+  {
+    distributorUid: id,
+    retailerUid: { ...id, description: 'From a distributor: one of its listed shops' },
+    weekdayLines,
+    startsOn: { ...date, description: 'Tomorrow, unless this is later' },
+  },
+);
 
 export const standingOrderChange = object(
   {},

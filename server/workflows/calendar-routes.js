@@ -1,15 +1,26 @@
+import { lockSelf } from '../accounts/users.js';
 import { saveOrdering } from '../calendar/ordering.js';
 import { closedDates, hours, orderingSchema } from '../calendar/schemas.js';
 import { date, nullable, object, text } from '../http/schemas.js';
 import { endOrders } from '../orders/moves.js';
+import { tellOfCalendarChange } from '../standing-orders/reopen.js';
 
 const config = { access: 'distributor' };
 const params = object({ date });
 const response = { 200: orderingSchema };
 
+/** As `saveOrdering`, and tells the shops whose slot stops, or whose day can be ordered again. */
+async function changeCalendar(tx, uid, changes) {
+  const before = await lockSelf(tx, { uid });
+  const ordering = await saveOrdering(tx, uid, changes);
+  await tellOfCalendarChange(tx, before);
+  return ordering;
+}
+
 async function closeDate(tx, uid, date, reason) {
-  const ordering = await saveOrdering(tx, uid, { close: date });
-  if (reason) await endOrders(tx, { distributorUid: uid, deliveryDate: date }, { byUid: uid, reason });
+  const ordering = await changeCalendar(tx, uid, { close: date });
+  if (reason)
+    await endOrders(tx, { distributorUid: uid, deliveryDate: date }, { byUid: uid, reason, cause: 'closed' });
   return ordering;
 }
 
@@ -22,7 +33,7 @@ export function calendarWorkflowRoutes(app) {
       response,
     },
     handler: ({ caller, body: { morning, evening, ...dates }, write }) =>
-      write((tx) => saveOrdering(tx, caller.uid, { hours: { morning, evening }, ...dates })),
+      write((tx) => changeCalendar(tx, caller.uid, { hours: { morning, evening }, ...dates })),
   });
 
   app.put('/me/closed-dates/:date', {
@@ -44,6 +55,6 @@ export function calendarWorkflowRoutes(app) {
     config,
     schema: { summary: 'Reopen a closed date', params, response },
     handler: ({ caller, params, write }) =>
-      write((tx) => saveOrdering(tx, caller.uid, { reopen: params.date })),
+      write((tx) => changeCalendar(tx, caller.uid, { reopen: params.date })),
   });
 }

@@ -14,7 +14,7 @@ export async function changeConnection(tx, caller, id, status) {
     await cancelOrders(
       tx,
       { ...pair, statuses: ['pending'] },
-      { byUid: caller.uid, reason: 'The connection was ended' },
+      { byUid: caller.uid, reason: 'The connection was ended', cause: 'disconnect' },
     );
   }
   return connection;

@@ -7,6 +7,7 @@ import { blankUser, findSelf, lockSelf } from '../accounts/users.js';
 import { endConnectionsOf } from '../connections/moves.js';
 import { ownedBy } from '../connections/queries.js';
 import { forgetNames } from '../db/names.js';
+import { deleteHolidaysOf } from '../holidays/queries.js';
 import { deleteAnswersNaming, deleteKeysOf } from '../idempotency/queries.js';
 import { deleteItemsOf } from '../items/queries.js';
 import { eraseMentions, findMentions } from '../orders/mentions.js';
@@ -19,6 +20,7 @@ async function endTrade(tx, user, mentions) {
   const { uid, role } = user;
   await endConnectionsOf(tx, { uid, role });
   await removeStandingOrdersOf(tx, uid);
+  await deleteHolidaysOf(tx, uid);
   await deleteItemsOf(tx, uid);
   if (mentions) await eraseMentions(tx, user, eraserFor(user), mentions);
   // A deleted shop's confirmed orders are left for the distributor to finish.

@@ -6,7 +6,8 @@ import { claimOf, idempotencyHeaders } from '../idempotency/once.js';
 import { orderSchema } from '../orders/fields.js';
 import { checkLines } from '../orders/pricing.js';
 import { expectedTotal, note, slot, wantedLines } from '../orders/schemas.js';
-import { weekdaysSchema } from '../standing-orders/schemas.js';
+import { keptByShop } from '../standing-orders/access.js';
+import { repeatSchema } from '../standing-orders/schemas.js';
 import { createOrderPlacer } from './place-order.js';
 
 function ownOrder(caller, body) {
@@ -20,9 +21,7 @@ function orderForShop(caller, body) {
       ? forbidden('Only a retailer can order from a distributor')
       : invalid('retailerUid', 'retailerUid is missing');
   }
-  if (body.repeat && !isListedShop(body.retailerUid)) {
-    throw forbidden('Only the shop can start its standing order');
-  }
+  if (body.repeat && !isListedShop(body.retailerUid)) throw keptByShop();
   // A distributor changes an order that is already there by adjusting it, with a reason.
   return { ...body, distributorUid: caller.uid, replacesRepetition: false };
 }
@@ -44,7 +43,7 @@ export function orderWorkflowRoutes(app, context) {
           note,
           expectedTotal,
           expectedCurrency: { type: 'string', pattern: '^[A-Z]{3}$' },
-          repeat: nullable(object({ weekdays: weekdaysSchema }, { lines: wantedLines })),
+          repeat: nullable(repeatSchema),
           replacesRepetition: boolean,
           seenDelivered: arrayOf(id, { maxItems: 100 }),
         },

@@ -1,5 +1,10 @@
 import { DAY_MS } from '../../rules/dates.js';
-import { KEY_LIFETIME_MS, PUSH_LIFETIME_MS, SESSION_LIFETIME_MS } from '../base/lifetimes.js';
+import {
+  HOLIDAY_LIFETIME_MS,
+  KEY_LIFETIME_MS,
+  PUSH_LIFETIME_MS,
+  SESSION_LIFETIME_MS,
+} from '../base/lifetimes.js';
 import { isAnyOf } from '../db/sets.js';
 
 const ROWS_AT_ONCE = 2000;
@@ -16,6 +21,7 @@ export function expiriesAt(now) {
     { table: 'smsCodes', key: 'key', isExpired: before('expiresAt', 0) },
     { table: 'quotas', key: 'key', isExpired: before('expiresAt', 0) },
     { table: 'idempotencyKeys', key: 'createdAt', isExpired: before('createdAt', KEY_LIFETIME_MS) },
+    { table: 'holidays', key: 'id', isExpired: before('to', HOLIDAY_LIFETIME_MS) },
     { table: 'renames', key: 'position', isExpired: before('createdAt', DAY_MS) },
     { table: 'notices', key: 'id', isExpired: before('expiresAt', 0) },
     { table: 'outbox', key: 'position', isExpired: before('createdAt', PUSH_LIFETIME_MS) },

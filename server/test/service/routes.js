@@ -45,6 +45,7 @@ export async function furnish(url) {
   const key = freshKey();
   const order = await ok(post({ repeat: { weekdays: [1] } }, key));
   const [notice] = (await ok(shop.get('/notices'))).data;
+  const holiday = await ok(shop.post('/holidays', { from: '2027-03-01', to: '2027-03-04' }));
   const lines = [line(toned, 2, 'L')];
   const { phone } = shop;
 
@@ -53,6 +54,7 @@ export async function furnish(url) {
     items: toned.id,
     connections: connection.id,
     notices: notice.id,
+    holidays: holiday.id,
     'standing-orders': order.standingOrderId,
   };
   const ofPair = { distributorUid: dairy.uid, retailerUid: shop.uid };
@@ -61,6 +63,7 @@ export async function furnish(url) {
     'GET /items': { distributorUid: dairy.uid },
     'GET /orders': ofPair,
     'GET /standing-orders': ofPair,
+    'GET /holidays': { retailerUid: shop.uid },
     'GET /usual-orders': { date: '2027-01-08', retailerUid: shop.uid },
     'GET /dashboard': { date: TOMORROW },
   };
@@ -88,6 +91,8 @@ export async function furnish(url) {
     'POST /orders/adjust': { reason: 'short', orders: [{ id: order.id, version: 1, lines }] },
     'POST /standing-orders': { distributorUid: dairy.uid, weekdays: [2], slot: 'evening', lines },
     'PATCH /standing-orders/{id}': { lines },
+    'POST /holidays': { from: '2027-02-01', to: '2027-02-03' },
+    'PATCH /holidays/{id}': { to: '2027-03-05' },
   };
 
   function requestFor(route) {
@@ -101,7 +106,7 @@ export async function furnish(url) {
     return { method, path, params, query: queries[route], body: bodies[route] };
   }
 
-  const lists = ['/orders', '/items', '/connections', '/standing-orders', '/me/ordering'];
+  const lists = ['/orders', '/items', '/connections', '/standing-orders', '/holidays', '/me/ordering'];
   return {
     dairy,
     shop,
