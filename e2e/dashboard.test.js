@@ -62,8 +62,8 @@ inBrowser('The dashboard and ordering hours', (server) => {
     await counter(phone, 'Total orders: 0').waitFor();
     assert.equal(await phone.text('Set ordering hours').count(), 0);
     const { morning, evening } = await ok(dairy.get('/me/ordering'));
-    assert.deepEqual(morning, { daysBefore: 1, time: '21:30' });
-    assert.deepEqual(evening, { daysBefore: 0, time: '24:00' });
+    assert.deepEqual(morning, { daysBefore: 1, time: '21:30', offered: true });
+    assert.deepEqual(evening, { daysBefore: 0, time: '24:00', offered: true });
   });
 
   test('closing a date offers to reject and cancel its orders, or to keep them; no date that was picked stays open', async () => {

@@ -3,8 +3,16 @@
 import { MINUTE_MS, dateAfter } from './dates.js';
 import { wantedLines } from './order-changes.js';
 import { isCountedOrder } from './order-status.js';
-import { isToBeOrdered, isWithdrawn, repetitionsOn } from './schedule.js';
-import { SLOTS, dayOf, isSlotOpen } from './slots.js';
+import {
+  deliveriesOn,
+  holidayOn,
+  isPausedOn,
+  isReopened,
+  isToBeOrdered,
+  isWithdrawn,
+  repetitionsOn,
+} from './schedule.js';
+import { SLOTS, dayOf, inDeliveryOrder, isSlotOpen, offeredSlots, otherSlot } from './slots.js';
 import { compareText } from './sorting.js';
 import { repriced } from './usual-lines.js';
 import { usualOrder, usualSlots } from './usual.js';
@@ -34,7 +42,14 @@ function isSettled(partner, date, slot) {
  * old slot no longer make that slot usual: offering it too would double the day's milk.
  */
 function slotsNowUsual(partner, orders) {
-  const slotsNow = new Map(partner.standingOrders.map(({ id, slot }) => [id, slot]));
+  // One that has been deleted is known by the last order that it made.
+  const made = partner.orders
+    .filter((order) => order.standingOrderId && order.endCause !== 'moved')
+    .sort(inDeliveryOrder((order) => order.deliveryDate));
+  const slotsNow = new Map([
+    ...made.map(({ standingOrderId, slot }) => [standingOrderId, slot]),
+    ...partner.standingOrders.map(({ id, slot }) => [id, slot]),
+  ]);
   const left = partner.orders.filter(
     ({ standingOrderId, slot }) => (slotsNow.get(standingOrderId) ?? slot) !== slot,
   );
@@ -43,39 +58,79 @@ function slotsNowUsual(partner, orders) {
   return usualSlots(orders.map((order) => (isOldHabit(order) ? { ...order, slot: '' } : order)));
 }
 
+/** A pause stops the offer in its slot, and in the other too until the shop has ordered there since. */
+const isPausedFor = (partner, date, usualOne) =>
+  partner.standingOrders.some(
+    (standingOrder) =>
+      isPausedOn(standingOrder, date) &&
+      (standingOrder.slot === usualOne.slot || usualOne.deliveryDate <= standingOrder.lastGeneratedDate),
+  );
+
+/** Whether that slot's milk comes in the other one: an order has left it, or a standing order used to fill it. */
+function hasMovedAway(partner, date, usualOne) {
+  const { slot } = usualOne;
+  const isInOther = (each) => each.slot === otherSlot(slot);
+  const comesInOther =
+    deliveriesOn(partner, date).some(isInOther) || partner.unsent.some(isFor(date, otherSlot(slot)));
+  const left = partner.orders.filter(isFor(date, slot)).filter(isWithdrawn);
+  if (left.some(({ endCause }) => endCause === 'moved')) return true;
+  return comesInOther && (Boolean(usualOne.standingOrderId) || left.length > 0);
+}
+
+function usualOffer(partner, date, slot, earlier) {
+  const usualOne = usualOrder(earlier, slot);
+  const isUnwanted =
+    isSettled(partner, date, slot) ||
+    isPausedFor(partner, date, usualOne) ||
+    hasMovedAway(partner, date, usualOne);
+  return isUnwanted
+    ? null
+    : { fromOrderId: usualOne.id, ...repriced(wantedLines(usualOne), partner.itemsById) };
+}
+
+/** What was to come in a slot that had been stopped, and can be had again. */
+function reopenedOffer(partner, date, slot) {
+  if (partner.unsent.some(isFor(date, slot))) return null;
+  const ended = partner.orders.filter(isFor(date, slot)).find((order) => isReopened(order, partner));
+  if (ended)
+    return { reopened: true, fromOrderId: ended.id, ...repriced(wantedLines(ended), partner.itemsById) };
+  const repetition = repetitionsOn(partner, date).find(
+    (each) => each.slot === slot && each.state === 'reopened',
+  );
+  if (!repetition) return null;
+  const { lines, dropped, total } = repetition;
+  return { reopened: true, fromOrderId: null, lines, dropped, total };
+}
+
 /**
  * For each usual slot that is open and empty on that date, its usual order at today's prices:
- * `{ deliveryDate, slot, closesAt, fromOrderId, lines, dropped, total }`.
+ * `{ deliveryDate, slot, closesAt, fromOrderId, lines, dropped, total }`. One that is `reopened` is what had been
+ * stopped there instead, and has no `fromOrderId` if that was never ordered.
  */
 export function offersOn(partner, date) {
-  if (!partner.connected) return [];
+  const { calendar } = partner;
+  if (!partner.connected || holidayOn(partner.holidays, date)) return [];
   const earlier = partner.orders.filter((order) => order.deliveryDate < date);
   const usual = slotsNowUsual(partner, earlier);
-  return SLOTS.filter((slot) => usual.includes(slot))
-    .filter((slot) => isSlotOpen(partner.calendar, date, slot) && !isSettled(partner, date, slot))
-    .map((slot) => {
-      const usualOne = usualOrder(earlier, slot);
-      const { closesAt } = dayOf(partner.calendar, date)[slot];
-      return {
-        deliveryDate: date,
-        slot,
-        closesAt,
-        fromOrderId: usualOne.id,
-        ...repriced(wantedLines(usualOne), partner.itemsById),
-      };
-    })
-    .filter((offer) => offer.lines.length > 0);
+  return SLOTS.filter((slot) => isSlotOpen(calendar, date, slot)).flatMap((slot) => {
+    const offer =
+      reopenedOffer(partner, date, slot) ??
+      (usual.includes(slot) && usualOffer(partner, date, slot, earlier));
+    const { closesAt } = dayOf(calendar, date)[slot];
+    return offer && offer.lines.length > 0 ? [{ deliveryDate: date, slot, closesAt, ...offer }] : [];
+  });
 }
 
 export const tomorrowOf = ({ calendar }) => dateAfter(calendar.today, 1);
 
 /** The slot on which a form for that date opens: a usual one, open and empty if there is such. */
 export function likelySlot(partner, date) {
-  const usual = slotsNowUsual(partner, partner.orders);
+  const offered = partner.calendar ? offeredSlots(partner.calendar) : SLOTS;
+  const usual = slotsNowUsual(partner, partner.orders).filter((slot) => offered.includes(slot));
   const isOpen = (slot) => partner.connected && isSlotOpen(partner.calendar, date, slot);
   const open = (usual.length > 0 ? usual : SLOTS).filter(isOpen);
   const empty = usual.length > 0 ? open.find((slot) => !isSettled(partner, date, slot)) : undefined;
-  return empty ?? open[0] ?? usual[0] ?? SLOTS[0];
+  return empty ?? open[0] ?? usual[0] ?? offered[0];
 }
 
 /** The connected distributor whose usual order for tomorrow is missing, or else the one last ordered from by hand. */

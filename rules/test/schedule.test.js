@@ -99,13 +99,16 @@ test('cancelling a repetition promises other days only while its standing order 
   assert.equal(cancelRemark(own, []), null);
 });
 
-test('a date that the job has decided stays so when the item comes back', () => {
+test('a date that was stopped can be ordered when the item comes back, but does not come by itself', () => {
   const dropped = [{ ...litres(12)[0], why: 'inactive' }];
   const told = standing({
     decidedThrough: day(1),
     outcomes: [{ date: day(1), state: 'unavailable', dropped }],
   });
-  assert.equal(repetitionReason(repetitionOn(told, day(1), inputs())), 'Toned milk is not available');
+  const without = inputs({ itemsById: indexItems([]) });
+  assert.equal(repetitionReason(repetitionOn(told, day(1), without)), 'Toned milk is not available');
+  const { state, total } = repetitionOn(told, day(1), inputs());
+  assert.deepEqual([state, total], ['reopened', 67200]);
   assert.equal(nextDelivery(told, inputs()), day(2));
 });
 
@@ -136,7 +139,10 @@ test('the next delivery looks past skips, pauses and the calendar', () => {
     outlookOf(standing({ paused: true }), inputs({ orders: [order(1, 'confirmed', 'mine')] })),
     'Paused. Next delivery tomorrow, Thu 7 Jan',
   );
-  assert.equal(outlookOf(standing(), inputs({ itemsById: indexItems([]) })), 'No delivery is coming');
+  assert.equal(
+    outlookOf(standing(), inputs({ itemsById: indexItems([]) })),
+    'This standing order brings nothing at present',
+  );
 });
 
 test('weekdays and Repeat read as a person says them', () => {

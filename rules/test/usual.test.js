@@ -166,12 +166,70 @@ describe('The one-tap offer', () => {
     assert.deepEqual(slotsOffered(partnerAt(10, history, { connected: false })), []);
   });
 
-  test('yields to a standing order, also on a skipped day, unless that is paused', () => {
+  test('yields to a standing order, also on a skipped or paused day', () => {
     const beside = (rest) => slotsOffered(partnerAt(10, history, { standingOrders: [everyMorning(rest)] }));
+    const pauses = [
+      { paused: true },
+      { paused: true, weekdays: [1] },
+      { paused: true, resumeOn: '2027-01-08' },
+    ];
+    assert.deepEqual([{}, { skipDates: [TOMORROW] }, ...pauses].flatMap(beside), []);
     assert.deepEqual(
-      [beside(), beside({ skipDates: [TOMORROW] }), beside({ paused: true })],
-      [[], [], ['morning']],
+      remindersFor(partnerAt(10, history, { standingOrders: [everyMorning(pauses[0])] }), 60),
+      [],
     );
+  });
+
+  test('is stopped by a pause in the other slot, until the shop has ordered since', () => {
+    const beside = (lastGeneratedDate) => {
+      const standingOrders = [everyMorning({ slot: 'evening', paused: true, lastGeneratedDate })];
+      return slotsOffered(partnerAt(10, history, { standingOrders }));
+    };
+    assert.deepEqual([beside(TODAY), beside('2027-01-02')], [[], ['morning']]);
+  });
+
+  test('leaves out a holiday, and so do the reminders', () => {
+    const partner = partnerAt(10, history, { holidays: [{ from: TOMORROW, to: '2027-01-08' }] });
+    assert.deepEqual(slotsOffered(partner), []);
+    assert.deepEqual(
+      remindersFor(partner, 60).map(({ deliveryDate }) => deliveryDate),
+      ['2027-01-09'],
+    );
+  });
+
+  test('never doubles a day that an order moved from, also once its standing order is deleted', () => {
+    const made = (days, slot, status, rest) => ({
+      ...order(days, slot, undefined, status),
+      standingOrderId: 'gone',
+      ...rest,
+    });
+    const mornings = [-2, -1, 0].map((days) => made(days, 'morning'));
+    const evening = made(1, 'evening', 'pending');
+    const moved = partnerAt(10, [
+      ...mornings,
+      made(1, 'morning', 'cancelled', { endCause: 'moved' }),
+      evening,
+    ]);
+    assert.deepEqual([slotsOffered(moved), remindersFor(moved, 60)], [[], []]);
+
+    const byHand = [order(1, 'morning', undefined, 'cancelled'), order(1, 'evening', undefined, 'pending')];
+    assert.deepEqual(slotsOffered(partnerAt(10, [...history, ...byHand])), []);
+    const standingOrders = [everyMorning({ slot: 'evening' })];
+    assert.deepEqual(slotsOffered(partnerAt(10, mornings, { standingOrders })), []);
+    assert.deepEqual(slotsOffered(partnerAt(10, history, { standingOrders })), ['morning']);
+  });
+
+  test('is what had been stopped, on a date that has reopened', () => {
+    const offered = (partner) =>
+      offersOn(partner, TOMORROW).map(({ reopened, lines }) => [reopened, lines[0].quantity]);
+    const told = everyMorning({
+      decidedThrough: TOMORROW,
+      outcomes: [{ date: TOMORROW, state: 'closed', dropped: [] }],
+    });
+    assert.deepEqual(offered(partnerAt(10, history, { standingOrders: [told] })), [[true, 5]]);
+    const ended = { ...order(1, 'evening', [line('milk', 7)], 'rejected'), endCause: 'closed' };
+    assert.deepEqual(offered(partnerAt(10, [ended])), [[true, 7]]);
+    assert.deepEqual(offered(partnerAt(10, [ended], { unsent: [ended] })), []);
   });
 
   test('leaves the slot that a standing order has left, until the shop takes it again', () => {

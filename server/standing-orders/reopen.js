@@ -1,9 +1,8 @@
 // What shops are told when a date, a slot or an item comes back. Nothing is ordered: they may have bought elsewhere.
 import { isListedShop } from '../../rules/listed-shops.js';
 import { indexItems, isOnSale } from '../../rules/order-lines.js';
-import { isOpenOrder } from '../../rules/order-status.js';
 import { isReopened, keeperOf, repetitionOn } from '../../rules/schedule.js';
-import { SLOTS, isOffered } from '../../rules/slots.js';
+import { SLOTS, isOffered, isSlotOpen } from '../../rules/slots.js';
 import { readDistributor } from '../accounts/user-queries.js';
 import { calendarOf } from '../calendar/calendar.js';
 import { pairKey, pairOf } from '../connections/pair-queries.js';
@@ -128,8 +127,10 @@ export async function tellOfItemChange(tx, item, before) {
   await tellOfReopened(tx, distributor, shortfalls);
 
   const isBack = ({ itemId, unit }) => itemId === item.id && isOnSale(item, unit) && !isOnSale(before, unit);
+  const calendar = calendarOf(distributor, tx.now);
+  const mayAdd = ({ date, slot, order }) => order?.status === 'pending' && isSlotOpen(calendar, date, slot);
   const without = shortfalls.filter(
-    ({ repetition }) => repetition?.order && isOpenOrder(repetition.order) && repetition.dropped.some(isBack),
+    ({ repetition }) => repetition && mayAdd(repetition) && repetition.dropped.some(isBack),
   );
   await tell(
     tx,

@@ -64,7 +64,7 @@ onBothDatabases('cut-offs', (server) => {
     });
     const placed = await place({ deliveryDate: '2027-01-09' });
 
-    const hours = { ...DEFAULT_HOURS, morning: { daysBefore: 1, time: '20:00' } };
+    const hours = { ...DEFAULT_HOURS, morning: { daysBefore: 1, time: '20:00', offered: true } };
     const saved = await ok(
       dairy.put('/me/ordering', { ...hours, closedDates: ['2027-01-10', '2027-01-09', '2027-01-10'] }),
     );

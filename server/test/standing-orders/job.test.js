@@ -95,10 +95,10 @@ withJobOnBothDatabases('The standing order job', (server) => {
     await server.passDays(1);
     await change(standingOrder, { weekdays: [4, 5, 6] });
     await server.runJob();
+    const told = await notices();
     await setItem(curd, { active: true });
     await setItem(toned, { active: true });
     await server.runJob();
-    const told = await notices();
     await server.passDays(1);
 
     assert.deepEqual(await ledger(), [
