@@ -49,7 +49,15 @@ const COMMON_SCREENS = [
   'history',
   'profile',
 ];
-const DISTRIBUTOR_SCREENS = ['QuantityTable.jsx', 'hours', 'items', 'orders', 'retailers', 'dashboard'];
+const DISTRIBUTOR_SCREENS = [
+  'listed-shops',
+  'QuantityTable.jsx',
+  'hours',
+  'items',
+  'orders',
+  'retailers',
+  'dashboard',
+];
 
 /** Everything in server/, lowest first. Each entry may import only those before it. */
 const SERVER_ORDER = [

@@ -18,6 +18,7 @@ import { DAY_MS } from './dates.js';
  * @property {?string} distributorPhone Shown while accepted.
  * @property {boolean} distributorDeleted
  * @property {string} currency The distributor's.
+ * @property {?{ id: string, businessName: string }} [listedMatch] The listed shop with a waiting request's phone.
  */
 
 export const ROLES = ['retailer', 'distributor'];

@@ -18,6 +18,7 @@ export const LIMITS = Object.freeze({
   ordersPerMove: 5000,
   listedShops: 5000,
   shopsAtOnce: 1000,
+  requestsAtOnce: 5000,
   pageSize: 500,
   listedDates: 366,
   linesPerStandingOrder: 5000,

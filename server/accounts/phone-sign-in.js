@@ -2,7 +2,7 @@ import { conflict, invalid, unauthorized } from '../base/refusals.js';
 import { storeProfile } from './profile.js';
 import { endSessions, startSession } from './sessions.js';
 import { writeWithCode } from './sms-codes.js';
-import { deleteUser, insertUser, isListedByEmailAccount, lockUser, updateUser } from './user-queries.js';
+import { deleteUsers, insertUser, isListedByEmailAccount, lockUser, updateUser } from './user-queries.js';
 import { lockSelf, profileOf } from './users.js';
 
 /** A code opens only the account that verified its number. A contact phone that was merely typed opens nothing. */
@@ -20,7 +20,7 @@ async function releaseSignInPhone(tx, owner) {
   if (owner.role) throw conflict('phone_taken', 'Another account signs in with this number');
   await endSessions(tx, owner.uid, { method: 'sms' });
   if (owner.email) await updateUser(tx, owner.uid, { signInPhone: null });
-  else await deleteUser(tx, owner.uid);
+  else await deleteUsers(tx, [owner.uid]);
 }
 
 // A 401 would tell the app that the session has ended.

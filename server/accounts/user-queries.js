@@ -25,7 +25,11 @@ export const insertUsers = (tx, rows) => insertRows(tx.db, 'users', rows);
 export const updateUser = (tx, uid, changes) =>
   tx.db.updateTable('users').set(changes).where('uid', '=', uid).returningAll().executeTakeFirst();
 
-export const deleteUser = (tx, uid) => tx.db.deleteFrom('users').where('uid', '=', uid).execute();
+export const deleteUsers = (tx, uids) =>
+  tx.db
+    .deleteFrom('users')
+    .where(isAnyOf(tx.db, 'uid', uids))
+    .execute();
 
 export async function isListedByEmailAccount(db, phone) {
   const listers = db.selectFrom('users').select('uid').where('phone', '=', phone);

@@ -7,6 +7,12 @@ const ENDED = 'Pending orders are cancelled and standing orders are paused.';
 const MESSAGES = {
   requested: (name) => ({ title: 'New request', body: `${name} wants to order from you.` }),
   accepted: (name) => ({ title: 'Request accepted', body: `You can now order from ${name}.` }),
+  joined: (name) => ({
+    title: 'Your orders are in the app',
+    body: `${name} moved the orders that they kept for you into your account. Check what is coming before you order.`,
+    quiet: true,
+    stored: true,
+  }),
   rejected: (name) => ({
     title: 'Request rejected',
     body: `${name} rejected your request. You can ask again in 24 hours.`,

@@ -10,10 +10,12 @@ import { lockSelf } from '../accounts/users.js';
 import { conflict, notFound } from '../base/refusals.js';
 import { useQuota } from '../quotas/quotas.js';
 import { emitChange, pushChange } from './announce.js';
+import { withListedMatches } from './listed-shops.js';
 import {
   disconnectAll,
   findConnection,
   lockConnection,
+  lockConnections,
   ownedBy,
   saveDecision,
   saveRequest,
@@ -62,12 +64,33 @@ export async function moveConnection(tx, caller, id, status) {
   if (!before) throw notFound('This connection');
   if (!mayMoveConnection(caller.role, before, status, tx.now)) throw badMove(before, status);
 
-  await saveDecision(tx, id, status);
+  await saveDecision(tx, [id], status);
   const connection = await findConnection(tx.db, { id });
   const isWithdrawal = status === 'disconnected' && before.status === 'pending';
   emitChange(tx, connection);
   await pushChange(tx, [connection], caller.role, isWithdrawal ? 'withdrawn' : status);
   return connection;
+}
+
+function obstacleToAccepting(request) {
+  if (!request) return 'not_found';
+  if (request.status !== 'pending') return 'bad_transition';
+  // Accepted as it is, the shop would be in the book twice.
+  return request.listedMatch ? 'matches_listed' : null;
+}
+
+/** Accepts each of the distributor's waiting requests that has one of the `ids`: `{ accepted, skipped }`. */
+export async function acceptRequests(tx, caller, ids) {
+  const found = await withListedMatches(tx.db, caller.uid, await lockConnections(tx, caller.uid, ids));
+  const byId = new Map(found.map((request) => [request.id, request]));
+  const outcomes = [...new Set(ids)].map((id) => ({ id, code: obstacleToAccepting(byId.get(id)) }));
+  const accepted = outcomes.filter(({ code }) => !code).map(({ id }) => id);
+  const requests = accepted.map((id) => byId.get(id));
+
+  await saveDecision(tx, accepted, 'accepted');
+  for (const request of requests) emitChange(tx, request);
+  await pushChange(tx, requests, 'distributor', 'accepted');
+  return { accepted, skipped: outcomes.filter(({ code }) => code) };
 }
 
 /** Ends every connection of an account that is being deleted. */

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { DELETED_NAME } from '../../rules/deleted-account.js';
-import { isListedShop } from '../../rules/listed-shops.js';
+import { LISTED_PREFIX, isListedShop } from '../../rules/listed-shops.js';
 import { COUNTED_STATUSES } from '../../rules/order-status.js';
 import { searchForm } from '../../rules/text.js';
 import { newId } from '../db/ids.js';
 import { readPageByName } from '../db/names.js';
 import { readPage } from '../db/paging.js';
 import { unindexed } from '../db/planner.js';
+import { isAnyOf } from '../db/sets.js';
 
 export const OTHER_ROLE = { retailer: 'distributor', distributor: 'retailer' };
 
@@ -54,6 +55,14 @@ export const findConnection = (db, columns) => oneConnection(matching(db, column
 export const lockConnection = (tx, columns) =>
   oneConnection(tx.locking(matching(tx.db, columns), 'update', 'connections'));
 
+/** Locks and reads those of the distributor's connections that have one of the `ids`. */
+export async function lockConnections(tx, distributorUid, ids) {
+  const query = matching(tx.db, { distributorUid }).where(isAnyOf(tx.db, 'connections.id', ids));
+  return (await tx.locking(query.orderBy('connections.id'), 'update', 'connections').execute()).map(
+    toConnection,
+  );
+}
+
 export const ownedBy = ({ role, uid }) => ({ [`${role}Uid`]: uid });
 
 const contains = (column, text) =>
@@ -89,9 +98,11 @@ const hasOrderOn = (date) => (where) =>
 
 /** A page of the caller's connections: requests oldest first, any other list by the other party's name. */
 export async function readConnections(db, caller, asked) {
-  const { status, search, orderedFor, notOrderedFor, limit, cursor } = asked;
+  const { status, listed, search, orderedFor, notOrderedFor, limit, cursor } = asked;
   const party = OTHER_ROLE[caller.role];
   let query = matching(db, { ...ownedBy(caller), ...(status && { status }) });
+  if (listed !== undefined)
+    query = query.where('connections.retailerUid', listed ? 'like' : 'not like', `${LISTED_PREFIX}%`);
   if (search) query = query.where(partyMatches(party, search));
   if (notOrderedFor)
     query = query.where((where) => where.not(where.parens(hasOrderOn(notOrderedFor)(where))));
@@ -115,8 +126,12 @@ export function saveRequest(tx, pair) {
     .execute();
 }
 
-export const saveDecision = (tx, id, status) =>
-  tx.db.updateTable('connections').set({ status, decidedAt: tx.at }).where('id', '=', id).execute();
+export const saveDecision = (tx, ids, status) =>
+  tx.db
+    .updateTable('connections')
+    .set({ status, decidedAt: tx.at })
+    .where(isAnyOf(tx.db, 'id', ids))
+    .execute();
 
 export const lockConnectionsOf = (tx, distributorUid) =>
   tx

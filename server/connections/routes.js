@@ -1,7 +1,9 @@
-import { date, id, object, pageOf, pageQuery, string } from '../http/schemas.js';
+import { LIMITS } from '../../rules/limits.js';
+import { arrayOf, boolean, date, id, object, pageOf, pageQuery, string } from '../http/schemas.js';
 import { idempotencyHeaders, writeOnce } from '../idempotency/once.js';
+import { withListedMatches } from './listed-shops.js';
 import { lookUp, lookUpInvite } from './lookup.js';
-import { requestConnection } from './moves.js';
+import { acceptRequests, requestConnection } from './moves.js';
 import { findConnection, readConnections } from './queries.js';
 import { connectionSchema, connectionStatus, matchSchema } from './schemas.js';
 
@@ -35,13 +37,20 @@ export function connectionRoutes(app, context) {
       summary: 'List your connections',
       querystring: pageQuery({
         status: connectionStatus,
+        listed: boolean,
         search: { ...string, maxLength: 200 },
         orderedFor: date,
         notOrderedFor: date,
       }),
       response: { 200: pageOf(connectionSchema) },
     },
-    handler: ({ caller, query }) => readConnections(db, caller, query),
+    async handler({ caller, query }) {
+      const { data, next } = await readConnections(db, caller, query);
+      return {
+        data: caller.role === 'distributor' ? await withListedMatches(db, caller.uid, data) : data,
+        next,
+      };
+    },
   });
 
   app.post('/connections', {
@@ -59,5 +68,17 @@ export function connectionRoutes(app, context) {
         replay: (tx, id) => findConnection(tx.db, { id }),
       });
     },
+  });
+
+  app.post('/connections/accept', {
+    config: { access: 'distributor' },
+    schema: {
+      summary: "Accept many requests, except those with a listed shop's phone",
+      body: object({ ids: arrayOf(id, { minItems: 1, maxItems: LIMITS.requestsAtOnce }) }),
+      response: {
+        200: object({ accepted: arrayOf(string), skipped: arrayOf(object({ id: string, code: string })) }),
+      },
+    },
+    handler: ({ caller, body, write }) => write((tx) => acceptRequests(tx, caller, body.ids)),
   });
 }

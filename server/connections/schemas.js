@@ -21,7 +21,12 @@ export const connectionFields = {
   currency: string,
 };
 
-export const connectionSchema = object(connectionFields, { hasOrdered: boolean });
+const listedMatch = {
+  ...nullable(object({ id: string, businessName: string })),
+  description: "In a distributor's list, on a waiting request: the listed shop that has the same phone",
+};
+
+export const connectionSchema = object(connectionFields, { hasOrdered: boolean, listedMatch });
 
 export const matchSchema = object({
   uid: string,

@@ -134,3 +134,14 @@ export function movedSummaries(orders, byUid) {
   for (const order of orders) ordersOf.get(parties(order, byUid).uid).push(order);
   return [...ordersOf.values()].map((theirs) => movedPush(theirs, byUid));
 }
+
+/** For a distributor whose order with Repeat arrived after its listed shop had joined an account. */
+export const repeatLeftOutPush = (order) => ({
+  uid: order.distributorUid,
+  from: { uid: order.retailerUid, name: order.retailerName },
+  title: 'No standing order was started',
+  body: `${order.retailerName} now uses the app and keeps their own standing orders. The order for ${when(order)} is placed.`,
+  target: { type: 'order', id: order.id },
+  stored: true,
+  about: aboutSlot(order),
+});

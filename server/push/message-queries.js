@@ -1,4 +1,5 @@
 // The outbox and the notices hold the same messages: one until it is sent, the other until it is dismissed or out of date.
+import { sql } from 'kysely';
 import { readPage } from '../db/paging.js';
 import { prepared } from '../db/prepared.js';
 import { hasKeyIn, insertFrom, isAnyOf, updateFrom } from '../db/sets.js';
@@ -59,6 +60,18 @@ export async function deleteMessagesTo(tx, uid) {
   for (const table of Object.keys(KEY_OF_TABLE))
     await tx.db.deleteFrom(table).where('uid', '=', uid).execute();
 }
+
+/** Makes a distributor's notices about one shop be about another, so that later news still replaces them. */
+export const transferNotices = (tx, { retailerUid: fromUid, distributorUid }, toUid) =>
+  tx.db
+    .updateTable('notices')
+    .set({
+      fromUid: sql`replace("fromUid", ${fromUid}, ${toUid})`,
+      about: sql`replace("about", ${fromUid}, ${toUid})`,
+    })
+    .where('uid', '=', distributorUid)
+    .where((where) => where('fromUid', '=', fromUid).or('about', 'like', `%${fromUid}%`))
+    .execute();
 
 /** Replaces each message that names the account with `rewrite(message)`, and unlinks it from the account. */
 export async function rewriteMessagesFrom(tx, uid, rewrite) {

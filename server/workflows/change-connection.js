@@ -3,18 +3,25 @@ import { pairOf } from '../connections/pair-queries.js';
 import { cancelOrders } from '../orders/moves.js';
 import { countOrdersOfPair, findLastOrderOfPair } from '../orders/queries.js';
 import { countRunningStandingOrders } from '../standing-orders/queries.js';
-import { pauseStandingOrders } from '../standing-orders/upkeep.js';
+import { endStandingOrders, pauseStandingOrders } from '../standing-orders/upkeep.js';
 
-/** Moves a connection. A disconnect also pauses the pair's standing orders and cancels its pending orders. */
+/**
+ * Moves a connection. A disconnect also cancels the pair's pending orders, and pauses its standing orders.
+ * For a listed shop it is the removal, which cannot be undone, so those end.
+ */
 export async function changeConnection(tx, caller, id, status) {
   const connection = await moveConnection(tx, caller, id, status);
   if (status === 'disconnected') {
     const pair = pairOf(connection);
-    await pauseStandingOrders(tx, pair);
+    await (connection.listed ? endStandingOrders : pauseStandingOrders)(tx, pair);
     await cancelOrders(
       tx,
       { ...pair, statuses: ['pending'] },
-      { byUid: caller.uid, reason: 'The connection was ended', cause: 'disconnect' },
+      {
+        byUid: caller.uid,
+        reason: connection.listed ? 'The shop was removed' : 'The connection was ended',
+        cause: 'disconnect',
+      },
     );
   }
   return connection;

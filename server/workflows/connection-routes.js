@@ -1,9 +1,10 @@
 import { notFound } from '../base/refusals.js';
 import { findConnection, ownedBy } from '../connections/queries.js';
 import { connectionFields, connectionSchema, connectionStatus } from '../connections/schemas.js';
-import { idParams, integer, nullable, object } from '../http/schemas.js';
+import { id, idParams, integer, nullable, object } from '../http/schemas.js';
 import { orderSchema } from '../orders/fields.js';
 import { activityOf, changeConnection } from './change-connection.js';
+import { joinShop } from './join-shop.js';
 
 const connectionDetailSchema = object({
   ...connectionFields,
@@ -31,10 +32,17 @@ export function connectionWorkflowRoutes(app, { db }) {
     schema: {
       summary: 'Accept, reject, withdraw or end a connection',
       params: idParams,
-      body: object({ status: connectionStatus }),
+      body: object(
+        { status: connectionStatus },
+        { joins: { ...id, description: 'The listed connection that this shop is' } },
+      ),
       response: { 200: connectionSchema },
     },
     handler: ({ caller, params, body, write }) =>
-      write((tx) => changeConnection(tx, caller, params.id, body.status)),
+      write((tx) =>
+        body.joins
+          ? joinShop(tx, caller, params.id, body)
+          : changeConnection(tx, caller, params.id, body.status),
+      ),
   });
 }

@@ -4,6 +4,7 @@ import { announceToPartners } from '../accounts/profile.js';
 import { endSessions } from '../accounts/sessions.js';
 import { partnersOf } from '../accounts/user-queries.js';
 import { blankUser, findSelf, lockSelf } from '../accounts/users.js';
+import { deleteListedShops } from '../connections/listed-shops.js';
 import { endConnectionsOf } from '../connections/moves.js';
 import { ownedBy } from '../connections/queries.js';
 import { forgetNames } from '../db/names.js';
@@ -12,6 +13,7 @@ import { deleteAnswersNaming, deleteKeysOf } from '../idempotency/queries.js';
 import { deleteItemsOf } from '../items/queries.js';
 import { eraseMentions, findMentions } from '../orders/mentions.js';
 import { cancelOrders } from '../orders/moves.js';
+import { deleteListedOrders } from '../orders/transfer-queries.js';
 import { deleteMessagesTo } from '../push/message-queries.js';
 import { forgetSender } from '../push/send.js';
 import { removeStandingOrdersOf } from '../standing-orders/upkeep.js';
@@ -22,6 +24,10 @@ async function endTrade(tx, user, mentions) {
   await removeStandingOrdersOf(tx, uid);
   await deleteHolidaysOf(tx, uid);
   await deleteItemsOf(tx, uid);
+  if (role === 'distributor') {
+    await deleteListedOrders(tx, uid);
+    await deleteListedShops(tx, uid);
+  }
   if (mentions) await eraseMentions(tx, user, eraserFor(user), mentions);
   // A deleted shop's confirmed orders are left for the distributor to finish.
   const statuses = role === 'retailer' ? ['pending'] : OPEN_STATUSES;

@@ -1,8 +1,11 @@
 import { lockUser } from '../accounts/user-queries.js';
 import { Refusal } from '../base/refusals.js';
+import { findJoinedUid } from '../connections/listed-queries.js';
 import { lockPair } from '../connections/pair-queries.js';
 import { createOrderBatcher, placeOnce, placePriced, refuseIfDelivered } from '../orders/place.js';
 import { lockPricing, totalRefusal } from '../orders/pricing.js';
+import { repeatLeftOutPush } from '../orders/pushes.js';
+import { sendAll } from '../push/send.js';
 import { startRepeating } from '../standing-orders/create.js';
 
 async function placeWithStandingOrder(tx, [request]) {
@@ -29,11 +32,30 @@ async function placeInOwnTransaction(tx, request) {
   return outcome;
 }
 
+/** A shop with an account keeps its own standing orders, so the order goes in alone and the distributor is told. */
+async function placeWithoutRepeat(tx, request) {
+  const order = await placeInOwnTransaction(tx, { ...request, repeat: null });
+  await sendAll(tx, [repeatLeftOutPush(order)]);
+  return order;
+}
+
 /** Returns `place(request)`, which resolves to the Order for any OrderRequest, or rejects with a Refusal. */
 export function createOrderPlacer(context) {
   const placeInBatch = createOrderBatcher(context);
-  return (request) =>
+  const place = (request) =>
     request.repeat || request.replacesRepetition
       ? context.write((tx) => placeInOwnTransaction(tx, request))
       : placeInBatch(request);
+
+  // An order can wait on a phone while its listed shop joins an account. The refusal has freed its key.
+  async function followJoin(request, refusal) {
+    const { distributorUid, retailerUid: listedUid } = request;
+    const retailerUid =
+      refusal.code === 'not_connected' && (await findJoinedUid(context.db, distributorUid, { listedUid }));
+    if (!retailerUid) throw refusal;
+    const followed = { ...request, retailerUid };
+    return request.repeat ? context.write((tx) => placeWithoutRepeat(tx, followed)) : place(followed);
+  }
+
+  return (request) => place(request).catch((refusal) => followJoin(request, refusal));
 }

@@ -3,7 +3,7 @@ import { DEFAULT_HOURS } from '../../../rules/slots.js';
 import { freshKey, line, trade } from '../orders/support.js';
 import { clientFor, ok } from '../support/client.js';
 import { TOMORROW } from '../support/clock.js';
-import { PASSWORD } from '../support/people.js';
+import { PASSWORD, listShop } from '../support/people.js';
 
 /** Each operation of /openapi.json, under a name such as "GET /orders/{id}". */
 export async function documentedRoutes(url) {
@@ -46,6 +46,7 @@ export async function furnish(url) {
   const order = await ok(post({ repeat: { weekdays: [1] } }, key));
   const [notice] = (await ok(shop.get('/notices'))).data;
   const holiday = await ok(shop.post('/holidays', { from: '2027-03-01', to: '2027-03-04' }));
+  const listed = await listShop(dairy, { businessName: 'Patil General Store' });
   const lines = [line(toned, 2, 'L')];
   const { phone } = shop;
 
@@ -53,6 +54,7 @@ export async function furnish(url) {
     orders: order.id,
     items: toned.id,
     connections: connection.id,
+    shops: listed.id,
     notices: notice.id,
     holidays: holiday.id,
     'standing-orders': order.standingOrderId,
@@ -80,6 +82,11 @@ export async function furnish(url) {
     'POST /connections': { distributorUid: dairy.uid },
     'PATCH /connections/{id}': { status: 'disconnected' },
     'POST /shops': { businessName: 'Joshi Tea Stall', phone: '98200 12345', area: 'Baner' },
+    'POST /shops/import': {
+      shops: [{ businessName: 'Om Dairy Parlour', phone: '98200 54321', area: 'Aundh' }],
+    },
+    'PATCH /shops/{id}': { businessName: 'Renamed', phone: '98200 12345', area: 'Baner' },
+    'POST /connections/accept': { ids: [connection.id] },
     'POST /items': { name: 'Ghee', unit: 'kg', price: 1 },
     'PATCH /items/{id}': { price: 1 },
     'PUT /me/ordering': { ...DEFAULT_HOURS, closedDates: ['2027-01-15'] },
@@ -115,6 +122,8 @@ export async function furnish(url) {
       ...Object.values(ids),
       shop.uid,
       shop.businessName,
+      listed.retailerUid,
+      listed.retailerName,
       phone,
       dairy.businessName,
       'Van broke down',
