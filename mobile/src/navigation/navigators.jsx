@@ -6,6 +6,7 @@ import { TabBar } from '@/components/frame/TabBar';
 import { useQueue } from '@/hooks/useQueue';
 import { useSummary } from '@/store/api/orders';
 import { refetchKeptAnswers } from '@/store/cache/slice';
+import { Covered, STACK_OPTIONS, TABS_PROPS } from './covered';
 import { ROUTES, screensOverTabsOf, tabsOf } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -28,11 +29,11 @@ function ScreenBoundary({ route, children }) {
   );
 }
 
-const withCrashBoundary = ({ route, children }) => <ScreenBoundary route={route}>{children}</ScreenBoundary>;
+const screenLayout = ({ route, children }) => <Covered><ScreenBoundary route={route}>{children}</ScreenBoundary></Covered>;
 
 function StackNavigator({ routes }) {
   return (
-    <Stack.Navigator screenOptions={NO_HEADER} screenLayout={withCrashBoundary}>
+    <Stack.Navigator screenOptions={{ ...NO_HEADER, ...STACK_OPTIONS }} screenLayout={screenLayout}>
       {routes.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}
@@ -45,7 +46,8 @@ function TabNavigator({ role, badges }) {
   return (
     <Tabs.Navigator
       screenOptions={NO_HEADER}
-      screenLayout={withCrashBoundary}
+      screenLayout={screenLayout}
+ {...TABS_PROPS}
       tabBar={(props) => <TabBar role={role} {...props} />}
     >
       {tabsOf(role).map(({ name, component, stack, tab }) => (

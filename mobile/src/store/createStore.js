@@ -8,6 +8,7 @@ import { cacheReducer } from './cache/slice';
 import { createQueueWork } from './queue/sender';
 import { queueSlice } from './queue/slice';
 import { SAVED_FORMAT, savedSlice } from './saved';
+import { seenSlice } from './seen';
 import { clockSlice, tick } from './server/clock';
 import { reachabilitySlice } from './server/reachability';
 import { ownedByAccount } from './session/ownedByAccount';
@@ -30,6 +31,7 @@ export function createStore() {
       queue: ownedByAccount(queueSlice.reducer),
       clock: persisted('clock', clockSlice.reducer, { whitelist: ['offset'] }),
       saved: persisted('saved', ownedByAccount(savedSlice.reducer), SAVED_FORMAT),
+      seen: persisted('seen', ownedByAccount(seenSlice.reducer)),
       cache: ownedByAccount(cacheReducer),
     },
     // The development checks walk the whole state on every action, which thousands of orders make slow.

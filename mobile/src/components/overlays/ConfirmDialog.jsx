@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, shadows, space } from '@/constants/theme';
+import { colors, radius, shadows, size, space } from '@/constants/theme';
 import { Button } from '../buttons/Button';
 import { ModalFrame } from './ModalFrame';
 import { Text } from '../base/Text';
@@ -8,6 +8,7 @@ import { Text } from '../base/Text';
 export function ConfirmDialog({ title, message, content, choices, cancelLabel = 'Go back', onAnswer }) {
   const insets = useSafeAreaInsets();
   return (
+<<<<<<< HEAD
     <ModalFrame label={title} onClose={() => onAnswer(null)} centred>
       <View
         style={[
@@ -15,6 +16,11 @@ export function ConfirmDialog({ title, message, content, choices, cancelLabel = 
           { marginTop: insets.top + space.xxl, marginBottom: insets.bottom + space.xxl },
         ]}
       >
+=======
+    <ModalFrame label={title} onClose={() => onAnswer(null)} style={styles.frame}>
+      <View style={[styles.above, { minHeight: insets.top + space.xxl }]} />
+      <View style={styles.dialog}>
+>>>>>>> 7abc624 (Keep an order marked until its change has been shown)
         <ScrollView contentContainerStyle={styles.content}>
           <Text variant="section" role="heading" aria-level={2}>
             {title}
@@ -36,11 +42,19 @@ export function ConfirmDialog({ title, message, content, choices, cancelLabel = 
           </View>
         </ScrollView>
       </View>
+      {/* However long the question, a second tap on the footer's button that raised it neither answers nor closes it. */}
+      <View collapsable={false} style={[styles.below, { minHeight: insets.bottom + size.barZone }]} />
     </ModalFrame>
   );
 }
 
 const styles = StyleSheet.create({
+<<<<<<< HEAD
+=======
+  frame: { alignItems: 'center', paddingHorizontal: space.xxl },
+  above: { flex: 1, pointerEvents: 'none' },
+  below: { flex: 1, alignSelf: 'stretch', marginHorizontal: -space.xxl },
+>>>>>>> 7abc624 (Keep an order marked until its change has been shown)
   dialog: {
     ...shadows.raised,
     flexShrink: 1,

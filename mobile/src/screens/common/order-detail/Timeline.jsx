@@ -5,6 +5,9 @@ import { statusLook } from '@/constants/looks';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
 import { momentLabel } from '@/services/deviceFormat';
+import { ADJUST_REASON_LABELS } from '@rules/adjustments';
+import { EDITED, changesOf } from '@rules/order-changes';
+import { ChangeLines } from '../orders/ChangeLines';
 
 const DOT = 28;
 const STILL_TO_COME = { pending: ['confirmed', 'delivered'], confirmed: ['delivered'] };
@@ -16,12 +19,34 @@ function author(order, { status, byUid }, viewerUid) {
   return `${status === 'pending' ? 'placed by' : 'by'} ${byUid === viewerUid ? 'you' : name}`;
 }
 
+function changeLook({ reason }) {
+  const look = { icon: 'create-outline', tone: 'notice' };
+  if (reason === EDITED) return { ...look, label: 'Edited' };
+  return { ...look, label: ['Adjusted', ADJUST_REASON_LABELS[reason]].filter(Boolean).join(' · ') };
+}
+
+/** An order's moves and changes in the order in which they happened. Versions decide, as clocks can tie. */
+function eventsOf(order) {
+  const moves = [...order.history];
+  const changes = changesOf(order);
+  // Each event raises the version by one. An edit from before changes were kept has left no event.
+  const unrecorded = Math.max(0, order.version - moves.length - changes.length);
+  const events = moves.splice(0, 1);
+  for (const change of changes) {
+    while (moves.length > 0 && moves[0].at <= change.at && events.length + unrecorded + 1 < change.version) {
+      events.push(moves.shift());
+    }
+    events.push(change);
+  }
+  return [...events, ...moves];
+}
+
 /** What has happened to an order, and in grey what is still to come. */
 export function Timeline({ order, viewerUid }) {
   const now = useServerNow();
   const steps = [
-    ...order.history.map((entry) => ({
-      ...statusLook(entry.status),
+    ...eventsOf(order).map((entry) => ({
+      ...(entry.status ? statusLook(entry.status) : { ...changeLook(entry), change: entry }),
       detail: `${momentLabel(entry.at, now)} · ${author(order, entry, viewerUid)}`,
     })),
     ...(STILL_TO_COME[order.status] ?? []).map((status) => ({ label: AWAITED[status] })),
@@ -29,7 +54,7 @@ export function Timeline({ order, viewerUid }) {
 
   return (
     <View role="list">
-      {steps.map(({ label, icon, tone, detail }, place) => {
+      {steps.map(({ label, icon, tone, detail, change }, place) => {
         const isLast = place === steps.length - 1;
         return (
           <View key={place} role="listitem" style={styles.step}>
@@ -44,6 +69,8 @@ export function Timeline({ order, viewerUid }) {
                 {label}
               </Text>
               <Text variant="meta">{detail ?? 'still to come'}</Text>
+              {change ? <ChangeLines change={change} /> : null}
+              {change?.note ? <Text color="notice">{change.note}</Text> : null}
             </View>
           </View>
         );

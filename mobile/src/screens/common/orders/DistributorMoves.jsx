@@ -1,42 +1,59 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { Banner } from '@/components/feedback/Banner';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
+import { Icon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
+import { Row } from '@/components/layout/Row';
 import { useConfirm } from '@/components/overlays/useConfirm';
+import { size } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { markSeen, selectSeenVersion } from '@/store/seen';
 import { orderMovesFor } from '@rules/order-status';
-import { OrderLines } from './OrderLines';
-import { MOVES, NEEDS_CONNECTION } from './orderWords';
-import { TapShield } from './TapShield';
+import { ChangeLines } from './ChangeLines';
+import { netChange } from './netChange';
+import { MOVES, NEEDS_CONNECTION, deliveryLabel } from './orderWords';
 import { useOrderMove } from './useOrderMove';
+import { useToday } from './useToday';
 
-const changeQuestion = (order) => ({
-  title: 'Confirm the changed order?',
-  content: (
-    <>
-      <OrderLines order={order} />
-      {order.note ? <Text color="notice">{order.note}</Text> : null}
-    </>
-  ),
-  choices: [{ label: 'Confirm order' }],
-});
+/** What to ask before an order is confirmed or delivered, if anything. */
+function questionBefore(order, status, { change, today }) {
+  const content = change && <ChangeLines change={change} />;
+  if (status === 'delivered' && order.deliveryDate > today) {
+    return {
+      title: 'Mark it delivered before its day?',
+      message: `This order is for ${deliveryLabel(order)}. This cannot be undone.`,
+      content,
+      choices: [{ label: 'Mark delivered now', variant: 'outline' }],
+    };
+  }
+  if (!change) return null;
+  return status === 'confirmed'
+    ? { title: 'Confirm the changed order?', content, choices: [{ label: 'Confirm order' }] }
+    : { title: 'Mark the changed order delivered?', content, choices: [{ label: 'Mark order delivered' }] };
+}
 
-/** The distributor's two moves on an open order: the one that ends it, and the one that takes it on. */
+/**
+ * The distributor's two moves on an open order: the one that ends it, and the one that takes it on.
+ * It belongs at the very foot of a screen or sheet, where no row of a list has just been tapped.
+ */
 export function DistributorMoves({ order, onMoved }) {
+  const dispatch = useDispatch();
   const offline = useIsOffline();
   const confirm = useConfirm();
+  const today = useToday();
   const { move, moving } = useOrderMove();
-  const [firstShown] = useState(order.version);
+  const seenVersion = useSelector((state) => selectSeenVersion(state, order));
   const [onward, ending] = orderMovesFor('distributor', order.status);
   if (!onward) return null;
 
-  const wasChanged = order.status === 'pending' && order.version !== firstShown;
-
   async function moveTo(status) {
-    // The shop's edit may have arrived just before the tap, too late to be noticed.
-    if (status === 'confirmed' && wasChanged && !(await confirm(changeQuestion(order)))) return;
+    const change = netChange(order, seenVersion);
+    const question = status === onward && questionBefore(order, status, { change, today });
+    if (question) {
+      if (!(await confirm(question))) return;
+      dispatch(markSeen([order]));
+    }
     if (await move(order, status)) onMoved?.();
   }
 
@@ -48,25 +65,36 @@ export function DistributorMoves({ order, onMoved }) {
 
   return (
     <>
-      {wasChanged ? <Banner kind="info" text="The shop has just changed this order." /> : null}
-      {/* Keyed to raise TapShield again, since "Mark delivered" appears where "Confirm" was. */}
-      <View key={order.status}>
-        <ButtonRow>
-          <Button
-            variant="neutral"
-            title={`${MOVES[ending].verb}…`}
-            label={MOVES[ending].verb}
-            {...buttonFor(ending)}
-          />
-          <Button title={MOVES[onward].verb} icon={MOVES[onward].icon} {...buttonFor(onward)} />
-        </ButtonRow>
-        <TapShield />
-      </View>
       {offline ? (
         <Text variant="meta" align="center">
           {NEEDS_CONNECTION}
         </Text>
       ) : null}
+      <ButtonRow>
+        <Button
+          variant="neutral"
+          title={`${MOVES[ending].verb}…`}
+          label={MOVES[ending].verb}
+          {...buttonFor(ending)}
+        />
+        <Button title={MOVES[onward].verb} icon={MOVES[onward].icon} {...buttonFor(onward)} />
+      </ButtonRow>
+      {order.status === 'confirmed' ? <WhereConfirmWas /> : null}
     </>
   );
 }
+
+// Holds the place of Confirm, so that a second tap there finds no button.
+const WhereConfirmWas = () => (
+  <Row style={styles.done}>
+    <Icon name="checkmark-circle" size={18} color="info" />
+    <Text variant="label" color="info" style={styles.words}>
+      You have confirmed this order.
+    </Text>
+  </Row>
+);
+
+const styles = StyleSheet.create({
+  done: { minHeight: size.control, justifyContent: 'center' },
+  words: { flexShrink: 1 },
+});

@@ -3,25 +3,32 @@ import { Text } from '@/components/base/Text';
 import { useTextScale } from '@/components/base/useTextScale';
 import { colors, mainPart, space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
+import { wantedLines } from '@rules/order-changes';
 import { amountLabel } from '@rules/order-lines';
+import { remarkedLines } from '../quantities/lineRemarks';
 
 const NARROWEST_NAME = 88;
 
-/** An order's lines at the prices that it was placed at, and its total. */
-export function OrderLines({ order: { lines, total, currency } }) {
+/** An order's lines as supplied, at their agreed prices, and its total. */
+export function OrderLines({ order }) {
+  const { total, currency } = order;
+  const priceOf = new Map([...wantedLines(order), ...order.lines].map((line) => [line.itemId, line.unitPrice]));
   const nameStyle = [mainPart, { flexBasis: NARROWEST_NAME * useTextScale() }];
   return (
     <View>
-      {lines.map(({ itemId, name, unit, unitPrice, quantity }) => (
+      {remarkedLines(order).map(({ itemId, name, unit, quantity, remark }) => (
         <View key={itemId} style={[styles.row, styles.line]}>
-          <Text style={nameStyle}>{name}</Text>
+          <View style={nameStyle}>
+            <Text>{name}</Text>
+            {remark ? <Text variant="tag" color="notice">{remark}</Text> : null}
+          </View>
           <View style={styles.figures}>
             <Text variant="meta">
               <Text variant="strong">{amountLabel(quantity, unit)}</Text>
-              {` × ${money(unitPrice, currency)}`}
+              {` × ${money(priceOf.get(itemId), currency)}`}
             </Text>
             <Text align="right" style={styles.amount}>
-              {money(unitPrice * quantity, currency)}
+              {money(priceOf.get(itemId) * quantity, currency)}
             </Text>
           </View>
         </View>

@@ -7,6 +7,7 @@ import { Row } from '@/components/layout/Row';
 import { StatusChip } from '@/components/display/StatusChip';
 import { Text } from '@/components/base/Text';
 import { statusLook } from '@/constants/looks';
+import { OrderAlerts } from './OrderAlerts';
 import { OrderLines } from './OrderLines';
 import { deliveryLabel, otherParty } from './orderWords';
 
@@ -32,6 +33,7 @@ export function OrderSummary({ order, role }) {
           </Row>
         ) : null}
       </ListRow>
+      {role === 'distributor' ? <OrderAlerts key={order.id} order={order} /> : null}
       {reason ? (
         <Banner kind="error" icon={statusLook(order.status).icon} title="Reason" text={reason} />
       ) : null}

@@ -6,24 +6,39 @@ import { StatusChip } from '@/components/display/StatusChip';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { useLargeText } from '@/components/base/useLargeText';
-import { colors, space } from '@/constants/theme';
-import { money } from '@/services/deviceFormat';
-import { linesLabel } from '@rules/order-lines';
+import { colors, space, tones } from '@/constants/theme';
+import { useServerNow } from '@/hooks/useServerNow';
+import { momentLabel, money } from '@/services/deviceFormat';
+import { FigureLine } from './FigureLine';
 import { deliveryLabel, otherParty } from './orderWords';
+import { tileLines } from './tileLines';
 
 const ITEMS_NAMED = 2;
 // Room for any status, so that a move never rewraps the name and shifts the rows beneath.
 const WIDEST_CHIP = 104;
+// Room for two lines, so that an edit does not shift the rows beneath either.
+const TILE_HEIGHT = 72;
+
+const isEnteredByDistributor = (order) =>
+  !order.standingOrderId && order.history[0]?.byUid === order.distributorUid;
+
+function EnteredByYou({ order }) {
+  const moment = momentLabel(order.history[0].at, useServerNow());
+  return <Text variant="caption">{`Entered by you ${moment}`}</Text>;
+}
 
 /**
  * One order in a list, under the name of the party that `role` trades with.
- * `dated` adds the delivery; with `hideParty` the delivery is the title. `tag` is a word such as "New".
+ * `dated` adds the delivery; with `hideParty` the delivery is the title.
+ * `marks` is `{ tag, change, large }`: a word such as "New", and what `tileLines` takes.
  * With `checked` (true or false) it is a checkbox. `action` is `{ title, icon, onPress }`.
  */
-export function OrderTile({ order, role, dated, hideParty, tag, checked, action, style, ...handlers }) {
+export function OrderTile({ order, role, dated, hideParty, marks = {}, checked, action, style, ...handlers }) {
   const stacked = useLargeText();
   const title = hideParty ? deliveryLabel(order) : otherParty(order, role).name;
   const delivery = dated && !hideParty ? deliveryLabel(order) : null;
+  const lines = tileLines(order, marks);
+  const needsLook = marks.change || marks.large?.length > 0;
   const selectable = checked !== undefined;
 
   const control = {
@@ -53,16 +68,22 @@ export function OrderTile({ order, role, dated, hideParty, tag, checked, action,
           {order.note ? (
             <Icon name="chatbox-ellipses-outline" label="has a note" size={15} color="notice" />
           ) : null}
+          {marks.tag ? (
+            <Text variant="tag" color={needsLook ? 'notice' : 'accent'}>
+              {marks.tag}
+            </Text>
+          ) : null}
         </View>
         {delivery ? <Text>{delivery}</Text> : null}
-        <Text variant="meta" numberOfLines={stacked ? 2 : 1}>
-          {tag ? <Text variant="chip" color="accent">{`${tag} · `}</Text> : null}
-          {linesLabel(order.lines, ITEMS_NAMED)}
-        </Text>
+        {lines.slice(0, ITEMS_NAMED).map(({ key, ...line }) => (
+          <FigureLine key={key} {...line} brief={!stacked} />
+        ))}
+        {role === 'distributor' && isEnteredByDistributor(order) ? <EnteredByYou order={order} /> : null}
       </View>
       <View style={stacked ? styles.figuresBelow : styles.figures}>
         <StatusChip status={order.status} />
         <Text variant="strong">{money(order.total, order.currency)}</Text>
+        {lines.length > ITEMS_NAMED ? <Text variant="caption">{`+${lines.length - ITEMS_NAMED} more`}</Text> : null}
       </View>
     </>
   );
@@ -76,22 +97,21 @@ export function OrderTile({ order, role, dated, hideParty, tag, checked, action,
       <Button variant="link" {...action} style={styles.action} />
     </Card>
   ) : (
-    <Card highlighted={checked} style={[layout, style]} {...control}>
+    <Card highlighted={checked} style={[layout, needsLook && styles.needsLook, style]} {...control}>
       {face}
     </Card>
   );
 }
 
-const padded = { paddingHorizontal: space.lg, paddingVertical: space.sm };
-
 const styles = StyleSheet.create({
   withAction: { padding: 0, gap: 0 },
-  order: { ...padded, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  stacked: { ...padded, gap: space.xs },
+  needsLook: { backgroundColor: tones.notice.tint },
+  order: { minHeight: TILE_HEIGHT, paddingHorizontal: space.md, paddingVertical: space.xs, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
   words: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1, minWidth: 0 },
-  figures: { minWidth: WIDEST_CHIP, alignItems: 'flex-end', gap: 1 },
+  figures: { minWidth: WIDEST_CHIP, alignItems: 'flex-end' },
   figuresBelow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

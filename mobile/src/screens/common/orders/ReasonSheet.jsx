@@ -1,4 +1,5 @@
 import { Fragment, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/buttons/Button';
 import { Card } from '@/components/layout/Card';
@@ -8,8 +9,8 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Text } from '@/components/base/Text';
 import { useConfirm } from '@/components/overlays/useConfirm';
+import { size, space } from '@/constants/theme';
 import { readText } from '@rules/text-fields';
-import { TapShield } from './TapShield';
 
 const DISCARD = {
   title: 'Discard your reason?',
@@ -64,7 +65,6 @@ export function ReasonSheet({
 
   return (
     <Sheet visible title={title} onClose={close}>
-      <Text color="secondary">{message}</Text>
       <Card rows>
         {reasons.map((reason, place) => (
           <Fragment key={reason}>
@@ -92,8 +92,15 @@ export function ReasonSheet({
       />
       {failure ? <Banner kind="error" text={failure} /> : null}
       <Button variant="danger" title={submitLabel} busy={busy} onPress={submitTyped} />
-      {keepLabel ? <Button variant="neutral" title={keepLabel} onPress={close} /> : null}
-      <TapShield />
+      <View style={styles.foot}>
+        <Text color="secondary">{message}</Text>
+        <Button variant="neutral" title={keepLabel} onPress={close} />
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button that opened the sheet lies under its foot, so nothing there ends an order.
+  foot: { minHeight: size.barZone - space.lg - space.md, justifyContent: 'space-between', gap: space.md },
+});

@@ -1,7 +1,10 @@
-import { totalOf } from '@rules/order-lines';
+import { amountLabel, totalOf } from '@rules/order-lines';
 import { slotLabel } from '@rules/slots';
 
 export const deliveryLabel = ({ deliveryDate, slot }) => slotLabel(deliveryDate, slot);
+
+/** "10 → 900 L" */
+export const changeFigure = ({ from, to, unit }) => `${from} → ${amountLabel(to, unit)}`;
 
 /** A queue entry's order as it will be sent. Its stored total is what the shop saw before any line was left out. */
 export const orderToSend = ({ order }) => ({ ...order, total: totalOf(order.lines) });

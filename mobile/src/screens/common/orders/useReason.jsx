@@ -26,6 +26,7 @@ export function useReason() {
           verb={`${verb} ${count === 1 ? 'order' : 'all'}`}
           reasons={reasons}
           submitLabel={submitLabel}
+          keepLabel={count === 1 ? 'Keep order' : 'Keep the orders'}
           optional={status === 'cancelled'}
           onEnd={end}
           {...question}

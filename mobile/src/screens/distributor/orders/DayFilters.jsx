@@ -9,8 +9,10 @@ import { SLOTS } from '@rules/slots';
 import { withStatus } from './filters';
 
 /** Slot, status and search. `orders` are the day's that the area and search leave, and give the counts. */
-export function DayFilters({ orders, loaded, slot, status, search, onShow, onSearch }) {
-  const [searching, setSearching] = useState(false);
+export function DayFilters({ orders, loaded, slot, status, search, onShow }) {
+  const [askedToSearch, setSearching] = useState(false);
+  const searching = askedToSearch || search !== '';
+  const onSearch = (text) => onShow({ search: text || undefined });
   // No counts while loading, since a zero would say that nobody has ordered.
   const withCount = (label, joint, count) => (loaded ? label + joint + count : label);
   const counted = status ? withStatus(orders, status) : orders.filter(isCountedOrder);
@@ -52,7 +54,7 @@ export function DayFilters({ orders, loaded, slot, status, search, onShow, onSea
           />
         ))}
       </ChipRow>
-      {searching ? <SearchField label="Shop name" autoFocus value={search} onChangeText={onSearch} /> : null}
+      {searching ? <SearchField label="Shop name" autoFocus={askedToSearch} value={search} onChangeText={onSearch} /> : null}
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { List } from '@/components/layout/List';
-import { space } from '@/constants/theme';
 import { OrderTile } from '@/screens/common/orders/OrderTile';
 import { isOpenOrder } from '@rules/order-status';
 import { OrderSheet } from './OrderSheet';
@@ -11,10 +10,8 @@ const FIRST_DRAW = { initialDrawBatchSize: 7 };
 // As on phones. A browser's default is double, and every row drawn is measured at each step of a scroll.
 const DRAW_DISTANCE = 250;
 
-const CHANGE_TAGS = { new: 'New', edited: 'Changed' };
-
 export function DayList({ list, header, empty }) {
-  const { all, rows, view, changeKindOf, selection, refresh } = list;
+  const { all, rows, view, marksOf, selection, refresh } = list;
   const scroller = useRef(null);
   const [openedId, setOpenedId] = useState(null);
   const openedOrder = openedId && all.find(({ id }) => id === openedId);
@@ -30,7 +27,7 @@ export function DayList({ list, header, empty }) {
       <OrderTile
         order={order}
         role="distributor"
-        tag={CHANGE_TAGS[changeKindOf(order)]}
+        marks={marksOf(order)}
         checked={ticking ? selection.has(order) : undefined}
         onPress={() => (ticking ? selection.toggle(order) : setOpenedId(order.id))}
         onLongPress={selectable && !ticking ? () => selection.start([order]) : undefined}
@@ -57,4 +54,4 @@ export function DayList({ list, header, empty }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { marginBottom: space.sm } });
+const styles = StyleSheet.create({ card: { marginBottom: 6 } });

@@ -5,7 +5,6 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useLargeText } from '@/components/base/useLargeText';
 import { useOpen } from '@/hooks/useOpen';
-import { deliveryLabel } from '@/screens/common/orders/orderWords';
 import { isOpenOrder } from '@rules/order-status';
 import { daysWaiting } from './attention';
 import { BulkBar, SelectionBar } from './BulkBar';
@@ -14,7 +13,7 @@ import { DayList } from './DayList';
 import { DayTools } from './DayTools';
 import { OtherDays } from './OtherDays';
 import { useDayList } from './useDayList';
-import { useDayView } from './useDayView';
+import { NO_FILTERS, useDayView } from './useDayView';
 import { useKeyboardShown } from './useKeyboardShown';
 
 export function DayOrdersScreen() {
@@ -23,7 +22,7 @@ export function DayOrdersScreen() {
   const day = useDayView();
   const list = useDayList(day);
   // On a small phone, the bar and the keyboard together would leave no room for the search's results.
-  const typing = useKeyboardShown() && list.search !== '';
+  const typing = useKeyboardShown() && day.search !== '';
   const { date, slot, status, calendar, openDays = [], show } = day;
   const { matching, selection, bulk } = list;
   const today = calendar?.today;
@@ -41,17 +40,14 @@ export function DayOrdersScreen() {
         loaded={Boolean(day.query.data)}
         slot={slot}
         status={status}
-        search={list.search}
+        search={day.search}
         onShow={show}
-        onSearch={list.setSearch}
       />
       {list.all.length > 0 ? (
         <DayTools
           orders={matching}
-          about={[deliveryLabel({ deliveryDate: date, slot }), list.area?.label].filter(Boolean).join(' · ')}
+          day={day}
           areas={list.areas}
-          area={list.area}
-          onArea={list.setArea}
           selection={selection}
         />
       ) : null}
@@ -92,19 +88,13 @@ function NoOrders({ day, list }) {
   const open = useOpen();
   const { slot, show } = day;
 
-  function clearFilters() {
-    list.setArea(null);
-    list.setSearch('');
-    show({ status: undefined });
-  }
-
   if (list.all.length === 0) {
     const action = { label: 'See past orders', onPress: () => open('History') };
     const text = 'They appear here as soon as shops send them.';
     return <EmptyState icon="receipt-outline" title="No orders for this day" text={text} action={action} />;
   }
   if (list.all.some((order) => order.slot === slot)) {
-    const action = { label: 'Clear filters', onPress: clearFilters };
+    const action = { label: 'Clear filters', onPress: () => show(NO_FILTERS) };
     return <EmptyState icon="search-outline" title="No orders match" action={action} />;
   }
   const other = list.all[0].slot;

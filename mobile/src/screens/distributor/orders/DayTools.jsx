@@ -7,16 +7,18 @@ import { Select } from '@/components/pickers/Select';
 import { Sheet } from '@/components/overlays/Sheet';
 import { space } from '@/constants/theme';
 import { isOpenOrder } from '@rules/order-status';
+import { searchForm } from '@rules/text';
 import { VanLoad } from './VanLoad';
 
 const EVERY_AREA = { value: '', label: 'All areas' };
 
-/** What can be done with the orders on show. `area` is one of `areas`, or null. */
-export function DayTools({ orders, about, areas, area, onArea, selection }) {
+/** What can be done with the orders on show. `day` is what `useDayView` gives. */
+export function DayTools({ orders, day, areas, selection }) {
   const [showingLoad, setShowingLoad] = useState(false);
+  const { area } = day;
   // The chosen area stays chosen on a day that has no order from it.
-  const isMissing = area && !areas.some(({ value }) => value === area.value);
-  const options = [EVERY_AREA, ...(isMissing ? [area] : []), ...areas];
+  const names = area ? [area, ...areas.filter((name) => searchForm(name) !== searchForm(area))].sort() : areas;
+  const options = [EVERY_AREA, ...names.map((name) => ({ value: name, label: name }))];
 
   return (
     <>
@@ -24,10 +26,10 @@ export function DayTools({ orders, about, areas, area, onArea, selection }) {
         <Select
           label="Area"
           options={options}
-          value={area?.value ?? ''}
-          onChange={(value) => onArea(value ? options.find((option) => option.value === value) : null)}
+          value={area ?? ''}
+          onChange={(value) => day.show({ area: value || undefined })}
         >
-          <Pill title={(area ?? EVERY_AREA).label} selected={Boolean(area)} chevron />
+          <Pill title={area ?? EVERY_AREA.label} selected={Boolean(area)} chevron />
         </Select>
         <Button
           variant="link"
@@ -46,7 +48,7 @@ export function DayTools({ orders, about, areas, area, onArea, selection }) {
         />
       </ChipRow>
       <Sheet visible={showingLoad} title="Van load" onClose={() => setShowingLoad(false)}>
-        <VanLoad orders={orders} about={about} />
+        <VanLoad orders={orders} day={day} />
       </Sheet>
     </>
   );

@@ -13,7 +13,6 @@ export function OrderSheet({ order, onClose }) {
   return (
     <Sheet visible label={`Order from ${order.retailerName}`} onClose={onClose}>
       <OrderSummary order={order} role="distributor" />
-      <DistributorMoves order={order} onMoved={onClose} />
       <Row wrap style={styles.links}>
         <CallButton variant="link" title="Call shop" name={order.retailerName} phone={order.retailerPhone} />
         <Button
@@ -22,6 +21,7 @@ export function OrderSheet({ order, onClose }) {
           onPress={() => open('OrderDetail', { orderId: order.id })}
         />
       </Row>
+      <DistributorMoves order={order} onMoved={onClose} />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { colors, space } from '@/constants/theme';
 import { deliveryLabel } from '@/screens/common/orders/orderWords';
 import { dateLabel, nearDayName } from '@rules/dates';
 import { countOf } from '@rules/text';
+import { NO_FILTERS } from './useDayView';
 
 const sumOf = (days, count) => days.reduce((sum, day) => sum + count(day), 0);
 
@@ -38,7 +39,7 @@ export function OtherDays({ days, today, onOpen }) {
 
   function open({ date, slot }) {
     setListing(false);
-    onOpen({ date, slot, status: undefined });
+    onOpen({ date, slot, ...NO_FILTERS });
   }
 
   return (

@@ -8,9 +8,6 @@ export const worthOf = (orders) =>
     orders[0].currency,
   );
 
-/** How many of the new or changed orders a question shows. */
-export const UNSEEN_NAMED = 3;
-
 const actOn = (status, count) =>
   status === 'delivered'
     ? `Mark ${countOf(count, 'order')} delivered`
@@ -24,29 +21,41 @@ function warningOf({ status, slotIsOpen, isDue }) {
   return `${isEarly ? 'Their day of delivery has not come yet. ' : ''}This cannot be undone.`;
 }
 
-/** The second tap of a move. Each choice's value is the orders that it moves. The first never moves one unseen. */
-export function bulkQuestion({ status, orders, unseen, slotIsOpen, isDue, about }) {
-  const unseenSet = new Set(unseen);
-  const seen = orders.filter((order) => !unseenSet.has(order));
-  const everything = { label: actOn(status, orders.length), value: orders };
-  const parts = [`${about} · ${worthOf(orders)}`, warningOf({ status, slotIsOpen, isDue })];
-  const question = { title: `${everything.label}?`, message: parts.filter(Boolean).join('\n\n') };
-  if (seen.length > 0 && unseen.length > 0) {
-    const onlySeen = { label: `${actOn(status, seen.length)}, leave ${unseen.length}`, value: seen };
-    if (MOVES[status].reasons) onlySeen.variant = 'danger';
-    return { ...question, choices: [onlySeen, everything] };
+const UNCHECKED = 'The shops’ usual quantities could not be loaded, so nothing has been checked against them.';
+
+/**
+ * The second tap of a move, for a Review. Each choice's value is the orders that it moves.
+ * The first leaves out whatever is marked, unless that is all there is and the question shows it.
+ */
+export function bulkQuestion({ status, review, slotIsOpen, isDue, about, unchecked }) {
+  const { plain, offered, marked, shown } = review;
+  const total = plain.length + marked.length;
+  const choiceOf = (orders) => ({
+    label: [actOn(status, orders.length), orders.length < total && `leave ${total - orders.length}`].filter(Boolean).join(', '),
+    value: orders,
+  });
+  const parts = [`${about} · ${worthOf(offered)}`, warningOf({ status, slotIsOpen, isDue }), unchecked && UNCHECKED];
+  const isEarly = status === 'delivered' && !isDue;
+  const question = {
+    title: isEarly ? `${actOn(status, offered.length)} before their day?` : `${actOn(status, offered.length)}?`,
+    message: parts.filter(Boolean).join('\n\n'),
+  };
+  if (plain.length > 0 && marked.length > 0) {
+    const onlyPlain = { ...choiceOf(plain), variant: MOVES[status].reasons && 'danger' };
+    return { ...question, choices: [onlyPlain, choiceOf(offered)] };
   }
-  return unseen.length > UNSEEN_NAMED
-    ? { ...question, choices: [{ label: 'Look at them first', value: null }, everything], cancelLabel: null }
-    : { ...question, choices: [everything] };
+  return offered.length > plain.length + shown.length
+    ? { ...question, choices: [{ label: 'Look at them first', value: null }, choiceOf(offered)], cancelLabel: null }
+    : { ...question, choices: [{ ...choiceOf(offered), variant: isEarly ? 'outline' : undefined }] };
 }
 
 export const movedSentence = (status, count) => `${countOf(count, 'order')} ${MOVES[status].done}`;
 
-/** "Left alone: 2 changed by the shop and 1 new." Null when nothing was left. */
-export function leftSentence({ changed, arrived, gone }) {
+/** "Left alone: 2 changed and 1 new." Null when nothing was left. */
+export function leftSentence({ changed, large, arrived, gone }) {
   const parts = [
-    changed > 0 && `${changed} changed by the shop`,
+    changed > 0 && `${changed} changed`,
+    large > 0 && `${large} much more than usual`,
     arrived > 0 && `${arrived} new`,
     gone > 0 && `${gone} already cancelled or dealt with`,
   ].filter(Boolean);

@@ -11,7 +11,7 @@ function foldedName(order) {
 
 export const byShopName = (a, b) => compareText(foldedName(a), foldedName(b));
 
-/** The areas of these orders as `{ value, label }`. "Kothrud" and "kothrud " are one. */
+/** The areas of these orders, by name. "Kothrud" and "kothrud " are one. */
 export function areasOf(orders) {
   const spellings = new Set(orders.map((order) => order.retailerArea).filter(Boolean));
   const areas = new Map(
@@ -20,15 +20,16 @@ export function areasOf(orders) {
       .reverse()
       .map((label) => [searchForm(label), label]),
   );
-  return [...areas.keys()].sort().map((value) => ({ value, label: areas.get(value) }));
+  return [...areas.keys()].sort().map((folded) => areas.get(folded));
 }
 
-/** The orders in that area (a `value` of `areasOf`) whose shop's name holds every word of the search. */
+/** The orders in that area whose shop's name holds every word of the search. */
 export function narrowed(orders, { area, search }) {
   if (!area && !search) return orders;
   const matches = nameMatcher(search);
+  const foldedArea = area && searchForm(area);
   return orders.filter(
-    (order) => matches(foldedName(order)) && (!area || searchForm(order.retailerArea ?? '') === area),
+    (order) => matches(foldedName(order)) && (!area || searchForm(order.retailerArea ?? '') === foldedArea),
   );
 }
 

@@ -1,65 +1,69 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { MOVES, deliveryLabel } from '@/screens/common/orders/orderWords';
-import { TapShield } from '@/screens/common/orders/TapShield';
 import { useReason } from '@/screens/common/orders/useReason';
 import { useMoveOrders } from '@/store/api/orders';
+import { markSeen } from '@/store/seen';
 import { mayMoveOrder } from '@rules/order-status';
 import { bulkQuestion, leftSentence, movedSentence, worthOf } from './bulkWords';
-import { UnseenOrders } from './UnseenOrders';
+import { MarkedOrders } from './MarkedOrders';
+import { reviewOf } from './review';
 
 const movableTo = (orders, status) =>
   orders.filter((order) => mayMoveOrder('distributor', order.status, status));
 
 // Counted from the live list, so that it takes in what arrived during the question, and shrinks as it is dealt with.
-function whatWasLeft({ status, moved, skipped, ofAll }, matching, changeKindOf) {
+function whatWasLeft({ status, moved, skipped, ofAll }, matching, marksOf) {
   const stale = new Set(skipped.filter(({ code }) => code === 'stale').map(({ id }) => id));
   const left = movableTo(matching, status).filter(({ id }) => stale.has(id) || (ofAll && !moved.has(id)));
-  const changed = left.filter((order) => stale.has(order.id) || changeKindOf(order) === 'edited').length;
-  return leftSentence({ changed, arrived: left.length - changed, gone: skipped.length - stale.size });
+  const unchanged = left.filter((order) => !stale.has(order.id) && !marksOf(order).change);
+  const large = unchanged.filter((order) => marksOf(order).large.length > 0).length;
+  return leftSentence({ changed: left.length - unchanged.length, large, arrived: unchanged.length - large, gone: skipped.length - stale.size });
 }
 
 /**
  * Moves many orders in two taps, each at the version that was on show at the first.
  * `report` is `{ title, text }` while orders that the last move left are still in this `view`.
  */
-export function useBulkMove({ matching, changeKindOf, slotIsOpen, isDue, view, onMoved }) {
+export function useBulkMove({ matching, marksOf, loadMarks, slotIsOpen, isDue, view, onMoved }) {
+  const dispatch = useDispatch();
   const confirm = useConfirm();
   const withReason = useReason();
   const [moveOrders, { isLoading, originalArgs }] = useMoveOrders();
   const [last, setLast] = useState(null);
 
-  function choose(status, orders, unseen) {
-    const content = (
-      <>
-        {unseen.length > 0 ? <UnseenOrders orders={unseen} /> : null}
-        <TapShield />
-      </>
-    );
-    const about = deliveryLabel(orders[0]);
-    return confirm({ ...bulkQuestion({ status, orders, unseen, slotIsOpen, isDue, about }), content });
+  async function choose(status, review, unchecked) {
+    const about = deliveryLabel(review.offered[0]);
+    const content = review.marked.length > 0 && <MarkedOrders review={review} />;
+    const chosen = await confirm({ ...bulkQuestion({ status, review, slotIsOpen, isDue, about, unchecked }), content });
+    if (chosen === review.offered) dispatch(markSeen(review.shown.map(({ order }) => order)));
+    return chosen;
   }
 
-  async function askAndSend(status, offered, unseen) {
+  async function askAndSend(status, review, unchecked) {
     const needsReason = Boolean(MOVES[status].reasons);
-    // Giving a reason is the second tap, unless there are unseen orders to point out first.
-    const orders = needsReason && unseen.length === 0 ? offered : await choose(status, offered, unseen);
+    // Giving a reason is the second tap, unless there are marked orders to point out first.
+    const asksFirst = !needsReason || review.marked.length > 0;
+    const orders = asksFirst ? await choose(status, review, unchecked) : review.plain;
     if (!orders) return null;
     if (!needsReason) return moveOrders({ status, orders });
 
     const message = `${deliveryLabel(orders[0])} · ${worthOf(orders)}. The shops will see your reason.`;
     const send = (reason) => moveOrders({ status, reason, orders });
-    return withReason({ status, count: orders.length, message, send });
+    // The reasons come up where the question's buttons were, so after a question they only fill in the field.
+    return withReason({ status, count: orders.length, message, send, ...(asksFirst && { verb: null }) });
   }
 
   /** Moves those of a `selection` that can make the move, or else all that match. */
   async function run(status, selection) {
     const orders = movableTo(selection?.orders ?? matching, status);
-    // Orders ticked one by one have been looked at. "Select all" also takes those that joined out of sight.
-    const unseen = !selection || selection.selectedAll ? orders.filter(changeKindOf) : [];
+    const loaded = status === 'confirmed' ? await loadMarks() : marksOf;
+    // A new order that was ticked by hand has been looked at. "Select all" also takes those that joined out of sight.
+    const review = reviewOf(orders, status, loaded ?? marksOf, { withNew: !selection || selection.selectedAll });
     const ofAll = orders.length === movableTo(matching, status).length;
-    const outcome = await askAndSend(status, orders, unseen);
+    const outcome = await askAndSend(status, review, !loaded);
     if (outcome?.error) showToast({ kind: 'error', text: outcome.error.message });
     if (!outcome?.data) return;
 
@@ -69,7 +73,7 @@ export function useBulkMove({ matching, changeKindOf, slotIsOpen, isDue, view, o
     onMoved();
   }
 
-  const text = last?.view === view && whatWasLeft(last, matching, changeKindOf);
+  const text = last?.view === view && whatWasLeft(last, matching, marksOf);
   return {
     run,
     moving: isLoading ? originalArgs.status : null,

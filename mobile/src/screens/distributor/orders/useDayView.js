@@ -9,15 +9,20 @@ import { useOnNewDay } from './useOnNewDay';
 import { useOpeningSlot } from './useOpeningSlot';
 
 // Params may be typed into a browser's address bar, so unknown values are dropped.
-const readParams = ({ date, slot, status } = {}) => ({
+const readParams = ({ date, slot, status, area, search = '' } = {}) => ({
   date: isDate(date) ? date : undefined,
   slot: SLOTS.find((known) => known === slot),
   status: ORDER_STATUSES.find((known) => known === status),
+  area,
+  search,
 });
 
+export const NO_FILTERS = { status: undefined, area: undefined, search: undefined };
+
 /**
- * The date, slot and status on show, with that date's orders. What the route leaves open is chosen
+ * The date, slot and filters on show, with that date's orders. What the route leaves open is chosen
  * by what needs attention, and held from the moment that it has orders to show.
+ * Every filter is a param, so whatever opens Orders with params of its own leaves none behind.
  */
 export function useDayView() {
   const navigation = useNavigation();
@@ -28,7 +33,7 @@ export function useDayView() {
   // An app left open overnight moves on from yesterday's list.
   useOnNewDay(calendar.data?.today, () => {
     hold(null);
-    navigation.setParams({ date: undefined, slot: undefined, status: undefined });
+    navigation.setParams({ date: undefined, slot: undefined, ...NO_FILTERS });
   });
 
   const asked = readParams(params);
@@ -36,7 +41,7 @@ export function useDayView() {
 
   const date = asked.date ?? held?.date ?? suggested?.date;
   const orders = useDayOrders(date, { skip: !date });
-  const { status } = asked;
+  const { status, area, search } = asked;
   const openingSlot = asked.date ? slotToShow(orders.data ?? [], status) : (suggested?.slot ?? SLOTS[0]);
   const slot = asked.slot ?? held?.slot ?? openingSlot;
 
@@ -47,9 +52,11 @@ export function useDayView() {
     date,
     slot,
     status,
+    area,
+    search,
     calendar: calendar.data,
     openDays,
     query: date ? orders : { error: calendar.error, refetch: calendar.refetch },
-    show: (changes) => navigation.setParams({ date, slot, status, ...changes }),
+    show: (changes) => navigation.setParams({ date, slot, ...changes }),
   };
 }

@@ -16,17 +16,3 @@ export function useSteadyRows(all, matching, view) {
   if (places.view !== view || arrivals.length > 0) setPlaces({ view, ids });
   return ids.map((id) => byId.get(id));
 }
-
-/** Gives `changeKindOf(order)`: "new" or "edited" for a pending order that is not as it was when `visit` began. */
-export function useChangeKinds(orders, visit) {
-  const [first, setFirst] = useState(null);
-  if (orders && first?.visit !== visit) {
-    setFirst({ visit, versions: new Map(orders.map(({ id, version }) => [id, version])) });
-  }
-
-  return ({ id, status, version }) => {
-    const shown = first?.versions.get(id);
-    if (status !== 'pending' || shown === version) return null;
-    return shown ? 'edited' : 'new';
-  };
-}
