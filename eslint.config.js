@@ -53,8 +53,9 @@ const DISTRIBUTOR_SCREENS = [
   'listed-shops',
   'QuantityTable.jsx',
   'hours',
-  'items',
   'orders',
+  'adjust',
+  'items',
   'retailers',
   'dashboard',
 ];

@@ -29,7 +29,11 @@ function ScreenBoundary({ route, children }) {
   );
 }
 
-const screenLayout = ({ route, children }) => <Covered><ScreenBoundary route={route}>{children}</ScreenBoundary></Covered>;
+const screenLayout = ({ route, children }) => (
+  <Covered>
+    <ScreenBoundary route={route}>{children}</ScreenBoundary>
+  </Covered>
+);
 
 function StackNavigator({ routes }) {
   return (
@@ -47,7 +51,7 @@ function TabNavigator({ role, badges }) {
     <Tabs.Navigator
       screenOptions={NO_HEADER}
       screenLayout={screenLayout}
- {...TABS_PROPS}
+      {...TABS_PROPS}
       tabBar={(props) => <TabBar role={role} {...props} />}
     >
       {tabsOf(role).map(({ name, component, stack, tab }) => (

@@ -10,6 +10,8 @@ import { ProfileScreen } from '@/screens/common/profile/ProfileScreen';
 import { VerifyPhoneScreen } from '@/screens/common/profile/VerifyPhoneScreen';
 import { StandingOrderFormScreen } from '@/screens/common/standing/StandingOrderFormScreen';
 import { StandingOrderScreen } from '@/screens/common/standing/StandingOrderScreen';
+import { AdjustOrderScreen } from '@/screens/distributor/adjust/AdjustOrderScreen';
+import { ShortageScreen } from '@/screens/distributor/adjust/ShortageScreen';
 import { DashboardScreen } from '@/screens/distributor/dashboard/DashboardScreen';
 import { OrderingHoursScreen } from '@/screens/distributor/hours/OrderingHoursScreen';
 import { ItemFormScreen } from '@/screens/distributor/items/ItemFormScreen';
@@ -100,6 +102,8 @@ export const ROUTES = {
     { name: 'Items', path: 'items', component: ItemsScreen, tab: { title: 'Items', icon: 'cube' } },
     { name: 'Profile', path: 'profile', component: ProfileScreen, tab: { title: 'Profile', icon: 'person' } },
     { name: 'History', path: 'history', component: HistoryScreen },
+    { name: 'AdjustOrder', path: 'orders/:orderId/adjust', component: AdjustOrderScreen },
+    { name: 'Shortage', path: 'shortage/:date/:slot/:itemId', component: ShortageScreen },
     { name: 'Invite', path: 'invite', component: InviteScreen },
     { name: 'ItemForm', path: 'item-form', component: ItemFormScreen },
     { name: 'OrderingHours', path: 'profile/hours', component: OrderingHoursScreen },

@@ -8,19 +8,9 @@ import { Text } from '../base/Text';
 export function ConfirmDialog({ title, message, content, choices, cancelLabel = 'Go back', onAnswer }) {
   const insets = useSafeAreaInsets();
   return (
-<<<<<<< HEAD
     <ModalFrame label={title} onClose={() => onAnswer(null)} centred>
-      <View
-        style={[
-          styles.dialog,
-          { marginTop: insets.top + space.xxl, marginBottom: insets.bottom + space.xxl },
-        ]}
-      >
-=======
-    <ModalFrame label={title} onClose={() => onAnswer(null)} style={styles.frame}>
       <View style={[styles.above, { minHeight: insets.top + space.xxl }]} />
       <View style={styles.dialog}>
->>>>>>> 7abc624 (Keep an order marked until its change has been shown)
         <ScrollView contentContainerStyle={styles.content}>
           <Text variant="section" role="heading" aria-level={2}>
             {title}
@@ -49,12 +39,8 @@ export function ConfirmDialog({ title, message, content, choices, cancelLabel = 
 }
 
 const styles = StyleSheet.create({
-<<<<<<< HEAD
-=======
-  frame: { alignItems: 'center', paddingHorizontal: space.xxl },
   above: { flex: 1, pointerEvents: 'none' },
   below: { flex: 1, alignSelf: 'stretch', marginHorizontal: -space.xxl },
->>>>>>> 7abc624 (Keep an order marked until its change has been shown)
   dialog: {
     ...shadows.raised,
     flexShrink: 1,

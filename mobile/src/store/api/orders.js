@@ -1,8 +1,10 @@
 import { addListener, createSelector } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { ADJUST_REASON_LABELS, statusAfterAdjusting } from '@rules/adjustments';
 import { earliestToday } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
+import { requestedLines } from '@rules/order-lines';
 import { ordersChanged } from '../cache/changes';
 import { selectAnswers } from '../cache/slice';
 import { callServer } from '../server/callServer';
@@ -35,6 +37,21 @@ function showAsMoved({ moved }, { orders, ...move }) {
   const changed = orders.filter(({ id }) => ids.has(id));
   return ordersChanged(changed.map((order) => provisionallyMoved(order, move)));
 }
+
+function showAsAdjusted({ adjusted }, { orders, reason }) {
+  const ids = new Set(adjusted);
+  const moveOf = (order) => ({
+    status: statusAfterAdjusting(order, order.lines),
+    reason: ADJUST_REASON_LABELS[reason],
+  });
+  return ordersChanged(
+    orders.filter(({ id }) => ids.has(id)).map((order) => provisionallyMoved(order, moveOf(order))),
+  );
+}
+
+// An order that was skipped is not as this phone has it.
+const staleAfterMany = (outcome) =>
+  outcome?.skipped.length === 0 ? ['OrderViews'] : ['Orders', 'OrderViews'];
 
 const oneOrder = (id) => ({ path: `/orders/${encodeURIComponent(id)}` });
 
@@ -71,6 +88,12 @@ const QUERIES = {
     queryFn: wholeList((date) => ({ path: '/orders', params: { date } })),
     ...orderList((order, date) => order.deliveryDate === date),
   },
+  itemOrders: {
+    queryFn: wholeList((itemId) => ({ path: `/items/${encodeURIComponent(itemId)}/open-orders` })),
+    providesTags: ['OrderViews'],
+    ordersIn: (list) => list,
+    keep: 0,
+  },
   order: {
     query: oneOrder,
     providesTags: ['Orders'],
@@ -103,7 +126,20 @@ const writes = defineWrites({
   moveOrders: {
     queryFn: moveInBatches,
     onQueryStarted: whenAnswered(showAsMoved),
-    invalidatesTags: (outcome) => (outcome?.skipped.length === 0 ? ['OrderViews'] : ['Orders', 'OrderViews']),
+    invalidatesTags: staleAfterMany,
+  },
+  // Each of `orders` has the lines that it is to supply, and the version that was on show.
+  adjustOrders: {
+    query: ({ orders, ...why }) => ({
+      method: 'POST',
+      path: '/orders/adjust',
+      body: {
+        ...why,
+        orders: orders.map(({ id, version, lines }) => ({ id, version, lines: requestedLines(lines) })),
+      },
+    }),
+    onQueryStarted: whenAnswered(showAsAdjusted),
+    invalidatesTags: staleAfterMany,
   },
 });
 
@@ -112,11 +148,13 @@ export const useRecentOrders = orderQueries.recentOrders.useAnswer;
 export const useDayOrders = orderQueries.dayOrders.useAnswer;
 export const useKeepDayOrders = orderQueries.dayOrders.useQuerySubscription;
 export const useFetchDayOrders = orderQueries.dayOrders.useLazyQuery;
+export const useItemOrders = orderQueries.itemOrders.useAnswer;
 export const useHistory = orderQueries.history.useAnswer;
 export const useDashboard = orderQueries.dashboard.useAnswer;
 export const useSummary = orderQueries.summary.useAnswer;
 export const useMoveOrder = writes.moveOrder.useMutation;
 export const useMoveOrders = writes.moveOrders.useMutation;
+export const useAdjustOrders = writes.adjustOrders.useMutation;
 
 const isOrderChange = (action) =>
   api.util.invalidateTags.match(action) && action.payload.includes('OrderViews');

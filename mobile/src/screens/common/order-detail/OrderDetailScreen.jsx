@@ -8,6 +8,7 @@ import { useUser } from '@/hooks/useUser';
 import { useOrder } from '@/store/api/orders';
 import { isUnsent } from '@/store/queue/entries';
 import { isOpenOrder } from '@rules/order-status';
+import { AdjustButton } from '../orders/AdjustButton';
 import { DistributorMoves } from '../orders/DistributorMoves';
 import { OrderSummary } from '../orders/OrderSummary';
 import { QueuedEdit } from './QueuedEdit';
@@ -47,6 +48,7 @@ export function OrderDetailScreen({ route }) {
             {queuedEdit ? <QueuedEdit entry={queuedEdit} /> : null}
             <Card>
               <OrderSummary order={order} role={role} />
+              {isShop ? null : <AdjustButton order={order} variant="outline" />}
             </Card>
             <Card>
               <Text variant="cardTitle" role="heading" aria-level={2}>

@@ -10,7 +10,12 @@ export function FigureLine({ name, remark, figure, brief }) {
   const flexBasis = NARROWEST_NAME * useTextScale();
   return (
     <View style={styles.line}>
-      <Text variant="meta" color="text" numberOfLines={brief ? 1 : undefined} style={[mainPart, { flexBasis }]}>
+      <Text
+        variant="meta"
+        color="text"
+        numberOfLines={brief ? 1 : undefined}
+        style={[mainPart, { flexBasis }]}
+      >
         {name}
       </Text>
       <Text variant="meta" color="text" align="right" style={styles.figure}>

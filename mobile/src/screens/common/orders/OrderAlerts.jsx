@@ -1,10 +1,8 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Text } from '@/components/base/Text';
-import { radius, space, tones } from '@/constants/theme';
 import { markSeen, selectSeenVersion } from '@/store/seen';
 import { isOpenOrder } from '@rules/order-status';
+import { Callout } from './Callout';
 import { ChangeLines, LargeLines } from './ChangeLines';
 import { netChange } from './netChange';
 import { useLargeLines } from './useLargeLines';
@@ -27,41 +25,22 @@ export function OrderAlerts({ order }) {
     if (isOpenOrder(opened.order) && lines.length <= LINES_AT_A_GLANCE) dispatch(markSeen([opened.order]));
   }, [dispatch, opened]);
 
-  const since = seenVersion > opened.order.version ? seenVersion : (opened.seenVersion ?? opened.order.version);
+  const since =
+    seenVersion > opened.order.version ? seenVersion : (opened.seenVersion ?? opened.order.version);
   const change = isOpenOrder(order) && netChange(order, since);
   const large = largeLinesOf(order);
   return (
     <>
       {change ? (
-        <Alert title="Changed since you last saw it">
+        <Callout title="Changed since you last saw it">
           <ChangeLines change={change} />
-        </Alert>
+        </Callout>
       ) : null}
       {large.length > 0 ? (
-        <Alert title="Much more than usual">
+        <Callout title="Much more than usual">
           <LargeLines lines={large} />
-        </Alert>
+        </Callout>
       ) : null}
     </>
   );
 }
-
-export const Alert = ({ title, children }) => (
-  <View role="status" style={styles.alert}>
-    <Text variant="strong" color="notice">
-      {title}
-    </Text>
-    {children}
-  </View>
-);
-
-const styles = StyleSheet.create({
-  alert: {
-    gap: space.xs,
-    padding: space.md,
-    borderRadius: radius.button,
-    borderWidth: 1,
-    borderColor: `${tones.notice.color}26`,
-    backgroundColor: tones.notice.tint,
-  },
-});

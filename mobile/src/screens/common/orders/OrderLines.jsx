@@ -12,7 +12,9 @@ const NARROWEST_NAME = 88;
 /** An order's lines as supplied, at their agreed prices, and its total. */
 export function OrderLines({ order }) {
   const { total, currency } = order;
-  const priceOf = new Map([...wantedLines(order), ...order.lines].map((line) => [line.itemId, line.unitPrice]));
+  const priceOf = new Map(
+    [...wantedLines(order), ...order.lines].map((line) => [line.itemId, line.unitPrice]),
+  );
   const nameStyle = [mainPart, { flexBasis: NARROWEST_NAME * useTextScale() }];
   return (
     <View>
@@ -20,7 +22,11 @@ export function OrderLines({ order }) {
         <View key={itemId} style={[styles.row, styles.line]}>
           <View style={nameStyle}>
             <Text>{name}</Text>
-            {remark ? <Text variant="tag" color="notice">{remark}</Text> : null}
+            {remark ? (
+              <Text variant="tag" color="notice">
+                {remark}
+              </Text>
+            ) : null}
           </View>
           <View style={styles.figures}>
             <Text variant="meta">

@@ -33,7 +33,17 @@ function EnteredByYou({ order }) {
  * `marks` is `{ tag, change, large }`: a word such as "New", and what `tileLines` takes.
  * With `checked` (true or false) it is a checkbox. `action` is `{ title, icon, onPress }`.
  */
-export function OrderTile({ order, role, dated, hideParty, marks = {}, checked, action, style, ...handlers }) {
+export function OrderTile({
+  order,
+  role,
+  dated,
+  hideParty,
+  marks = {},
+  checked,
+  action,
+  style,
+  ...handlers
+}) {
   const stacked = useLargeText();
   const title = hideParty ? deliveryLabel(order) : otherParty(order, role).name;
   const delivery = dated && !hideParty ? deliveryLabel(order) : null;
@@ -83,7 +93,9 @@ export function OrderTile({ order, role, dated, hideParty, marks = {}, checked, 
       <View style={stacked ? styles.figuresBelow : styles.figures}>
         <StatusChip status={order.status} />
         <Text variant="strong">{money(order.total, order.currency)}</Text>
-        {lines.length > ITEMS_NAMED ? <Text variant="caption">{`+${lines.length - ITEMS_NAMED} more`}</Text> : null}
+        {lines.length > ITEMS_NAMED ? (
+          <Text variant="caption">{`+${lines.length - ITEMS_NAMED} more`}</Text>
+        ) : null}
       </View>
     </>
   );
@@ -106,7 +118,14 @@ export function OrderTile({ order, role, dated, hideParty, marks = {}, checked, 
 const styles = StyleSheet.create({
   withAction: { padding: 0, gap: 0 },
   needsLook: { backgroundColor: tones.notice.tint },
-  order: { minHeight: TILE_HEIGHT, paddingHorizontal: space.md, paddingVertical: space.xs, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  order: {
+    minHeight: TILE_HEIGHT,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
   stacked: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
   words: { flex: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },

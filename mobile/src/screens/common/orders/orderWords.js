@@ -32,3 +32,5 @@ export const MOVES = {
 };
 
 export const NEEDS_CONNECTION = 'Changing an order’s status needs a connection.';
+
+export const NO_SIGNAL = 'Needs a connection';

@@ -6,12 +6,11 @@ import { Text } from '@/components/base/Text';
 import { TotalBar } from '@/components/layout/TotalBar';
 import { space } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { MOVES } from '@/screens/common/orders/orderWords';
+import { MOVES, NO_SIGNAL } from '@/screens/common/orders/orderWords';
 import { OPEN_STATUSES, orderMovesFor } from '@rules/order-status';
 import { worthOf } from './bulkWords';
 import { withStatus } from './filters';
 
-const NO_SIGNAL = 'Needs a connection';
 const SHORT_VERBS = { confirmed: 'Confirm', delivered: 'Deliver' };
 
 function useMoveButton({ moving, run }) {

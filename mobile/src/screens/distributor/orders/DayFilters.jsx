@@ -54,7 +54,9 @@ export function DayFilters({ orders, loaded, slot, status, search, onShow }) {
           />
         ))}
       </ChipRow>
-      {searching ? <SearchField label="Shop name" autoFocus={askedToSearch} value={search} onChangeText={onSearch} /> : null}
+      {searching ? (
+        <SearchField label="Shop name" autoFocus={askedToSearch} value={search} onChangeText={onSearch} />
+      ) : null}
     </>
   );
 }

@@ -44,12 +44,7 @@ export function DayOrdersScreen() {
         onShow={show}
       />
       {list.all.length > 0 ? (
-        <DayTools
-          orders={matching}
-          day={day}
-          areas={list.areas}
-          selection={selection}
-        />
+        <DayTools orders={matching} day={day} areas={list.areas} selection={selection} />
       ) : null}
     </>
   );

@@ -17,7 +17,9 @@ export function DayTools({ orders, day, areas, selection }) {
   const [showingLoad, setShowingLoad] = useState(false);
   const { area } = day;
   // The chosen area stays chosen on a day that has no order from it.
-  const names = area ? [area, ...areas.filter((name) => searchForm(name) !== searchForm(area))].sort() : areas;
+  const names = area
+    ? [area, ...areas.filter((name) => searchForm(name) !== searchForm(area))].sort()
+    : areas;
   const options = [EVERY_AREA, ...names.map((name) => ({ value: name, label: name }))];
 
   return (

@@ -1,6 +1,6 @@
 import { Text } from '@/components/base/Text';
 import { ChangeLines, LargeLines } from '@/screens/common/orders/ChangeLines';
-import { Alert } from '@/screens/common/orders/OrderAlerts';
+import { Callout } from '@/screens/common/orders/Callout';
 import { LineList } from '@/screens/common/quantities/LineList';
 import { countOf } from '@rules/text';
 
@@ -16,11 +16,11 @@ export function MarkedOrders({ review: { plain, marked, shown, offered } }) {
   return (
     <>
       {shown.map(({ order, change, large }) => (
-        <Alert key={order.id} title={titleOf({ order, change, large })}>
+        <Callout key={order.id} title={titleOf({ order, change, large })}>
           {change ? <ChangeLines change={change} /> : null}
           {large.length > 0 ? <LargeLines lines={large} /> : null}
           {change || large.length > 0 ? null : <LineList lines={order.lines} />}
-        </Alert>
+        </Callout>
       ))}
       {unnamed > 0 ? <Text variant="meta">{`And ${unnamed} more, new or changed.`}</Text> : null}
       {held > 0 ? (

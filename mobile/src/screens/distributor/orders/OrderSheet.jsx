@@ -4,6 +4,7 @@ import { CallButton } from '@/components/display/CallButton';
 import { Row } from '@/components/layout/Row';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useOpen } from '@/hooks/useOpen';
+import { AdjustButton } from '@/screens/common/orders/AdjustButton';
 import { DistributorMoves } from '@/screens/common/orders/DistributorMoves';
 import { OrderSummary } from '@/screens/common/orders/OrderSummary';
 
@@ -14,6 +15,7 @@ export function OrderSheet({ order, onClose }) {
     <Sheet visible label={`Order from ${order.retailerName}`} onClose={onClose}>
       <OrderSummary order={order} role="distributor" />
       <Row wrap style={styles.links}>
+        <AdjustButton order={order} variant="link" />
         <CallButton variant="link" title="Call shop" name={order.retailerName} phone={order.retailerPhone} />
         <Button
           variant="link"

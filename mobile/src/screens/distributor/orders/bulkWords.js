@@ -21,7 +21,8 @@ function warningOf({ status, slotIsOpen, isDue }) {
   return `${isEarly ? 'Their day of delivery has not come yet. ' : ''}This cannot be undone.`;
 }
 
-const UNCHECKED = 'The shops’ usual quantities could not be loaded, so nothing has been checked against them.';
+const UNCHECKED =
+  'The shops’ usual quantities could not be loaded, so nothing has been checked against them.';
 
 /**
  * The second tap of a move, for a Review. Each choice's value is the orders that it moves.
@@ -31,13 +32,21 @@ export function bulkQuestion({ status, review, slotIsOpen, isDue, about, uncheck
   const { plain, offered, marked, shown } = review;
   const total = plain.length + marked.length;
   const choiceOf = (orders) => ({
-    label: [actOn(status, orders.length), orders.length < total && `leave ${total - orders.length}`].filter(Boolean).join(', '),
+    label: [actOn(status, orders.length), orders.length < total && `leave ${total - orders.length}`]
+      .filter(Boolean)
+      .join(', '),
     value: orders,
   });
-  const parts = [`${about} · ${worthOf(offered)}`, warningOf({ status, slotIsOpen, isDue }), unchecked && UNCHECKED];
+  const parts = [
+    `${about} · ${worthOf(offered)}`,
+    warningOf({ status, slotIsOpen, isDue }),
+    unchecked && UNCHECKED,
+  ];
   const isEarly = status === 'delivered' && !isDue;
   const question = {
-    title: isEarly ? `${actOn(status, offered.length)} before their day?` : `${actOn(status, offered.length)}?`,
+    title: isEarly
+      ? `${actOn(status, offered.length)} before their day?`
+      : `${actOn(status, offered.length)}?`,
     message: parts.filter(Boolean).join('\n\n'),
   };
   if (plain.length > 0 && marked.length > 0) {
@@ -45,7 +54,11 @@ export function bulkQuestion({ status, review, slotIsOpen, isDue, about, uncheck
     return { ...question, choices: [onlyPlain, choiceOf(offered)] };
   }
   return offered.length > plain.length + shown.length
-    ? { ...question, choices: [{ label: 'Look at them first', value: null }, choiceOf(offered)], cancelLabel: null }
+    ? {
+        ...question,
+        choices: [{ label: 'Look at them first', value: null }, choiceOf(offered)],
+        cancelLabel: null,
+      }
     : { ...question, choices: [{ ...choiceOf(offered), variant: isEarly ? 'outline' : undefined }] };
 }
 

@@ -1,5 +1,17 @@
+import { isDate } from '@rules/dates';
+import { ORDER_STATUSES } from '@rules/order-status';
+import { SLOTS } from '@rules/slots';
 import { compareText } from '@rules/sorting';
 import { nameMatcher, searchForm } from '@rules/text';
+
+/** A route's filters. Params may be typed into a browser's address bar, so unknown values are dropped. */
+export const readFilters = ({ date, slot, status, area, search = '' } = {}) => ({
+  date: isDate(date) ? date : undefined,
+  slot: SLOTS.find((known) => known === slot),
+  status: ORDER_STATUSES.find((known) => known === status),
+  area,
+  search,
+});
 
 // Orders keep their identity until they change, so a day's names are folded once, not at each keystroke.
 const foldedNames = new WeakMap();

@@ -20,7 +20,12 @@ function whatWasLeft({ status, moved, skipped, ofAll }, matching, marksOf) {
   const left = movableTo(matching, status).filter(({ id }) => stale.has(id) || (ofAll && !moved.has(id)));
   const unchanged = left.filter((order) => !stale.has(order.id) && !marksOf(order).change);
   const large = unchanged.filter((order) => marksOf(order).large.length > 0).length;
-  return leftSentence({ changed: left.length - unchanged.length, large, arrived: unchanged.length - large, gone: skipped.length - stale.size });
+  return leftSentence({
+    changed: left.length - unchanged.length,
+    large,
+    arrived: unchanged.length - large,
+    gone: skipped.length - stale.size,
+  });
 }
 
 /**
@@ -32,12 +37,16 @@ export function useBulkMove({ matching, marksOf, loadMarks, slotIsOpen, isDue, v
   const confirm = useConfirm();
   const withReason = useReason();
   const [moveOrders, { isLoading, originalArgs }] = useMoveOrders();
+  const [checking, setChecking] = useState(false);
   const [last, setLast] = useState(null);
 
   async function choose(status, review, unchecked) {
     const about = deliveryLabel(review.offered[0]);
     const content = review.marked.length > 0 && <MarkedOrders review={review} />;
-    const chosen = await confirm({ ...bulkQuestion({ status, review, slotIsOpen, isDue, about, unchecked }), content });
+    const chosen = await confirm({
+      ...bulkQuestion({ status, review, slotIsOpen, isDue, about, unchecked }),
+      content,
+    });
     if (chosen === review.offered) dispatch(markSeen(review.shown.map(({ order }) => order)));
     return chosen;
   }
@@ -56,12 +65,21 @@ export function useBulkMove({ matching, marksOf, loadMarks, slotIsOpen, isDue, v
     return withReason({ status, count: orders.length, message, send, ...(asksFirst && { verb: null }) });
   }
 
+  async function marksForConfirming() {
+    setChecking(true);
+    const loaded = await loadMarks();
+    setChecking(false);
+    return loaded;
+  }
+
   /** Moves those of a `selection` that can make the move, or else all that match. */
   async function run(status, selection) {
     const orders = movableTo(selection?.orders ?? matching, status);
-    const loaded = status === 'confirmed' ? await loadMarks() : marksOf;
+    const loaded = status === 'confirmed' ? await marksForConfirming() : marksOf;
     // A new order that was ticked by hand has been looked at. "Select all" also takes those that joined out of sight.
-    const review = reviewOf(orders, status, loaded ?? marksOf, { withNew: !selection || selection.selectedAll });
+    const review = reviewOf(orders, status, loaded ?? marksOf, {
+      withNew: !selection || selection.selectedAll,
+    });
     const ofAll = orders.length === movableTo(matching, status).length;
     const outcome = await askAndSend(status, review, !loaded);
     if (outcome?.error) showToast({ kind: 'error', text: outcome.error.message });
@@ -76,7 +94,7 @@ export function useBulkMove({ matching, marksOf, loadMarks, slotIsOpen, isDue, v
   const text = last?.view === view && whatWasLeft(last, matching, marksOf);
   return {
     run,
-    moving: isLoading ? originalArgs.status : null,
+    moving: (checking && 'confirmed') || (isLoading ? originalArgs.status : null),
     report: text ? { title: movedSentence(last.status, last.moved.size), text } : null,
     dismissReport: () => setLast(null),
   };

@@ -1,21 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDayOrders } from '@/store/api/orders';
-import { isDate } from '@rules/dates';
-import { ORDER_STATUSES } from '@rules/order-status';
 import { SLOTS } from '@rules/slots';
 import { slotToShow } from './attention';
+import { readFilters } from './filters';
 import { useOnNewDay } from './useOnNewDay';
 import { useOpeningSlot } from './useOpeningSlot';
-
-// Params may be typed into a browser's address bar, so unknown values are dropped.
-const readParams = ({ date, slot, status, area, search = '' } = {}) => ({
-  date: isDate(date) ? date : undefined,
-  slot: SLOTS.find((known) => known === slot),
-  status: ORDER_STATUSES.find((known) => known === status),
-  area,
-  search,
-});
 
 export const NO_FILTERS = { status: undefined, area: undefined, search: undefined };
 
@@ -36,7 +26,7 @@ export function useDayView() {
     navigation.setParams({ date: undefined, slot: undefined, ...NO_FILTERS });
   });
 
-  const asked = readParams(params);
+  const asked = readFilters(params);
   const held = lastHeld?.params === params ? lastHeld : null;
 
   const date = asked.date ?? held?.date ?? suggested?.date;

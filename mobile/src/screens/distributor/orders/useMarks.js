@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { netChange } from '@/screens/common/orders/netChange';
 import { useLargeLines } from '@/screens/common/orders/useLargeLines';
-import { markSeen, selectSeenVersions } from '@/store/seen';
+import { markListed, selectSeenVersions } from '@/store/seen';
 import { isOpenOrder } from '@rules/order-status';
 
 /**
@@ -31,11 +31,9 @@ export function useMarks(date, orders, visit) {
   const [first, setFirst] = useState(null);
   if (orders && first?.visit !== visit) setFirst({ visit, ids: new Set(orders.map(({ id }) => id)) });
 
-  // The list records only an order's first showing. A change counts as seen once it is shown in full, elsewhere.
   useEffect(() => {
-    const listed = focused && orders?.filter((order) => isOpenOrder(order) && !(order.id in seen));
-    if (listed?.length > 0) dispatch(markSeen(listed));
-  }, [dispatch, focused, orders, seen]);
+    if (focused && orders) dispatch(markListed(orders));
+  }, [dispatch, focused, orders]);
 
   const marksWith = (findLarge) => (order) => {
     const marks = {

@@ -1,0 +1,163 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/buttons/Button';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Card } from '@/components/layout/Card';
+import { CardSlice } from '@/components/layout/CardSlice';
+import { Divider } from '@/components/layout/Divider';
+import { List } from '@/components/layout/List';
+import { ListRow } from '@/components/layout/ListRow';
+import { Screen } from '@/components/layout/Screen';
+import { TotalBar } from '@/components/layout/TotalBar';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { useOpen } from '@/hooks/useOpen';
+import { NO_SIGNAL, deliveryLabel } from '@/screens/common/orders/orderWords';
+import { useToday } from '@/screens/common/orders/useToday';
+import { useDayOrders } from '@/store/api/orders';
+import { LIMITS } from '@rules/limits';
+import { amountLabel } from '@rules/order-lines';
+import { countOf } from '@rules/text';
+import { narrowed, readFilters, withStatus } from '../orders/filters';
+import { Narrowing } from '../orders/Narrowing';
+import { NO_FILTERS } from '../orders/useDayView';
+import { emptiedWarning } from './adjustWords';
+import { claimsOn, sumOf } from './shares';
+import { StepperRow } from './StepperRow';
+import { useShortage } from './useShortage';
+
+const MOST_IN_STOCK = LIMITS.quantity * LIMITS.ordersPerMove;
+
+/** Shares out one item among the orders that Van load counted. Its params are those of Orders, with the item's. */
+export function ShortageScreen({ navigation, route: { params } }) {
+  const filters = readFilters(params);
+  // Other filters bring other shops, so the shares start afresh.
+  return (
+    <Shortage
+      key={JSON.stringify(params)}
+      item={params}
+      filters={filters}
+      onClear={() => navigation.setParams(NO_FILTERS)}
+    />
+  );
+}
+
+function Shortage({ item, filters, onClear }) {
+  const open = useOpen();
+  const { date, slot, status } = filters;
+  const query = useDayOrders(date, { skip: !date });
+  const inSlot = narrowed(query.data ?? [], filters).filter((order) => order.slot === slot);
+  const { claims: live, delivered } = claimsOn(withStatus(inSlot, status), item, useToday());
+  const shortage = useShortage(live);
+  const { claims, report } = shortage;
+  const { name = 'Share out', unit } = (claims[0] ?? live[0])?.row ?? {};
+
+  const renderItem = ({ item: { id, order, row, share }, index }) => (
+    <CardSlice isFirst={index === 0} isLast={index === claims.length - 1}>
+      <StepperRow
+        title={order.retailerName}
+        detail={`ordered ${amountLabel(row.wanted, unit)}`}
+        typed={share}
+        most={Math.max(row.wanted, row.quantity)}
+        onChange={(typed) => shortage.setShare(id, typed)}
+      />
+    </CardSlice>
+  );
+
+  const header = (
+    <>
+      {report ? <Banner {...report} /> : null}
+      <Narrowing filters={filters} onClear={onClear} />
+      {claims.length > 0 ? (
+        <Stock
+          shortage={shortage}
+          title={deliveryLabel({ deliveryDate: date, slot })}
+          name={name}
+          unit={unit}
+        />
+      ) : null}
+      {delivered > 0 ? (
+        <Banner kind="neutral" text={`Not counted here: ${countOf(delivered, 'delivered order')}.`} />
+      ) : null}
+    </>
+  );
+
+  const empty = (
+    <EmptyState
+      icon="cube-outline"
+      title="No order is left to adjust"
+      action={{ label: 'Go to Orders', onPress: () => open('Orders', { date, slot }) }}
+    />
+  );
+
+  return (
+    <Screen title={name} back footer={claims.length > 0 && <Footer shortage={shortage} unit={unit} />}>
+      <List
+        joined
+        data={claims}
+        renderItem={renderItem}
+        header={header}
+        empty={date ? <QueryState query={query}>{empty}</QueryState> : empty}
+      />
+    </Screen>
+  );
+}
+
+const wantedIn = (claims) => sumOf(claims, ({ row }) => row.wanted);
+
+const Stock = ({ shortage: { claims, have, setHave }, title, name, unit }) => (
+  <Card rows>
+    <ListRow
+      title={title}
+      subtitle={`${countOf(claims.length, 'shop')} ordered ${amountLabel(wantedIn(claims), unit)}`}
+    />
+    <Divider />
+    <StepperRow
+      title="I have"
+      name={`${name} in stock`}
+      typed={have}
+      most={MOST_IN_STOCK}
+      onChange={setHave}
+    />
+    <View style={styles.none}>
+      <Button
+        variant="link"
+        icon="close-circle-outline"
+        title="None today"
+        onPress={() => setHave({ quantity: 0 })}
+      />
+    </View>
+  </Card>
+);
+
+function Footer({ shortage: { claims, orders, have, shared, failure, busy, send }, unit }) {
+  const offline = useIsOffline();
+  const short = wantedIn(claims) - shared;
+  const over = shared - have.quantity;
+  const mistyped = claims.find(({ share }) => share.problem);
+  const problem =
+    have.problem ??
+    (mistyped && `${mistyped.order.retailerName}: ${mistyped.share.problem}`) ??
+    (over > 0 ? `The shares come to ${amountLabel(over, unit)} more than you have.` : null);
+  const warning = !problem && emptiedWarning(orders);
+  return (
+    <>
+      {problem || failure ? <Banner kind="error" text={problem ?? failure} /> : null}
+      {warning ? <Banner text={warning} /> : null}
+      <TotalBar
+        caption={short > 0 ? `${amountLabel(short, unit)} short` : 'Enough for every shop'}
+        total={`${shared} of ${amountLabel(have.quantity, unit)}`}
+        detail={offline && NO_SIGNAL}
+      >
+        <Button
+          title={orders.length > 0 ? `Tell ${countOf(orders.length, 'shop')}` : 'Tell shops'}
+          busy={busy}
+          disabled={offline || Boolean(problem) || orders.length === 0}
+          onPress={send}
+        />
+      </TotalBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ none: { alignItems: 'flex-start' } });
