@@ -1,7 +1,7 @@
 import { wholeList } from './base';
 import { defineQueries } from './define';
 
-const queries = defineQueries({
+export const usualOrderQueries = defineQueries({
   // For a distributor: each connected shop's `retailerUid`, with what `usualOf` makes of its orders before that date.
   usualOrders: {
     queryFn: wholeList((date) => ({ path: '/usual-orders', params: { date } })),
@@ -11,4 +11,4 @@ const queries = defineQueries({
   },
 });
 
-export const useUsualOrders = queries.usualOrders.useAnswer;
+export const useUsualOrders = usualOrderQueries.usualOrders.useAnswer;
