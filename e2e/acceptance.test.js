@@ -123,6 +123,7 @@ inBrowserOnBothDatabases('Acceptance checks', (server) => {
     await shopPhone.waitForText('Confirmed');
     await phone.tap(/^Asha Stores.*Confirmed/);
     await phone.tap('Mark delivered');
+    await phone.tap('Mark delivered now');
     await shopPhone.waitForText('Delivered');
 
     const pushes = (await pushesTo(server, shop)).slice(pushesBefore);

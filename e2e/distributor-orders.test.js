@@ -40,6 +40,7 @@ inBrowser("The distributor's Orders", (server) => {
 
     const toDeliver = await phone.countTaps(async () => {
       await phone.tap('Deliver all 30');
+      await phone.waitForText('Mark 30 orders delivered before their day?');
       await phone.tap('Mark 30 orders delivered');
       await phone.waitForText('30 orders marked delivered');
     });
@@ -64,9 +65,7 @@ inBrowser("The distributor's Orders", (server) => {
     const late = await trade.place(trade.shop);
     await phone.tap('Confirm 3 orders');
 
-    await phone.waitForText(
-      'Left alone: 1 changed by the shop, 1 new and 1 already cancelled or dealt with.',
-    );
+    await phone.waitForText('Left alone: 1 changed, 1 new and 1 already cancelled or dealt with.');
     const orders = await Promise.all([kept.order, edited.order, late].map(trade.read));
     assert.deepEqual(
       orders.map((order) => order.status),
@@ -86,15 +85,15 @@ inBrowser("The distributor's Orders", (server) => {
     await trade.edit(first.shop, first.order, 99);
     await ok(second.shop.patch(`/orders/${second.order.id}/status`, { status: 'cancelled' }));
     await card(phone, 'Shop 11', 'Cancelled').waitFor();
-    await phone.waitForText('Changed · 99 L of Toned milk');
+    await phone.waitForText('10 → 99 L');
     await phone.waitForText('1 pending for Sat 9 Jan');
     assert.equal(await topOf(card(phone, 'Shop 12')), before);
     assert.ok((await topOf(card(phone, 'Asha Stores', 'New'))) > before, 'An arrival joins at the end');
 
     await phone.tap('Confirm all 3');
-    await phone.control('dialog', 'Confirm 3 orders?').getByText('99 L of Toned milk').waitFor();
+    await phone.control('dialog', 'Confirm 3 orders?').getByText('10 → 99 L').waitFor();
     await phone.tap('Confirm 1 order, leave 2');
-    await phone.waitForText('Left alone: 1 changed by the shop and 1 new.');
+    await phone.waitForText('Left alone: 1 changed and 1 new.');
     assert.equal((await trade.read(third.order)).status, 'confirmed');
     assert.equal((await trade.read(arrival)).status, 'pending');
 
@@ -116,11 +115,15 @@ inBrowser("The distributor's Orders", (server) => {
     await phone.type('Shop name', ' CAFE ');
     await phone.waitForNoText('Daily Needs');
     assert.equal(await phone.control('button', ANY_ORDER).count(), 1);
+    await phone.tap('Van load');
+    await phone.waitForText('Only shops with “CAFE” in their name are counted.');
+    await phone.tap('Close');
     await phone.tap('Search shops');
 
     await phone.page.getByLabel('Area').selectOption({ label: 'Baner' });
     await phone.tap('Van load');
-    await phone.control('row', 'Toned milk, L 7 20').waitFor();
+    await phone.control('row', /^Toned milk, L 7 20/).waitFor();
+    await phone.waitForText('Only shops in Baner are counted.');
     await phone.assertAccessible();
     await phone.tap('Close');
 
@@ -129,6 +132,11 @@ inBrowser("The distributor's Orders", (server) => {
     await phone.waitForText('1 order confirmed');
     assert.equal((await trade.read(waiting.order)).status, 'confirmed');
     assert.equal((await trade.read(elsewhere.order)).status, 'pending');
+
+    await phone.openTab('Dashboard');
+    await phone.field('Date').fill(TOMORROW);
+    await phone.tap('Pending: 1');
+    await card(phone, 'Daily Needs').waitFor();
   });
 
   test('a selection is rejected in two taps, but for an order edited since it was ticked', async () => {
@@ -141,11 +149,11 @@ inBrowser("The distributor's Orders", (server) => {
     await phone.tap(/^Shop 11/, 'checkbox');
     await phone.assertAccessible();
     await trade.edit(edited.shop, edited.order, 12);
-    await phone.waitForText('Changed · 12 L of Toned milk');
+    await phone.waitForText('10 → 12 L');
     const taps = await phone.countTaps(async () => {
       await phone.tap('Reject 2');
       await phone.tap(/^Out of stock/);
-      await phone.waitForText('Left alone: 1 changed by the shop.');
+      await phone.waitForText('Left alone: 1 changed.');
     });
 
     assert.equal(taps, 2);
@@ -162,6 +170,7 @@ inBrowser("The distributor's Orders", (server) => {
     await phone.tap('Reject 2');
     await phone.tap('Reject 1 order, leave 1');
     await phone.tap(/^Out of stock/);
+    await phone.tap('Reject order');
     await phone.control('button', 'Confirm all 2').waitFor();
     assert.equal((await trade.read(edited.order)).status, 'pending');
   });
@@ -176,12 +185,13 @@ inBrowser("The distributor's Orders", (server) => {
     await phone.control('button', 'Call shop').waitFor();
     await phone.assertAccessible();
     await trade.edit(delivered.shop, delivered.order, 11);
-    await phone.waitForText(/The shop has just changed this order/);
+    await phone.waitForText('Changed since you last saw it');
     await phone.tap('Confirm');
-    await phone.control('dialog', 'Confirm the changed order?').getByText('11 L').waitFor();
+    await phone.control('dialog', 'Confirm the changed order?').getByText('10 → 11 L').waitFor();
     await phone.tap('Confirm order');
     await card(phone, 'Shop 10', 'Confirmed').tap();
     await phone.tap('Mark delivered');
+    await phone.tap('Mark delivered now');
     await card(phone, 'Shop 10', 'Delivered').waitFor();
 
     await card(phone, 'Shop 11').tap();
@@ -200,6 +210,33 @@ inBrowser("The distributor's Orders", (server) => {
     await phone.tap(/^Vehicle problem/);
     await card(phone, 'Shop 12', 'Cancelled').waitFor();
     assert.equal((await trade.read(cancelled.order)).cancelReason, 'Vehicle problem');
+  });
+
+  test('a second tap finds no other button where the first one was', async () => {
+    const trade = await openDairy(server.url);
+    const [first, second] = await trade.addOrders(2);
+    const phone = await openOrders(trade, 'Shop 10');
+    const statusOf = async ({ order }) => (await trade.read(order)).status;
+
+    /** Taps a button, waits until what it brings is `shown`, and taps the same spot again. */
+    async function tapTwice(name, shown) {
+      const button = phone.control('button', name);
+      await button.tap({ trial: true });
+      const { x, y, width, height } = await button.boundingBox();
+      await button.tap();
+      await phone.control(...shown).tap({ trial: true });
+      await phone.page.touchscreen.tap(x + width / 2, y + height / 2);
+    }
+
+    await tapTwice('Confirm all 2', ['button', 'Go back']);
+    await phone.tap('Go back');
+    await card(phone, 'Shop 11').tap();
+    await tapTwice('Reject', ['button', 'Reject order']);
+    await phone.goTo(`orders/${first.order.id}`);
+    await tapTwice('Confirm', ['button', 'Mark delivered']);
+    await tapTwice('Mark delivered', ['button', 'Mark delivered now']);
+    await phone.tap('Go back');
+    assert.deepEqual([await statusOf(first), await statusOf(second)], ['confirmed', 'pending']);
   });
 
   test('it opens on the slot that needs attention, and points to earlier orders left open, and moves on overnight', async () => {

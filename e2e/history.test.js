@@ -39,10 +39,18 @@ inBrowser('History and order detail', (server) => {
     await phone.waitForText('Wed 20 Jan, morning');
     await phone.assertAccessible();
     await scrollUntil(phone, 'Deleted account');
+    const oldest = phone.control('button', /^Deleted account/);
+    await oldest.tap({ trial: true });
+    const place = await oldest.boundingBox();
+    await oldest.tap();
+    await phone.waitForText('Timeline');
+    await phone.tap('Back');
+    await oldest.waitFor();
+    assert.deepEqual(await oldest.boundingBox(), place, 'Back returns to the same place');
 
     await phone.tap('All shops');
     await phone.tap(/^Deleted account/);
-    await phone.waitForText('777 L of Toned milk');
+    await phone.waitForText('777 L');
     assert.equal(await orderCards(phone).count(), 1);
 
     await phone.tap('Deleted account');

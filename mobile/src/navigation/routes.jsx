@@ -12,6 +12,7 @@ import { StandingOrderFormScreen } from '@/screens/common/standing/StandingOrder
 import { StandingOrderScreen } from '@/screens/common/standing/StandingOrderScreen';
 import { AdjustOrderScreen } from '@/screens/distributor/adjust/AdjustOrderScreen';
 import { ShortageScreen } from '@/screens/distributor/adjust/ShortageScreen';
+import { TakeOffItemScreen } from '@/screens/distributor/adjust/TakeOffItemScreen';
 import { DashboardScreen } from '@/screens/distributor/dashboard/DashboardScreen';
 import { OrderingHoursScreen } from '@/screens/distributor/hours/OrderingHoursScreen';
 import { ItemFormScreen } from '@/screens/distributor/items/ItemFormScreen';
@@ -104,6 +105,7 @@ export const ROUTES = {
     { name: 'History', path: 'history', component: HistoryScreen },
     { name: 'AdjustOrder', path: 'orders/:orderId/adjust', component: AdjustOrderScreen },
     { name: 'Shortage', path: 'shortage/:date/:slot/:itemId', component: ShortageScreen },
+    { name: 'TakeOffItem', path: 'items/:itemId/orders', component: TakeOffItemScreen },
     { name: 'Invite', path: 'invite', component: InviteScreen },
     { name: 'ItemForm', path: 'item-form', component: ItemFormScreen },
     { name: 'OrderingHours', path: 'profile/hours', component: OrderingHoursScreen },

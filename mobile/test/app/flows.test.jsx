@@ -32,6 +32,8 @@ test('an order is placed, confirmed and delivered', async () => {
   await tap('Confirm');
   await tap('Confirmed');
   await tap('Mark delivered');
+  await screen.findByText('Mark it delivered before its day?');
+  await tap('Mark delivered now');
   await screen.findByText(/^Order (marked )?delivered/);
   expect(await ordersOnServer()).toMatchObject([
     { deliveryDate: calendar.days[1].date, slot: 'morning', total: 56000, status: 'delivered' },

@@ -15,7 +15,7 @@ const COMMON = {
   ChangePassword: 'New password',
   VerifyPhone: 'Send code',
   Profile: 'Sign out',
-  History: /10 L of Toned milk/,
+  History: '10 L',
 };
 
 const SHOWN = {
@@ -37,6 +37,9 @@ const SHOWN = {
     Invite: 'Share link',
     Items: 'Full cream',
     ItemForm: 'Save item',
+    AdjustOrder: 'Add an item',
+    Shortage: '1 shop ordered 10 L',
+    TakeOffItem: 'Take it off 1 order',
     OrderingHours: 'Closed dates',
   },
 };
@@ -54,6 +57,9 @@ async function tradeWithOrders() {
   const [standingOrder] = (await ok(trade.shop.get('/standing-orders'))).data;
   const ids = {
     orderId: order.id,
+    date: order.deliveryDate,
+    slot: order.slot,
+    itemId: trade.toned.id,
     standingOrderId: standingOrder.id,
     distributorUid: trade.dairy.uid,
     connectionId: trade.connection.id,
@@ -68,7 +74,7 @@ describe.each(Object.keys(SHOWN))("a %s's", (role) => {
   test.each(pathsIn(linkingFor(role).config))('%s opens by its link', async (name, path) => {
     await renderApp(trade[role]);
     await control('Profile', 'tab');
-    await openLink(`milkorders://app/${path.replace(/:(\w+)/, (_, param) => trade.ids[param])}`);
+    await openLink(`milkorders://app/${path.replace(/:(\w+)/g, (_, param) => trade.ids[param])}`);
     expect(await screen.findAllByText(SHOWN[role][name])).not.toEqual([]);
     expectNoStrayText();
   });

@@ -1,6 +1,7 @@
 import { daysWaiting, slotNeedingAttention } from '@/screens/distributor/orders/attention';
 import { bulkQuestion } from '@/screens/distributor/orders/bulkWords';
 import { loadOf } from '@/screens/distributor/orders/load';
+import { MOST_CHECKED, reviewOf } from '@/screens/distributor/orders/review';
 
 const [YESTERDAY, TODAY, TOMORROW, LATER] = ['2027-01-05', '2027-01-06', '2027-01-07', '2027-01-09'];
 
@@ -68,13 +69,26 @@ test('a load keeps units and statuses apart, and leaves out what will not be del
   expect(load.find(({ unit }) => unit === 'crate')).toMatchObject({ confirmed: 0, pending: 2 });
 });
 
+/** The choices for `count` orders, of which the first `marked` have those `marks`. */
+function choicesFor(status, count, marked, marks) {
+  const orders = Array.from({ length: count }, (_, id) => ({ id, total: 100, currency: 'INR' }));
+  const marksOf = ({ id }) => ({ large: [], ...(id < marked && marks) });
+  const review = reviewOf(orders, status, marksOf, { withNew: true });
+  return bulkQuestion({ status, review }).choices.map(({ label }) => label);
+}
+
 test.each([
   ['confirmed', 5, 2, ['Confirm 3 orders, leave 2', 'Confirm 5 orders']],
   ['rejected', 5, 4, ['Reject 1 order, leave 4', 'Reject 5 orders']],
   ['confirmed', 3, 3, ['Confirm 3 orders']],
   ['confirmed', 4, 4, ['Look at them first', 'Confirm 4 orders']],
-])('the first choice leaves unseen orders alone: %s, %i with %i new', (status, count, unseen, labels) => {
-  const orders = Array.from({ length: count }, () => ({ total: 100, currency: 'INR' }));
-  const { choices } = bulkQuestion({ status, orders, unseen: orders.slice(0, unseen) });
-  expect(choices.map(({ label }) => label)).toEqual(labels);
+])('the first choice leaves unseen orders alone: %s, %i with %i new', (status, count, marked, labels) => {
+  expect(choicesFor(status, count, marked, { isNew: true })).toEqual(labels);
+});
+
+test('no choice confirms more changes than the question shows', () => {
+  const count = MOST_CHECKED + 7;
+  expect(choicesFor('confirmed', count, count, { change: {} })).toEqual([
+    `Confirm ${MOST_CHECKED} orders, leave 7`,
+  ]);
 });

@@ -29,6 +29,17 @@ export async function switchPhone(person) {
   return renderApp(person);
 }
 
+/** Ends the app as the system does, and opens it again on the same phone once `meanwhile` is done. */
+export async function restartApp(app, meanwhile) {
+  await app.persistor.flush();
+  screen.unmount();
+  app.kill();
+  await meanwhile?.();
+  const restarted = await renderApp();
+  await control('Profile', 'tab');
+  return restarted;
+}
+
 const textOutside = (node) =>
   typeof node === 'string'
     ? [node]

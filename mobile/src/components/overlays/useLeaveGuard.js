@@ -9,7 +9,10 @@ const QUESTION = {
   cancelLabel: 'Keep editing',
 };
 
-/** Asks before a form with unsaved changes is left. Gives `leave()`, which goes back without asking. */
+/**
+ * Asks before a form with unsaved changes is left. Gives `leave()`, which goes back without asking,
+ * or with `leave(screen, params)` puts that screen in the form's place.
+ */
 export function useLeaveGuard(hasChanges) {
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -19,8 +22,9 @@ export function useLeaveGuard(hasChanges) {
     if (finished.current || (await confirm(QUESTION))) navigation.dispatch(data.action);
   });
 
-  return () => {
+  return (screen, params) => {
     finished.current = true;
-    navigation.goBack();
+    if (screen) navigation.replace(screen, params);
+    else navigation.goBack();
   };
 }

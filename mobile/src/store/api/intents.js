@@ -19,7 +19,7 @@ import { OUTCOME_UNKNOWN, callToWrite } from '../server/callToWrite';
  * @property {string} [createdId] What an earlier try turned out to have created.
  */
 
-const DOUBLE_TAP_MS = 700;
+export const DOUBLE_TAP_MS = 700;
 
 const SAVED_BEFORE_CHANGE = {
   code: 'saved_before_change',

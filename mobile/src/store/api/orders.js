@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ADJUST_REASON_LABELS, statusAfterAdjusting } from '@rules/adjustments';
 import { earliestToday } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
+import { supplyRows } from '@rules/order-changes';
 import { requestedLines } from '@rules/order-lines';
 import { ordersChanged } from '../cache/changes';
 import { selectAnswers } from '../cache/slice';
@@ -53,6 +54,8 @@ function showAsAdjusted({ adjusted }, { orders, reason }) {
 const staleAfterMany = (outcome) =>
   outcome?.skipped.length === 0 ? ['OrderViews'] : ['Orders', 'OrderViews'];
 
+const openOrdersOf = (itemId) => `/items/${encodeURIComponent(itemId)}/open-orders`;
+
 const oneOrder = (id) => ({ path: `/orders/${encodeURIComponent(id)}` });
 
 /** The options of a list that holds each order for which `belongs(order, arg)`. An order never leaves such a list. */
@@ -89,10 +92,14 @@ const QUERIES = {
     ...orderList((order, date) => order.deliveryDate === date),
   },
   itemOrders: {
-    queryFn: wholeList((itemId) => ({ path: `/items/${encodeURIComponent(itemId)}/open-orders` })),
+    queryFn: wholeList((itemId) => ({ path: openOrdersOf(itemId) })),
+    ...orderList((order, itemId) => supplyRows(order).some((row) => row.itemId === itemId)),
+    keep: 1,
+  },
+  itemIsOnOrder: {
+    query: (itemId) => ({ path: openOrdersOf(itemId), params: { limit: 1 } }),
+    transformResponse: (page) => page.data.length > 0,
     providesTags: ['OrderViews'],
-    ordersIn: (list) => list,
-    keep: 0,
   },
   order: {
     query: oneOrder,
@@ -149,6 +156,7 @@ export const useDayOrders = orderQueries.dayOrders.useAnswer;
 export const useKeepDayOrders = orderQueries.dayOrders.useQuerySubscription;
 export const useFetchDayOrders = orderQueries.dayOrders.useLazyQuery;
 export const useItemOrders = orderQueries.itemOrders.useAnswer;
+export const useItemIsOnOrder = orderQueries.itemIsOnOrder.useAnswer;
 export const useHistory = orderQueries.history.useAnswer;
 export const useDashboard = orderQueries.dashboard.useAnswer;
 export const useSummary = orderQueries.summary.useAnswer;

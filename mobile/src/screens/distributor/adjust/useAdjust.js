@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { DOUBLE_TAP_MS } from '@/store/api/intents';
 import { useAdjustOrders } from '@/store/api/orders';
 import { markAdjusted } from '@/store/seen';
-
-const DOUBLE_TAP_MS = 700;
 
 /**
  * Gives `{ adjust, busy }`. `adjust({ reason, note, orders })` sends orders as `adjusted` leaves them, in one write,

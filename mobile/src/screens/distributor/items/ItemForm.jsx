@@ -10,9 +10,11 @@ import { Toggle } from '@/components/forms/Toggle';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
 import { useForm } from '@/hooks/useForm';
+import { useOpen } from '@/hooks/useOpen';
 import { useUser } from '@/hooks/useUser';
 import { money } from '@/services/deviceFormat';
 import { useAddItem, useChangeItem, useDeleteItem, useItems } from '@/store/api/items';
+import { useItemIsOnOrder } from '@/store/api/orders';
 import { UNITS, unitLabel } from '@rules/order-lines';
 import { READERS, draftOf } from './itemDraft';
 import { UNIT_NAMES, deleteQuestion, inactiveWarning, saveQuestions, unitWarning } from './itemWords';
@@ -25,6 +27,8 @@ const unitOptions = (current) =>
 export function ItemForm({ item }) {
   const { uid, currency } = useUser();
   const { data: items = [] } = useItems(uid);
+  const { data: isOnOrder } = useItemIsOnOrder(item?.id, { skip: !item });
+  const open = useOpen();
   const confirm = useConfirm();
   const [addItem, adding] = useAddItem();
   const [changeItem, changing] = useChangeItem();
@@ -35,10 +39,13 @@ export function ItemForm({ item }) {
   const { values: draft, errors } = form;
   const leave = useLeaveGuard(form.hasChanges);
 
-  function finish({ error }, text) {
+  function finish({ data: saved, error }, text) {
     if (error) return form.refuse(error);
     showToast({ text });
-    leave();
+    // While it is not known whether orders hold the item, that screen finds out.
+    const offersToTakeOff = item && initial.active && saved?.active === false && isOnOrder !== false;
+    if (offersToTakeOff) leave('TakeOffItem', { itemId: item.id });
+    else leave();
   }
 
   async function save() {
@@ -72,6 +79,12 @@ export function ItemForm({ item }) {
 
   return (
     <Screen title={item ? 'Edit item' : 'New item'} back scroll footer={footer}>
+      {item && !initial.active && isOnOrder ? (
+        <Banner
+          text="Open orders still hold this item."
+          action={{ label: 'See those orders', onPress: () => open('TakeOffItem', { itemId: item.id }) }}
+        />
+      ) : null}
       <Card>
         <Field label="Name" placeholder="Toned milk" autoCapitalize="sentences" {...form.field('name')} />
         <Select
