@@ -86,9 +86,9 @@ export const linesSummary = (lines, mostNamed) => listLines(lines, ' ', mostName
 export const linesLabel = (lines, mostNamed) => listLines(lines, '\u00a0', mostNamed);
 
 /** Reads a typed quantity: `{ value }`, or `{ problem }` fit to show. Nothing typed is 0. */
-export function readQuantity(text) {
+export function readQuantity(text, most = LIMITS.quantity) {
   const digits = withAsciiDigits(withoutInvisibleMarks(text)).trim();
   if (!/^\d*$/.test(digits)) return { problem: 'Use whole numbers only' };
   const value = Number(digits);
-  return value > LIMITS.quantity ? { problem: `${LIMITS.quantity} is the most per item` } : { value };
+  return value > most ? { problem: `${most} is the most per item` } : { value };
 }

@@ -1,7 +1,7 @@
 import { addListener, createSelector } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { ADJUST_REASON_LABELS, statusAfterAdjusting } from '@rules/adjustments';
+import { adjustmentReason, statusAfterAdjusting } from '@rules/adjustments';
 import { earliestToday } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
 import { supplyRows } from '@rules/order-changes';
@@ -39,11 +39,11 @@ function showAsMoved({ moved }, { orders, ...move }) {
   return ordersChanged(changed.map((order) => provisionallyMoved(order, move)));
 }
 
-function showAsAdjusted({ adjusted }, { orders, reason }) {
+function showAsAdjusted({ adjusted }, { orders, ...why }) {
   const ids = new Set(adjusted);
   const moveOf = (order) => ({
     status: statusAfterAdjusting(order, order.lines),
-    reason: ADJUST_REASON_LABELS[reason],
+    reason: adjustmentReason(why),
   });
   return ordersChanged(
     orders.filter(({ id }) => ids.has(id)).map((order) => provisionallyMoved(order, moveOf(order))),

@@ -15,6 +15,7 @@ const WHY_SKIPPED = {
   stale:
     'Nothing was saved, because the order changed meanwhile. What you typed is kept: check it, and save again.',
   bad_transition: CLOSED,
+  too_many_changes: `An order can be adjusted ${LIMITS.changesPerParty} times at most.`,
   too_late: TOO_LATE,
   item_unavailable: 'Nothing was saved, because an item that you added is no longer on sale.',
 };
