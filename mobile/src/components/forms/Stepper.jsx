@@ -21,13 +21,25 @@ const BORDER = 2;
  *   stays on show with its `problem` and counts as 0, so "1.5" never becomes 15.
  * @param {{ problem: string, text?: string }} [props.mistyped] Such text from earlier, to show again.
  * @param {number} [props.first] The quantity that ADD starts from.
+ * @param {number} [props.most] The largest quantity.
+ * @param {boolean} [props.showsZero] Shows 0 as a number, in place of ADD.
  * @param {(how?: 'typing') => void} [props.onActivate] Called on each step, and when typing starts.
  * @param {object} [props.ref] Gets `step(by)`, for buttons outside it.
  */
-export function Stepper({ name, value, onChange, mistyped, first = 1, onActivate, ref }) {
+export function Stepper({
+  name,
+  value,
+  onChange,
+  mistyped,
+  first = 1,
+  most = LIMITS.quantity,
+  showsZero,
+  onActivate,
+  ref,
+}) {
   const accent = useAccent();
   const scale = useTextScale();
-  const width = 98 + 40 * scale;
+  const width = 98 + (most > LIMITS.quantity ? 64 : 40) * scale;
   const minHeight = 26 + 18 * scale;
   const input = useRef(null);
   // Both carry the name, because a long list reuses one stepper for many items.
@@ -48,7 +60,7 @@ export function Stepper({ name, value, onChange, mistyped, first = 1, onActivate
   function step(by) {
     // A browser's keyboard takes its room from the page, and steps do not need it.
     if (Platform.OS === 'web') Keyboard.dismiss();
-    set(Math.min(Math.max(value + by, 0), LIMITS.quantity));
+    set(Math.min(Math.max(value + by, 0), most));
   }
   useImperativeHandle(ref, () => ({ step }));
 
@@ -58,7 +70,7 @@ export function Stepper({ name, value, onChange, mistyped, first = 1, onActivate
   }
 
   function type(text) {
-    const { value: quantity = 0, problem } = readQuantity(text);
+    const { value: quantity = 0, problem } = readQuantity(text, most);
     setTyped({ name, text, value: quantity, problem });
     onChange(quantity, problem, problem && text);
   }
@@ -75,7 +87,7 @@ export function Stepper({ name, value, onChange, mistyped, first = 1, onActivate
     if (!draft?.problem) setTyped(null);
   }
 
-  if (value === 0 && !typing && !draft?.problem) {
+  if (value === 0 && !showsZero && !typing && !draft?.problem) {
     return (
       <QuantityButton
         label={`Add ${name}`}
@@ -113,7 +125,7 @@ export function Stepper({ name, value, onChange, mistyped, first = 1, onActivate
           />
           <View style={styles.underline} />
         </View>
-        <StepButton plus label={`More ${name}`} repeats={value < LIMITS.quantity} onStep={() => step(1)} />
+        <StepButton plus label={`More ${name}`} repeats={value < most} onStep={() => step(1)} />
       </View>
       <FieldError variant="caption" style={styles.problem}>
         {draft?.problem}

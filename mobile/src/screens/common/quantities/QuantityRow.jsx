@@ -6,7 +6,8 @@ import { QuickAdd } from '@/components/forms/QuickAdd';
 import { Stepper } from '@/components/forms/Stepper';
 import { Text } from '@/components/base/Text';
 import { useTextScale } from '@/components/base/useTextScale';
-import { colors, mainPart, radius, space } from '@/constants/theme';
+import { CardSlice } from '@/components/layout/CardSlice';
+import { mainPart, space } from '@/constants/theme';
 import { money } from '@/services/deviceFormat';
 
 const NARROWEST_WORDS = 100;
@@ -43,8 +44,8 @@ export const QuantityRow = memo(function QuantityRow({
       : `A new quantity costs ${money(item.price, currency)}`;
 
   return (
-    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
-      <View style={[styles.row, !isFirst && styles.divided]}>
+    <CardSlice isFirst={isFirst} isLast={isLast}>
+      <View style={styles.row}>
         <View style={[styles.words, { flexBasis }]}>
           <Text variant="cardTitle">{item.name}</Text>
           <Text variant="meta">
@@ -69,21 +70,11 @@ export const QuantityRow = memo(function QuantityRow({
       {showsQuickAdd ? (
         <QuickAdd name={item.name} onStep={(by) => stepper.current?.step(by)} style={styles.quickAdd} />
       ) : null}
-    </View>
+    </CardSlice>
   );
 });
 
-// The list is virtualised, so each row draws its own slice of the card.
 const styles = StyleSheet.create({
-  slice: {
-    paddingHorizontal: space.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -92,7 +83,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.sm,
   },
-  divided: { borderTopWidth: 1, borderColor: colors.divider },
   words: { ...mainPart, paddingTop: 3 },
   quickAdd: { marginTop: -space.xs, marginBottom: space.xs },
 });

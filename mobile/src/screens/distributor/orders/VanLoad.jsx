@@ -14,9 +14,9 @@ const DELIVERED = { key: 'delivered', title: 'Delivered', width: 60 };
 
 /** The quantities of the orders on show. `day` is what `useDayView` gives. */
 export function VanLoad({ orders, day }) {
-  const about = deliveryLabel({ deliveryDate: date, slot });
   const open = useOpen();
   const { date, slot, status, area, search } = day;
+  const about = deliveryLabel({ deliveryDate: date, slot });
   const rows = loadOf(orders);
   const columns = [CONFIRMED, PENDING, ...(rows.some((row) => row.delivered > 0) ? [DELIVERED] : [])];
   return (
