@@ -188,6 +188,7 @@ inBrowserOnBothDatabases('Acceptance checks', (server) => {
     await phone.tap(/^Toned milk/);
     await phone.tap('Delete item');
     await phone.tap('Make inactive');
+    await phone.tap('Supply it as ordered');
     await phone.control('button', /^Toned milk.*Inactive/).waitFor();
 
     const shopPhone = await server.openPhone(shop, { path: `orders/${order.id}` });

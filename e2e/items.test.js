@@ -51,6 +51,7 @@ inBrowser('Items', (server) => {
     await phone.tap('Delete item');
     await phone.waitForText(/1 standing order uses this item/);
     await phone.tap('Make inactive');
+    await phone.tap('Supply it as ordered');
 
     await phone.control('button', /^Toned milk.*Inactive/).waitFor();
     assert.deepEqual(
@@ -74,6 +75,9 @@ inBrowser('Items', (server) => {
     await phone.waitForText(/^1 standing order uses this item. It will be left out until it is active/);
     await ok(trade.dairy.patch(`/items/${trade.toned.id}`, { price: 60_000 }));
     await phone.tap('Save item');
+    await phone.waitForText('Toned milk is still on 1 open order');
+    await phone.assertAccessible();
+    await phone.tap('Supply it as ordered');
 
     await phone.control('button', /^Toned milk.*₹600.00 \/ crate.*Inactive/).waitFor();
   });

@@ -17,7 +17,7 @@ const ITEMS_NAMED = 2;
 // Room for any status, so that a move never rewraps the name and shifts the rows beneath.
 const WIDEST_CHIP = 104;
 // Room for two lines, so that an edit does not shift the rows beneath either.
-const TILE_HEIGHT = 72;
+const TILE_HEIGHT = 68;
 
 const isEnteredByDistributor = (order) =>
   !order.standingOrderId && order.history[0]?.byUid === order.distributorUid;
@@ -121,13 +121,13 @@ const styles = StyleSheet.create({
   order: {
     minHeight: TILE_HEIGHT,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
   },
   stacked: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
-  words: { flex: 1 },
+  words: { flex: 1, paddingVertical: space.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1, minWidth: 0 },
   figures: { minWidth: WIDEST_CHIP, alignItems: 'flex-end' },

@@ -4,7 +4,7 @@ import { useTextScale } from '@/components/base/useTextScale';
 import { Stepper } from '@/components/forms/Stepper';
 import { mainPart, space } from '@/constants/theme';
 
-const NARROWEST_WORDS = 100;
+const NARROWEST_WORDS = 80;
 
 /** A `title` and `detail` beside a stepper. `typed` is one value of Typed, and `onChange` is given the next. */
 export function StepperRow({ title, name = title, detail, warning, typed, most, onChange }) {
