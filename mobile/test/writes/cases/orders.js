@@ -51,6 +51,16 @@ export const cases = {
       effects: () => count(shop, '/orders', { status: 'cancelled' }),
     };
   },
+  async adjustOrders({ dairy, place }) {
+    const order = await place();
+    const lines = order.lines.map((line) => ({ ...line, quantity: 7 }));
+    return {
+      by: dairy,
+      arg: { reason: 'short', orders: [{ ...order, lines }] },
+      answer: { adjusted: [order.id], skipped: [] },
+      effects: () => count(dairy, '/orders', { total: 39200, version: 2 }),
+    };
+  },
   moveOrders: async ({ dairy, place }) => ({
     by: dairy,
     arg: { status: 'confirmed', orders: [await place()] },
