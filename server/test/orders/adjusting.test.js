@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { LIMITS } from '../../../rules/limits.js';
 import { ok, refused } from '../support/client.js';
 import { START, TOMORROW } from '../support/clock.js';
 import { briefLines } from '../support/lines.js';
@@ -132,6 +133,21 @@ onBothDatabases('adjusting orders', (server) => {
     const others = (all) => all.filter(({ id }) => id !== plain.id);
     assert.deepEqual(others(await orders()), others(before));
     assert.deepEqual(await other.orders(), [foreign]);
+  });
+
+  test('the most orders fit in one request, though that is larger than any other may be', async () => {
+    const { dairy, toned, fullCream, curd } = await trade(server.url);
+    const lines = [toned, fullCream, curd].map((item) => line(item, 999, item.unit));
+    const orders = Array.from({ length: LIMITS.ordersPerMove }, (_, n) => ({
+      id: `${n}`,
+      version: 1,
+      lines,
+    }));
+    const body = { reason: 'short', orders };
+    assert.ok(JSON.stringify(body).length > LIMITS.bodyBytes);
+    assert.equal((await ok(dairy.post('/orders/adjust', body))).skipped.length, orders.length);
+    orders.push({ ...orders[0], id: 'one more' });
+    await refused(dairy.post('/orders/adjust', body), 400, 'invalid');
   });
 
   test('sent twice it changes an order once, and under a key it answers the same', async () => {
