@@ -41,6 +41,7 @@ onBothDatabases('placing an order', (server) => {
       history: [{ status: 'pending', at: START, byUid: shop.uid }],
       orderedLines: null,
       changes: [],
+      endCause: null,
       ...{ retailerName: 'Asha Stores', retailerArea: 'Kothrud', retailerPhone: shop.phone },
       ...{ distributorName: 'Sahyadri Dairy', distributorPhone: dairy.phone },
     });
