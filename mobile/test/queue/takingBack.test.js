@@ -69,6 +69,16 @@ test('a discarded order that had arrived is cancelled with its Repeat, before th
   expect((await ok(phone.trade.shop.get('/standing-orders'))).data).toEqual([]);
 });
 
+test("discarding an order with Repeat that replaced a day's repetition spares the older standing order", async () => {
+  const { shop, draft } = phone.trade;
+  const older = await ok(
+    shop.post('/orders', draft({ toned: 5 }, { repeat: { weekdays: [1] } }).request.body),
+  );
+  const { entryId } = await place({ toned: 10 }, { repeat: { weekdays: [2] }, replacesRepetition: true });
+  expect(await takeBack(entryId)).toMatchObject({ state: 'kept', error: { code: 'replacedRepetition' } });
+  await ok(shop.get(`/standing-orders/${older.standingOrderId}`));
+});
+
 test.each([[['confirmed']], [['confirmed', 'delivered']]])(
   'a discarded order that was %s meanwhile says why it stands',
   async (statuses) => {

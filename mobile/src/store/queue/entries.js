@@ -40,7 +40,7 @@ import { isFor } from '@rules/usual-offer';
  * @property {string} [id] What it made or changed.
  * @property {string} [key]
  * @property {?number} version The order's version as this phone left it, not counting `key`. Null if unknown.
- * @property {boolean} repeats Whether it started a standing order.
+ * @property {boolean} repeats Whether it started the standing order that it belongs to.
  */
 
 /** @typedef {{ id: string, repeats: boolean }} Placed */

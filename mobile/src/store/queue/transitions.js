@@ -7,7 +7,8 @@ export const untried = () => ({ key: newKey(), unanswered: 0, earlier: undefined
 
 function ownWriteOf({ earlier, accepted, unanswered, key, request: { body } }) {
   if (earlier) return earlier;
-  const repeats = Boolean(body.repeat);
+  // An order that replaces a repetition may belong to that older standing order, which Undo must not delete.
+  const repeats = Boolean(body.repeat) && !body.replacesRepetition;
   if (accepted) return { id: accepted.id, version: accepted.version, repeats };
   // An order that takes the place of a standing order's goes on from that order's version.
   const version = body.replacesRepetition ? null : (body.version ?? 0);

@@ -48,21 +48,28 @@ const undoEdit = (entry, order) => async (dispatch) => {
   await dispatch(advanceEntry(entry, (stored) => reverting(stored, order)));
 };
 
-const undoOrder = (entry, order) => async (dispatch) => {
-  const { id, status, standingOrderId } = order;
+/** Deletes the standing order that an order began, with its pending orders. Resolves as `fetchResult` does. */
+const stopRepeating = (entry, order) => async (dispatch) => {
+  const path = `/standing-orders/${order.standingOrderId}`;
+  const { error } = await dispatch(
+    callAsOwner(entry, { method: 'DELETE', path, params: { madeOrders: 'follow' } }),
+  );
+  if (error?.temporary) return { error };
+  dispatch(api.util.invalidateTags(['Orders']));
+  return dispatch(fetchResult(entry, order.id));
+};
+
+const undoOrder = (entry, arrived) => async (dispatch) => {
   const { repeats } = entry.earlier;
-  if (repeats && standingOrderId) {
-    const path = `/standing-orders/${standingOrderId}`;
-    const { error } = await dispatch(callAsOwner(entry, { method: 'DELETE', path }));
-    if (error?.temporary) return { state: 'waiting', error };
-    dispatch(api.util.invalidateTags(['StandingOrders']));
-  }
+  const { data: order, error } =
+    repeats && arrived.standingOrderId ? await dispatch(stopRepeating(entry, arrived)) : { data: arrived };
+  if (error) return { state: 'waiting', error };
   if (!isCountedOrder(order)) return dispatch(done(entry));
-  if (status !== 'pending') return dispatch(keep(entry, status));
+  if (order.status !== 'pending') return dispatch(keep(entry, order.status));
   // Cancelling would take away the day's usual milk as well.
-  if (standingOrderId && !repeats) return dispatch(keep(entry, 'replacedRepetition'));
+  if (order.standingOrderId && !repeats) return dispatch(keep(entry, 'replacedRepetition'));
   return dispatch(
-    move(entry, `/orders/${id}/status`, isForShop(entry) ? REJECTION : { status: 'cancelled' }),
+    move(entry, `/orders/${order.id}/status`, isForShop(entry) ? REJECTION : { status: 'cancelled' }),
   );
 };
 

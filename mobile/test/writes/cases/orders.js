@@ -35,6 +35,12 @@ export const cases = {
     draft: draft({ toned: 10 }, { repeat: { weekdays: [1] } }),
     effects: () => count(shop, '/standing-orders'),
   }),
+  'newOrderEntry, with Repeat, undone': ({ shop, draft }) => ({
+    by: shop,
+    draft: draft({ toned: 10 }, { repeat: { weekdays: [1] } }),
+    takesBack: true,
+    effects: () => count(shop, '/orders', { status: 'cancelled' }),
+  }),
   async orderEditEntry({ shop, place }) {
     const order = await place();
     return {

@@ -17,7 +17,7 @@ export function ClosedDates({ closedDates, today, picked, onPick, onClosed, onCl
   const [closeDate] = useCloseDate();
   const [reopenDate] = useReopenDate();
   const { data: summary } = useSummary();
-  // By date, as several may be on their way at once: `{ busy }` or `{ error }`.
+  // By date, as several may be on their way at once: `{ busy }`, or `{ error, wasClosed }`.
   const [tries, setTries] = useState({});
 
   const openOrdersOn = (date) =>
@@ -27,9 +27,14 @@ export function ClosedDates({ closedDates, today, picked, onPick, onClosed, onCl
     const note = (state) => setTries((others) => ({ ...others, [date]: state }));
     note({ busy: true });
     const { error } = await send();
-    note({ error });
+    note({ error, wasClosed: closedDates.includes(date) });
     return !error;
   }
+
+  // A try whose reply was lost may turn out to have worked.
+  const failures = Object.entries(tries).filter(
+    ([date, { error, wasClosed }]) => error && wasClosed === closedDates.includes(date),
+  );
 
   async function close(date) {
     if (await attempt(date, () => closeDate({ date }))) await onClosed(date);
@@ -53,9 +58,9 @@ export function ClosedDates({ closedDates, today, picked, onPick, onClosed, onCl
             onPress={() => close(picked)}
           />
         ) : null}
-        {Object.entries(tries).map(([date, { error }]) =>
-          error ? <Banner key={date} kind="error" title={dateLabel(date)} text={error.message} /> : null,
-        )}
+        {failures.map(([date, { error }]) => (
+          <Banner key={date} kind="error" title={dateLabel(date)} text={error.message} />
+        ))}
         {closedDates
           .filter((date) => date >= today)
           .map((date) => (
