@@ -17,6 +17,9 @@ import { DashboardScreen } from '@/screens/distributor/dashboard/DashboardScreen
 import { OrderingHoursScreen } from '@/screens/distributor/hours/OrderingHoursScreen';
 import { ItemFormScreen } from '@/screens/distributor/items/ItemFormScreen';
 import { ItemsScreen } from '@/screens/distributor/items/ItemsScreen';
+import { AddShopScreen } from '@/screens/distributor/listed-shops/AddShopScreen';
+import { EditShopScreen } from '@/screens/distributor/listed-shops/EditShopScreen';
+import { PasteShopsScreen } from '@/screens/distributor/listed-shops/PasteShopsScreen';
 import { DayOrdersScreen } from '@/screens/distributor/orders/DayOrdersScreen';
 import { InviteScreen } from '@/screens/distributor/retailers/InviteScreen';
 import { RetailerListScreen } from '@/screens/distributor/retailers/RetailerListScreen';
@@ -106,6 +109,9 @@ export const ROUTES = {
     { name: 'AdjustOrder', path: 'orders/:orderId/adjust', component: AdjustOrderScreen },
     { name: 'Shortage', path: 'shortage/:date/:slot/:itemId', component: ShortageScreen },
     { name: 'TakeOffItem', path: 'items/:itemId/orders', component: TakeOffItemScreen },
+    { name: 'AddShop', path: 'add-shop', component: AddShopScreen },
+    { name: 'PasteShops', path: 'paste-shops', component: PasteShopsScreen },
+    { name: 'EditShop', path: 'retailers/:connectionId/edit', component: EditShopScreen },
     { name: 'Invite', path: 'invite', component: InviteScreen },
     { name: 'ItemForm', path: 'item-form', component: ItemFormScreen },
     { name: 'OrderingHours', path: 'profile/hours', component: OrderingHoursScreen },

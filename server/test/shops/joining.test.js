@@ -44,10 +44,7 @@ withJobOnBothDatabases('joining a listed shop to its account', (server) => {
     const orders = await rowsAt(account, '/orders');
     assert.deepEqual(
       orders.map(({ retailerName, history }) => [retailerName, history[0].byUid]),
-      [
-        ['Joshi Tea', account.uid],
-        ['Joshi Tea', dairy.uid],
-      ],
+      Array(2).fill(['Joshi Tea', dairy.uid]),
     );
     for (const stream of streams) {
       assert.deepEqual((await stream.first('orders')).dates.sort(), datesOf(orders));

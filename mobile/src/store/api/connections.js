@@ -1,10 +1,12 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { connectionChanged } from '../cache/changes';
 import { callServer } from '../server/callServer';
 import { pagedList, whenAnswered, wholeList } from './base';
 import { defineQueries, defineSearches, defineWrites } from './define';
 
 const oneConnection = (id) => ({ path: `/connections/${encodeURIComponent(id)}` });
+
+const allConnections = wholeList((status) => ({ path: '/connections', params: { status } }));
 
 const updated = (row, changed) => (row.id === changed.id ? { ...row, ...changed } : row);
 
@@ -14,7 +16,7 @@ const updatedRows = (rows, changed, status) =>
 
 export const connectionQueries = defineQueries({
   connections: {
-    queryFn: wholeList((status) => ({ path: '/connections', params: { status } })),
+    queryFn: allConnections,
     providesTags: ['Connections'],
     patches: {
       [connectionChanged.type]: (rows, changed, status) =>
@@ -52,6 +54,10 @@ const writes = defineWrites({
     onQueryStarted: whenAnswered((connection) => connectionChanged(connection)),
     invalidatesTags: ['Connections', 'Items', 'Orders', 'OrderViews', 'StandingOrders'],
   },
+  acceptRequests: {
+    query: (ids) => ({ method: 'POST', path: '/connections/accept', body: { ids } }),
+    invalidatesTags: ['Connections', 'OrderViews'],
+  },
 });
 
 export const useConnections = connectionQueries.connections.useAnswer;
@@ -59,9 +65,16 @@ export const useConnectionPages = connectionQueries.connectionPages.useAnswer;
 export const useConnection = connectionQueries.connection.useAnswer;
 export const useFindDistributor = searches.findDistributor.useMutation;
 export const useMoveConnection = writes.moveConnection.useMutation;
+export const useAcceptRequests = writes.acceptRequests.useMutation;
 
 /** `fetchConnection(id)` asks the server, never the cache, and resolves to `{ data }` or `{ error }`. */
 export function useFetchConnection() {
   const dispatch = useDispatch();
   return (id) => dispatch(callServer(oneConnection(id)));
+}
+
+/** `fetchRequests()` does the same for every request that is waiting. */
+export function useFetchRequests() {
+  const store = useStore();
+  return () => allConnections('pending', store, undefined, (call) => store.dispatch(callServer(call)));
 }

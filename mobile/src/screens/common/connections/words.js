@@ -23,12 +23,15 @@ export const askAgainLabel = (connection, now) =>
 export const undoUntilLabel = (connection, now) => momentLabel(rejectionEndsAt(connection), now);
 
 /** What ending this connection does to its orders. */
-export function endingEffects({ pendingOrders, runningStandingOrders }) {
+export function endingEffects({ pendingOrders, runningStandingOrders, listed }) {
+  const standingOrders = countOf(runningStandingOrders, 'standing order');
   const effects = [
     pendingOrders > 0 && `${countOf(pendingOrders, 'pending order')} will be cancelled.`,
-    runningStandingOrders > 0 && `${countOf(runningStandingOrders, 'standing order')} will be paused.`,
+    runningStandingOrders > 0 &&
+      (listed ? `${standingOrders} will end.` : `${standingOrders} will be paused.`),
   ].filter(Boolean);
-  return effects.length > 0
-    ? effects
+  if (effects.length > 0) return effects;
+  return listed
+    ? ['There is no pending order to cancel.']
     : ['There is no pending order to cancel and no standing order to pause.'];
 }

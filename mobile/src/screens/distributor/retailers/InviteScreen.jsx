@@ -12,6 +12,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { copyText, shareText } from '@/screens/common/connections/sharing';
 import { unbrokenPhone } from '@/screens/common/connections/words';
 import { inviteLink } from '@/services/invites';
+import { InviteBySms } from './InviteBySms';
 import { linkReach } from './linkReach';
 
 const CODE_SIZE = 208;
@@ -27,13 +28,14 @@ const REACH_WARNINGS = {
   },
 };
 
-export function InviteScreen() {
+export function InviteScreen({ route }) {
+  const { connectionId } = route.params ?? {};
   const { uid, businessName, email, phone, phoneVerified, foundByPhone } = useUser();
   const open = useOpen();
   const link = inviteLink(uid);
   const warning = REACH_WARNINGS[linkReach(link)];
   const searchKeys = [foundByPhone && unbrokenPhone(phone), email].filter(Boolean);
-  const share = () => shareText(`Order your milk from ${businessName} on Milk Orders: ${link}`);
+  const message = `Order your milk from ${businessName} on Milk Orders: ${link}`;
 
   return (
     <Screen
@@ -48,11 +50,12 @@ export function InviteScreen() {
             title="Copy link"
             onPress={() => copyText(link, 'Link copied')}
           />
-          <Button icon="share-social-outline" title="Share link" onPress={share} />
+          <Button icon="share-social-outline" title="Share link" onPress={() => shareText(message)} />
         </ButtonRow>
       }
     >
       {warning && <Banner {...warning} />}
+      {connectionId && <InviteBySms connectionId={connectionId} message={message} />}
       <Card style={styles.poster}>
         <Text variant="section" align="center">
           {businessName}

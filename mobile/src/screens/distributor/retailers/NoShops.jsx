@@ -1,3 +1,4 @@
+import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useOpen } from '@/hooks/useOpen';
 
@@ -9,6 +10,8 @@ export function NoShops({ title }) {
       title={title}
       text="Send shops your link, or let them scan your code. Their requests come here."
       action={{ label: 'Invite shops', icon: 'qr-code-outline', onPress: () => open('Invite') }}
-    />
+    >
+      <Button variant="link" title="Add shops that have no app" onPress={() => open('AddShop')} />
+    </EmptyState>
   );
 }

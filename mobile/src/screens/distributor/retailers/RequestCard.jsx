@@ -4,6 +4,7 @@ import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { CallButton } from '@/components/display/CallButton';
 import { Card } from '@/components/layout/Card';
+import { Icon } from '@/components/base/Icon';
 import { ListRow } from '@/components/layout/ListRow';
 import { Row } from '@/components/layout/Row';
 import { StatusChip } from '@/components/display/StatusChip';
@@ -18,8 +19,36 @@ function progressOf(request, now) {
     : `Can be undone until ${undoUntilLabel(request, now)}`;
 }
 
-/** A shop's request. `request.sending` is the answer on its way to the server, if any. */
-export function RequestCard({ request, now, onAnswer }) {
+/** Whether the shop is in the book already. Each form is as high as the others, so that no card moves. */
+function InTheBook({ request, onFindListed }) {
+  const { retailerName, listedMatch, joined, sending } = request;
+  if (!joined && !listedMatch && !onFindListed) return null;
+  const known = joined ?? listedMatch;
+  return known ? (
+    <Row style={styles.outcome}>
+      <Icon name="git-merge-outline" size={18} color="accent" />
+      <Text variant="label" style={styles.match}>
+        {joined ? `Joined with ${known.businessName}` : `Same phone as ${known.businessName}, in your list`}
+      </Text>
+    </Row>
+  ) : (
+    <Button
+      variant="link"
+      icon="git-merge-outline"
+      title="Already in my list"
+      label={`Already in my list: ${retailerName}`}
+      disabled={Boolean(sending)}
+      style={styles.find}
+      onPress={() => onFindListed(request)}
+    />
+  );
+}
+
+/**
+ * A shop's request. `request.sending` is the answer on its way to the server, if any, and `request.joined` the
+ * listed shop that it was accepted as. `onFindListed` is given when there are listed shops to choose from.
+ */
+export function RequestCard({ request, now, onAnswer, onFindListed }) {
   const { retailerName: name, retailerArea, retailerPhone, status, sending } = request;
   const answering = (title, answer) => ({
     title,
@@ -43,6 +72,7 @@ export function RequestCard({ request, now, onAnswer }) {
           {progressOf(request, now)}
         </Text>
       </ListRow>
+      <InTheBook request={request} onFindListed={onFindListed} />
       {status === 'pending' ? (
         <ButtonRow>
           <Button variant="neutral" {...answering('Reject', 'rejected')} />
@@ -58,4 +88,9 @@ export function RequestCard({ request, now, onAnswer }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingVertical: 0 }, outcome: { minHeight: size.touch } });
+const styles = StyleSheet.create({
+  heading: { paddingVertical: 0 },
+  outcome: { minHeight: size.touch },
+  match: { flex: 1 },
+  find: { alignSelf: 'flex-start' },
+});

@@ -1,41 +1,27 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { List } from '@/components/layout/List';
 import { QueryState } from '@/components/feedback/QueryState';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { useServerNow } from '@/hooks/useServerNow';
-import { useConnectionMove } from '@/screens/common/connections/useConnectionMove';
 import { useConnectionPages, useConnections } from '@/store/api/connections';
+import { ShopPicker } from '../listed-shops/ShopPicker';
+import { asListed } from '../listed-shops/useJoining';
+import { AcceptAll } from './AcceptAll';
 import { NoShops } from './NoShops';
 import { RequestCard } from './RequestCard';
 import { REJECTED_HEADING, requestRows } from './requestRows';
+import { useAnswers } from './useAnswers';
 
 const PENDING = { status: 'pending' };
-
-/** The requests answered on this visit, by id, and the way to answer one. */
-function useAnswers() {
-  const [answered, setAnswered] = useState({});
-  const [move] = useConnectionMove();
-  useFocusEffect(useCallback(() => () => setAnswered({}), []));
-
-  async function answer(request, status) {
-    const { id, retailerPhone } = request;
-    setAnswered((all) => ({ ...all, [id]: { ...request, sending: status } }));
-    const moved = await move(request, status);
-    // The phone is kept so that the card keeps its height.
-    setAnswered(({ [id]: _sent, ...others }) =>
-      moved ? { ...others, [id]: { ...moved, retailerPhone } } : others,
-    );
-  }
-
-  return [answered, answer];
-}
+const ANY_LISTED = { status: 'accepted', listed: true, limit: 1 };
 
 export function RequestList() {
   const pending = useConnectionPages(PENDING);
   const rejected = useConnections('rejected');
   const now = useServerNow();
-  const [answered, answer] = useAnswers();
+  const { answered, answer, acceptAs } = useAnswers();
+  const hasListedShops = useConnectionPages(ANY_LISTED).data?.length > 0;
+  const [unmatched, setUnmatched] = useState(null);
   const rows = requestRows({
     pending: pending.data ?? [],
     rejected: pending.data && !pending.hasMore ? (rejected.data ?? []) : [],
@@ -43,25 +29,45 @@ export function RequestList() {
     now,
   });
 
+  // Answered ones count, so that Accept all does not go and move the cards under a finger.
+  const hasSeveral =
+    new Set([...(pending.data ?? []).map(({ id }) => id), ...Object.keys(answered)]).size > 1;
+
   return (
-    <List
-      data={rows}
-      getItemType={(row) => (row === REJECTED_HEADING ? 'heading' : 'request')}
-      renderItem={({ item }) =>
-        item === REJECTED_HEADING ? (
-          <SectionTitle title="Rejected" detail="Last 24 hours" />
-        ) : (
-          <RequestCard request={item} now={now} onAnswer={answer} />
-        )
-      }
-      empty={
-        <QueryState query={pending}>
-          <NoShops title="No requests waiting" />
-        </QueryState>
-      }
-      onRefresh={() => [pending.refetch(), rejected.refetch()]}
-      onEndReached={pending.loadMore}
-      loadingMore={pending.hasMore && !pending.error}
-    />
+    <>
+      <List
+        header={hasSeveral && <AcceptAll />}
+        extraData={hasListedShops}
+        data={rows}
+        getItemType={(row) => (row === REJECTED_HEADING ? 'heading' : 'request')}
+        renderItem={({ item }) =>
+          item === REJECTED_HEADING ? (
+            <SectionTitle title="Rejected" detail="Last 24 hours" />
+          ) : (
+            <RequestCard
+              request={item}
+              now={now}
+              onAnswer={answer}
+              onFindListed={hasListedShops ? setUnmatched : undefined}
+            />
+          )
+        }
+        empty={
+          <QueryState query={pending}>
+            <NoShops title="No requests waiting" />
+          </QueryState>
+        }
+        onRefresh={() => [pending.refetch(), rejected.refetch()]}
+        onEndReached={pending.loadMore}
+        loadingMore={pending.hasMore && !pending.error}
+      />
+      <ShopPicker
+        title={`Which shop is ${unmatched?.retailerName}?`}
+        listed
+        visible={Boolean(unmatched)}
+        onPick={(shop) => acceptAs(unmatched, asListed(shop))}
+        onClose={() => setUnmatched(null)}
+      />
+    </>
   );
 }

@@ -1,4 +1,6 @@
 import { Button } from '@/components/buttons/Button';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Segments } from '@/components/forms/Segments';
 import { useOpen } from '@/hooks/useOpen';
@@ -20,13 +22,22 @@ export function RetailerListScreen({ route, navigation }) {
     <Screen
       title="Retailers"
       action={
-        <Button
-          variant="outline"
-          compact
-          icon="qr-code-outline"
-          title="Invite"
-          onPress={() => open('Invite')}
-        />
+        <Row>
+          <IconButton
+            outlined
+            icon="qr-code-outline"
+            color="accent"
+            label="Invite"
+            onPress={() => open('Invite')}
+          />
+          <Button
+            variant="outline"
+            compact
+            icon="person-add-outline"
+            title="Add shop"
+            onPress={() => open('AddShop')}
+          />
+        </Row>
       }
       toolbar={<Segments label="Retailers" options={segments} value={segment} onChange={setSegment} />}
     >

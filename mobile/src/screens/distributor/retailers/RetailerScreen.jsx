@@ -2,6 +2,8 @@ import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { Card } from '@/components/layout/Card';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { IconButton } from '@/components/buttons/IconButton';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { SectionTitle } from '@/components/layout/SectionTitle';
@@ -12,10 +14,17 @@ import { EndConnectionButton } from '@/screens/common/connections/EndConnectionB
 import { PartyCard } from '@/screens/common/connections/PartyCard';
 import { OrderTile } from '@/screens/common/orders/OrderTile';
 import { useConnection } from '@/store/api/connections';
+import { ListedShopActions } from '../listed-shops/ListedShopActions';
 import { ShopStandingOrders } from './ShopStandingOrders';
 
+const NOT_CONNECTED = { title: 'Not connected', text: 'This shop cannot order from you now.' };
+const REMOVED = {
+  title: 'Removed',
+  text: 'This shop is no longer in your list. Its orders stay in History.',
+};
+
 function Shop({ connection }) {
-  const { retailerUid, retailerName, orderCount, pendingOrders, lastOrder } = connection;
+  const { retailerUid, retailerName, orderCount, pendingOrders, lastOrder, listed } = connection;
   const open = useOpen();
   const connected = connection.status === 'accepted';
   const openHistory = () => open('History', { partyUid: retailerUid });
@@ -23,9 +32,8 @@ function Shop({ connection }) {
   return (
     <>
       <PartyCard name={retailerName} area={connection.retailerArea} phone={connection.retailerPhone}>
-        {!connected && (
-          <Banner kind="neutral" title="Not connected" text="This shop cannot order from you now." />
-        )}
+        {!connected && <Banner kind="neutral" {...(listed ? REMOVED : NOT_CONNECTED)} />}
+        {connected && listed && <Text variant="meta">No app. You enter this shop’s orders.</Text>}
       </PartyCard>
       <ButtonRow>
         <StatTile title="Orders" value={orderCount} icon="receipt" onPress={openHistory} />
@@ -50,7 +58,8 @@ function Shop({ connection }) {
       )}
 
       <ShopStandingOrders retailerUid={retailerUid} />
-      {connected && (
+      {connected && listed && <ListedShopActions connection={connection} />}
+      {connected && !listed && (
         <EndConnectionButton
           connection={connection}
           title="Disconnect"
@@ -65,10 +74,29 @@ function Shop({ connection }) {
 }
 
 export function RetailerScreen({ route }) {
-  const connection = useConnection(route.params.connectionId);
+  const { connectionId } = route.params;
+  const open = useOpen();
+  const connection = useConnection(connectionId);
+  const edit = connection.data?.listed && connection.data.status === 'accepted' && (
+    <IconButton
+      icon="create-outline"
+      color="accent"
+      label="Edit shop"
+      onPress={() => open('EditShop', { connectionId })}
+    />
+  );
   return (
-    <Screen title="Retailer" back scroll onRefresh={connection.refetch}>
-      <QueryState query={connection}>{(data) => <Shop connection={data} />}</QueryState>
+    <Screen title="Retailer" back action={edit} scroll onRefresh={connection.refetch}>
+      {!connection.data && connection.error?.code === 'not_found' ? (
+        <EmptyState
+          icon="storefront-outline"
+          title="This shop is not in your list"
+          text="If it has been joined to its account, it is under the account’s name."
+          action={{ label: 'See all shops', onPress: () => open('RetailerList', { segment: 'connected' }) }}
+        />
+      ) : (
+        <QueryState query={connection}>{(data) => <Shop connection={data} />}</QueryState>
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 
 export function ShopRow({ connection }) {
-  const { id, retailerName: name, retailerArea, retailerPhone, hasOrdered } = connection;
+  const { id, retailerName: name, retailerArea, retailerPhone, hasOrdered, listed } = connection;
   const open = useOpen();
   const tomorrow = hasOrdered ? 'Ordered for tomorrow' : 'No order for tomorrow';
   return (
@@ -16,7 +16,7 @@ export function ShopRow({ connection }) {
       <ListRow
         left={<Avatar name={name} />}
         title={name}
-        subtitle={retailerArea}
+        subtitle={[listed && 'No app', retailerArea].filter(Boolean).join(' · ')}
         onPress={() => open('Retailer', { connectionId: id })}
         style={styles.shop}
       >
