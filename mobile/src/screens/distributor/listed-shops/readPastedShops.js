@@ -44,6 +44,8 @@ function countTitleRows(rows) {
   );
 }
 
+const textOf = (cells) => cells.filter(Boolean).join(' · ');
+
 const widthOf = ({ cells }) => cells.filter(Boolean).length;
 
 /** Each row but the header, with its `fields` and whether it `standsLikeTitle`. */
@@ -57,10 +59,10 @@ function rowsWithFields(table) {
   const nameColumn = usualNameColumn(table.map(({ cells }) => cells));
   const read = ({ number, cells }) => ({
     number,
-    text: cells.filter(Boolean).join(' · '),
+    text: textOf(cells),
     fields: columns && number > header.number ? readByColumns(cells, columns) : readByLook(cells, nameColumn),
   });
-  const rows = table.filter(({ cells }) => !header || !columnsOf(cells)).map(read);
+  const rows = table.filter(({ cells }) => !header || textOf(cells) !== textOf(header.cells)).map(read);
   const firstShopAt = header ? 0 : countTitleRows(rows);
   return rows.map((row, index) => {
     const isAbove = header ? row.number < header.number : index < firstShopAt;

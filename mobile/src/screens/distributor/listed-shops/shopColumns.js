@@ -19,12 +19,15 @@ const HEADINGS = [
 ];
 const SMALL_WORDS = wordSet('no of the s का की क्रमांक');
 
+// As in "Mobile (WhatsApp)" and "Phone 1". "Shop 1" is a shop.
+const ASIDES = /\(.*\)|(?<=(?:phone|mobile|contact|address)) ?\d$/gi;
+
 const isHeadingWord = (word) => SMALL_WORDS.has(word) || HEADINGS.some(([, words]) => words.has(word));
 
 /** The field that a cell is the heading of. Every word must be a heading's, or "Asha Store" would be one. */
 function headingOf(cell) {
-  const words = searchForm(cell.replace(/\(.*\)/, '').replace(/([a-z])([A-Z](?!pp))/g, '$1 $2'))
-    .split(/[\s\d_.:/#*'’-]+/)
+  const words = searchForm(cell.replace(ASIDES, '').replace(/([a-z])([A-Z](?!pp))/g, '$1 $2'))
+    .split(/[\s_.:/#*'’-]+/)
     .filter(Boolean);
   if (!words.every(isHeadingWord)) return undefined;
   return HEADINGS.find(([, known]) => words.some((word) => known.has(word)))?.[0];
@@ -35,7 +38,7 @@ const ONLY_A_NUMBER = /^[\d+(][\d\s.,()/+\p{Pd}]*$/u;
 const WITH_EXPONENT = /^(\d)[.,]?(\d*)e\+?(\d+)$/i;
 const WITH_THOUSANDS = /^\d{1,3}(?:,\d{2,3})+$/;
 const SERIAL = /^\d{1,4}$/;
-const LOOSE_ENDS = /^[\s,;:|\p{Pd}]+|[\s,;:|(\p{Pd}]+$/gu;
+const LOOSE_ENDS = /^[\s,;:|/\p{Pd}]+|[\s,;:|(\p{Pd}]+$/gu;
 const PHONE_LABEL = /(?:^|\s)(?:ph|phone|mob|mobile|tel|मो|मोबाईल|मोबाइल|फोन)\.?$/i;
 
 const holdsPhone = (cell) => PHONE_IN_TEXT.test(withAsciiDigits(cell));
