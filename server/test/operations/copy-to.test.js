@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import pg from 'pg';
 import { sqliteFileIn } from '../../db/sqlite.js';
-import { DEMO_PASSWORD } from '../../demo/cast.js';
+import { DEMO_PASSWORD, LISTED_SHOPS } from '../../demo/cast.js';
 import { seedDemo } from '../../demo/seed.js';
 import { copyToPostgres } from '../../operations/copy-to-postgres.js';
 import { readSettings } from '../../settings.js';
@@ -71,6 +71,8 @@ describe('copy-to', () => {
       const lines = [{ itemId: dairy.items[0].id, quantity: 10 }];
       const order = { distributorUid: dairy.uid, deliveryDate: TOMORROW, slot: 'evening', lines };
       await ok(clientFor(server.url, shops[0].token).post('/orders', order));
+      const { data: listed } = await ok(clientFor(server.url, dairy.token).get('/connections?listed=true'));
+      assert.equal(listed.length, LISTED_SHOPS.length);
     } finally {
       await server.stop();
     }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import pino from 'pino';
+import { isListedShop } from '../../../rules/listed-shops.js';
 import { ORDER_STATUSES } from '../../../rules/order-status.js';
 import { startDemo } from '../../demo/demo.js';
 import { clientFor, ok } from '../support/client.js';
@@ -21,7 +22,7 @@ describe('demo', () => {
       const statusesOf = async (date) => new Set((await ordersOf(date)).map((order) => order.status));
 
       const { requests, connected, openDays } = await ok(dairy.get('/summary'));
-      assert.deepEqual([requests, connected, openDays[0].date], [3, 30, TODAY]);
+      assert.deepEqual([requests, connected, openDays[0].date], [3, 34, TODAY]);
       assert.deepEqual(await statusesOf(TODAY), new Set(ORDER_STATUSES));
       assert.deepEqual(
         await statusesOf(TOMORROW),
@@ -32,6 +33,9 @@ describe('demo', () => {
       const tomorrow = await ordersOf(TOMORROW);
       assert.ok(tomorrow.some((order) => order.standingOrderId));
       assert.ok(tomorrow.some((order) => order.history[0].byUid === order.distributorUid));
+      assert.ok(tomorrow.some((order) => isListedShop(order.retailerUid)));
+      const { data: waiting } = await ok(dairy.get('/connections?status=pending'));
+      assert.equal(waiting[0].listedMatch.businessName, 'Sunrise Kirana');
       const reasonsOf = async (date) =>
         new Set((await ordersOf(date)).flatMap((order) => order.changes.map(({ reason }) => reason)));
       assert.deepEqual(
