@@ -75,7 +75,7 @@ inBrowser('Listed shops', (server) => {
     await phone.waitForText('Same phone as Joshi Tea Stall, in your list');
     await phone.assertAccessible();
 
-    await phone.tap('Already in my list: Pawar Stores');
+    await phone.tap('Already in your list? Pawar Stores');
     await phone.tap(/Pawar Pan Shop/);
     await phone.tap('Yes, join them');
     await phone.waitForText('Joined with Pawar Pan Shop');

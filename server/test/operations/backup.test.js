@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { sqliteFileIn } from '../../db/sqlite.js';
 import { backUp } from '../../operations/backup.js';
-import { ok } from '../support/client.js';
+import { clientFor, ok } from '../support/client.js';
+import { listShop } from '../support/people.js';
 import { startTestServer } from '../support/server.js';
 import { runCommand, serveInChild } from './support/command.js';
 import {
@@ -39,6 +40,7 @@ describe('backup and restore', () => {
     const server = await serveInChild(settings);
     t.after(() => server.stop());
     const market = await openMarket(server.url);
+    const listed = await listShop(market.dairy);
     const load = startLoad(market, () => server.url);
     t.after(load.abandon);
     await load.moreOrders(20);
@@ -60,7 +62,11 @@ describe('backup and restore', () => {
     const DATA_DIR = join(elsewhere, 'new', 'data');
     assertSucceeded(await runCommand(['restore', backup], { DATA_DIR }));
     const restored = await startTestServer({ settings: { DATA_DIR } });
-    const orders = await storedOrders(restored.url, market.dairy).finally(restored.stop);
+    const [orders, book] = await Promise.all([
+      storedOrders(restored.url, market.dairy),
+      ok(clientFor(restored.url, market.dairy.token).get('/connections?listed=true')),
+    ]).finally(restored.stop);
+    assert.deepEqual(book.data, [listed]);
     assert.deepEqual(
       before.filter((order) => !orders.includes(order)),
       [],

@@ -34,7 +34,7 @@ export function ListedShopActions({ connection }) {
         />
         <Divider />
         <ListRow
-          icon="git-merge-outline"
+          icon="link-outline"
           title="Join to its account"
           subtitle="If you have already accepted its request"
           chevron

@@ -22,7 +22,12 @@ import { useOwnRegion } from './useShopForm';
 const EXAMPLE = 'Asha Stores, 98200 12345, Kothrud\nJoshi Tea Stall, 98200 54321\nPatil General Store';
 
 // Those that need a look come first.
-const HEADINGS = { wrong: 'To correct', title: 'Not shops', known: 'Already there', new: 'New shops' };
+const HEADINGS = {
+  wrong: 'To correct',
+  title: 'Titles and totals',
+  known: 'Already there',
+  new: 'New shops',
+};
 
 const previewOf = (rows) =>
   Object.entries(HEADINGS).flatMap(([kind, title]) => {
@@ -101,7 +106,11 @@ export function PasteShopsScreen() {
         extraData={toggled}
         getItemType={(item) => (item.row ? 'row' : 'heading')}
         renderItem={({ item: { title, row } }) =>
-          row ? <PreviewRow row={row} goesIn={goesIn(row)} onToggle={() => toggle(row)} /> : <SectionTitle title={title} />
+          row ? (
+            <PreviewRow row={row} goesIn={goesIn(row)} onToggle={() => toggle(row)} />
+          ) : (
+            <SectionTitle title={title} />
+          )
         }
         empty={book.data ? null : <QueryState query={book} rows={2} />}
       />

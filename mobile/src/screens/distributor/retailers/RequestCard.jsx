@@ -9,7 +9,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Row } from '@/components/layout/Row';
 import { StatusChip } from '@/components/display/StatusChip';
 import { Text } from '@/components/base/Text';
-import { size } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { areaAndContact, undoUntilLabel, waitingLabel } from '@/screens/common/connections/words';
 
 function progressOf(request, now) {
@@ -25,8 +25,8 @@ function InTheBook({ request, onFindListed }) {
   if (!joined && !listedMatch && !onFindListed) return null;
   const known = joined ?? listedMatch;
   return known ? (
-    <Row style={styles.outcome}>
-      <Icon name="git-merge-outline" size={18} color="accent" />
+    <Row style={styles.inBook}>
+      <Icon name="link-outline" size={18} color="accent" />
       <Text variant="label" style={styles.match}>
         {joined ? `Joined with ${known.businessName}` : `Same phone as ${known.businessName}, in your list`}
       </Text>
@@ -34,11 +34,11 @@ function InTheBook({ request, onFindListed }) {
   ) : (
     <Button
       variant="link"
-      icon="git-merge-outline"
-      title="Already in my list"
-      label={`Already in my list: ${retailerName}`}
+      icon="link-outline"
+      title="Already in your list?"
+      label={`Already in your list? ${retailerName}`}
       disabled={Boolean(sending)}
-      style={styles.find}
+      style={[styles.inBook, styles.find]}
       onPress={() => onFindListed(request)}
     />
   );
@@ -91,6 +91,7 @@ export function RequestCard({ request, now, onAnswer, onFindListed }) {
 const styles = StyleSheet.create({
   heading: { paddingVertical: 0 },
   outcome: { minHeight: size.touch },
+  inBook: { minHeight: size.touch, marginVertical: -space.sm },
   match: { flex: 1 },
   find: { alignSelf: 'flex-start' },
 });
