@@ -29,7 +29,11 @@ const writes = defineWrites({
     invalidatesTags: ALL_OF_A_SHOP,
   },
   joinShop: {
-    query: ({ id, joins }) => ({ method: 'PATCH', path: `/connections/${id}`, body: { status: 'accepted', joins } }),
+    query: ({ id, joins }) => ({
+      method: 'PATCH',
+      path: `/connections/${id}`,
+      body: { status: 'accepted', joins },
+    }),
     onQueryStarted: showConnection,
     invalidatesTags: ALL_OF_A_SHOP,
   },

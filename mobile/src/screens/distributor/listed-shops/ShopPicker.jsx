@@ -16,7 +16,12 @@ function Choices({ listed, onPick }) {
   const query = useConnectionPages({ status: 'accepted', listed, search: useSettledText(search) });
   return (
     <>
-      <SearchField label="Search shops" maxLength={LIMITS.businessName} value={search} onChangeText={setSearch} />
+      <SearchField
+        label="Search shops"
+        maxLength={LIMITS.businessName}
+        value={search}
+        onChangeText={setSearch}
+      />
       <QueryState query={query} rows={3}>
         {query.data?.map((shop) => (
           <ListRow
@@ -29,7 +34,9 @@ function Choices({ listed, onPick }) {
         ))}
         {query.data?.length === 0 && (
           <Text color="secondary">
-            {listed ? 'No shop in your list matches.' : 'No account matches. One that is still waiting is under Requests.'}
+            {listed
+              ? 'No shop in your list matches.'
+              : 'No account matches. One that is still waiting is under Requests.'}
           </Text>
         )}
         {query.hasMore && <Button variant="link" title="Show more" onPress={query.loadMore} />}

@@ -15,7 +15,12 @@ export function useOwnRegion() {
 export function useShopForm({ businessName = '', phone, area } = {}) {
   const ownRegion = useOwnRegion();
   const form = useForm(
-    { businessName, phone: formatPhone(phone) ?? '', region: regionOfPhone(phone) ?? ownRegion, area: area ?? '' },
+    {
+      businessName,
+      phone: formatPhone(phone) ?? '',
+      region: regionOfPhone(phone) ?? ownRegion,
+      area: area ?? '',
+    },
     {
       businessName: (text) => readText('shopName', text),
       phone: (text, { region }) => readShopPhone(text, region),

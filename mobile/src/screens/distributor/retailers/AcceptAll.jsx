@@ -35,12 +35,17 @@ export function AcceptAll() {
     if (unread) return showToast({ kind: 'error', text: unread.message });
     const fresh = requests.filter((request) => !request.listedMatch);
     const matching = requests.length - fresh.length;
-    if (fresh.length === 0) return showToast({ text: matching > 0 ? leftForYou(matching) : 'No requests waiting' });
+    if (fresh.length === 0)
+      return showToast({ text: matching > 0 ? leftForYou(matching) : 'No requests waiting' });
 
     const ids = fresh.slice(0, LIMITS.requestsAtOnce).map(({ id }) => id);
     if (!(await confirm(question(ids.length, matching)))) return;
     const { data, error } = await acceptRequests(ids);
-    showToast(error ? { kind: 'error', text: error.message } : { text: `${countOf(data.accepted.length, 'shop')} accepted` });
+    showToast(
+      error
+        ? { kind: 'error', text: error.message }
+        : { text: `${countOf(data.accepted.length, 'shop')} accepted` },
+    );
   }
 
   return (

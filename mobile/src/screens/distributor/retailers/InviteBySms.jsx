@@ -16,7 +16,9 @@ export function InviteBySms({ connectionId, message }) {
     );
   return (
     <PartyCard name={retailerName} area={retailerArea} phone={retailerPhone}>
-      {retailerPhone && <Button variant="outline" icon="chatbubble-outline" title="Send by SMS" onPress={text} />}
+      {retailerPhone && (
+        <Button variant="outline" icon="chatbubble-outline" title="Send by SMS" onPress={text} />
+      )}
     </PartyCard>
   );
 }
