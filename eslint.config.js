@@ -37,6 +37,7 @@ const KIT = [
   'connected',
 ];
 const COMMON_SCREENS = [
+  'sharing.js',
   'account',
   'connections',
   'slots',

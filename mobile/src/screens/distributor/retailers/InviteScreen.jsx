@@ -9,7 +9,7 @@ import { Text } from '@/components/base/Text';
 import { colors, space } from '@/constants/theme';
 import { useUser } from '@/hooks/useUser';
 import { useOpen } from '@/hooks/useOpen';
-import { copyText, shareText } from '@/screens/common/connections/sharing';
+import { copyText, shareText } from '@/screens/common/sharing';
 import { unbrokenPhone } from '@/screens/common/connections/words';
 import { inviteLink } from '@/services/invites';
 import { InviteBySms } from './InviteBySms';

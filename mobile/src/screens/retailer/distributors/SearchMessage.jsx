@@ -7,7 +7,7 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/base/Text';
 import { useIsServerDown } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
-import { shareText } from '@/screens/common/connections/sharing';
+import { shareText } from '@/screens/common/sharing';
 import { serverAddress } from '@/services/serverAddress';
 import { formatPhone } from '@rules/contact';
 
