@@ -110,6 +110,30 @@ test('a shortage leaves and names an order that changed meanwhile, and then offe
   });
 });
 
+test('None today on a narrowed Van load can be widened, and the item given back later', async () => {
+  const day = await startDay(network.server.url);
+  const mixed = await day.place(day.shop, { toned: 10, curd: 6 });
+  const only = await day.place(await day.addShop('Sai Sweets'), { toned: 2 });
+  await openAt(day.dairy, 'orders?search=asha');
+
+  await tap('Van load');
+  await tap('Share out Toned milk, L');
+  await tap('None today');
+  await control('Tell 1 shop');
+  await tap('Count all orders');
+  await screen.findByText(/^1 order will have nothing left/);
+  await tap('Tell 2 shops');
+  await screen.findByText('2 orders adjusted');
+  expect([await day.quantitiesOf(mixed), (await day.read(only)).status]).toEqual([[6], 'rejected']);
+
+  await tap('Van load');
+  await tap('Share out Toned milk, L');
+  await type('Quantity of Toned milk in stock', '1500');
+  await tap('Tell 1 shop');
+  await screen.findByText('1 order adjusted');
+  expect(await day.read(mixed)).toMatchObject({ total: mixed.total, orderedLines: null });
+});
+
 test('making an item inactive names its open orders, and takes it off them when asked', async () => {
   const day = await startDay(network.server.url);
   const mixed = await day.place(day.shop, { toned: 10, curd: 6 });

@@ -63,6 +63,22 @@ test('a quantity far above the usual is pointed out, though it was there before 
   await screen.findByText('Left alone: 1 much more than usual.');
 });
 
+test('sharing out a shortage does not clear the mark of a change that is still unseen', async () => {
+  const day = await startDay(network.server.url);
+  const order = await day.place(day.shop, { toned: 10, curd: 6 });
+  await showDay(day.dairy, order);
+  await day.edit(day.shop, order, { toned: 900, curd: 6 });
+  await screen.findByText('Changed');
+
+  await tap('Van load');
+  await tap('Share out Curd 400 g, pack');
+  await tap('None today');
+  await tap('Tell 1 shop');
+  await tap('Confirm all 1');
+  await screen.findByText('Asha Stores · changed');
+  await screen.findByText('10 → 900 L');
+});
+
 const SHOPS = 3;
 const anyShop = fc.nat(SHOPS - 1);
 const anyEdit = fc.record({

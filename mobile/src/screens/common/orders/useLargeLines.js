@@ -1,5 +1,4 @@
 import { useUsualOrders } from '@/store/api/usualOrders';
-import { wantedLines } from '@rules/order-changes';
 import { farAboveRanges } from '@rules/usual';
 
 const NONE = [];
@@ -7,9 +6,7 @@ const NONE = [];
 function finderFor(usualOrders) {
   const rangesOf = new Map(usualOrders.map(({ retailerUid, ranges }) => [retailerUid, ranges]));
   return (order) =>
-    order.status === 'pending'
-      ? farAboveRanges(wantedLines(order), rangesOf.get(order.retailerUid) ?? NONE)
-      : NONE;
+    order.status === 'pending' ? farAboveRanges(order.lines, rangesOf.get(order.retailerUid) ?? NONE) : NONE;
 }
 
 /**

@@ -99,7 +99,8 @@ export function AdjustForm({ order, lines, note }) {
 function Footer({ form: { shown, result, changed, failure, busy, save } }) {
   const offline = useIsOffline();
   const closed = !mayAdjust(shown, useToday()) && whyClosed(shown);
-  const emptied = !closed && EMPTIED[statusAfterAdjusting(shown, result.lines)];
+  const emptied =
+    !closed && !changed.some((row) => row.problem) && EMPTIED[statusAfterAdjusting(shown, result.lines)];
   return (
     <>
       {closed || failure ? <Banner kind="error" text={closed || failure} /> : null}

@@ -30,27 +30,20 @@ const MOST_IN_STOCK = LIMITS.quantity * LIMITS.ordersPerMove;
 
 /** Shares out one item among the orders that Van load counted. Its params are those of Orders, with the item's. */
 export function ShortageScreen({ navigation, route: { params } }) {
-  const filters = readFilters(params);
-  // Other filters bring other shops, so the shares start afresh.
-  return (
-    <Shortage
-      key={JSON.stringify(params)}
-      item={params}
-      filters={filters}
-      onClear={() => navigation.setParams(NO_FILTERS)}
-    />
-  );
-}
-
-function Shortage({ item, filters, onClear }) {
   const open = useOpen();
+  const filters = readFilters(params);
   const { date, slot, status } = filters;
   const query = useDayOrders(date, { skip: !date });
   const inSlot = narrowed(query.data ?? [], filters).filter((order) => order.slot === slot);
-  const { claims: live, delivered } = claimsOn(withStatus(inSlot, status), item, useToday());
+  const { claims: live, delivered } = claimsOn(withStatus(inSlot, status), params, useToday());
   const shortage = useShortage(live);
   const { claims, report } = shortage;
   const { name = 'Share out', unit } = (claims[0] ?? live[0])?.row ?? {};
+
+  function countAll() {
+    navigation.setParams(NO_FILTERS);
+    shortage.release();
+  }
 
   const renderItem = ({ item: { id, order, row, share }, index }) => (
     <CardSlice isFirst={index === 0} isLast={index === claims.length - 1}>
@@ -67,7 +60,7 @@ function Shortage({ item, filters, onClear }) {
   const header = (
     <>
       {report ? <Banner {...report} /> : null}
-      <Narrowing filters={filters} onClear={onClear} />
+      <Narrowing filters={filters} onClear={countAll} />
       {claims.length > 0 ? (
         <Stock
           shortage={shortage}

@@ -12,6 +12,7 @@ const UNTOUCHED = { own: {} };
 /**
  * Shares an item among its `live` Claims. They hold still from the first keystroke, and are sent as they were then.
  * Those that changed meanwhile stay on the screen afterwards, with what is left to give them.
+ * `release()` takes in the live Claims again, and keeps what was typed.
  */
 export function useShortage(live) {
   const { adjust, busy } = useAdjust();
@@ -64,6 +65,7 @@ export function useShortage(live) {
     busy,
     send,
     have: have ?? { quantity: shared },
+    release: () => setDraft((draft) => ({ ...draft, held: undefined })),
     setHave: (typed) => edit(() => ({ have: typed, own: {} })),
     setShare: (id, typed) => edit((draft) => ({ own: { ...draft.own, [id]: typed } })),
   };
