@@ -41,7 +41,7 @@ function rowsOf(partner, isShown) {
 /** The slots that would have an offer, had their cut-off not passed. */
 function missedSlots(partner, date) {
   const { calendar } = partner;
-  const beforeAnyCutOff = { ...calendar, days: calendar.days.map((day) => dayAt(day, 0)) };
+  const beforeAnyCutOff = { ...calendar, days: calendar.days.map((day) => dayAt(day, calendar.hours, 0)) };
   return offersOn({ ...partner, calendar: beforeAnyCutOff }, date)
     .map(({ slot }) => slot)
     .filter((slot) => !isSlotOpen(calendar, date, slot));
