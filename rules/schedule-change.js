@@ -5,11 +5,14 @@ import { compareText, sortedUnique } from './sorting.js';
 
 /** The body of PATCH /standing-orders/:id. @typedef {object} ChangeRequest */
 
-const isSameLine = (a, b) => a.itemId === b.itemId && a.quantity === b.quantity && a.unit === b.unit;
+const lineKey = ({ itemId, quantity, unit }) => `${itemId} ${quantity} ${unit}`;
 
 /** The items whose quantity or unit differs between two lists of lines. */
 export function itemsChanged(before, after) {
-  const onlyIn = (lines, others) => lines.filter((line) => !others.some((other) => isSameLine(line, other)));
+  function onlyIn(lines, others) {
+    const keys = new Set(others.map(lineKey));
+    return lines.filter((line) => !keys.has(lineKey(line)));
+  }
   return new Set([...onlyIn(before, after), ...onlyIn(after, before)].map((line) => line.itemId));
 }
 
@@ -86,7 +89,7 @@ const scheduleKey = (standingOrder) =>
     standingOrder.paused,
     standingOrder.resumeOn,
     weekdayLinesOf(standingOrder).map((group) => [group.weekdays, group.lines.length]),
-    everyLineOf({ ...standingOrder, overrides: [] }).map((line) => [line.itemId, line.quantity, line.unit]),
+    everyLineOf({ ...standingOrder, overrides: [] }).map(lineKey),
   ]);
 
 export const hasNewSchedule = (before, after) => scheduleKey(before) !== scheduleKey(after);

@@ -1,5 +1,6 @@
 // One standing order holds a whole week. These show that week, and make one of two.
 import { dateAfter, weekdayOf } from './dates.js';
+import { linesDiffer } from './schedule-change.js';
 import { datesAfter, isReleased, isWantedOn, weekdayLinesOf } from './schedule.js';
 import { isSlotOpen } from './slots.js';
 import { compareText, sortedUnique } from './sorting.js';
@@ -29,20 +30,15 @@ export function joinProblem(first, second) {
 export const joinableWith = (standingOrder, standingOrders) =>
   standingOrders.find((other) => other.id !== standingOrder.id && !joinProblem(standingOrder, other));
 
-const linesKey = (lines) =>
-  lines
-    .map(({ itemId, quantity, unit }) => `${itemId} ${quantity} ${unit}`)
-    .sort()
-    .join();
-
 /** Both weeks as one. The lines that most days have become the usual ones. */
 function joinedWeek(both) {
-  const groups = new Map();
+  const groups = [];
   for (const { weekdays, lines } of both.flatMap(weekOf)) {
-    const known = groups.get(linesKey(lines))?.weekdays ?? [];
-    groups.set(linesKey(lines), { weekdays: sortedUnique([...known, ...weekdays]), lines });
+    const same = groups.find((group) => !linesDiffer(group.lines, lines));
+    if (same) same.weekdays = sortedUnique([...same.weekdays, ...weekdays]);
+    else groups.push({ weekdays, lines });
   }
-  const [usual, ...weekdayLines] = [...groups.values()].sort((a, b) => b.weekdays.length - a.weekdays.length);
+  const [usual, ...weekdayLines] = groups.sort((a, b) => b.weekdays.length - a.weekdays.length);
   return { weekdays: sortedUnique(both.flatMap((each) => each.weekdays)), lines: usual.lines, weekdayLines };
 }
 

@@ -1,4 +1,4 @@
-import { holidayEffects, holidayProblem, holidayWarnings } from '../../rules/holidays.js';
+import { holidayEffects, holidayOn, holidayProblem, holidayWarnings } from '../../rules/holidays.js';
 import { LIMITS } from '../../rules/limits.js';
 import { holidayLabel } from '../../rules/schedule-words.js';
 import { todayIn } from '../../rules/zoned-calendar.js';
@@ -13,6 +13,7 @@ import { announceChange } from '../standing-orders/announce.js';
 import { decideNow } from '../standing-orders/follow.js';
 import { lockInputs } from '../standing-orders/inputs.js';
 import { lockOfPair } from '../standing-orders/queries.js';
+import { withdrawNewsOf } from '../standing-orders/tell.js';
 import { updateStandingOrder } from '../standing-orders/write-queries.js';
 import {
   deleteHoliday,
@@ -52,6 +53,10 @@ async function followWith(tx, distributorUid, { shop, holiday, previous }) {
     await decideNow(tx, { standingOrder, distributor, today, repetitions });
     await updateStandingOrder(tx, standingOrder);
     announceChange(tx, standingOrder);
+  }
+  for (const standingOrder of holiday ? standingOrders : []) {
+    const dates = standingOrder.outcomes.map(({ date }) => date).filter((date) => holidayOn([holiday], date));
+    await withdrawNewsOf(tx, standingOrder, dates);
   }
   if (connected) {
     tx.emit([distributorUid], 'holiday', { id: (holiday ?? previous).id });

@@ -1,7 +1,7 @@
-import { hasNewSchedule } from '../../rules/schedule-change.js';
+import { hasNewSchedule, linesDiffer } from '../../rules/schedule-change.js';
 import { previewChange } from '../../rules/schedule-follow.js';
 import { joinProblem, joined } from '../../rules/schedule-week.js';
-import { everyLineOf, keeperOf } from '../../rules/schedule.js';
+import { everyLineOf, keeperOf, repetitionOn } from '../../rules/schedule.js';
 import { conflict, notConnected } from '../base/refusals.js';
 import { pairOf } from '../connections/pair-queries.js';
 import { announceDates } from '../orders/announce.js';
@@ -16,16 +16,27 @@ import { followChange, takeSteps } from './follow.js';
 import { lockInputs } from './inputs.js';
 import { DUE_AT_ONCE } from './queries.js';
 import { standingOrderNotFound } from './read.js';
+import { withdrawNewsOf } from './tell.js';
 import { deleteRow, updateStandingOrder } from './write-queries.js';
 
-/** Notices that say what the standing order will do with an item or in its slot go once that is changed. */
-function withdrawOutdated(tx, before, { lines, slot }) {
-  const items = lines ? everyLineOf(before).map(({ itemId }) => aboutItem(itemId)) : [];
-  const topics = new Set([...items, ...(slot ? [aboutOffering(before)] : [])]);
-  return withdrawNotices(
+/** Notices on what the standing order does with an item, in its slot or on a date go once that has changed. */
+async function withdrawOutdated(tx, before, after, inputs) {
+  const keepsSlot = after?.slot === before.slot;
+  const weekLines = (standingOrder) => everyLineOf({ ...standingOrder, overrides: [] });
+  const keepsLines = after && !linesDiffer(weekLines(before), weekLines(after));
+  const topics = new Set([
+    ...(keepsLines ? [] : everyLineOf(before).map(({ itemId }) => aboutItem(itemId))),
+    ...(keepsSlot ? [] : [aboutOffering(before)]),
+  ]);
+  await withdrawNotices(
     tx,
     [...topics].map((about) => ({ uid: keeperOf(before), about })),
   );
+
+  const stateOn = (standingOrder, date) => repetitionOn(standingOrder, date, inputs)?.state;
+  const stopped = before.outcomes.filter(({ state }) => state !== 'ordered').map(({ date }) => date);
+  const outdated = stopped.filter((date) => !keepsSlot || stateOn(before, date) !== stateOn(after, date));
+  await withdrawNewsOf(tx, before, outdated);
 }
 
 /** Takes another of the pair's standing orders into this one. Returns it, and the ScheduleInputs, as they then are. */
@@ -72,13 +83,10 @@ export async function changeStandingOrder(tx, caller, id, request) {
   const preview = previewChange(before, request, inputs);
   const { after } = preview;
   checkStandingOrder(after, before, inputs);
+  await withdrawOutdated(tx, before, after, inputs);
   const warnings = await followChange(tx, { before, distributor, inputs, ...preview });
 
   await updateStandingOrder(tx, { ...after, dueAt: dueAtAfter(before, after) });
-  await withdrawOutdated(tx, before, {
-    lines: request.lines ?? request.weekdayLines,
-    slot: after.slot !== before.slot,
-  });
   announceChange(tx, after);
   const orders = await findOrders(tx.db, { ...pair, from: today });
   return { orders: orders.filter((order) => order.standingOrderId === id), warnings };
@@ -91,6 +99,6 @@ export async function deleteStandingOrder(tx, caller, id, { madeOrders, followFr
   const { steps } = previewChange(standingOrder, { deletes: true, madeOrders, followFrom }, inputs);
   await takeSteps(tx, standingOrder, steps);
   await deleteRow(tx, standingOrder);
-  await withdrawOutdated(tx, standingOrder, { lines: true, slot: true });
+  await withdrawOutdated(tx, standingOrder, null, inputs);
   announceChange(tx, standingOrder);
 }

@@ -1,6 +1,8 @@
 import { isListedShop } from '../../rules/listed-shops.js';
 import { firstNames } from '../../rules/schedule-words.js';
-import { sendAll } from '../push/send.js';
+import { keeperOf } from '../../rules/schedule.js';
+import { sendAll, withdrawNotices } from '../push/send.js';
+import { aboutSlot } from '../push/topics.js';
 import { readShopNames } from './queries.js';
 
 /**
@@ -48,3 +50,13 @@ export async function tell(tx, allNews) {
     ...[...groups.values()].map((same) => toDistributor(same, nameOf)),
   ]);
 }
+
+/** Takes back what was said of those dates of a standing order, such as that one can be ordered again. */
+export const withdrawNewsOf = (tx, standingOrder, dates) =>
+  withdrawNotices(
+    tx,
+    dates.map((deliveryDate) => ({
+      uid: keeperOf(standingOrder),
+      about: aboutSlot({ ...standingOrder, deliveryDate }),
+    })),
+  );

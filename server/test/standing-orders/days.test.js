@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { ok, refused } from '../support/client.js';
 import { connect } from '../support/people.js';
 import { withJobOnBothDatabases } from './support/server.js';
-import { EVERY_DAY, day, line, openShop } from './support/shop.js';
+import { EVERY_DAY, day, line, openShop, runningShop } from './support/shop.js';
 
 const PENDING = '01-07 pending 12 Toned milk';
 const CANCELLED = '01-07 cancelled 12 Toned milk';
@@ -11,14 +11,7 @@ const CLOSES_AT_NOON_BEFORE = { morning: { daysBefore: 1, time: '12:00' } };
 const AFTERNOON = '2027-01-06T09:30:00.000Z';
 
 withJobOnBothDatabases('Skipping, changing and pausing', (server) => {
-  /** A daily standing order whose order for tomorrow has been made. */
-  async function running() {
-    const pair = await openShop(server.url);
-    const standingOrder = await pair.stand();
-    await server.runJob();
-    const [made] = await pair.orders();
-    return { ...pair, standingOrder, made, change: (fields) => pair.change(standingOrder, fields) };
-  }
+  const running = () => runningShop(server);
 
   test('skipping tomorrow and undoing it leaves one open order', async () => {
     const { change, ledger } = await running();

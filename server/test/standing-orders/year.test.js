@@ -21,6 +21,8 @@ const SHOPS = [
 ];
 const SEEDS = { sqlite: 2027, postgres: 2028 };
 const DAYS = { sqlite: 366, postgres: IS_LONG_RUN ? 366 : 45 };
+// How likely something is to happen to a shop between two runs of the job.
+const BUSY_PERCENT = IS_LONG_RUN ? 40 : 25;
 
 function createDice(seed) {
   const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 60_000 });
@@ -84,7 +86,9 @@ withJobOnBothDatabases('A simulated year', (server) => {
     const end = clock.now() + days * DAY_MS;
     while (clock.now() < end) {
       await runJob();
-      const busy = worlds.filter((world) => dice.below(5) < 2 && world.restsUntil <= world.model.date(0));
+      const busy = worlds.filter(
+        (world) => dice.below(100) < BUSY_PERCENT && world.restsUntil <= world.model.date(0),
+      );
       for (const world of busy) {
         await dice.pick(HAPPENINGS)(world);
         world.promises = [];

@@ -43,12 +43,13 @@ export async function openShop(url, { listed, ...profiles } = {}) {
       ok(dairy.post('/orders/adjust', { reason, orders: [{ id, version, lines }] })),
     /** The ScheduleInputs and the rest of a partner, as the keeper's app gathers them. */
     async partner(connected = true) {
+      const ofPair = `distributorUid=${dairy.uid}&retailerUid=${retailerUid}`;
       const rows = async (path) => (await ok(keeper.get(path))).data;
       const [calendar, items, latest, standingOrders, holidays] = await Promise.all([
         ok(keeper.get(`/distributors/${dairy.uid}/calendar`)),
         connected ? rows(`/items?distributorUid=${dairy.uid}`) : [],
-        rows('/orders?limit=40'),
-        rows('/standing-orders'),
+        rows(`/orders?limit=40&${ofPair}`),
+        rows(`/standing-orders?${ofPair}`),
         listed ? [] : rows('/holidays'),
       ]);
       return {
@@ -77,4 +78,13 @@ export async function openShop(url, { listed, ...profiles } = {}) {
         .sort((a, b) => compareText(a.id, b.id))
         .map(({ title, body }) => `${title}: ${body}`),
   };
+}
+
+/** A daily standing order whose order for tomorrow has been `made`. `termsFor(pair)` gives any other terms. */
+export async function runningShop(server, { termsFor = () => ({}), ...options } = {}) {
+  const pair = await openShop(server.url, options);
+  const standingOrder = await pair.stand(termsFor(pair));
+  await server.runJob();
+  const [made] = await pair.orders();
+  return { ...pair, standingOrder, made, change: (fields) => pair.change(standingOrder, fields) };
 }
