@@ -13,6 +13,9 @@ const LIST_MARK = /^(?:\p{Nd}{1,4}(?:\)|\.(?!\p{Nd}))|[-*•](?= ))\s*/u;
 const KEPT_AS_TEXT = /^'(?=[\d+])|^="(.*)"$/;
 const NOTHING = /^(?:[-–—?.]+|```\w*|n\/?a|#n\/a|#[a-z/0]+[!?]|nan|nil|null|none|नाही|नहीं)$/i;
 
+// Far more than any field may hold. The bound only keeps the reading cheap.
+const LONGEST_CELL = 400;
+
 function delimiterOf(text) {
   const lines = text.split('\n');
   const counts = DELIMITERS.map((delimiter) => lines.filter((line) => line.includes(delimiter)).length);
@@ -20,7 +23,7 @@ function delimiterOf(text) {
 }
 
 function tidy(cell, column) {
-  const text = cell.replace(/\s+/g, ' ').trim().replace(KEPT_AS_TEXT, '$1');
+  const text = cell.replace(/\s+/g, ' ').trim().slice(0, LONGEST_CELL).replace(KEPT_AS_TEXT, '$1');
   const bare = column === 0 ? text.replace(LIST_MARK, '') : text;
   return NOTHING.test(bare) || withoutInvisibleMarks(bare) === '' ? '' : bare;
 }

@@ -1,0 +1,36 @@
+// A distributor's orders for a listed shop, which joins its account while they wait on the phone.
+import { discard, submit } from '@/store/queue/actions';
+import { sendQueue } from '@/store/queue/sender';
+import { ok } from '../../../server/test/support/client';
+import { listShop } from '../../../server/test/support/people';
+import { launchStore } from '../support/device';
+import { withQueue } from '../support/queue';
+
+const phone = withQueue();
+
+test('each reaches the account once, and one that is discarded is cancelled there', async () => {
+  const { dairy, shop, connection, draft } = phone.trade;
+  const { id, retailerUid, retailerName } = await listShop(dairy);
+  phone.app.kill();
+  phone.app = await launchStore(dairy);
+  const forListed = { distributorUid: undefined, retailerUid, retailerName };
+  const enter = (toned, daysAhead) =>
+    phone.app.dispatch(submit(draft({ toned }, { daysAhead, ...forListed })));
+
+  phone.network.proxy.faultFor = ({ method }) => (method === 'GET' ? 'none' : 'replyLost');
+  const { entryId } = await enter(10, 1);
+  await phone.app.dispatch(sendQueue());
+  expect(await phone.quantitiesOnServer()).toEqual([[10]]);
+  phone.loseSignal();
+  await enter(20, 2);
+  await phone.app.dispatch(discard(entryId, 'order'));
+  await ok(dairy.patch(`/connections/${connection.id}`, { status: 'accepted', joins: id }));
+  await phone.regainSignal();
+
+  expect(phone.queue()).toEqual([]);
+  const { data: orders } = await ok(shop.get('/orders'));
+  expect(orders.map(({ status, lines }) => [status, lines[0].quantity])).toEqual([
+    ['pending', 20],
+    ['cancelled', 10],
+  ]);
+});
