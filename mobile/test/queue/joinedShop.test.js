@@ -8,7 +8,7 @@ import { withQueue } from '../support/queue';
 
 const phone = withQueue();
 
-test('each reaches the account once, and one that is discarded is cancelled there', async () => {
+test('each reaches the account once, and one that is discarded is taken back there', async () => {
   const { dairy, shop, connection, draft } = phone.trade;
   const { id, retailerUid, retailerName } = await listShop(dairy);
   phone.app.kill();
@@ -31,6 +31,6 @@ test('each reaches the account once, and one that is discarded is cancelled ther
   const { data: orders } = await ok(shop.get('/orders'));
   expect(orders.map(({ status, lines }) => [status, lines[0].quantity])).toEqual([
     ['pending', 20],
-    ['cancelled', 10],
+    ['rejected', 10],
   ]);
 });
