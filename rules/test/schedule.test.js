@@ -11,15 +11,18 @@ import {
   repetitionsAhead,
   takesPlaceOf,
 } from '../schedule.js';
+import { firstFreeDay, joined, weekOf } from '../schedule-week.js';
 import {
   cancelRemark,
   outlookOf,
   repeatSentence,
   repetitionReason,
+  resumeSentence,
   weekdaysLabel,
 } from '../schedule-words.js';
 import { DEFAULT_HOURS } from '../slots.js';
 import { calendarFor } from '../zoned-calendar.js';
+import { holds } from './support.js';
 
 const TODAY = '2027-01-06';
 const day = (ahead) => dateAfter(TODAY, ahead);
@@ -173,7 +176,7 @@ test('nothing is ordered on a day that anything stands against, and every empty 
     orders: fc.array(fc.tuple(fc.nat(12), statuses, fc.constantFrom('mine', null)), { maxLength: 4 }),
     connected: fc.boolean(),
   });
-  const holds = ({ date: asked, schedule, item, orders: tuples, connected }) => {
+  const isRight = ({ date: asked, schedule, item, orders: tuples, connected }) => {
     const orders = tuples.map((tuple) => order(...tuple));
     const itemsById = indexItems([{ ...MILK, ...item }]);
     const repetition = repetitionOn(standing(schedule), asked, inputs({ orders, itemsById, connected }));
@@ -187,5 +190,61 @@ test('nothing is ordered on a day that anything stands against, and every empty 
     assert.equal(Boolean(repetition && isToBeOrdered(repetition)), !obstacles.includes(true));
     if (repetition && !bringsMilk(repetition)) assert.ok(repetitionReason(repetition));
   };
-  fc.assert(fc.property(cases, holds), { seed: 4, numRuns: 2000 });
+  fc.assert(fc.property(cases, isRight), { seed: 4, numRuns: 2000 });
+});
+
+test('a pause ends with the first delivery after it, and a holiday is looked past', () => {
+  const monToSat = standing({ weekdays: [1, 2, 3, 4, 5, 6], paused: true, resumeOn: day(4) });
+  const kept = inputs({ orders: [order(1, 'confirmed', 'mine')] });
+  assert.equal(resumeSentence(monToSat, kept), 'Starts again on Mon 11 Jan');
+  const holidays = [{ from: day(5), to: '2027-05-31' }];
+  assert.equal(resumeSentence(monToSat, inputs({ holidays })), 'Starts again on Tue 1 Jun');
+});
+
+test('a new standing order starts on the first matching day that is free', () => {
+  const firstDay = (fields) => firstFreeDay({ weekdays: [4, 5, 1], slot: 'morning' }, inputs(fields));
+  const taken = { orders: [order(1, 'pending')] };
+  assert.deepEqual([{}, taken, { ...taken, holidays: [{ from: day(2), to: day(8) }] }].map(firstDay), [
+    day(1),
+    day(2),
+    day(12),
+  ]);
+});
+
+test('a week shows only the days that it has', () => {
+  const weekdayLines = [
+    { weekdays: [0, 6], lines: litres(20) },
+    { weekdays: [3], lines: litres(1) },
+  ];
+  const week = weekOf(standing({ weekdays: [0, 1, 2], weekdayLines }));
+  assert.deepEqual(
+    week.map(({ weekdays, lines, isUsual }) => [weekdays, lines[0].quantity, isUsual]),
+    [
+      [[1, 2], 12, true],
+      [[0], 20, false],
+    ],
+  );
+});
+
+test('two standing orders, once joined, bring on every date what they would have', () => {
+  const date = fc.integer({ min: 1, max: 14 }).map(day);
+  const lines = fc.integer({ min: 1, max: 3 }).map(litres);
+  const week = [0, 1, 2, 3, 4, 5, 6];
+  const terms = fc.record({
+    lines,
+    weekdayLines: fc.array(fc.record({ weekdays: fc.subarray(week), lines }), { maxLength: 1 }),
+    skipDates: fc.array(date, { maxLength: 3 }),
+    overrides: fc.array(fc.record({ date, lines }), { maxLength: 1 }),
+    startsOn: date,
+  });
+  const brought = (standingOrders) =>
+    standingOrders
+      .flatMap((each) => repetitionsAhead(each, inputs()).filter(bringsMilk))
+      .map((repetition) => `${repetition.date} ${repetition.total}`)
+      .sort();
+  holds(fc.subarray(week, { minLength: 1, maxLength: 6 }), terms, terms, (weekdays, one, other) => {
+    const rest = week.filter((weekday) => !weekdays.includes(weekday));
+    const pair = [standing({ ...one, weekdays }), standing({ ...other, weekdays: rest })];
+    assert.deepEqual(brought([joined(...pair, TODAY)]), brought(pair));
+  });
 });

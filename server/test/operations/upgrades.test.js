@@ -102,6 +102,21 @@ for (const dialect of DIALECTS) {
     assert.equal(briefLines(made.lines), '6 Curd 400 g');
   });
 
+  test(`a day that was skipped under 1.1.0 can be brought back (${dialect})`, async (t) => {
+    const schema = dialect === 'postgres' ? 'public.' : '';
+    const skip = `update ${schema}"standingOrders" set "skipDates" = '["2027-01-07"]';
+      update ${schema}orders set status = 'cancelled' where "standingOrderId" is not null;`;
+    const server = await startTestServer({ database: await databaseOfRelease('1.1.0', dialect, skip) });
+    t.after(server.stop);
+    const shop = clientFor(server.url, (await ok(clientFor(server.url).post('/auth/login', signIn))).token);
+    const [{ id, weekdayLines }] = (await ok(shop.get('/standing-orders'))).data;
+    const { orders } = await ok(shop.patch(`/standing-orders/${id}`, { skipDates: [] }));
+    assert.deepEqual(
+      [weekdayLines, orders.map(({ status }) => status).sort()],
+      [[], ['cancelled', 'pending']],
+    );
+  });
+
   test(`a database of 1.0.0 opens whole, and its standing orders go on (${dialect})`, async (t) => {
     const server = await startTestServer({ database: await databaseOfRelease('1.0.0', dialect) });
     t.after(server.stop);
