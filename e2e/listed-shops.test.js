@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { rowsAt, shopTakingUpTheApp } from '../server/test/shops/support.js';
 import { ok } from '../server/test/support/client.js';
 import { listShop, signUp, tradingPair } from '../server/test/support/people.js';
+import { assertFitsWidth } from './support/overflow.js';
 import { inBrowser } from './support/suite.js';
 
 const PASTED = [
@@ -14,6 +15,11 @@ const PASTED = [
   'Patil General Store\t\tWarje',
   'Closed down\t\t',
 ].join('\n');
+
+async function checkLayout(phone) {
+  await assertFitsWidth(phone.page, 320);
+  await phone.assertAccessible();
+}
 
 inBrowser('Listed shops', (server) => {
   const listedOf = async (dairy) =>
@@ -28,7 +34,7 @@ inBrowser('Listed shops', (server) => {
     await phone.type('Your list', PASTED);
     await phone.waitForText('Already there, as Asha Stores');
     await phone.waitForText('This number is too short');
-    await phone.assertAccessible();
+    await checkLayout(phone);
     await phone.tap('Leave out Closed down');
     await phone.tap('Add 2 shops');
     await phone.waitForText('0 to add');
@@ -41,7 +47,7 @@ inBrowser('Listed shops', (server) => {
     await phone.tap('Add shop');
     await phone.type('Shop name', 'Om Sweets');
     await phone.type('Phone (optional)', '9820011111');
-    await phone.assertAccessible();
+    await checkLayout(phone);
     await phone.tap('Add shop');
     await phone.waitForText('You already have Om Dairy Parlour');
     await phone.tap('Add another shop');
@@ -49,7 +55,7 @@ inBrowser('Listed shops', (server) => {
     await phone.type('Shop name', 'Om Mithai');
     await phone.tap('Save');
     await phone.waitForText('Om Mithai');
-    await phone.assertAccessible();
+    await checkLayout(phone);
     await phone.tap(/^Send the invite link/);
     await phone.control('button', 'Send by SMS').waitFor();
     await phone.tap('Back');
@@ -73,7 +79,8 @@ inBrowser('Listed shops', (server) => {
     await phone.waitForText('Joshi Tea Stall');
     await phone.openTab('Retailers');
     await phone.waitForText('Same phone as Joshi Tea Stall, in your list');
-    await phone.assertAccessible();
+    await phone.control('button', 'Already in your list? Pawar Stores').waitFor();
+    await checkLayout(phone);
 
     await phone.tap('Already in your list? Pawar Stores');
     await phone.tap(/Pawar Pan Shop/);
