@@ -45,6 +45,8 @@ const COMMON_SCREENS = [
   'orders',
   'queue',
   'standing',
+  'standing-page',
+  'standing-form',
   'order-form',
   'order-detail',
   'history',
@@ -136,7 +138,7 @@ const ZONES = [
   ...appPartsInOrder('store', ['session', 'server', 'cache', 'api', 'queue', 'live']),
   ...appPartsInOrder('screens/common', COMMON_SCREENS),
   ...appPartsInOrder('screens/distributor', DISTRIBUTOR_SCREENS),
-  ...appPartsInOrder('screens/retailer', ['distributors', 'orders']),
+  ...appPartsInOrder('screens/retailer', ['distributors', 'holidays', 'orders']),
 ];
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });

@@ -1,7 +1,7 @@
 import { dateAfter, dateLabel, datesFrom, nearDayName, shortWeekdayName, weekdayOf } from './dates.js';
 import { isListedShop } from './listed-shops.js';
 import { isCountedOrder } from './order-status.js';
-import { deliveriesOn, isPausedOn, nextDelivery, takesPlaceOf } from './schedule.js';
+import { deliveriesOn, isPausedOn, nextDelivery, repetitionOn, takesPlaceOf } from './schedule.js';
 import { isOffered, isSlotOpen } from './slots.js';
 import { listOf } from './text.js';
 
@@ -156,10 +156,17 @@ export function resumeSentence(standingOrder, inputs) {
   return date ? `Starts again on ${dateLabel(date)}` : pauseLabel(standingOrder);
 }
 
+/** An order that was kept when its standing order changed slot says when it comes. */
+function nextDeliveryLabel(standingOrder, date, inputs) {
+  const day = spokenDate(date, inputs.calendar.today);
+  const { slot } = repetitionOn(standingOrder, date, inputs);
+  return slot === standingOrder.slot ? `Next delivery ${day}` : `Next delivery ${day}, in the ${slot}`;
+}
+
 /** "Next delivery tomorrow, Thu 7 Jan", or why there is none. */
 export function outlookOf(standingOrder, inputs) {
   const date = nextDelivery(standingOrder, inputs);
-  const next = date && `Next delivery ${spokenDate(date, inputs.calendar.today)}`;
+  const next = date && nextDeliveryLabel(standingOrder, date, inputs);
   if (!standingOrder.paused) return next ?? 'This standing order brings nothing at present';
   // An order made before the pause still comes.
   return date && isPausedOn(standingOrder, date)

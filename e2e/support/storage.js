@@ -4,6 +4,7 @@ const ANSWERS_FOR_ORDERING = [
   'connections',
   'upcomingOrders',
   'standingOrders',
+  'holidays',
   'calendar',
   'items',
   'recentOrders',

@@ -16,7 +16,7 @@ function screenForTarget(role, target) {
   const isShop = role === 'retailer';
   if (type === 'order') return ['OrderDetail', { orderId: id }];
   if (type === 'connection') return isShop ? ['DistributorList'] : ['RetailerList', { connectionId: id }];
-  if (type === 'standing-order' && isShop) return ['StandingOrder', { standingOrderId: id }];
+  if (type === 'standing-order') return ['StandingOrder', { standingOrderId: id }];
   return ['Orders', type === 'day' && !isShop ? { date: id } : undefined];
 }
 

@@ -8,8 +8,9 @@ import { BusinessDetailsScreen } from '@/screens/common/profile/BusinessDetailsS
 import { ChangePasswordScreen } from '@/screens/common/profile/ChangePasswordScreen';
 import { ProfileScreen } from '@/screens/common/profile/ProfileScreen';
 import { VerifyPhoneScreen } from '@/screens/common/profile/VerifyPhoneScreen';
-import { StandingOrderFormScreen } from '@/screens/common/standing/StandingOrderFormScreen';
-import { StandingOrderScreen } from '@/screens/common/standing/StandingOrderScreen';
+import { NewStandingOrderScreen } from '@/screens/common/standing-form/NewStandingOrderScreen';
+import { StandingOrderFormScreen } from '@/screens/common/standing-form/StandingOrderFormScreen';
+import { StandingOrderScreen } from '@/screens/common/standing-page/StandingOrderScreen';
 import { AdjustOrderScreen } from '@/screens/distributor/adjust/AdjustOrderScreen';
 import { ShortageScreen } from '@/screens/distributor/adjust/ShortageScreen';
 import { TakeOffItemScreen } from '@/screens/distributor/adjust/TakeOffItemScreen';
@@ -26,6 +27,7 @@ import { RetailerListScreen } from '@/screens/distributor/retailers/RetailerList
 import { RetailerScreen } from '@/screens/distributor/retailers/RetailerScreen';
 import { DistributorListScreen } from '@/screens/retailer/distributors/DistributorListScreen';
 import { DistributorScreen } from '@/screens/retailer/distributors/DistributorScreen';
+import { HolidayScreen } from '@/screens/retailer/holidays/HolidayScreen';
 import { ReminderToggle } from '@/screens/retailer/orders/ReminderToggle';
 import { ShopOrdersScreen } from '@/screens/retailer/orders/ShopOrdersScreen';
 
@@ -40,7 +42,18 @@ import { ShopOrdersScreen } from '@/screens/retailer/orders/ShopOrdersScreen';
 
 const ShopProfileScreen = () => <ProfileScreen notificationRows={<ReminderToggle />} />;
 
+const STANDING_ORDER = {
+  name: 'StandingOrder',
+  path: 'standing-orders/:standingOrderId',
+  component: StandingOrderScreen,
+};
+
 const BOTH_ROLES = [
+  {
+    name: 'StandingOrderForm',
+    path: 'standing-orders/:standingOrderId/edit',
+    component: StandingOrderFormScreen,
+  },
   { name: 'OrderDetail', path: 'orders/:orderId', component: OrderDetailScreen },
   { name: 'BusinessDetails', path: 'profile/business', component: BusinessDetailsScreen },
   { name: 'ChangePassword', path: 'profile/password', component: ChangePasswordScreen },
@@ -68,7 +81,7 @@ export const ROUTES = {
       stack: [
         { name: 'DistributorList', path: 'distributors', component: DistributorListScreen },
         { name: 'Distributor', path: 'distributors/:distributorUid', component: DistributorScreen },
-        { name: 'StandingOrder', path: 'standing-orders/:standingOrderId', component: StandingOrderScreen },
+        STANDING_ORDER,
       ],
     },
     { name: 'History', path: 'history', component: HistoryScreen, tab: { title: 'History', icon: 'time' } },
@@ -80,10 +93,11 @@ export const ROUTES = {
     },
     { name: 'OrderForm', path: 'order-form', component: OrderFormScreen },
     {
-      name: 'StandingOrderForm',
-      path: 'standing-orders/:standingOrderId/edit',
-      component: StandingOrderFormScreen,
+      name: 'NewStandingOrder',
+      path: 'new-standing-order/:distributorUid',
+      component: NewStandingOrderScreen,
     },
+    { name: 'Holiday', path: 'holiday', component: HolidayScreen },
     ...BOTH_ROLES,
   ],
 
@@ -101,6 +115,7 @@ export const ROUTES = {
       stack: [
         { name: 'RetailerList', path: 'retailers', component: RetailerListScreen },
         { name: 'Retailer', path: 'retailers/:connectionId', component: RetailerScreen },
+        STANDING_ORDER,
       ],
     },
     { name: 'Items', path: 'items', component: ItemsScreen, tab: { title: 'Items', icon: 'cube' } },
@@ -114,6 +129,7 @@ export const ROUTES = {
     { name: 'EditShop', path: 'retailers/:connectionId/edit', component: EditShopScreen },
     { name: 'Invite', path: 'invite', component: InviteScreen },
     { name: 'ItemForm', path: 'item-form', component: ItemFormScreen },
+    { name: 'NewStandingOrder', path: 'new-standing-order/:retailerUid', component: NewStandingOrderScreen },
     { name: 'OrderingHours', path: 'profile/hours', component: OrderingHoursScreen },
     ...BOTH_ROLES,
   ],

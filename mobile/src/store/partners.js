@@ -6,6 +6,7 @@ import { calendarAt } from '@rules/slots';
 import { compareNames } from '@rules/sorting';
 import { calendarQueries, useCalendar } from './api/calendar';
 import { connectionQueries, useConnections } from './api/connections';
+import { holidayQueries, useHolidays } from './api/holidays';
 import { itemQueries, useItems } from './api/items';
 import { orderQueries, useRecentOrders, useUpcomingOrders } from './api/orders';
 import { standingOrderQueries, useStandingOrders } from './api/standingOrders';
@@ -28,6 +29,7 @@ import { selectServerMinute } from './server/clock';
  * @property {Map<string, object>} itemsById
  * @property {object[]} orders The recent and the upcoming ones.
  * @property {object[]} standingOrders
+ * @property {import('@rules/schedule').Holiday[]} holidays The shop's, which hold with every distributor.
  * @property {import('./queue/entries').QueueEntry[]} entries Its orders and edits in the queue.
  * @property {import('./queue/entries').QueueEntry[]} allEntries Those, and the ones that have been sent.
  * @property {object[]} unsent The `order` of each entry that has not been sent.
@@ -44,6 +46,7 @@ function gatherPartner(party, answers, queue, now) {
   const recent = dataIn(answers, orderQueries.recentOrders, uid);
   const upcoming = dataIn(answers, orderQueries.upcomingOrders);
   const standingOrders = dataIn(answers, standingOrderQueries.standingOrders);
+  const holidays = dataIn(answers, holidayQueries.holidays);
   // Both lists may hold an order, and its newest version counts.
   const orders = [...(recent ?? NONE), ...(upcoming ?? NONE).filter(isTheirs)].sort(
     (a, b) => a.version - b.version,
@@ -56,12 +59,15 @@ function gatherPartner(party, answers, queue, now) {
     phone: party.distributorPhone,
     currency: party.currency,
     connected,
-    complete: Boolean(calendar && upcoming && standingOrders && (!connected || (items && recent))),
+    complete: Boolean(
+      calendar && upcoming && standingOrders && holidays && (!connected || (items && recent)),
+    ),
     calendar: calendar && calendarAt(calendar, now),
     items,
     itemsById: indexItems(items ?? NONE),
     orders: [...new Map(orders.map((order) => [order.id, order])).values()],
     standingOrders: (standingOrders ?? NONE).filter(isTheirs),
+    holidays: holidays ?? NONE,
     entries: entries.filter(({ state }) => state !== 'sent'),
     allEntries: entries,
     unsent: entries.filter(isUnsent).map((entry) => entry.order),
@@ -99,6 +105,8 @@ const together = (queries, data) => ({
 /** A shop's partners by name. Their calendars, items and past orders are fetched by `usePartnerQueries`. */
 export function usePartners() {
   const queries = [useConnections(), useUpcomingOrders(), useStandingOrders()];
+  // Ordering by hand does not wait for these.
+  useHolidays();
   const partners = useSelector(selectPartners);
   const query = together(queries, partners);
   // What waits in the queue is shown even if the lists have never arrived.

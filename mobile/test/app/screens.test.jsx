@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { linkingFor } from '@/navigation/linking';
 import { ok } from '../../../server/test/support/client';
+import { listShop } from '../../../server/test/support/people';
 import { withRealServer } from '../support/device';
 import { control, expectNoStrayText, renderApp, tap, type } from '../support/renderApp';
 import { openLink, pressBack } from '../support/system';
@@ -15,6 +16,9 @@ const COMMON = {
   ChangePassword: 'New password',
   VerifyPhone: 'Send code',
   Profile: 'Sign out',
+  StandingOrder: 'Next 14 days',
+  StandingOrderForm: 'Full cream',
+  NewStandingOrder: 'Full cream',
   History: '10 L',
 };
 
@@ -25,8 +29,7 @@ const SHOWN = {
     OrderForm: 'Full cream',
     DistributorList: 'Accepted',
     Distributor: 'Curd 400 g',
-    StandingOrder: 'Next 14 days',
-    StandingOrderForm: 'Full cream',
+    Holiday: 'What it stops',
   },
   distributor: {
     ...COMMON,
@@ -67,7 +70,15 @@ async function tradeWithOrders() {
     distributorUid: trade.dairy.uid,
     connectionId: trade.connection.id,
   };
-  return { retailer: trade.shop, distributor: trade.dairy, ids };
+  // A distributor opens only the standing orders that it keeps.
+  const { retailerUid } = await listShop(trade.dairy);
+  const { weekdays, slot } = standingOrder;
+  const { lines } = body;
+  const kept = await ok(trade.dairy.post('/standing-orders', { retailerUid, weekdays, slot, lines }));
+  return {
+    retailer: { person: trade.shop, ids },
+    distributor: { person: trade.dairy, ids: { ...ids, retailerUid, standingOrderId: kept.id } },
+  };
 }
 
 describe.each(Object.keys(SHOWN))("a %s's", (role) => {
@@ -75,9 +86,10 @@ describe.each(Object.keys(SHOWN))("a %s's", (role) => {
   beforeAll(async () => void (trade = await tradeWithOrders()));
 
   test.each(pathsIn(linkingFor(role).config))('%s opens by its link', async (name, path) => {
-    await renderApp(trade[role]);
+    const { person, ids } = trade[role];
+    await renderApp(person);
     await control('Profile', 'tab');
-    await openLink(`milkorders://app/${path.replace(/:(\w+)/g, (_, param) => trade.ids[param])}`);
+    await openLink(`milkorders://app/${path.replace(/:(\w+)/g, (_, param) => ids[param])}`);
     expect(await screen.findAllByText(SHOWN[role][name])).not.toEqual([]);
     expectNoStrayText();
   });

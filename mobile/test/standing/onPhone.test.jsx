@@ -38,3 +38,29 @@ test('a shop skips one day and changes another', async () => {
   });
   screen.unmount();
 });
+
+test('a shop starts a standing order with other quantities on Sunday, and sets a holiday', async () => {
+  const { shop, calendar } = await startTrade(network.server.url);
+  const tomorrow = calendar.days[1].date;
+  await renderApp(shop);
+  await tap('Distributors', 'tab');
+  await tap(/Sahyadri Dairy/);
+  await tap('Add a standing order');
+  await tap('Add Toned milk');
+  await type('Quantity of Toned milk', '12');
+  await tap('Start');
+  await tap('Other quantities on some days');
+  await tap('Sunday', 'checkbox');
+  await tap('More Toned milk');
+  await tap('Save');
+  await screen.findByText('Mon to Sat');
+
+  await tap('Shop holiday');
+  await screen.findByText(/^Will (not be ordered|be cancelled): /);
+  await tap('Set holiday');
+  await screen.findByText('Shop holiday: no milk from anyone');
+  expect((await ok(shop.get('/holidays'))).data).toMatchObject([{ from: tomorrow, to: tomorrow }]);
+  expect((await ok(shop.get('/standing-orders'))).data).toMatchObject([
+    { lines: [{ quantity: 12 }], weekdayLines: [{ weekdays: [0], lines: [{ quantity: 13 }] }] },
+  ]);
+});

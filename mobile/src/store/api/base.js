@@ -15,6 +15,7 @@ export const ALL_TAGS = [
   'Orders',
   'OrderViews',
   'StandingOrders',
+  'Holidays',
 ];
 
 export const api = createApi({

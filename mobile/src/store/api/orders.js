@@ -74,11 +74,11 @@ const orderList = (belongs) => ({
 // `ordersIn(data)` gives the orders that an answer holds, for `selectKnownOrders`.
 const QUERIES = {
   upcomingOrders: {
-    queryFn: wholeList((_, state) => ({
+    queryFn: wholeList((retailerUid, state) => ({
       path: '/orders',
-      params: { from: earliestToday(selectServerMinute(state)) },
+      params: { retailerUid, from: earliestToday(selectServerMinute(state)) },
     })),
-    ...orderList(() => true),
+    ...orderList((order, retailerUid) => !retailerUid || order.retailerUid === retailerUid),
   },
   recentOrders: {
     query: (distributorUid) => ({ path: '/orders', params: { distributorUid, limit: RECENT_ORDERS } }),

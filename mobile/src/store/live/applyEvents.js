@@ -12,10 +12,11 @@ const REST_MS = 500;
 const STALE_AFTER = {
   order: ['OrderViews'],
   orders: ['Orders', 'OrderViews'],
-  connection: ['Connections', 'Items'],
+  connection: ['Connections', 'Items', 'Holidays'],
   partner: ['Connections', 'Orders', 'OrderViews', 'StandingOrders', 'Notices'],
   item: ['Items'],
   'standing-order': ['StandingOrders'],
+  holiday: ['Holidays'],
   calendar: ['Calendar'],
   profile: ['Me'],
   notice: [],

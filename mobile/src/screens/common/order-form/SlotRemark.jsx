@@ -1,4 +1,5 @@
 import { linesLabel } from '@rules/order-lines';
+import { holidayOn } from '@rules/schedule';
 import { awaitsRepetition, isFor } from '@rules/usual-offer';
 import { Banner } from '@/components/feedback/Banner';
 import { useOpen } from '@/hooks/useOpen';
@@ -38,6 +39,9 @@ export function SlotRemark({ partner, date, slot, order, entry, repeats, onEdit 
         action={see(delivered)}
       />
     );
+  }
+  if (holidayOn(partner.holidays, date)) {
+    return <Banner text="This day is in a shop holiday. An order placed now still comes." />;
   }
   if (!partner.complete || !awaitsRepetition(partner, date, slot)) return null;
   return <Banner kind="info" text="This takes the place of your standing order, for that day only." />;

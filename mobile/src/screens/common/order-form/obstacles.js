@@ -1,6 +1,6 @@
 import { dateLabel } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
-import { SLOTS, dayOf, isSlotOpen, slotLabel } from '@rules/slots';
+import { SLOTS, dayOf, isOffered, isSlotOpen, slotLabel } from '@rules/slots';
 import { weekdayLabel } from '../slots/slotWords';
 import { editedOrder } from './draft';
 
@@ -17,6 +17,7 @@ function nearestOpenSlots(calendar, { date, slot }) {
 function closedReason({ calendar, name }, { date, slot }) {
   const day = dayOf(calendar, date);
   if (!day) return `${dateLabel(date)} ${date < calendar.today ? 'has passed' : 'is too far ahead'}.`;
+  if (!isOffered(calendar, slot)) return `There are no deliveries in the ${slot}.`;
   return day.closed
     ? `${name} is closed on ${dateLabel(date)}.`
     : `Ordering has closed for ${slotLabel(date, slot)}.`;

@@ -2,6 +2,7 @@ import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
+import { useHolidays } from '@/store/api/holidays';
 import { useMoveOrder, useUpcomingOrders } from '@/store/api/orders';
 import { useStandingOrders } from '@/store/api/standingOrders';
 import { linesLabel } from '@rules/order-lines';
@@ -23,6 +24,7 @@ export function useOrderMove() {
   const withReason = useReason();
   const { data: standingOrders } = useStandingOrders(undefined, { skip: !isShop });
   const { data: orders } = useUpcomingOrders(undefined, { skip: !isShop });
+  const { data: holidays } = useHolidays(undefined, { skip: !isShop });
   const [moveOrder, { isLoading, originalArgs }] = useMoveOrder();
 
   async function askAndSend(order, status) {
@@ -31,7 +33,9 @@ export function useOrderMove() {
 
     const contents = linesLabel(order.lines, ITEMS_NAMED);
     const about = `${otherParty(order, role).name}, ${deliveryLabel(order)}: ${contents}.`;
-    const message = [about, cancelRemark(order, standingOrders, orders)].filter(Boolean).join('\n\n');
+    const message = [about, cancelRemark(order, standingOrders, orders, holidays)]
+      .filter(Boolean)
+      .join('\n\n');
     if (!isShop) return withReason({ status, message, send });
 
     const sure = await confirm({

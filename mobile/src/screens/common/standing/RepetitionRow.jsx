@@ -19,6 +19,7 @@ const CHIPS = {
   changed: SCHEDULED,
   skipped: { label: 'Skipped', icon: 'play-skip-forward-outline', tone: 'neutral' },
   paused: statusLook('paused'),
+  reopened: { label: 'Not ordered', icon: 'alert-circle-outline', tone: 'pending' },
 };
 
 // The order has a row of its own, and a second one would look like a second order.

@@ -1,44 +1,80 @@
-import { outlookOf } from '@rules/schedule-words';
-import { Button } from '@/components/buttons/Button';
-import { Card } from '@/components/layout/Card';
-import { QueryState } from '@/components/feedback/QueryState';
-import { SectionTitle } from '@/components/layout/SectionTitle';
+import { Fragment } from 'react';
+import { linesLabel } from '@rules/order-lines';
+import { weekOf } from '@rules/schedule-week';
+import { outlookOf, weekdaysLabel } from '@rules/schedule-words';
 import { Text } from '@/components/base/Text';
+import { Button } from '@/components/buttons/Button';
+import { QueryState } from '@/components/feedback/QueryState';
+import { Card } from '@/components/layout/Card';
+import { Divider } from '@/components/layout/Divider';
+import { ListRow } from '@/components/layout/ListRow';
+import { SectionTitle } from '@/components/layout/SectionTitle';
+import { slotLook } from '@/constants/looks';
 import { useOpen } from '@/hooks/useOpen';
-import { StandingOrderRows } from './StandingOrderRows';
-import { useSchedules } from './useSchedules';
+import { useScheduleInputs } from './useSchedules';
+import { daysTitle } from './words';
 
-/** A shop's own standing orders with one distributor. */
-export function StandingOrderList({ distributorUid }) {
+const NAMED_LINES = 3;
+
+function StandingOrderRow({ standingOrder, inputs }) {
   const open = useOpen();
-  const query = useSchedules(distributorUid);
-  const add = () => open('OrderForm', { distributorUid, repeat: true });
-  const { standingOrders, inputs } = query.data ?? {};
-  if (standingOrders?.length === 0 && !inputs.connected) return null;
+  const { id, slot, weekdays, paused } = standingOrder;
+  const week = weekOf(standingOrder);
+  const summaryOf = ({ weekdays: days, lines }) =>
+    week.length > 1
+      ? `${daysTitle(days)}: ${linesLabel(lines, NAMED_LINES)}`
+      : linesLabel(lines, NAMED_LINES);
+  return (
+    <ListRow
+      icon={paused ? 'pause' : 'repeat'}
+      tone={paused ? 'neutral' : undefined}
+      title={`${slotLook(slot).label} · ${weekdaysLabel(weekdays)}`}
+      subtitle={week.map(summaryOf).join('\n')}
+      chevron
+      onPress={() => open('StandingOrder', { standingOrderId: id })}
+    >
+      <Text variant="meta" color="text">
+        {outlookOf(standingOrder, inputs)}
+      </Text>
+    </ListRow>
+  );
+}
 
-  const mayAddAnother = standingOrders?.length > 0 && inputs.connected;
+/** The standing orders that this account keeps with one party: a `distributorUid`, or a listed shop's `retailerUid`. */
+export function StandingOrderList(party) {
+  const open = useOpen();
+  const query = useScheduleInputs(party);
+  const add = () => open('NewStandingOrder', party);
+  const { standingOrders, connected } = query.data ?? {};
+  if (standingOrders?.length === 0 && !connected) return null;
+
   return (
     <>
       <SectionTitle
         title="Standing orders"
         action={
-          mayAddAnother ? (
+          standingOrders?.length > 0 && connected ? (
             <Button variant="link" icon="add" title="Add" label="Add a standing order" onPress={add} />
           ) : null
         }
       />
       <QueryState query={query} rows={1}>
-        {() =>
-          standingOrders.length > 0 ? (
-            <StandingOrderRows
-              standingOrders={standingOrders}
-              noteFor={(standingOrder) => outlookOf(standingOrder, inputs)}
-              onOpen={(standingOrderId) => open('StandingOrder', { standingOrderId })}
-            />
+        {(inputs) =>
+          inputs.standingOrders.length > 0 ? (
+            <Card rows>
+              {inputs.standingOrders.map((standingOrder, place) => (
+                <Fragment key={standingOrder.id}>
+                  {place > 0 ? <Divider /> : null}
+                  <StandingOrderRow standingOrder={standingOrder} inputs={inputs} />
+                </Fragment>
+              ))}
+            </Card>
           ) : (
             <Card>
               <Text color="secondary">
-                Need the same milk each day? Set it once, and it is ordered for you.
+                {party.retailerUid
+                  ? 'Does this shop take the same milk each day? Set it once, and it is ordered by itself.'
+                  : 'Need the same milk each day? Set it once, and it is ordered for you.'}
               </Text>
               <Button variant="outline" icon="repeat" title="Add a standing order" onPress={add} />
             </Card>

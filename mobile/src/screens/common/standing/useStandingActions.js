@@ -1,144 +1,137 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { dateLabel } from '@rules/dates';
-import { pricedOn } from '@rules/schedule';
-import { dayOf, isSlotOpen } from '@rules/slots';
+import { isCountedOrder } from '@rules/order-status';
+import { isTaken, previewChange } from '@rules/schedule-follow';
+import { resumeSentence, staysAsItIs, statusObstacle } from '@rules/schedule-words';
+import { isSlotOpen } from '@rules/slots';
 import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useQueueActions } from '@/hooks/useQueue';
 import { useOpen } from '@/hooks/useOpen';
-import { useMoveOrder } from '@/store/api/orders';
+import { fetchOrder } from '@/store/api/orders';
 import { useChangeStandingOrder, useDeleteStandingOrder } from '@/store/api/standingOrders';
-import { orderEditEntry } from '@/store/queue/entries';
-import { datesOf, outdatedOrders, questionAbout } from './madeOrders';
+import {
+  HOLIDAY,
+  askAboutClash,
+  askBeforeDelete,
+  askBeforeEdit,
+  askBeforeFinalSkip,
+  askBeforePause,
+  followFromTomorrow,
+} from './questions';
 
 const NEEDS_CONNECTION = 'You are offline. Changing a standing order needs a connection.';
 const WARNING_MS = 8000;
 
-const isMove = ({ action }) => action === 'move';
+/** Says that it is `done`, unless the server has `warnings` on what did not follow. */
+export const showOutcome = (done, warnings = []) =>
+  showToast(
+    warnings.length > 0 ? { kind: 'info', text: warnings.join(' '), duration: WARNING_MS } : { text: done },
+  );
+
+/** Gives `explain(error)`, which says why a standing order was not saved. */
+export function useExplainRefusal() {
+  const confirm = useConfirm();
+  const open = useOpen();
+  return async function explain(error) {
+    if (error.code !== 'standing_order_exists') showToast({ kind: 'error', text: error.message });
+    else if (await confirm(askAboutClash(error)))
+      open('StandingOrder', { standingOrderId: error.standingOrderId });
+  };
+}
 
 /**
- * What a shop can do to a standing order. Each action asks about orders already made, says how it went,
- * and resolves to true once it is saved. `busy` names the one in progress.
+ * What its keeper can do to a standing order. Each action is one request. It asks about orders already made, says
+ * how it went, and resolves to false unless it is saved. `busy` names the one in progress.
  */
 export function useStandingActions({ standingOrder, inputs }) {
   const [busy, setBusy] = useState(null);
+  const dispatch = useDispatch();
   const confirm = useConfirm();
   const open = useOpen();
+  const explain = useExplainRefusal();
   const isOffline = useIsOffline();
-  const { submit } = useQueueActions();
   const [change] = useChangeStandingOrder();
   const [remove] = useDeleteStandingOrder();
-  const [moveOrder] = useMoveOrder();
   const { id } = standingOrder;
 
-  async function updateMadeOrder({ order, action }, after) {
-    const date = order.deliveryDate;
-    const failed = (why) => `The order for ${dateLabel(date)} stays as it is. ${why}`;
-    if (action === 'cancel') {
-      const { error } = await moveOrder({ id: order.id, status: 'cancelled', version: order.version });
-      return error && failed(error.message);
-    }
-    const { lines } = pricedOn(after, date, inputs.itemsById);
-    if (lines.length === 0) return failed('None of the items is available.');
-    const { closesAt } = dayOf(inputs.calendar, date)[order.slot];
-    const { state, error } = await submit(orderEditEntry({ ...order, closesAt, lines }));
-    if (state === 'duplicate') return failed('Another change to it is waiting to sync.');
-    return error && failed(error.message);
-  }
-
-  async function explain(error) {
-    if (error.code !== 'standing_order_exists') return showToast({ kind: 'error', text: error.message });
-    const choices = [{ label: 'Edit that one' }];
-    if (await confirm({ title: 'That day is taken', message: `${error.message}.`, choices })) {
-      open('StandingOrder', { standingOrderId: error.standingOrderId });
-    }
-  }
-
-  async function perform({ name, request, after, ask, done }) {
+  /** Resolves to the answer to `question`, which joins the request's body, or to false when nothing was saved. */
+  async function perform({ name, send = change, body, question, done }) {
     if (isOffline) {
       showToast({ kind: 'error', text: NEEDS_CONNECTION });
       return false;
     }
-    const toFollow = ask ? await confirm(ask) : [];
-    if (!toFollow) return false;
+    const answer = question ? await confirm(question) : {};
+    if (answer === HOLIDAY) open('Holiday');
+    if (!answer || answer === HOLIDAY) return false;
 
     setBusy(name);
-    // The server moves orders as it saves, so a lost signal cannot leave a day with none or with two.
-    const moves = toFollow.filter(isMove);
-    const { data, error } = await request(moves.map(({ order }) => order.deliveryDate));
-    const others = error ? [] : toFollow.filter((outdated) => !isMove(outdated));
-    const followed = await Promise.all(others.map((outdated) => updateMadeOrder(outdated, after)));
+    const { data, error } = await send({ id, ...body, ...answer });
     setBusy(null);
     if (error) {
       await explain(error);
       return false;
     }
-    const warning = [...(data?.warnings ?? []), ...followed].filter(Boolean).join(' ');
-    const text = moves.length > 0 ? `${done}. ${datesOf(moves)} moved to the ${after.slot}` : done;
-    showToast(warning ? { kind: 'info', text: warning, duration: WARNING_MS } : { text });
-    return true;
+    showOutcome(typeof done === 'function' ? done(data) : done, data?.warnings);
+    return answer;
   }
 
-  function amend(name, verb, fields, done) {
-    const after = { ...standingOrder, ...fields };
-    const outdated = outdatedOrders(standingOrder, after, inputs);
-    const ask = outdated.length > 0 && {
-      title: `${verb} this standing order?`,
-      ...questionAbout(outdated, verb, inputs.calendar.today),
-    };
-    return perform({ name, request: (moveDates) => change({ id, ...fields, moveDates }), after, ask, done });
-  }
-
-  const setDay = (day, done, ask) =>
-    perform({
-      name: day.date,
-      request: () => change({ id, day }),
-      ask,
-      done: `${dateLabel(day.date)} ${done}`,
-    });
+  const setDay = (day, done, question) => perform({ name: day.date, body: { day }, done, question });
 
   function skip({ date, slot, order }) {
     const isFinal = order && !isSlotOpen(inputs.calendar, date, slot);
-    const ask = isFinal && {
-      title: `Skip ${dateLabel(date)}?`,
-      message: 'Ordering has closed for that day, so you cannot undo this.',
-      choices: [{ label: 'Skip and cancel the order', value: [], variant: 'danger' }],
-    };
-    return setDay({ date, skip: true }, order ? 'is skipped, and its order is cancelled' : 'is skipped', ask);
+    const done = order
+      ? `${dateLabel(date)} is skipped, and its order is cancelled`
+      : `${dateLabel(date)} is skipped`;
+    return setDay({ date, skip: true }, done, isFinal && askBeforeFinalSkip(date));
   }
 
-  function deleteIt() {
-    const outdated = outdatedOrders(standingOrder, null, inputs);
-    const { message, choices } = questionAbout(outdated, 'Delete', inputs.calendar.today);
-    const ask = {
-      title: 'Delete this standing order?',
-      message: `It will make no more orders. ${message}`,
-      choices: choices.map((choice, place) => ({ ...choice, variant: place ? 'dangerOutline' : 'danger' })),
-    };
-    return perform({ name: 'delete', request: () => remove(id), ask, done: 'Standing order deleted' });
+  function edit(fields, done = 'Standing order saved') {
+    const question = askBeforeEdit(standingOrder, fields, inputs);
+    const body = question ? fields : { ...fields, ...followFromTomorrow(inputs) };
+    return perform({ name: 'edit', body, question, done });
+  }
+
+  function pause(resumeOn = null) {
+    const body = { paused: true, resumeOn };
+    const question = askBeforePause(standingOrder, body, inputs);
+    return perform({ name: 'pause', body, question, done: (saved) => resumeSentence(saved, inputs) });
+  }
+
+  // A deletion is answered with nothing, and an order may have been confirmed just before it.
+  async function warnIfStillComing(answer) {
+    const { steps } = previewChange(standingOrder, { deletes: true, ...answer }, inputs);
+    const orders = await Promise.all(
+      steps.filter(isTaken).map(({ order }) => dispatch(fetchOrder(order.id))),
+    );
+    const staying = orders.filter((order) => order && isCountedOrder(order));
+    if (staying.length > 0)
+      showOutcome(
+        null,
+        staying.map((order) => staysAsItIs(order, statusObstacle(order))),
+      );
+  }
+
+  async function deleteIt() {
+    const question = askBeforeDelete(standingOrder, inputs);
+    const answer = await perform({ name: 'delete', send: remove, question, done: 'Standing order deleted' });
+    if (answer) warnIfStillComing(answer);
+    return answer;
   }
 
   return {
     busy,
     skip,
+    edit,
+    pause,
     remove: deleteIt,
-    undoSkip: (date) => setDay({ date, skip: false }, 'is back on'),
-    changeDay: (date, lines) => setDay({ date, lines }, 'is changed'),
-    undoChange: (date) => setDay({ date, lines: null }, 'is back to the usual quantities'),
-    edit: (fields) => amend('edit', 'Save', fields, 'Standing order saved'),
-    pause: (resumeOn = null) =>
-      amend(
-        'pause',
-        'Pause',
-        { paused: true, resumeOn },
-        resumeOn ? `Starts again on ${dateLabel(resumeOn)}` : 'Paused until you switch it on',
-      ),
-    resume: () =>
-      perform({
-        name: 'pause',
-        request: () => change({ id, paused: false }),
-        done: 'Standing order is on again',
-      }),
+    undoSkip: (date) => setDay({ date, skip: false }, `${dateLabel(date)} is back on`),
+    changeDay: (date, lines) => setDay({ date, lines }, `${dateLabel(date)} is changed`),
+    orderDay: (date, lines) => setDay({ date, lines }, `${dateLabel(date)} is back on`),
+    undoChange: (date) => setDay({ date, lines: null }, `${dateLabel(date)} is back to the usual quantities`),
+    resume: () => perform({ name: 'pause', body: { paused: false }, done: 'Standing order is on again' }),
+    join: (other) =>
+      perform({ name: 'join', body: { joins: other.id }, done: 'They are one standing order now' }),
   };
 }

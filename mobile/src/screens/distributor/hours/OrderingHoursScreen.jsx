@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/buttons/Button';
+import { FieldError } from '@/components/forms/FieldError';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
@@ -9,7 +10,7 @@ import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
 import { useUser } from '@/hooks/useUser';
 import { useCalendar, useOrderingHours, useSaveOrderingHours } from '@/store/api/calendar';
 import { dateLabel } from '@rules/dates';
-import { SLOTS, closingProblem } from '@rules/slots';
+import { SLOTS, closingProblem, isOffered, offeredSlots } from '@rules/slots';
 import { ClosedDates } from './ClosedDates';
 import { ClosingTime } from './ClosingTime';
 import { useClearDate } from './useClearDate';
@@ -44,14 +45,16 @@ export function OrderingHoursScreen() {
     await followClosing(toClose);
   }
 
+  const offersNone = hasChanges && offeredSlots({ hours: draft }).length === 0;
   const footer = hasChanges && (
     <>
+      <FieldError>{offersNone ? 'Offer the morning, the evening or both' : null}</FieldError>
       {error ? <Banner kind="error" text={error.message} /> : null}
       {toClose ? <Text variant="meta">{`Saving also closes ${dateLabel(toClose)}.`}</Text> : null}
       <Button
         title="Save hours"
         busy={isLoading}
-        disabled={SLOTS.some((slot) => closingProblem(slot, draft[slot]))}
+        disabled={offersNone || SLOTS.some((slot) => closingProblem(slot, draft[slot]))}
         onPress={save}
       />
     </>
@@ -68,7 +71,9 @@ export function OrderingHoursScreen() {
                 key={slot}
                 slot={slot}
                 value={draft[slot]}
-                onChange={(closing) => setEdits({ ...edits, [slot]: closing })}
+                offered={isOffered({ hours: draft }, slot)}
+                wasOffered={isOffered({ hours: saved }, slot)}
+                onChange={(fields) => setEdits({ ...edits, [slot]: { ...draft[slot], ...fields } })}
               />
             ))}
             <ClosedDates

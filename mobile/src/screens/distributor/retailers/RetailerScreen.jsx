@@ -57,7 +57,7 @@ function Shop({ connection }) {
         </Card>
       )}
 
-      <ShopStandingOrders retailerUid={retailerUid} />
+      <ShopStandingOrders connection={connection} />
       {connected && listed && <ListedShopActions connection={connection} />}
       {connected && !listed && (
         <EndConnectionButton

@@ -5,13 +5,17 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { slotLook } from '@/constants/looks';
 import { dateLabel } from '@rules/dates';
+import { isOffered } from '@rules/slots';
 import { listOf } from '@rules/text';
 
 function SlotHours({ slot, hours }) {
   const { daysBefore, time } = hours[slot];
   const deadline = `${time === '24:00' ? 'midnight' : time} ${daysBefore ? 'the day before' : 'on the day'}`;
-  return (
-    <ListRow icon={slotLook(slot).icon} title={slotLook(slot).label} subtitle={`Order by ${deadline}`} />
+  const { icon, label } = slotLook(slot);
+  return isOffered({ hours }, slot) ? (
+    <ListRow icon={icon} title={label} subtitle={`Order by ${deadline}`} />
+  ) : (
+    <ListRow icon={icon} tone="neutral" title={label} subtitle="Not offered" />
   );
 }
 

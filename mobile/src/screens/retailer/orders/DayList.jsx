@@ -7,17 +7,21 @@ import { Text } from '@/components/base/Text';
 import { useServerNow } from '@/hooks/useServerNow';
 import { NoDistributor } from '@/screens/common/connections/NoDistributor';
 import { DraftList } from '@/screens/common/order-form/DraftList';
-import { arrangeDays } from './days';
-import { PartnerCard } from './PartnerCard';
 import { EntryCard } from '@/screens/common/queue/EntryCard';
+import { useHolidays } from '@/store/api/holidays';
+import { HolidayList } from '../holidays/HolidayList';
+import { arrangeDays } from './days';
+import { Holidays } from './Holidays';
+import { PartnerCard } from './PartnerCard';
 import { useOneTap } from './useOneTap';
 
 export function DayList({ partners }) {
   const oneTap = useOneTap();
-  const { queueProblems, days, later } = arrangeDays(
+  const { queueProblems, days, later, laterHolidays } = arrangeDays(
     partners,
     oneTap.justOrdered,
     fromLocalTime(useServerNow()),
+    useHolidays().data,
   );
   const canOrder = partners.some((partner) => partner.connected);
   const cards = days.flatMap((day) => day.cards);
@@ -44,6 +48,7 @@ export function DayList({ partners }) {
         .map((day) => (
           <Fragment key={day.title}>
             <SectionTitle title={day.title} detail={day.date && dateLabel(day.date)} />
+            {day.holiday ? <HolidayList holidays={[day.holiday]} /> : null}
             {day.cards.map((card) => (
               <Fragment key={card.partner.uid}>
                 <PartnerCard
@@ -55,7 +60,7 @@ export function DayList({ partners }) {
                 {card === lastLeadingOffer ? messages : null}
               </Fragment>
             ))}
-            {day.cards.length === 0 ? (
+            {day.cards.length === 0 && !day.holiday ? (
               <Card>
                 <Text color="secondary" align="center">
                   No orders for this day
@@ -68,7 +73,7 @@ export function DayList({ partners }) {
       {later.map((card) => (
         <PartnerCard key={card.partner.uid} card={card} />
       ))}
-      {canOrder ? null : <NoDistributor />}
+      {canOrder ? <Holidays later={laterHolidays} /> : <NoDistributor />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { repetitionsOn } from '@rules/schedule';
 import { droppedReason } from '@rules/schedule-words';
 import { Button } from '@/components/buttons/Button';
 import { Icon } from '@/components/base/Icon';
@@ -54,12 +55,26 @@ function Places({ main, side }) {
 /** The usual order, in one tap. Once ordered it stays in place, with Undo away from where the tap was. */
 export function OfferBox({ partner, offer, title, tappedOffer, isMain, onOrder, onUndo }) {
   const open = useOpen();
-  const { deliveryDate: date, slot, fromOrderId, lines, dropped, total } = offer;
+  const { deliveryDate: date, slot, fromOrderId, lines, dropped, total, reopened } = offer;
+  const closing = closesInFull(partner.calendar, date, slot);
+
+  function change() {
+    // A stopped repetition has no order to start from, so its standing order's own form opens on that day.
+    const repetition = !fromOrderId && repetitionsOn(partner, date).find((each) => each.slot === slot);
+    if (repetition) open('StandingOrderForm', { standingOrderId: repetition.standingOrder.id, date });
+    else open('OrderForm', { distributorUid: partner.uid, date, slot, fromOrderId });
+  }
+
   return (
     <View style={styles.offer}>
       <View>
         {title ? <Text variant="cardTitle">{title}</Text> : null}
-        <Text variant="meta">{`Your usual ${slot} order · ${closesInFull(partner.calendar, date, slot)}`}</Text>
+        <Text variant="meta">{`Your usual ${slot} order · ${closing}`}</Text>
+        {reopened && !tappedOffer ? (
+          <Text variant="chip" color="notice">
+            This was stopped, and can be had again. It comes only if you order it.
+          </Text>
+        ) : null}
       </View>
       <LineList lines={lines} />
       {dropped.length > 0 ? (
@@ -87,13 +102,7 @@ export function OfferBox({ partner, offer, title, tappedOffer, isMain, onOrder, 
               style={styles.order}
             />
           }
-          side={
-            <Button
-              variant="outline"
-              title="Change"
-              onPress={() => open('OrderForm', { distributorUid: partner.uid, date, slot, fromOrderId })}
-            />
-          }
+          side={<Button variant="outline" title="Change" onPress={change} />}
         />
       )}
     </View>

@@ -1,7 +1,7 @@
 // Sorts a shop's partners into what the Orders tab shows.
 import { dateAfter } from '@rules/dates';
 import { isCountedOrder } from '@rules/order-status';
-import { isWithdrawn, repetitionsOn } from '@rules/schedule';
+import { holidayOn, isWithdrawn, repetitionsOn } from '@rules/schedule';
 import { SLOTS, dayAt, dayOf, inDeliveryOrder, isSlotOpen } from '@rules/slots';
 import { usualSlots } from '@rules/usual';
 import { isFor, offersOn } from '@rules/usual-offer';
@@ -10,8 +10,12 @@ import { isCancelling, looksLike } from '@/store/queue/entries';
 
 const earliestFirst = inDeliveryOrder((order) => order.deliveryDate);
 
-/** A repetition whose order is made needs no row of its own, unless lines were left out of that order. */
-const needsRow = ({ order, dropped }) => !order || dropped.length > 0;
+/** A repetition needs no row where its order, the day's holiday or an offer already speaks for it. */
+function needsRow({ state, date, slot, order, dropped }, partner, offers) {
+  if (order) return dropped.length > 0;
+  if (state !== 'reopened') return state !== 'holiday';
+  return !offers.some(({ offer }) => offer.slot === slot) && !partner.unsent.some(isFor(date, slot));
+}
 
 const activeOrders = ({ unsent, orders }) => [...unsent, ...orders.filter(isCountedOrder)];
 
@@ -70,13 +74,16 @@ function dayCard(partner, date, justOrdered) {
       partner.connected &&
       partner.complete &&
       dayOf(partner.calendar, date).closed &&
+      !holidayOn(partner.holidays, date) &&
       usualSlots(partner.orders).length > 0,
     missed: partner.complete ? missedSlots(partner, date) : [],
     // While a tapped offer keeps its place, a row with the same lines would look like a second order.
     rows: rowsOf(partner, (shown) => shown === date).filter(
       ({ order }) => !tappedOffers.some(({ offer }) => offer.slot === order.slot),
     ),
-    repetitions: partner.complete ? repetitionsOn(partner, date).filter(needsRow) : [],
+    repetitions: partner.complete
+      ? repetitionsOn(partner, date).filter((each) => needsRow(each, partner, offers))
+      : [],
   };
 }
 
@@ -86,18 +93,19 @@ const hasContent = ({ isClosed, offers, missed, rows, repetitions }) =>
 const offersFirst = (a, b) => (b.offers.length > 0) - (a.offers.length > 0);
 
 /**
- * `{ queueProblems, days, later }`: the entries that need the shop's attention, tomorrow and today with a card for
- * each distributor, and the orders after them. Each distributor has its own today; `ownToday` is for one
- * whose calendar is not known.
+ * `{ queueProblems, days, later, laterHolidays }`: the entries that need the shop's attention, tomorrow and today with a
+ * card for each distributor, and the orders and holidays after them.
+ * Each distributor has its own today; `ownToday` is for one whose calendar is not known.
  */
-export function arrangeDays(partners, justOrdered, ownToday) {
+export function arrangeDays(partners, justOrdered, ownToday, holidays = []) {
   const todayOf = (partner) => partner.calendar?.today ?? ownToday;
 
   function day(title, offset) {
     const all = partners.map((partner) => dayCard(partner, dateAfter(todayOf(partner), offset), justOrdered));
     const cards = all.filter(hasContent).sort(offersFirst);
     const dates = new Set((cards.length > 0 ? cards : all).map((card) => card.date));
-    return { title, date: dates.size === 1 ? [...dates][0] : null, cards };
+    const holiday = holidayOn(holidays, all[0]?.date ?? dateAfter(ownToday, offset));
+    return { title, date: dates.size === 1 ? [...dates][0] : null, cards, holiday };
   }
 
   const [today, tomorrow] = [day('Today', 0), day('Tomorrow', 1)];
@@ -109,6 +117,9 @@ export function arrangeDays(partners, justOrdered, ownToday) {
         .map((entry) => ({ partner, entry })),
     ),
     days: isTodayDue ? [today, tomorrow] : [tomorrow, today],
+    laterHolidays: holidays.filter(
+      (holiday) => holiday.from > ownToday && holiday !== today.holiday && holiday !== tomorrow.holiday,
+    ),
     later: partners
       .map((partner) => ({ partner, rows: rowsOf(partner, (date) => date > dateAfter(todayOf(partner), 1)) }))
       .filter(({ rows }) => rows.length > 0),

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { dateAfter, dateLabel } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
+import { resumeSentence } from '@rules/schedule-words';
 import { Button } from '@/components/buttons/Button';
 import { DatePicker } from '@/components/pickers/DatePicker';
 import { FilterChip } from '@/components/forms/FilterChip';
@@ -15,10 +16,12 @@ const BREAKS = [
 ];
 
 /** Asks for the first date on which milk should come again. The break starts tomorrow. */
-export function PauseSheet({ visible, onClose, today, resumeOn, onPause }) {
+export function PauseSheet({ visible, onClose, standingOrder, inputs, onPause }) {
+  const { today } = inputs.calendar;
   const afterBreak = (days) => dateAfter(today, days + 1);
   const [picked, setPicked] = useState(null);
-  const date = picked ?? resumeOn ?? afterBreak(7);
+  const date = picked ?? standingOrder.resumeOn ?? afterBreak(7);
+  const restart = resumeSentence({ ...standingOrder, paused: true, resumeOn: date }, inputs);
   return (
     <Sheet visible={visible} onClose={onClose} title="Pause until">
       <Row wrap>
@@ -32,14 +35,14 @@ export function PauseSheet({ visible, onClose, today, resumeOn, onPause }) {
         ))}
       </Row>
       <DatePicker
-        label="Start again on"
+        label="First day after the pause"
         value={date}
         min={afterBreak(1)}
         max={dateAfter(today, LIMITS.listedDates)}
         onChange={setPicked}
       />
       <Text color="secondary">
-        Nothing new is ordered for the days before it. Then it starts again by itself.
+        {`This standing order makes no new orders for the days before it. ${restart}.`}
       </Text>
       <Button title={`Pause until ${dateLabel(date)}`} onPress={() => onPause(date)} />
     </Sheet>

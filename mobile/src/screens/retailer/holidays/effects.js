@@ -1,0 +1,28 @@
+import { holidayEffects, holidayWarnings } from '@rules/holidays';
+import { holidayOn } from '@rules/schedule';
+import { deliveriesLabel } from '@/screens/common/standing/words';
+
+/**
+ * What setting a holiday, changing the `previous` one or taking it back (null) does with one distributor, in
+ * sentences: `{ changes, warnings }`.
+ */
+export function effectsInWords(holiday, partner, previous) {
+  const effects = holidayEffects(holiday, partner, previous);
+  const { cancelled, stopped, restored } = effects;
+  const unsent = partner.unsent.filter(
+    (order) => !order.id && holiday && holidayOn([holiday], order.deliveryDate),
+  );
+  return {
+    changes: [
+      cancelled.length > 0 && `Will be cancelled: ${deliveriesLabel(cancelled)}.`,
+      stopped.length > 0 && `Will not be ordered: ${deliveriesLabel(stopped)}.`,
+      restored.length > 0 && `Will come again: ${deliveriesLabel(restored)}.`,
+    ].filter(Boolean),
+    warnings: [
+      ...holidayWarnings(effects, partner.name),
+      ...(unsent.length > 0
+        ? [`Waiting to sync, and will still be ordered: ${deliveriesLabel(unsent)}.`]
+        : []),
+    ],
+  };
+}
