@@ -18,7 +18,7 @@ export const DEFAULT_HOURS = Object.freeze({
 });
 
 /** Whether the distributor delivers in that slot at all. Hours stored before 1.2.0 do not say. */
-export const isOffered = ({ hours }, slot) => hours[slot].offered !== false;
+export const isOffered = ({ hours }, slot) => hours[slot]?.offered !== false;
 
 export const offeredSlots = (calendar) => SLOTS.filter((slot) => isOffered(calendar, slot));
 
