@@ -48,6 +48,11 @@ inBrowser('Layouts with long and Devanagari names', (server) => {
 
   test('signing in', async () => {
     const phone = await server.openPhone();
+    await check(phone, 'Forgot your password?');
+    await phone.tap('Forgot your password?');
+    await check(phone, 'Set a new password');
+    await phone.tap('Back to sign in');
+    await phone.tap('Mobile number', 'tab');
     await check(phone, 'Send code');
     await phone.type('Mobile number', '9820055001');
     await enterSmsCode(phone, server);
@@ -75,6 +80,7 @@ inBrowser('Layouts with long and Devanagari names', (server) => {
     await check(phone, 'Sign out');
     await visit(phone, 'Business details', 'Contact phone');
     await visit(phone, /^Verify your number/, 'Send code');
+    await visit(phone, /^Verify your email/, 'Send code');
     await visit(phone, 'Change password', 'New password');
   });
 

@@ -63,7 +63,7 @@ inBrowser('Profile', (server) => {
     await phone.openTab('Profile');
     await phone.tap('Sign out');
     await phone.tap('Delete and sign out');
-    await otherTab.getByRole('button', { name: 'Send code' }).waitFor();
+    await otherTab.getByRole('button', { name: 'Continue with Google' }).waitFor();
     await waitUntilErased(phone, 'Toned milk');
   });
 
@@ -92,7 +92,7 @@ inBrowser('Profile', (server) => {
     const phone = await server.openPhone(trade.shop, { path: 'profile' });
     await phone.tap('Delete account');
     await phone.tap('Delete for good');
-    await phone.control('button', 'Send code').waitFor();
+    await phone.control('button', 'Continue with Google').waitFor();
 
     const dairyPhone = await server.openPhone(trade.dairy, { path: 'history' });
     await dairyPhone.control('button', /^Deleted account.*Cancelled/).waitFor();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { clientFor, ok } from '../server/test/support/client.js';
 import { PASSWORD, signUp } from '../server/test/support/people.js';
+import { otherThan } from '../server/test/support/sms.js';
 import { enterSmsCode, fillRoleSetup, signInByEmail, signUpByEmail } from './support/account.js';
 import { inBrowser } from './support/suite.js';
 
@@ -9,8 +10,9 @@ inBrowser('Signing in', (server) => {
   test('a wrong password shows beside its field, and the typing is kept', async () => {
     const shop = await signUp(server.url, 'retailer');
     const phone = await server.openPhone();
-    await phone.control('button', 'Send code').waitFor();
+    await phone.control('button', 'Forgot your password?').waitFor();
     await phone.assertAccessible();
+    await phone.screenshot('signin'); //SHOT
     await signInByEmail(phone, ` ${shop.email.toUpperCase()}`, 'not the password');
     await phone.waitForText('Wrong email or password');
     assert.equal(await phone.field('Password').inputValue(), 'not the password');
@@ -20,22 +22,25 @@ inBrowser('Signing in', (server) => {
     await phone.waitForText('Search for your distributor to start ordering');
   });
 
-  test("a browser's currency comes from its time zone, whatever its language", async () => {
-    for (const [timezoneId, currency] of [
-      ['Africa/Nairobi', 'KES'],
-      ['Asia/Kathmandu', 'NPR'],
-    ]) {
-      const account = { email: `${currency}@example.com`, password: PASSWORD };
-      const newcomer = await ok(clientFor(server.url).post('/auth/register', account));
-      const phone = await server.openPhone(newcomer, { timezoneId, locale: 'en-US' });
-      await phone.tap(/^Distributor/);
-      assert.equal(await phone.page.getByLabel('Currency').inputValue(), currency);
+  test("the currency follows the contact phone's country until one is chosen", async () => {
+    const account = { email: 'new@example.com', password: PASSWORD };
+    const newcomer = await ok(clientFor(server.url).post('/auth/register', account));
+    const phone = await server.openPhone(newcomer, { timezoneId: 'America/New_York', locale: 'en-US' });
+    await phone.tap(/^Distributor/);
+    const currency = phone.page.getByLabel('Currency');
+    async function currencyWith(number) {
+      await phone.type('Contact phone', number);
+      return currency.inputValue();
     }
+    assert.equal(await currencyWith('+977 984 1234567'), 'NPR');
+    assert.equal(await currencyWith('98200 55009'), 'INR');
+    await currency.selectOption('KES');
+    assert.equal(await currencyWith('+977 984 1234567'), 'KES');
   });
 
   test('an unreachable server asks to try again', async () => {
     const phone = await server.openPhone();
-    await phone.control('button', 'Send code').waitFor();
+    await phone.control('button', 'Forgot your password?').waitFor();
     await phone.goOffline();
     await signInByEmail(phone, 'asha@example.com');
     await phone.waitForText(/try again/);
@@ -43,11 +48,14 @@ inBrowser('Signing in', (server) => {
 
   test('a new shop signs up by SMS code, typed in its own digits', async () => {
     const phone = await server.openPhone();
+    await phone.tap('Mobile number', 'tab');
+    await phone.waitForText(/This server sends no SMS/);
+    await phone.screenshot('nosms'); //SHOT
     await phone.type('Mobile number', '०९८२०० ५५००१');
     await phone.tap('Send code');
     await phone.waitForText('+91 98200 55001');
     const { code } = server.context.sms.sent.at(-1);
-    await phone.field('Code').fill(code === '000000' ? '111111' : '000000');
+    await phone.field('Code').fill(otherThan(code));
     await phone.page.getByRole('alert').waitFor();
     await phone.assertAccessible();
     await phone.field('Code').fill(code);
@@ -70,6 +78,7 @@ inBrowser('Signing in', (server) => {
   test('a number listed by an email account is offered for linking', async () => {
     const shop = await signUp(server.url, 'retailer', { phone: '+919820055002' });
     const phone = await server.openPhone();
+    await phone.tap('Mobile number', 'tab');
     await phone.type('Mobile number', '9820055002');
     await enterSmsCode(phone, server);
     await phone.tap('Sign in by email and link this number');

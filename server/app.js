@@ -13,6 +13,7 @@ import { dashboardRoutes } from './dashboard/routes.js';
 import { eventRoutes } from './events/routes.js';
 import { holidayRoutes } from './holidays/routes.js';
 import { enforceAccess, identifyCallers } from './http/access.js';
+import { addressOf } from './http/address.js';
 import { closeGracefully } from './http/closing.js';
 import { collectDocs } from './http/docs.js';
 import { answerBrokenHttp, answerError } from './http/errors.js';
@@ -100,7 +101,7 @@ export async function buildApp(context, { webDir = PACKAGED_WEB_DIR } = {}) {
     max: settings.REQUESTS_PER_MINUTE,
     cache: 50_000,
     addHeadersOnExceeding: RATE_HEADERS_OFF,
-    keyGenerator: (request) => request.caller?.uid ?? request.ip,
+    keyGenerator: (request) => request.caller?.uid ?? addressOf(request),
     errorResponseBuilder: (request, { ttl }) => rateLimited('Too many requests. Please wait a minute', ttl),
   });
   app.addHook('preParsing', enforceAccess);

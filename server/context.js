@@ -17,6 +17,7 @@ const essentialsOf = (error) => ({ message: error?.message, code: error?.code, s
  * @property {import('kysely').Kysely} db For reading only.
  * @property {(work: (tx: Tx) => Promise) => Promise} write The only way to change data.
  * @property {object} sms The gateway for SMS codes.
+ * @property {object} mail The gateway for mailed codes.
  * @property {object} push The gateway for pushes.
  * @property {() => Promise<Function>} followOtherProcesses Starts taking their events, and gives a stop.
  * @property {() => Promise} close

@@ -21,12 +21,22 @@ const schema = {
     PUSH_RELAY_URL: text(),
     SMS_RELAY_URL: text(),
     RELAY_SECRET: text(),
+    SMS_REGIONS: text(),
+    SMS_PER_HOUR: { type: 'integer', minimum: 1, maximum: 100_000, default: 1000 },
+    SMTP_URL: text(),
+    MAIL_FROM: text(),
   },
 };
 
 const isWebAddress = (value) => /^https?:\/\/[^/@]+([/?]|$)/.test(value) && URL.canParse(value);
 const isProxy = (entry) =>
   isIP(entry.replace(/\/\d+$/, '')) || /^(loopback|linklocal|uniquelocal)$/.test(entry);
+
+const regionsIn = (value) =>
+  value
+    .toUpperCase()
+    .split(/[\s,]+/)
+    .filter(Boolean);
 
 const WEB_ADDRESS = [isWebAddress, 'an https:// or http:// address, with no password in it'];
 
@@ -41,6 +51,15 @@ const FORMS = {
     'IP addresses or ranges, separated by commas',
   ],
   PHONE_REGION: [isSupportedCountry, 'a country code such as IN'],
+  SMS_REGIONS: [
+    (value) => regionsIn(value).length > 0 && regionsIn(value).every((region) => isSupportedCountry(region)),
+    'country codes such as IN, separated by commas',
+  ],
+  SMTP_URL: [
+    (value) => /^smtps?:\/\/[^/]/.test(value) && URL.canParse(value),
+    'like smtps://user:password@host',
+  ],
+  MAIL_FROM: [(value) => /^[^@\r\n]+@[^@\s]+$/.test(value), 'like Milk Orders <codes@example.com>'],
 };
 
 /** The settings in `environment`, where an empty one counts as unset. An error never shows a value. */
@@ -63,5 +82,7 @@ export function readSettings(environment = process.env) {
   if ((settings.PUSH_RELAY_URL || settings.SMS_RELAY_URL) && !settings.RELAY_SECRET) {
     throw new Error('The setting RELAY_SECRET is needed to sign what is sent to a relay');
   }
-  return settings;
+  if (settings.SMTP_URL && !settings.MAIL_FROM)
+    throw new Error('The setting MAIL_FROM is needed to send mail');
+  return { ...settings, SMS_REGIONS: regionsIn(settings.SMS_REGIONS || settings.PHONE_REGION) };
 }

@@ -17,12 +17,14 @@ export async function signInByEmail(phone, email, password = PASSWORD) {
   await submitEmail(phone, email, password, 'Sign in');
 }
 
-/** Asks for a code for the number on show, and types the one that the server sent. */
-export async function enterSmsCode(phone, server) {
+/** Asks for a code for the number or email on show, and types the one that arrives among these messages. */
+export async function enterCode(phone, messages) {
   await phone.tap('Send code');
   await phone.field('Code').waitFor();
-  await phone.field('Code').fill(server.context.sms.sent.at(-1).code);
+  await phone.field('Code').fill(messages.at(-1).code);
 }
+
+export const enterSmsCode = (phone, server) => enterCode(phone, server.context.sms.sent);
 
 export async function fillRoleSetup(phone, { role, businessName, phone: contactPhone }) {
   await phone.tap(new RegExp(`^${role}`), 'radio');

@@ -51,7 +51,9 @@ export function createGoogleVerifier({ settings, clock, log }) {
 export const signInByGoogle = ({ write }, identity) =>
   write(async (tx) => {
     await lockName(tx, 'google', identity.googleSub);
-    const user = (await lockUser(tx, 'googleSub', identity.googleSub)) ?? (await insertUser(tx, identity));
+    const user =
+      (await lockUser(tx, 'googleSub', identity.googleSub)) ??
+      (await insertUser(tx, { ...identity, emailVerified: 1 }));
     if (!user) throw await emailTaken(tx.db, identity.email, 'It was made with another Google account');
     return { token: await startSession(tx, user.uid, 'google'), user: profileOf(user) };
   });

@@ -1,31 +1,37 @@
-import { randomInt } from 'node:crypto';
 import { MINUTE_MS } from '../../rules/dates.js';
 import { conflict, invalid, unauthorized } from '../base/refusals.js';
 import { wasAnswered, writeUnder } from '../idempotency/answers.js';
 import { checkQuota, useQuota } from '../quotas/quotas.js';
 import { hashPassword, passwordMatches } from './hashing.js';
 import { findSession } from './session-queries.js';
-import { endSessions, startSession } from './sessions.js';
-import { findUser, insertUser, lockUser, updateUser } from './user-queries.js';
-import { findSelf, lockSelf, profileOf } from './users.js';
+import { endSessions, lockSignedIn, startSession } from './sessions.js';
+import { findFormerOwners, findUser, insertUser, lockUser, updateUser } from './user-queries.js';
+import { findSelf, profileOf } from './users.js';
 
 const JUST_SIGNED_IN_MS = 15 * MINUTE_MS;
-// No letter that is easily misread or misheard: an operator passes it on by phone.
-const RESET_ALPHABET = 'acdefhjkmnpqrtuvwxy34679';
-const RESET_LENGTH = 14;
 
-/** Names the way into the account that has this email. `byGoogle` is for one that has no password. */
+/** Names the way into the account that has this email. `byGoogle` is for one that only Google opens. */
 export async function emailTaken(db, email, byGoogle = 'Sign in with Google') {
   const owner = await findUser(db, 'email', email);
-  const wayIn = owner?.passwordHash === null ? byGoogle : 'Sign in with its password';
+  const wayIn =
+    owner?.googleSub && !owner.passwordHash
+      ? byGoogle
+      : 'Sign in with its password, or set a new one with a code';
   return conflict('email_taken', `This email already has an account. ${wayIn}`);
 }
 
-function wrongPasswordQuotas(email, address) {
-  const shared = { windowMs: 15 * MINUTE_MS, message: 'Too many wrong passwords. Please wait 15 minutes' };
+export const needsNoPassword = () =>
+  invalid('password', 'This account signs in by SMS code, so it needs no password');
+
+/** Guesses count against one password, so a new one lifts the lock however it was set. */
+function wrongPasswordQuotas({ email, passwordHash }, address) {
+  const shared = {
+    windowMs: 15 * MINUTE_MS,
+    message: 'Too many wrong passwords. Wait 15 minutes, or set a new one with a code',
+  };
   return [
-    { ...shared, of: ['password', email], max: 100 },
-    { ...shared, of: ['password', email, address], max: 10 },
+    { ...shared, of: ['password', email, passwordHash], max: 100 },
+    { ...shared, of: ['password', email, passwordHash, address], max: 10 },
   ];
 }
 
@@ -34,7 +40,7 @@ function wrongPasswordQuotas(email, address) {
  * so that guesses sent all at once learn no more than guesses sent one by one.
  */
 async function tryPassword({ db, write, clock }, { email, passwordHash }, password, address) {
-  const quotas = wrongPasswordQuotas(email, address);
+  const quotas = wrongPasswordQuotas({ email, passwordHash }, address);
   const checkQuotas = () => Promise.all(quotas.map((quota) => checkQuota(db, quota, clock.now())));
   await checkQuotas();
   if (await passwordMatches(passwordHash, password)) return checkQuotas().then(() => true);
@@ -53,13 +59,27 @@ export async function register({ write }, { email, password }) {
   });
 }
 
-export async function signInByPassword(context, { email, password, address }) {
-  const wrong = unauthorized('Wrong email or password');
-  const { uid, passwordHash } = (await findUser(context.db, 'email', email)) ?? {};
-  if (!(await tryPassword(context, { email, passwordHash }, password, address))) throw wrong;
+const wrongPassword = () => unauthorized('Wrong email or password');
+
+/** The email's account, or one that had typed the email before another proved it. */
+async function accountWithPassword(context, { email, password, address }) {
+  const matches = (passwordHash) => tryPassword(context, { email, passwordHash }, password, address);
+  const owner = await findUser(context.db, 'email', email);
+  if (await matches(owner?.passwordHash)) return owner;
+  for (const former of await findFormerOwners(context.db, 'formerEmail', email)) {
+    if (await matches(former.passwordHash)) return former;
+  }
+  if (owner?.formerPasswordHash && (await matches(owner.formerPasswordHash))) {
+    throw unauthorized('This password was replaced, using a code that was sent to this email');
+  }
+  throw wrongPassword();
+}
+
+export async function signInByPassword(context, credentials) {
+  const { uid, passwordHash } = await accountWithPassword(context, credentials);
   return context.write(async (tx) => {
     const user = await lockUser(tx, 'uid', uid, 'share');
-    if (user?.passwordHash !== passwordHash) throw wrong;
+    if (user?.passwordHash !== passwordHash) throw wrongPassword();
     return { token: await startSession(tx, uid, 'password'), user: profileOf(user) };
   });
 }
@@ -76,36 +96,22 @@ async function proveOwner(context, caller, user, { current, address }) {
   throw invalid('current', problem);
 }
 
+/** Sets a locked user's password, and ends their sessions but the one named in `except`. Returns the row. */
+export async function storePassword(tx, uid, passwordHash, { except } = {}) {
+  await endSessions(tx, uid, { except });
+  return updateUser(tx, uid, { passwordHash });
+}
+
 export async function changePassword(context, caller, { password, ...proof }, claim) {
   const user = await findSelf(context.db, caller);
   // A repeat's `current` is no longer the password.
   if (await wasAnswered(context.db, claim)) return;
-  if (!user.email) throw invalid('password', 'This account signs in by SMS code, so it needs no password');
+  if (!user.email && !user.formerEmail) throw needsNoPassword();
   await proveOwner(context, caller, user, proof);
   const passwordHash = await hashPassword(password);
   const write = writeUnder(context, claim);
   await write(async (tx) => {
-    await lockSelf(tx, caller);
-    // A change that came first, from another phone or the operator, has ended this session.
-    if (!(await findSession(tx.db, caller))) throw unauthorized();
-    await updateUser(tx, caller.uid, { passwordHash });
-    await endSessions(tx, caller.uid, { except: caller.sessionId });
-  });
-}
-
-/** Gives the account a new password and ends its sessions. Returns the password, or null for no such account. */
-export async function resetPassword({ write }, email) {
-  const letters = Array.from(
-    { length: RESET_LENGTH },
-    () => RESET_ALPHABET[randomInt(RESET_ALPHABET.length)],
-  );
-  const password = letters.join('');
-  const passwordHash = await hashPassword(password);
-  return write(async (tx) => {
-    const user = await lockUser(tx, 'email', email);
-    if (!user) return null;
-    await updateUser(tx, user.uid, { passwordHash });
-    await endSessions(tx, user.uid);
-    return password;
+    await lockSignedIn(tx, caller);
+    await storePassword(tx, caller.uid, passwordHash, { except: caller.sessionId });
   });
 }

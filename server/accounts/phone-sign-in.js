@@ -1,37 +1,29 @@
-import { conflict, invalid, unauthorized } from '../base/refusals.js';
-import { storeProfile } from './profile.js';
-import { endSessions, startSession } from './sessions.js';
-import { writeWithCode } from './sms-codes.js';
-import { deleteUsers, insertUser, isListedByEmailAccount, lockUser, updateUser } from './user-queries.js';
-import { lockSelf, profileOf } from './users.js';
+import { unauthorized } from '../base/refusals.js';
+import { writeWithCode } from './codes.js';
+import { startSession } from './sessions.js';
+import { findAccountListing, findFormerOwners, insertUser, lockUser } from './user-queries.js';
+import { profileOf } from './users.js';
+
+/** What the app asks about before it sets up a second account for the number. */
+async function otherAccountsOf(db, phone) {
+  const listing = await findAccountListing(db, phone);
+  return {
+    listedByAccount: Boolean(listing),
+    listedByEmailAccount: Boolean(listing?.email),
+    recoveredByEmail: (await findFormerOwners(db, 'formerPhone', phone)).length > 0,
+  };
+}
+
+const NO_OTHER_ACCOUNT = { listedByAccount: false, listedByEmailAccount: false, recoveredByEmail: false };
 
 /** A code opens only the account that verified its number. A contact phone that was merely typed opens nothing. */
-export const signInByCode = (context, { phone, code, key }) =>
-  writeWithCode(context, { phone, code, key }, unauthorized, async (tx) => {
+export const signInByCode = (context, proof) =>
+  writeWithCode(context, proof, unauthorized, async (tx) => {
+    const phone = proof.to;
     const user = (await lockUser(tx, 'signInPhone', phone)) ?? (await insertUser(tx, { signInPhone: phone }));
     return {
       token: await startSession(tx, user.uid, 'sms'),
       user: profileOf(user),
-      listedByEmailAccount: !user.role && (await isListedByEmailAccount(tx.db, phone)),
+      ...(user.role ? NO_OTHER_ACCOUNT : await otherAccountsOf(tx.db, phone)),
     };
-  });
-
-async function releaseSignInPhone(tx, owner) {
-  if (owner.role) throw conflict('phone_taken', 'Another account signs in with this number');
-  await endSessions(tx, owner.uid, { method: 'sms' });
-  if (owner.email) await updateUser(tx, owner.uid, { signInPhone: null });
-  else await deleteUsers(tx, [owner.uid]);
-}
-
-// A 401 would tell the app that the session has ended.
-const wrongCode = (problem) => invalid('code', problem);
-
-/** Makes the number the caller's contact phone and a way to sign in. Returns the User. */
-export const verifyPhone = (context, caller, { phone, code, key }) =>
-  writeWithCode(context, { phone, code, key }, wrongCode, async (tx) => {
-    const user = await lockSelf(tx, caller);
-    const owner = await lockUser(tx, 'signInPhone', phone);
-    if (owner && owner.uid !== user.uid) await releaseSignInPhone(tx, owner);
-    if (user.role) return storeProfile(tx, user, { phone, signInPhone: phone });
-    return profileOf(await updateUser(tx, user.uid, { signInPhone: phone }));
   });

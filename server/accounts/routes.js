@@ -1,14 +1,12 @@
-import { readPhone } from '../../rules/contact.js';
 import { readNewPassword } from '../../rules/text-fields.js';
 import { Refusal, accepted } from '../base/refusals.js';
-import { noContent, nullable, object } from '../http/schemas.js';
+import { addressOf } from '../http/address.js';
+import { noContent, object } from '../http/schemas.js';
 import { answerClaimOf } from '../idempotency/answers.js';
-import { keyIn } from '../idempotency/once.js';
 import { changePassword } from './passwords.js';
-import { verifyPhone } from './phone-sign-in.js';
 import { typed, userSchema } from './schemas.js';
 import { signInRoutes } from './sign-in-routes.js';
-import { findSelf, phoneRegionOf, profileOf } from './users.js';
+import { findSelf, profileOf } from './users.js';
 
 const signedIn = { access: 'signed-in' };
 
@@ -25,21 +23,6 @@ export function accountRoutes(app, context) {
     },
   });
 
-  app.post('/me/phone', {
-    config: signedIn,
-    schema: {
-      summary: 'Verify a phone with an SMS code',
-      body: object({ phone: typed, code: typed }),
-      response: { 200: nullable(userSchema) },
-    },
-    async handler(request) {
-      const { caller, body } = request;
-      const region = phoneRegionOf(await findSelf(context.db, caller), context.settings);
-      const phone = accepted('phone', readPhone(body.phone, region));
-      return verifyPhone(context, caller, { phone, code: body.code, key: keyIn(request) });
-    },
-  });
-
   app.put('/me/password', {
     config: signedIn,
     schema: {
@@ -48,12 +31,12 @@ export function accountRoutes(app, context) {
       response: { 204: noContent },
     },
     async handler(request, reply) {
-      const { caller, body, ip } = request;
+      const { caller, body } = request;
       const password = accepted('password', readNewPassword(body.password));
       await changePassword(
         context,
         caller,
-        { password, current: body.current, address: ip },
+        { password, current: body.current, address: addressOf(request) },
         answerClaimOf(request),
       );
       return reply.code(204).send();

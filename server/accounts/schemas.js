@@ -6,6 +6,11 @@ export const userSchema = object({
   role: oneOf(ROLES),
   businessName: string,
   email: nullable(string),
+  emailVerified: boolean,
+  formerEmail: {
+    ...nullable(string),
+    description: 'A typed email that another account proved. With your password it still opens this account',
+  },
   phone: string,
   signInPhone: { ...nullable(string), description: 'The verified number whose SMS code opens this account' },
   area: nullable(string),
@@ -22,7 +27,12 @@ const signedIn = { token: string, user: nullable(userSchema) };
 
 export const signedInSchema = object(signedIn);
 
-export const signedInByCodeSchema = object({ ...signedIn, listedByEmailAccount: boolean });
+export const signedInByCodeSchema = object({
+  ...signedIn,
+  listedByAccount: boolean,
+  listedByEmailAccount: boolean,
+  recoveredByEmail: boolean,
+});
 
 /** Text that a rule reads, and refuses with its own message. The bound only keeps that reading cheap. */
 export const typed = { type: 'string', maxLength: 2000 };

@@ -3,9 +3,11 @@ import { HOUR_MS } from '../../rules/dates.js';
 import { digestOf } from '../base/digest.js';
 import { SESSION_LIFETIME_MS } from '../base/lifetimes.js';
 import { repeatEvery } from '../base/periodic.js';
+import { unauthorized } from '../base/refusals.js';
 import { builtOnce } from '../db/prepared.js';
 import { removeDevicesOf } from '../push/device-queries.js';
-import { deleteSessions, findCaller, insertSession, updateLastUses } from './session-queries.js';
+import { deleteSessions, findCaller, findSession, insertSession, updateLastUses } from './session-queries.js';
+import { lockSelf } from './users.js';
 
 // Saving every use would turn each read into a write, so the latest ones wait in memory.
 const SAVE_USES_EVERY_MS = HOUR_MS;
@@ -25,6 +27,13 @@ export async function startSession(tx, uid, method) {
 export async function endSessions(tx, uid, which = {}) {
   await removeDevicesOf(tx, await deleteSessions(tx, uid, which));
   tx.emit([uid], 'sessions-ended', {});
+}
+
+/** Locks the caller's row to change a way in. A new password that came first has ended this session. */
+export async function lockSignedIn(tx, caller) {
+  const user = await lockSelf(tx, caller);
+  if (!(await findSession(tx.db, caller))) throw unauthorized();
+  return user;
 }
 
 async function saveUses({ db, write }, ids) {

@@ -1,15 +1,18 @@
 import { readEmail, readPhone } from '../../rules/contact.js';
 import { readNewPassword } from '../../rules/text-fields.js';
-import { accepted } from '../base/refusals.js';
-import { arrayOf, boolean, noContent, object, string } from '../http/schemas.js';
+import { accepted, invalid, notFound } from '../base/refusals.js';
+import { addressOf } from '../http/address.js';
+import { arrayOf, boolean, id, noContent, object, string } from '../http/schemas.js';
 import { answerClaimOf } from '../idempotency/answers.js';
-import { keyIn } from '../idempotency/once.js';
 import { createGoogleVerifier, signInByGoogle } from './google.js';
 import { register, signInByPassword } from './passwords.js';
 import { signInByCode } from './phone-sign-in.js';
+import { proofIn } from './proof.js';
+import { recoverByEmail, recoverByPhone } from './recovery.js';
 import { signedInByCodeSchema, signedInSchema, typed } from './schemas.js';
+import { sendCodeByMail, sendCodeBySms } from './send-code.js';
 import { endSessions } from './sessions.js';
-import { sendCode } from './sms-codes.js';
+import { findUser } from './user-queries.js';
 import { CURRENCIES, TIME_ZONES } from './zones-and-currencies.js';
 
 const forAnyone = { access: 'public' };
@@ -21,6 +24,7 @@ export function signInRoutes(app, context) {
   const google = createGoogleVerifier(context);
   const emailIn = (body) => accepted('email', readEmail(body.email));
   const phoneIn = (body) => accepted('phone', readPhone(body.phone, PHONE_REGION));
+  const newPasswordIn = (body) => accepted('password', readNewPassword(body.password));
 
   app.get('/auth/options', {
     config: forAnyone,
@@ -29,6 +33,8 @@ export function signInRoutes(app, context) {
       response: {
         200: object({
           google: boolean,
+          sms: boolean,
+          mail: boolean,
           phoneRegion: string,
           timeZones: arrayOf(string),
           currencies: arrayOf(string),
@@ -37,10 +43,26 @@ export function signInRoutes(app, context) {
     },
     handler: () => ({
       google: google.configured,
+      sms: context.sms.isRelay,
+      mail: context.mail.isRelay,
       phoneRegion: PHONE_REGION,
       timeZones: TIME_ZONES,
       currencies: CURRENCIES,
     }),
+  });
+
+  app.get('/auth/invites/:uid', {
+    config: forAnyone,
+    schema: {
+      summary: 'Name the distributor of an invite link, before signing in',
+      params: object({ uid: id }),
+      response: { 200: object({ businessName: string }) },
+    },
+    async handler({ params }) {
+      const user = await findUser(context.db, 'uid', params.uid);
+      if (user?.role !== 'distributor') throw notFound('This distributor');
+      return { businessName: user.businessName };
+    },
   });
 
   app.post('/auth/register', {
@@ -52,7 +74,7 @@ export function signInRoutes(app, context) {
     },
     async handler({ body }, reply) {
       const email = emailIn(body);
-      const password = accepted('password', readNewPassword(body.password));
+      const password = newPasswordIn(body);
       reply.code(201);
       return register(context, { email, password });
     },
@@ -65,8 +87,12 @@ export function signInRoutes(app, context) {
       body: credentials,
       response: { 200: signedInSchema },
     },
-    handler: ({ body, ip }) =>
-      signInByPassword(context, { email: emailIn(body), password: body.password, address: ip }),
+    handler: (request) =>
+      signInByPassword(context, {
+        email: emailIn(request.body),
+        password: request.body.password,
+        address: addressOf(request),
+      }),
   });
 
   app.post('/auth/sms/request', {
@@ -77,7 +103,8 @@ export function signInRoutes(app, context) {
       response: { 204: noContent },
     },
     async handler(request, reply) {
-      await sendCode(context, { phone: phoneIn(request.body), address: request.ip }, answerClaimOf(request));
+      const asked = { phone: phoneIn(request.body), address: addressOf(request) };
+      await sendCodeBySms(context, asked, answerClaimOf(request));
       return reply.code(204).send();
     },
   });
@@ -89,8 +116,37 @@ export function signInRoutes(app, context) {
       body: object({ phone: typed, code: typed }),
       response: { 200: signedInByCodeSchema },
     },
-    handler: (request) =>
-      signInByCode(context, { phone: phoneIn(request.body), code: request.body.code, key: keyIn(request) }),
+    handler: (request) => signInByCode(context, proofIn(request, phoneIn(request.body))),
+  });
+
+  app.post('/auth/email/request', {
+    config: forAnyone,
+    schema: {
+      summary: 'Send a code by mail',
+      body: object({ email: typed }),
+      response: { 204: noContent },
+    },
+    async handler(request, reply) {
+      const asked = { email: emailIn(request.body), address: addressOf(request) };
+      await sendCodeByMail(context, asked, answerClaimOf(request));
+      return reply.code(204).send();
+    },
+  });
+
+  app.post('/auth/password/reset', {
+    config: forAnyone,
+    schema: {
+      summary: 'Set a new password with a code sent to your email or verified phone, and sign in',
+      body: object({ code: typed, password: typed }, { email: typed, phone: typed }),
+      response: { 200: signedInSchema },
+    },
+    handler(request) {
+      const { body } = request;
+      const byPhone = body.email === undefined;
+      if (byPhone === (body.phone === undefined)) throw invalid('email', 'Give either an email or a phone');
+      const proof = proofIn(request, byPhone ? phoneIn(body) : emailIn(body));
+      return (byPhone ? recoverByPhone : recoverByEmail)(context, proof, newPasswordIn(body));
+    },
   });
 
   app.post('/auth/google', {

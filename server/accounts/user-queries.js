@@ -1,3 +1,4 @@
+import { LISTED_PREFIX } from '../../rules/listed-shops.js';
 import { newId } from '../db/ids.js';
 import { prepared } from '../db/prepared.js';
 import { insertRows, isAnyOf } from '../db/sets.js';
@@ -31,9 +32,26 @@ export const deleteUsers = (tx, uids) =>
     .where(isAnyOf(tx.db, 'uid', uids))
     .execute();
 
-export async function isListedByEmailAccount(db, phone) {
-  const listers = db.selectFrom('users').select('uid').where('phone', '=', phone);
-  return (await listers.where('email', 'is not', null).limit(1).executeTakeFirst()) !== undefined;
+/** An account whose contact phone this is, and one with an email if there is any. A listed shop is no account. */
+export const findAccountListing = (db, phone) =>
+  userWhere(db, 'phone', phone)
+    .where('uid', 'not like', `${LISTED_PREFIX}%`)
+    .orderBy((where) => where('email', 'is', null))
+    .limit(1)
+    .executeTakeFirst();
+
+/** The accounts with that `formerEmail` or `formerPhone`. Few are read, as each may cost a password check. */
+export const findFormerOwners = (db, column, value) =>
+  userWhere(db, column, value).orderBy('createdAt').limit(3).execute();
+
+/** Whether the account has any order, item or connection. */
+export async function hasAnyTrade(db, { uid, role }) {
+  if (!role) return false;
+  for (const table of ['connections', 'orders', ...(role === 'distributor' ? ['items'] : [])]) {
+    const rows = db.selectFrom(table).select('id').where(`${role}Uid`, '=', uid);
+    if (await rows.limit(1).executeTakeFirst()) return true;
+  }
+  return false;
 }
 
 /** The distributors' rows, with what their calendars and their notices to shops need. */

@@ -13,6 +13,8 @@ import { findUser, lockUser, updateUser } from './user-queries.js';
  * @property {'retailer' | 'distributor'} role
  * @property {string} businessName
  * @property {?string} email
+ * @property {boolean} emailVerified
+ * @property {?string} formerEmail A typed email that another account proved. The password still goes with it.
  * @property {string} phone The contact phone, in E.164.
  * @property {?string} signInPhone The verified number whose SMS code opens the account.
  * @property {?string} area
@@ -44,6 +46,9 @@ export const phoneRegionOf = (user, settings) =>
 
 export const isPhoneVerified = (user) => user.phone !== null && user.phone === user.signInPhone;
 
+export const hasWayIn = (user) =>
+  Boolean(user.email ?? user.formerEmail ?? user.signInPhone ?? user.googleSub);
+
 /** The API's User, which is null before Role setup. */
 export function profileOf(user) {
   if (!user.role) return null;
@@ -53,6 +58,8 @@ export function profileOf(user) {
     // Release 1.0.0 stored a zone under whichever name the device gave.
     timeZone: currentZoneName(user.timeZone),
     notificationsOn: user.notificationsOn === 1,
+    emailVerified: user.emailVerified === 1,
+    formerEmail: user.formerEmail,
     phoneVerified: isPhoneVerified(user),
     foundByPhone: user.searchPhone !== null,
     hasPassword: user.passwordHash !== null,
@@ -62,7 +69,11 @@ export function profileOf(user) {
 // The row stays, with its role, zone and currency, because the other party's history refers to it.
 const BLANK = {
   email: null,
+  emailVerified: 0,
   passwordHash: null,
+  formerEmail: null,
+  formerPhone: null,
+  formerPasswordHash: null,
   googleSub: null,
   signInPhone: null,
   businessName: null,

@@ -10,7 +10,7 @@ export function registerResetPassword(program) {
     .action(async (text) => {
       const { value: email, problem } = readEmail(text);
       if (problem) throw new Error(problem);
-      const { resetPassword } = await import('../accounts/passwords.js');
+      const { resetPassword } = await import('../accounts/recovery.js');
       const { openContext } = await import('../context.js');
       const context = await openContext({ settings: readSettings(), log: pino(pino.destination(2)) });
       const password = await resetPassword(context, email).finally(() => context.close());

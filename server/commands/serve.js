@@ -22,6 +22,9 @@ export function registerServe(program) {
       if (!isWebAppBuilt(PACKAGED_WEB_DIR))
         console.log('The web app is not built, so only the API is served.');
       console.log(`Its data is in ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}`);
+      if (!settings.SMS_RELAY_URL)
+        console.log('No SMS is sent until SMS_RELAY_URL is set. Codes go to this log.');
+      if (!settings.SMTP_URL) console.log('No mail is sent until SMTP_URL is set. Codes go to this log.');
       await stopping;
       await server.stop();
     });

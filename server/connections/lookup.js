@@ -22,7 +22,7 @@ async function findDistributor({ db, write }, caller, column, value) {
   const connection = await findConnection(db, { retailerUid: caller.uid, distributorUid: user.uid });
   const { uid, businessName, area } = user;
   const match = { uid, businessName, area, connection };
-  if (column === 'email') return { ...match, key: value, verified: user.googleSub !== null };
+  if (column === 'email') return { ...match, key: value, verified: user.emailVerified === 1 };
   // A uid is no secret, so it opens the phone only to a shop that may see it anyway.
   const key = column === 'uid' ? (connection?.distributorPhone ?? null) : value;
   return { ...match, key, verified: isPhoneVerified(user) };

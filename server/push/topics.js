@@ -18,3 +18,7 @@ export const aboutOffering = ({ retailerUid, distributorUid, slot }) =>
 
 /** How many of a distributor's shops can order a date again. */
 export const aboutReopening = (date) => `reopening ${date}`;
+
+export const ABOUT_SIGN_IN_PHONE = 'sign-in-phone';
+
+export const ABOUT_EMAIL = 'email';

@@ -1,9 +1,14 @@
-import { profileBody, userSchema } from '../accounts/schemas.js';
+import { readEmail, readPhone } from '../../rules/contact.js';
+import { proofIn } from '../accounts/proof.js';
+import { profileBody, typed, userSchema } from '../accounts/schemas.js';
+import { findSelf, phoneRegionOf } from '../accounts/users.js';
 import { digestOf } from '../base/digest.js';
-import { noContent } from '../http/schemas.js';
+import { accepted } from '../base/refusals.js';
+import { noContent, nullable, object } from '../http/schemas.js';
 import { answerClaimOf, wasAnswered, writeUnder } from '../idempotency/answers.js';
 import { deleteAccount } from './delete-account.js';
 import { saveProfile } from './save-profile.js';
+import { verifyEmail, verifyPhone } from './verify-contact.js';
 
 const signedIn = { access: 'signed-in' };
 
@@ -20,6 +25,34 @@ export function accountWorkflowRoutes(app, context) {
       response: { 200: userSchema },
     },
     handler: ({ caller, body, write }) => saveProfile({ ...context, write }, caller, body),
+  });
+
+  app.post('/me/phone', {
+    config: signedIn,
+    schema: {
+      summary: 'Verify a phone with an SMS code',
+      body: object({ phone: typed, code: typed }),
+      response: { 200: nullable(userSchema) },
+    },
+    async handler(request) {
+      const { caller, body } = request;
+      const region = phoneRegionOf(await findSelf(context.db, caller), context.settings);
+      const phone = accepted('phone', readPhone(body.phone, region));
+      return verifyPhone(context, caller, proofIn(request, phone));
+    },
+  });
+
+  app.post('/me/email', {
+    config: signedIn,
+    schema: {
+      summary: 'Set and verify your email with a mailed code',
+      body: object({ email: typed, code: typed }),
+      response: { 200: nullable(userSchema) },
+    },
+    handler(request) {
+      const email = accepted('email', readEmail(request.body.email));
+      return verifyEmail(context, request.caller, proofIn(request, email));
+    },
   });
 
   app.delete('/account', {

@@ -37,7 +37,7 @@ async function endTrade(tx, user, mentions) {
   announceToPartners(tx, user, partners);
 }
 
-async function erase(tx, caller, mentions) {
+export async function erase(tx, caller, mentions) {
   const user = await lockSelf(tx, caller);
   // Blanked first, so that the pushes below already say "Deleted account".
   await blankUser(tx, user.uid);

@@ -8,8 +8,8 @@ import { linkingFor } from './linking';
 import { RoleNavigator, SignedOutNavigator } from './navigators';
 import { useInviteLinks } from './useInviteLinks';
 import { useNoticeToasts } from './useNoticeToasts';
-import { usePhoneToLink } from './usePhoneToLink';
 import { usePushes } from './usePushes';
+import { useUnfinishedVerifying } from './useUnfinishedVerifying';
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const DOCUMENT_TITLE = { formatter: () => 'Milk Orders' };
@@ -23,7 +23,7 @@ function AccountListeners() {
   useFreshProfile();
   useNoticeToasts();
   usePushes();
-  usePhoneToLink();
+  useUnfinishedVerifying();
   return null;
 }
 

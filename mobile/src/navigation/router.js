@@ -15,6 +15,7 @@ function screenForTarget(role, target) {
   const { type, id } = target ?? {};
   const isShop = role === 'retailer';
   if (type === 'order') return ['OrderDetail', { orderId: id }];
+  if (type === 'profile') return ['Profile'];
   if (type === 'connection') return isShop ? ['DistributorList'] : ['RetailerList', { connectionId: id }];
   if (type === 'standing-order') return ['StandingOrder', { standingOrderId: id }];
   return ['Orders', type === 'day' && !isShop ? { date: id } : undefined];

@@ -7,7 +7,7 @@ import { OrderFormScreen } from '@/screens/common/order-form/OrderFormScreen';
 import { BusinessDetailsScreen } from '@/screens/common/profile/BusinessDetailsScreen';
 import { ChangePasswordScreen } from '@/screens/common/profile/ChangePasswordScreen';
 import { ProfileScreen } from '@/screens/common/profile/ProfileScreen';
-import { VerifyPhoneScreen } from '@/screens/common/profile/VerifyPhoneScreen';
+import { VerifyEmailScreen, VerifyPhoneScreen } from '@/screens/common/profile/VerifyScreens';
 import { NewStandingOrderScreen } from '@/screens/common/standing-form/NewStandingOrderScreen';
 import { StandingOrderFormScreen } from '@/screens/common/standing-form/StandingOrderFormScreen';
 import { StandingOrderScreen } from '@/screens/common/standing-page/StandingOrderScreen';
@@ -57,6 +57,7 @@ const BOTH_ROLES = [
   { name: 'OrderDetail', path: 'orders/:orderId', component: OrderDetailScreen },
   { name: 'BusinessDetails', path: 'profile/business', component: BusinessDetailsScreen },
   { name: 'ChangePassword', path: 'profile/password', component: ChangePasswordScreen },
+  { name: 'VerifyEmail', path: 'profile/email', component: VerifyEmailScreen },
   { name: 'VerifyPhone', path: 'profile/phone', component: VerifyPhoneScreen },
 ];
 

@@ -77,7 +77,7 @@ test('signing out clears the pushes on show', async () => {
   await renderApp(trade.shop);
   await tap('Profile', 'tab');
   await tap('Sign out');
-  await control('Send code');
+  await control('Sign in');
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });
 

@@ -14,6 +14,7 @@ const COMMON = {
   OrderDetail: 'Timeline',
   BusinessDetails: 'Business name',
   ChangePassword: 'New password',
+  VerifyEmail: 'Send code',
   VerifyPhone: 'Send code',
   Profile: 'Sign out',
   StandingOrder: 'Next 14 days',

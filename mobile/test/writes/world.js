@@ -3,6 +3,7 @@ import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { clientFor, ok } from '../../../server/test/support/client';
+import { startMailServer } from '../../../server/test/support/mail';
 import { RELAY_SECRET, startRelay } from '../../../server/test/support/relay';
 import { withRealServer } from '../support/device';
 import { startTrade } from '../support/trade';
@@ -43,11 +44,16 @@ async function startTokenIssuer() {
 export function withWorld() {
   let relay;
   let google;
-  beforeAll(async () => void ([relay, google] = await Promise.all([startRelay(), startTokenIssuer()])));
-  afterAll(() => [relay, google].forEach(({ stop }) => stop()));
+  let mail;
+  beforeAll(
+    async () =>
+      void ([relay, google, mail] = await Promise.all([startRelay(), startTokenIssuer(), startMailServer()])),
+  );
+  afterAll(() => Promise.all([relay, google, mail].map(({ stop }) => stop())));
   const network = withRealServer(() => ({
     SMS_RELAY_URL: relay.url,
     RELAY_SECRET,
+    ...mail.settings,
     GOOGLE_CLIENT_IDS: 'app',
     GOOGLE_JWKS_URL: google.url,
   }));
@@ -64,6 +70,7 @@ export function withWorld() {
       tomorrow: trade.calendar.days[1].date,
       newGoogleToken: google.newToken,
       textsTo: (phone) => relay.taken.filter(({ to }) => to === phone),
+      mailsTo: (email) => mail.taken.filter(({ to }) => to === email),
       /** A pending order for 10 L. */
       place: (details) => ok(shop.post('/orders', draft({ toned: 10 }, details).request.body)),
       /** A standing order for 10 L on Monday mornings. */

@@ -62,7 +62,7 @@ onBothDatabases(
     it('never opens a password account by its email', async () => {
       const { email } = await signUp(server.url, 'retailer');
       const { message } = await refused(signIn(server, tokenOf('someone', { email })), 409, 'email_taken');
-      assert.match(message, /Sign in with its password$/);
+      assert.match(message, /Sign in with its password/);
     });
 
     it('refuses a token with anything wrong', async () => {

@@ -28,6 +28,8 @@ onBothDatabases('Profiles', (server) => {
       notificationsOn: true,
       phoneVerified: false,
       foundByPhone: false,
+      emailVerified: false,
+      formerEmail: null,
       hasPassword: true,
       createdAt: START,
     });

@@ -3,12 +3,10 @@ import { it } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '../../../rules/dates.js';
 import { readSettings } from '../../settings.js';
 import { clientFor, ok, refused } from '../support/client.js';
-import { signUp } from '../support/people.js';
+import { signUp, tradingPair } from '../support/people.js';
 import { RELAY_SECRET, startRelay } from '../support/relay.js';
 import { onBothDatabases, startTestServer } from '../support/server.js';
-import { codeFor, signInBySms, verifyPhone } from '../support/sms.js';
-
-const otherThan = (code) => (code === '000000' ? '111111' : '000000');
+import { codeFor, otherThan, signInBySms, verifyPhone } from '../support/sms.js';
 
 onBothDatabases('SMS codes', (server) => {
   const verify = (phone, code) => clientFor(server.url).post('/auth/sms/verify', { phone, code });
@@ -87,7 +85,7 @@ onBothDatabases('SMS codes', (server) => {
   });
 
   it('refuses a number that another business signs in by, until that one verifies another', async () => {
-    const [owner, other] = [await signUp(server.url, 'retailer'), await signUp(server.url, 'retailer')];
+    const [{ shop: owner }, other] = [await tradingPair(server.url), await signUp(server.url, 'retailer')];
     await ok(verifyPhone(server, owner, owner.phone));
     await refused(verifyPhone(server, other, owner.phone), 409, 'phone_taken');
     await ok(verifyPhone(server, owner, '9700000008'));

@@ -4,6 +4,7 @@ import pino from 'pino';
 import { DAY_MS } from '../../../rules/dates.js';
 import { pruneExpiredRows } from '../../workflows/pruning.js';
 import { clientFor, ok } from '../support/client.js';
+import { mailedCodeFor } from '../support/mail.js';
 import { PASSWORD, signUp } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';
 import { codeFor } from '../support/sms.js';
@@ -63,7 +64,11 @@ onBothDatabases(
       assert.doesNotMatch(logged, /argon2/);
     });
 
-    it('logs the code while no SMS relay is set', async () => {
+    it('logs the code while no SMS relay or mail server is set', async () => {
+      const { sms, mail } = await ok(clientFor(server.url).get('/auth/options'));
+      assert.deepEqual([sms, mail], [false, false]);
+      const mailed = await mailedCodeFor(server, 'asha@example.com');
+      assert.ok(logged.includes(`asha@example.com is ${mailed}`));
       const code = await codeFor(server, '9700000003');
       assert.ok(logged.includes(`+919700000003 is ${code}`));
     });

@@ -9,7 +9,7 @@ import { call, documentedRoutes, furnish } from './routes.js';
 const GHEE = { name: 'Ghee', unit: 'kg', price: 60_000 };
 
 // Their answers hold a token or need a secret, so each has a test of its own, or is harmless to do twice.
-const SIGN_IN = /^POST \/(auth\/|me\/phone)|^PUT \/me\/password|^DELETE \/(account|idempotency-keys)/;
+const SIGN_IN = /^POST \/(auth\/|me\/(phone|email))|^PUT \/me\/password|^DELETE \/(account|idempotency-keys)/;
 
 onBothDatabases('A write that is sent twice under one key', (server) => {
   it('is honoured by every route', async () => {

@@ -15,3 +15,5 @@ export async function signInBySms(server, phone) {
 
 export const verifyPhone = async (server, person, phone) =>
   person.post('/me/phone', { phone, code: await codeFor(server, phone) });
+
+export const otherThan = (code) => (code === '000000' ? '111111' : '000000');

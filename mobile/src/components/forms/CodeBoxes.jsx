@@ -8,7 +8,7 @@ import { Input } from './Input';
 import { Text } from '../base/Text';
 import { useFocus } from './useFocus';
 
-const LENGTH = LIMITS.smsCodeDigits;
+const LENGTH = LIMITS.codeDigits;
 const WHOLE_CODE = new RegExp(`\\b\\d{${LENGTH}}\\b`);
 
 // A pasted message may hold other numbers beside the code.

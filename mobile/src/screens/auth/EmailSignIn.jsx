@@ -2,34 +2,25 @@ import { useRef, useState } from 'react';
 import { Button } from '@/components/buttons/Button';
 import { Field } from '@/components/forms/Field';
 import { FieldError } from '@/components/forms/FieldError';
-import { useConfirm } from '@/components/overlays/useConfirm';
 import { useForm } from '@/hooks/useForm';
 import { useLogIn, useRegister } from '@/store/api/auth';
 import { readEmail } from '@rules/contact';
 import { LIMITS } from '@rules/limits';
 import { readNewPassword } from '@rules/text-fields';
+import { EmailField } from '../common/account/EmailField';
 
 const FIELD_OF_REFUSAL = { email_taken: 'email', unauthorized: 'password' };
 
-const FORGOTTEN_PASSWORD = {
-  title: 'Forgot your password?',
-  message:
-    'If you verified your mobile number, sign in with it and set a new password in Profile. If not, ask whoever runs Milk Orders for you to reset it.',
-  choices: [{ label: 'OK' }],
-  cancelLabel: null,
-};
-
 const readPassword = (value) => (value ? { value } : { problem: 'Enter your password' });
 
-export function EmailSignIn({ onSignedIn }) {
+export function EmailSignIn({ initialEmail, onSignedIn, onForgotten }) {
   const [isNew, setIsNew] = useState(false);
   const form = useForm(
-    { email: '', password: '' },
+    { email: initialEmail, password: '' },
     { email: readEmail, password: isNew ? readNewPassword : readPassword },
   );
   const [logIn, loggingIn] = useLogIn();
   const [register, registering] = useRegister();
-  const confirm = useConfirm();
   const passwordInput = useRef(null);
 
   async function submit() {
@@ -47,12 +38,7 @@ export function EmailSignIn({ onSignedIn }) {
 
   return (
     <>
-      <Field
-        label="Email"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+      <EmailField
         enterKeyHint="next"
         onSubmitEditing={() => passwordInput.current.focus()}
         {...form.field('email')}
@@ -66,15 +52,13 @@ export function EmailSignIn({ onSignedIn }) {
         onSubmitEditing={submit}
         {...form.field('password')}
       />
-      {!isNew && form.errors.password ? (
-        <Button variant="link" title="Forgot your password?" onPress={() => confirm(FORGOTTEN_PASSWORD)} />
-      ) : null}
       <FieldError>{form.errors.form}</FieldError>
       <Button
         title={isNew ? 'Create account' : 'Sign in'}
         busy={loggingIn.isLoading || registering.isLoading}
         onPress={submit}
       />
+      <Button variant="link" title="Forgot your password?" onPress={() => onForgotten(form.values.email)} />
       <Button
         variant="link"
         title={isNew ? 'Have an account? Sign in' : 'New here? Create an account'}

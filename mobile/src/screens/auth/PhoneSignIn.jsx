@@ -1,18 +1,32 @@
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useSignInByCode } from '@/store/api/auth';
 import { formatPhone } from '@rules/contact';
-import { PhoneByCode } from '../common/account/PhoneByCode';
+import { ContactByCode } from '../common/account/ContactByCode';
 
-const splitAccountQuestion = (phone) => ({
-  title: 'Do you already have an account?',
-  message: `An account that signs in by email lists ${formatPhone(phone)}. If it is yours, link the number to keep your orders in one place.`,
-  choices: [
-    { label: 'Sign in by email and link this number', value: 'link' },
-    { label: 'Start a new account', value: 'new', variant: 'neutral' },
-  ],
-  cancelLabel: null,
-});
+const BY_EMAIL = { label: 'Sign in by email and link this number', value: 'email' };
+const BY_OLD_NUMBER = { label: 'Sign in with my old number', value: 'phone' };
+const START_ANEW = { label: 'Start a new account', value: 'new', variant: 'neutral' };
 
+/** What to ask before the number starts a second account, if there may be a first. */
+function questionFor({ recoveredByEmail, listedByEmailAccount, listedByAccount }, phone) {
+  const title = 'Do you already have an account?';
+  if (recoveredByEmail) {
+    return {
+      title: 'This number no longer opens its account',
+      message:
+        'A code sent to that account’s email set a new password. If that was you, link the number again. If the email was not yours, its owner now holds the account.',
+      choices: [BY_EMAIL, START_ANEW],
+    };
+  }
+  if (listedByEmailAccount) {
+    const message = `An account that signs in by email lists ${phone}. If it is yours, link the number to keep your orders in one place.`;
+    return { title, message, choices: [BY_EMAIL, BY_OLD_NUMBER, START_ANEW] };
+  }
+  const message = `An account that signs in with another number lists ${phone}. If it is yours, link the new number to keep your orders in one place.`;
+  return listedByAccount ? { title, message, choices: [BY_OLD_NUMBER, START_ANEW] } : null;
+}
+
+/** `onLinkInstead(phone, method)` says that its owner will first sign in to the account that they have. */
 export function PhoneSignIn({ onSignedIn, onLinkInstead }) {
   const [signInByCode] = useSignInByCode();
   const confirm = useConfirm();
@@ -20,11 +34,12 @@ export function PhoneSignIn({ onSignedIn, onLinkInstead }) {
   async function check({ phone, code }) {
     const { data, error } = await signInByCode({ phone, code });
     if (error) return error;
-    if (data.listedByEmailAccount && (await confirm(splitAccountQuestion(phone))) !== 'new')
-      onLinkInstead(phone);
-    else await onSignedIn({ ...data, phone });
+    const question = questionFor(data, formatPhone(phone));
+    const choice = question ? await confirm({ ...question, cancelLabel: null }) : 'new';
+    if (choice === 'new') await onSignedIn({ ...data, phone });
+    else onLinkInstead(phone, choice ?? question.choices[0].value);
     return undefined;
   }
 
-  return <PhoneByCode hideLabel check={check} />;
+  return <ContactByCode kind="phone" purpose="signIn" hideLabel check={check} />;
 }

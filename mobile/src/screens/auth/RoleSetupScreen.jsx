@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '@/components/buttons/Button';
@@ -8,7 +8,6 @@ import { Screen } from '@/components/layout/Screen';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { Text } from '@/components/base/Text';
 import { space } from '@/constants/theme';
-import { deviceCurrency } from '@/services/deviceCurrency';
 import { deviceTimeZone } from '@/services/deviceFormat';
 import { keptInvite } from '@/services/invites';
 import { signOut } from '@/store/account';
@@ -16,6 +15,7 @@ import { selectSession } from '@/store/session/slice';
 import { DEFAULT_LOCALE } from '@rules/zones';
 import { BusinessFields } from '../common/account/BusinessFields';
 import { useBusinessForm } from '../common/account/useBusinessForm';
+import { useVerifyOffer } from '../common/account/VerifyOffer';
 
 const ROLE_CARDS = [
   {
@@ -35,12 +35,15 @@ const ROLE_CARDS = [
 export function RoleSetupScreen() {
   const dispatch = useDispatch();
   const { phone } = useSelector(selectSession);
-  const [currency] = useState(deviceCurrency);
   const form = useBusinessForm({
     phone,
     timeZone: deviceTimeZone ?? DEFAULT_LOCALE.timeZone,
-    currency: currency ?? DEFAULT_LOCALE.currency,
   });
+  const [, setOffered] = useVerifyOffer();
+
+  async function finish() {
+    if (await form.save()) setOffered(true);
+  }
 
   // Only shops are sent invites.
   const chooseRetailer = useEffectEvent(() => form.values.role || form.set('role', 'retailer'));
@@ -51,7 +54,7 @@ export function RoleSetupScreen() {
   const footer = (
     <>
       <FieldError>{form.errors.form}</FieldError>
-      <Button title="Continue" busy={form.saving} onPress={form.save} />
+      <Button title="Continue" busy={form.saving} onPress={finish} />
     </>
   );
 

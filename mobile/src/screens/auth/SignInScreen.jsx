@@ -1,44 +1,14 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { Banner } from '@/components/feedback/Banner';
 import { Screen } from '@/components/layout/Screen';
-import { Segments } from '@/components/forms/Segments';
 import { Text } from '@/components/base/Text';
 import { colors, radius, space } from '@/constants/theme';
-import { useSaved } from '@/hooks/useSaved';
-import { openSession } from '@/store/account';
-import { formatPhone } from '@rules/contact';
 import { OpenInAppOffer } from '../common/connections/OpenInAppOffer';
-import { EmailSignIn } from './EmailSignIn';
-import { GoogleSignIn } from './GoogleSignIn';
-import { PhoneSignIn } from './PhoneSignIn';
+import { InviteBanner } from './InviteBanner';
 import { SignedOutBanner } from './SignedOutBanner';
 import { SignInArt } from './SignInArt';
-
-const METHODS = [
-  { value: 'phone', label: 'Mobile number' },
-  { value: 'email', label: 'Email' },
-];
+import { SignInMethods } from './SignInMethods';
 
 export function SignInScreen() {
-  const dispatch = useDispatch();
-  const [method, setMethod] = useState('phone');
-  const [phoneToLink, setPhoneToLink] = useState(null);
-  const [, keepPhoneToLink] = useSaved('phoneToLink');
-
-  const enter = (session) => dispatch(openSession(session));
-
-  async function enterAndLink(session) {
-    await enter(session);
-    if (phoneToLink && session.user) keepPhoneToLink(phoneToLink);
-  }
-
-  function linkInstead(phone) {
-    setPhoneToLink(phone);
-    setMethod('email');
-  }
-
   return (
     <Screen scroll style={styles.screen} contentStyle={styles.content}>
       <SignInArt />
@@ -51,20 +21,9 @@ export function SignInScreen() {
             Tomorrow’s milk, ordered in seconds
           </Text>
         </View>
+        <InviteBanner />
         <SignedOutBanner />
-        <Segments label="Sign in with" options={METHODS} value={method} onChange={setMethod} />
-        {method === 'email' && phoneToLink ? (
-          <Banner kind="info" text={`Sign in, then link ${formatPhone(phoneToLink)}.`} />
-        ) : null}
-        {method === 'phone' ? (
-          <PhoneSignIn onSignedIn={enter} onLinkInstead={linkInstead} />
-        ) : (
-          <EmailSignIn onSignedIn={enterAndLink} />
-        )}
-        <Text variant="meta" align="center">
-          or
-        </Text>
-        <GoogleSignIn onSignedIn={enterAndLink} />
+        <SignInMethods />
         <OpenInAppOffer />
       </View>
     </Screen>

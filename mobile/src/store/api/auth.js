@@ -2,9 +2,15 @@ import { adoptProfile } from '../session/adoptProfile';
 import { whenAnswered } from './base';
 import { defineQueries, defineWrites } from './define';
 
-const queries = defineQueries({ signInOptions: { query: () => ({ path: '/auth/options' }) } });
+const queries = defineQueries({
+  signInOptions: { query: () => ({ path: '/auth/options' }) },
+  inviter: { query: (uid) => ({ path: `/auth/invites/${encodeURIComponent(uid)}` }) },
+});
 
 const post = (path) => (body) => ({ method: 'POST', path, body });
+
+/** For a body that holds either a `phone` or an `email`. */
+const postByContact = (phonePath, emailPath) => (body) => post(body.email ? emailPath : phonePath)(body);
 
 const logIn = post('/auth/login');
 
@@ -18,10 +24,14 @@ async function logInIfOurs(error, credentials, call) {
 const writes = defineWrites({
   register: { query: post('/auth/register'), recover: logInIfOurs },
   logIn: { query: logIn, harmless: true },
-  requestCode: { query: post('/auth/sms/request'), harmless: true },
+  requestCode: { query: postByContact('/auth/sms/request', '/auth/email/request'), harmless: true },
   signInByCode: { query: post('/auth/sms/verify'), harmless: true },
   signInByGoogle: { query: post('/auth/google'), harmless: true },
-  verifyPhone: { query: post('/me/phone'), onQueryStarted: whenAnswered(adoptProfile) },
+  resetPassword: { query: post('/auth/password/reset') },
+  verifyContact: {
+    query: postByContact('/me/phone', '/me/email'),
+    onQueryStarted: whenAnswered(adoptProfile),
+  },
   changePassword: {
     query: (body) => ({ method: 'PUT', path: '/me/password', body }),
     invalidatesTags: ['Me'],
@@ -29,10 +39,12 @@ const writes = defineWrites({
 });
 
 export const useSignInOptions = queries.signInOptions.useAnswer;
+export const useInviter = queries.inviter.useAnswer;
 export const useRegister = writes.register.useMutation;
 export const useLogIn = writes.logIn.useMutation;
 export const useRequestCode = writes.requestCode.useMutation;
 export const useSignInByCode = writes.signInByCode.useMutation;
 export const useSignInByGoogle = writes.signInByGoogle.useMutation;
-export const useVerifyPhone = writes.verifyPhone.useMutation;
+export const useResetPassword = writes.resetPassword.useMutation;
+export const useVerifyContact = writes.verifyContact.useMutation;
 export const useChangePassword = writes.changePassword.useMutation;

@@ -10,6 +10,11 @@ async function askForCode({ anyone, shop: { phone }, textsTo }) {
   return { phone, code: textsTo(phone)[0].code };
 }
 
+async function askForMail({ anyone, shop: { email }, mailsTo }) {
+  await ok(anyone.post('/auth/email/request', { email }));
+  return { email, code: mailsTo(email)[0].code };
+}
+
 export const cases = {
   register({ anyone, shop }) {
     const arg = { email: `new.${shop.email}`, password: PASSWORD };
@@ -17,9 +22,22 @@ export const cases = {
   },
   logIn: ({ shop }) => ({ arg: { email: shop.email, password: PASSWORD } }),
   requestCode: ({ shop: { phone }, textsTo }) => ({ arg: { phone }, effects: () => textsTo(phone).length }),
+  'requestCode, by mail': ({ shop: { email }, mailsTo }) => ({
+    arg: { email },
+    effects: () => mailsTo(email).length,
+  }),
+  resetPassword: async (world) => ({
+    arg: { ...(await askForMail(world)), password: 'another good one' },
+    effects: () => opens(world.anyone, { email: world.shop.email, password: 'another good one' }),
+  }),
   signInByCode: async (world) => ({ arg: await askForCode(world) }),
   signInByGoogle: ({ newGoogleToken }) => ({ arg: { idToken: newGoogleToken() } }),
-  verifyPhone: async (world) => ({
+  'verifyContact, an email': async (world) => ({
+    by: world.shop,
+    arg: await askForMail(world),
+    effects: () => count(world.shop, '/me', { emailVerified: true }),
+  }),
+  'verifyContact, a phone': async (world) => ({
     by: world.shop,
     arg: await askForCode(world),
     effects: () => count(world.shop, '/me', { phoneVerified: true }),

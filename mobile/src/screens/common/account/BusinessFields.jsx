@@ -5,10 +5,11 @@ import { Field } from '@/components/forms/Field';
 import { Select } from '@/components/pickers/Select';
 import { Sheet } from '@/components/overlays/Sheet';
 import { showToast } from '@/components/feedback/toast';
+import { useAwaitedCode } from '@/hooks/useAwaitedCode';
 import { useSignInOptions } from '@/store/api/auth';
 import { formatPhone } from '@rules/contact';
+import { ContactVerification } from './ContactVerification';
 import { PhoneField } from './PhoneField';
-import { PhoneVerification } from './PhoneVerification';
 
 const optionsWith = (chosen, known = []) =>
   [...new Set([chosen, ...known])].sort().map((value) => ({ value, label: value.replaceAll('_', ' ') }));
@@ -39,7 +40,9 @@ function ZoneAndCurrency({ form }) {
 
 /** The fields of `useBusinessForm`. */
 export function BusinessFields({ form }) {
-  const [verifying, setVerifying] = useState(false);
+  const [awaited] = useAwaitedCode();
+  // In Role setup, which has no other screen on which to carry on with a code.
+  const [verifying, setVerifying] = useState(!form.values.role && awaited?.purpose === 'verify');
   const isDistributor = form.values.role === 'distributor';
 
   function takeVerified(phone) {
@@ -71,7 +74,7 @@ export function BusinessFields({ form }) {
       </Card>
       {isDistributor && <ZoneAndCurrency form={form} />}
       <Sheet visible={verifying} onClose={() => setVerifying(false)} title="Verify your number">
-        <PhoneVerification initialPhone={form.takenPhone} onVerified={takeVerified} />
+        <ContactVerification kind="phone" initial={form.takenPhone} onVerified={takeVerified} />
       </Sheet>
     </>
   );

@@ -4,16 +4,17 @@ import { CodeBoxes } from '@/components/forms/CodeBoxes';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/base/Text';
 import { showToast } from '@/components/feedback/toast';
-import { useRequestCode } from '@/store/api/auth';
 import { formatPhone } from '@rules/contact';
 import { LIMITS } from '@rules/limits';
 
-/** Takes the code that was just sent to `phone`. `check(code)` resolves to an error, or to nothing. */
-export function CodeEntry({ phone, check, onChangeNumber }) {
+/**
+ * Takes the code that was just sent. `check(code)` and `sendAgain()` resolve to an error, or to nothing.
+ * The last digit submits it, unless `children({ submit, busy })` draws more to fill in, with its own button.
+ */
+export function CodeEntry({ kind, to, check, sendAgain, isSending, onChangeContact, children }) {
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState();
   const [checking, setChecking] = useState(false);
-  const [requestCode, { isLoading: resending }] = useRequestCode();
 
   function type(next) {
     setCode(next);
@@ -21,29 +22,43 @@ export function CodeEntry({ phone, check, onChangeNumber }) {
   }
 
   async function submit(typed) {
-    if (typed.length < LIMITS.smsCodeDigits) return setProblem(`Enter all ${LIMITS.smsCodeDigits} digits`);
+    if (typed.length < LIMITS.codeDigits) return setProblem(`Enter all ${LIMITS.codeDigits} digits`);
     setChecking(true);
     setProblem((await check(typed))?.message);
     return setChecking(false);
   }
 
   async function resend() {
-    const { error } = await requestCode({ phone });
+    const error = await sendAgain();
     if (error) return setProblem(error.message);
     type('');
-    return showToast({ text: 'A new code is on its way' });
+    return showToast({ text: 'The new code replaces the last one' });
   }
 
   return (
     <>
       <Text color="secondary" align="center">
-        Enter the code sent to <Text variant="strong">{formatPhone(phone)}</Text>
+        Enter the code for <Text variant="strong">{kind === 'phone' ? formatPhone(to) : to}</Text>
       </Text>
-      <CodeBoxes autoFocus value={code} onChange={type} onComplete={submit} error={problem} />
-      <Button title="Verify" busy={checking} onPress={() => submit(code)} />
+      <CodeBoxes
+        autoFocus
+        value={code}
+        onChange={type}
+        onComplete={children ? undefined : submit}
+        error={problem}
+      />
+      {children ? (
+        children({ submit: () => submit(code), busy: checking })
+      ) : (
+        <Button title="Verify" busy={checking} onPress={() => submit(code)} />
+      )}
       <Row between wrap>
-        <Button variant="link" title="Change number" onPress={onChangeNumber} />
-        <Button variant="link" title="Send again" busy={resending} onPress={resend} />
+        <Button
+          variant="link"
+          title={kind === 'phone' ? 'Change number' : 'Change email'}
+          onPress={onChangeContact}
+        />
+        <Button variant="link" title="Send again" busy={isSending} onPress={resend} />
       </Row>
     </>
   );

@@ -8,8 +8,8 @@ import { showToast } from '@/components/feedback/toast';
 import { useForm } from '@/hooks/useForm';
 import { useUser } from '@/hooks/useUser';
 import { useChangePassword } from '@/store/api/auth';
-import { LIMITS } from '@rules/limits';
 import { readNewPassword } from '@rules/text-fields';
+import { NewPasswordField } from '../account/NewPasswordField';
 
 export function ChangePasswordScreen({ navigation }) {
   const { hasPassword, signInPhone } = useUser();
@@ -43,14 +43,7 @@ export function ChangePasswordScreen({ navigation }) {
             {...form.field('current')}
           />
         )}
-        <Field
-          label="New password"
-          password
-          autoComplete="new-password"
-          hint={`At least ${LIMITS.passwordMin} characters`}
-          onSubmitEditing={save}
-          {...form.field('password')}
-        />
+        <NewPasswordField onSubmitEditing={save} {...form.field('password')} />
         <FieldError>{form.errors.form}</FieldError>
         <Button title="Save password" busy={isLoading} onPress={save} />
       </Card>

@@ -25,15 +25,28 @@ const DISTRIBUTOR_ROWS = [
   { screen: 'History', title: 'Order history', icon: 'receipt-outline', tone: 'info' },
 ];
 
-function rowsFor({ role, phone, phoneVerified, email, hasPassword }) {
+const VERIFIED = { icon: 'shield-checkmark-outline', tone: 'success' };
+const UNVERIFIED = { icon: 'shield-outline', tone: 'pending' };
+
+function emailRow({ email, emailVerified }) {
+  if (!email) return { title: 'Add an email', subtitle: 'A way in if you lose your phone', ...UNVERIFIED };
+  const row = emailVerified
+    ? { title: 'Email verified', ...VERIFIED }
+    : { title: 'Verify your email', ...UNVERIFIED };
+  return { subtitle: email, ...row };
+}
+
+function rowsFor(user) {
+  const { role, phone, phoneVerified, email, formerEmail, hasPassword } = user;
   const phoneRow = phoneVerified
-    ? { title: 'Number verified', icon: 'shield-checkmark-outline', tone: 'success' }
-    : { title: 'Verify your number', icon: 'shield-outline', tone: 'pending' };
+    ? { title: 'Number verified', ...VERIFIED }
+    : { title: 'Verify your number', ...UNVERIFIED };
   return [
     { screen: 'BusinessDetails', title: 'Business details', icon: 'create-outline' },
     ...(role === 'distributor' ? DISTRIBUTOR_ROWS : []),
     { screen: 'VerifyPhone', subtitle: unbrokenPhone(phone), ...phoneRow },
-    email && {
+    { screen: 'VerifyEmail', ...emailRow(user) },
+    (email || formerEmail) && {
       screen: 'ChangePassword',
       title: hasPassword ? 'Change password' : 'Set a password',
       icon: 'key-outline',
@@ -54,13 +67,18 @@ export function ProfileScreen({ notificationRows }) {
           left={<Avatar name={user.businessName} size={56} />}
           title={<Text variant="section">{user.businessName}</Text>}
           subtitle={[ROLE_NAMES[user.role], user.area].filter(Boolean).join(' · ')}
-        >
-          {user.email ? <Text variant="meta">{user.email}</Text> : null}
-        </ListRow>
+        />
       </Card>
       {user.role === 'distributor' && !user.foundByPhone && (
         <Banner text="Shops cannot find you by phone: another distributor verified your number. Change it, or verify it yourself." />
       )}
+      {user.formerEmail ? (
+        <Banner
+          title={`Another account proved that ${user.formerEmail} is theirs`}
+          text="You still sign in with it and your password, but its codes no longer open this account."
+          action={{ label: 'Add my own email', onPress: () => open('VerifyEmail') }}
+        />
+      ) : null}
       {user.signInPhone && !user.phoneVerified ? (
         <Banner
           title={`Signs in with ${unbrokenPhone(user.signInPhone)}`}

@@ -3,6 +3,7 @@ import { Button } from '@/components/buttons/Button';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useOpen } from '@/hooks/useOpen';
+import { VerifyOffer } from '@/screens/common/account/VerifyOffer';
 import { usePartners, usePartnerQueries } from '@/store/partners';
 import { refreshEverything } from '@/store/live/keepLive';
 import { sendQueue } from '@/store/queue/sender';
@@ -43,6 +44,7 @@ export function ShopOrdersScreen() {
         <KeepFresh key={partner.uid} partner={partner} />
       ))}
       <QueryState query={query}>{(all) => <DayList partners={all} />}</QueryState>
+      <VerifyOffer />
     </Screen>
   );
 }
