@@ -37,7 +37,6 @@ inBrowser(
 
       const phone = await server.openPhone(null, { path: link });
       await phone.waitForText('Sahyadri Dairy invites you to order here.');
-      await phone.screenshot('invite'); //SHOT
       const appLink = await phone.control('link', OPEN_IN_APP).getAttribute('href');
       assert.equal(appLink, `milkorders://app/invite/${dairy.uid}`);
 

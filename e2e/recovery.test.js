@@ -56,7 +56,6 @@ inBrowser(
       await phone.waitForText('Wrong email or password');
       await phone.tap('Forgot your password?');
       await phone.assertAccessible();
-      await phone.screenshot('forgot'); //SHOT
       await phone.field('Email').focus();
       await phone.field('Email').evaluate((field) => {
         const press = () =>
@@ -75,9 +74,6 @@ inBrowser(
       await setNewPassword(phone);
       await phone.waitForText('Wrong code. Please check it');
       await phone.assertAccessible();
-      await phone.screenshot('forgot-code'); //SHOT
-      await phone.page.setViewportSize({ width: 320, height: 568 }); //SHOT
-      await phone.screenshot('forgot-code-320'); //SHOT
       await phone.field('Code').fill(code);
       await phone.tap('Save and sign in');
       await expectAccount(phone, 'Asha Stores');
@@ -88,9 +84,6 @@ inBrowser(
       const phone = await server.openPhone();
       await signInBySms(phone, '98200 66001');
       await fillRoleSetup(phone, { role: 'Retailer', businessName: 'Sai Sweets' });
-      await phone.waitForText('Keep a way back in'); //SHOT
-      await phone.waitForText(/Search for your/); //SHOT
-      await phone.screenshot('offer-shop'); //SHOT
       await phone.tap('Add an email');
       await phone.type('Email', 'sai@example.com');
       await enterCode(phone, mail.taken);
@@ -101,11 +94,7 @@ inBrowser(
       await signOut(phone);
 
       await signInBySms(phone, '98200 66002');
-      await phone.waitForText('Do you already have an account?'); //SHOT
-      await phone.screenshot('ask'); //SHOT
       await phone.tap('Sign in with my old number');
-      await phone.waitForText(/then link/); //SHOT
-      await phone.screenshot('link'); //SHOT
       await signInBySms(phone, '98200 66001');
       await phone.control('heading', 'Verify your number').waitFor();
       await enterCode(phone, relay.taken);
@@ -129,11 +118,9 @@ inBrowser(
       await phone.control('button', 'Total orders: 0').waitFor();
       await phone.waitForText('Keep a way back in');
       await phone.assertAccessible();
-      await phone.screenshot('offer'); //SHOT
       await phone.tap('Verify email');
       await phone.type('Email', 'orders@godavari.example');
       await phone.assertAccessible();
-      await phone.screenshot('email'); //SHOT
       await enterCode(phone, mail.taken);
       await phone.tap('Verify number');
       await phone.tap('Send code');
@@ -150,7 +137,6 @@ inBrowser(
       await setNewPassword(phone);
       await expectAccount(phone, 'Godavari');
       await phone.waitForText('orders@godavari.example');
-      await phone.screenshot('profile'); //SHOT
     });
   },
   { settings: { ...mail.settings, SMS_RELAY_URL: relay.url, RELAY_SECRET } },

@@ -12,7 +12,6 @@ inBrowser('Signing in', (server) => {
     const phone = await server.openPhone();
     await phone.control('button', 'Forgot your password?').waitFor();
     await phone.assertAccessible();
-    await phone.screenshot('signin'); //SHOT
     await signInByEmail(phone, ` ${shop.email.toUpperCase()}`, 'not the password');
     await phone.waitForText('Wrong email or password');
     assert.equal(await phone.field('Password').inputValue(), 'not the password');
@@ -50,7 +49,6 @@ inBrowser('Signing in', (server) => {
     const phone = await server.openPhone();
     await phone.tap('Mobile number', 'tab');
     await phone.waitForText(/This server sends no SMS/);
-    await phone.screenshot('nosms'); //SHOT
     await phone.type('Mobile number', '०९८२०० ५५००१');
     await phone.tap('Send code');
     await phone.waitForText('+91 98200 55001');

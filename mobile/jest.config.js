@@ -9,6 +9,7 @@ const UNCOMPILED = [
   '@gorhom',
   '@shopify',
   '@reduxjs',
+  'country-to-currency',
   'immer',
   'react-redux',
   'uuid',

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { openSession } from '@/store/account';
 import { clientFor, ok } from '../../../server/test/support/client';
 import { PASSWORD, signUp } from '../../../server/test/support/people';
-import { withRealServer } from '../support/device';
-import { control, renderApp, tap, type } from '../support/renderApp';
+import { launchStore, withRealServer } from '../support/device';
+import { control, renderApp, showApp, tap, type } from '../support/renderApp';
 import { openLink } from '../support/system';
 
 const network = withRealServer();
@@ -28,7 +29,9 @@ test("a distributor's currency is that of its contact phone, not of the device",
   const { token } = await ok(
     clientFor(url).post('/auth/register', { email: 'k@example.com', password: PASSWORD }),
   );
-  await renderApp({ token });
+  const app = await launchStore();
+  await app.store.dispatch(openSession({ token, user: null }));
+  showApp(app);
   await tap(/^Distributor/, 'radio');
   await type('Business name', 'Nairobi Dairy');
   await type('Contact phone', '+254 712 345678');
