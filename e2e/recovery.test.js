@@ -24,11 +24,6 @@ async function signInBySms(phone, number) {
   await enterCode(phone, relay.taken);
 }
 
-async function forgetPassword(phone) {
-  await phone.tap('Email', 'tab');
-  await phone.tap('Forgot your password?');
-}
-
 async function setNewPassword(phone) {
   await phone.type('New password', NEW_PASSWORD);
   await phone.tap('Save and sign in');
@@ -60,7 +55,8 @@ inBrowser(
       await phone.field('Email').evaluate((field) => {
         const press = () =>
           field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }));
-        [press, press].forEach((each) => each());
+        press();
+        press();
       });
       await reopenAtCode(phone);
       const [{ code }, ...more] = mail.taken.filter(({ to }) => to === shop.email);
@@ -103,7 +99,7 @@ inBrowser(
       await expectAccount(phone, 'Sai Sweets');
 
       const newPhone = await server.openPhone();
-      await forgetPassword(newPhone);
+      await newPhone.tap('Forgot your password?');
       await newPhone.type('Email', 'sai@example.com');
       await enterCode(newPhone, mail.taken);
       await setNewPassword(newPhone);
@@ -130,7 +126,7 @@ inBrowser(
       await phone.page.getByText('Keep a way back in').waitFor({ state: 'detached' });
       await signOut(phone);
 
-      await forgetPassword(phone);
+      await phone.tap('Forgot your password?');
       await phone.tap('Use my verified number');
       await phone.type('Mobile number', '98200 66003');
       await enterCode(phone, relay.taken);

@@ -18,13 +18,15 @@ export function registerServe(program) {
       const settings = readSettings();
       const server = await startServer({ settings });
       const stopping = stopRequested();
-      console.log(`Milk Orders is running at ${server.url}${isWebAppBuilt(PACKAGED_WEB_DIR) ? '/app/' : ''}`);
-      if (!isWebAppBuilt(PACKAGED_WEB_DIR))
-        console.log('The web app is not built, so only the API is served.');
-      console.log(`Its data is in ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}`);
-      if (!settings.SMS_RELAY_URL)
-        console.log('No SMS is sent until SMS_RELAY_URL is set. Codes go to this log.');
-      if (!settings.SMTP_URL) console.log('No mail is sent until SMTP_URL is set. Codes go to this log.');
+      const hasWebApp = isWebAppBuilt(PACKAGED_WEB_DIR);
+      const lines = [
+        `Milk Orders is running at ${server.url}${hasWebApp ? '/app/' : ''}`,
+        !hasWebApp && 'The web app is not built, so only the API is served.',
+        `Its data is in ${settings.DATABASE_URL ? 'PostgreSQL' : settings.DATA_DIR}`,
+        !settings.SMS_RELAY_URL && 'No SMS is sent until SMS_RELAY_URL is set. Codes go to this log.',
+        !settings.SMTP_URL && 'No mail is sent until SMTP_URL is set. Codes go to this log.',
+      ];
+      console.log(lines.filter(Boolean).join('\n'));
       await stopping;
       await server.stop();
     });

@@ -3,6 +3,7 @@ import { after, beforeEach, it } from 'node:test';
 import { HOUR_MS } from '../../../rules/dates.js';
 import { smtpGateway } from '../../push/mail.js';
 import { readSettings } from '../../settings.js';
+import { serveInChild } from '../operations/support/command.js';
 import { freshKey, together } from '../orders/support.js';
 import { clientFor, ok, refused } from '../support/client.js';
 import { startMailServer } from '../support/mail.js';
@@ -150,6 +151,13 @@ it('texts a number abroad that already signs in, under the overall cap', async (
   assert.deepEqual(statusesOf(await together(3, (n) => askBySms(server, `970000005${n}`))), [204, 204, 429]);
   server.clock.advance(HOUR_MS);
   await ok(askBySms(server, '9700000059'));
+});
+
+it('says at start which codes only go to the log', async (t) => {
+  const { output, stop } = await serveInChild({ DATA_DIR: ':memory:', ...mail.settings });
+  t.after(() => stop());
+  assert.match(output, /No SMS is sent/);
+  assert.doesNotMatch(output, /No mail is sent/);
 });
 
 it('does not start with a malformed mail or SMS setting, and never shows its value', () => {

@@ -1,7 +1,7 @@
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useSignInByCode } from '@/store/api/auth';
-import { formatPhone } from '@rules/contact';
 import { ContactByCode } from '../common/account/ContactByCode';
+import { unbrokenPhone } from '../common/connections/words';
 
 const BY_EMAIL = { label: 'Sign in by email and link this number', value: 'email' };
 const BY_OLD_NUMBER = { label: 'Sign in with my old number', value: 'phone' };
@@ -9,7 +9,6 @@ const START_ANEW = { label: 'Start a new account', value: 'new', variant: 'neutr
 
 /** What to ask before the number starts a second account, if there may be a first. */
 function questionFor({ recoveredByEmail, listedByEmailAccount, listedByAccount }, phone) {
-  const title = 'Do you already have an account?';
   if (recoveredByEmail) {
     return {
       title: 'This number no longer opens its account',
@@ -18,12 +17,12 @@ function questionFor({ recoveredByEmail, listedByEmailAccount, listedByAccount }
       choices: [BY_EMAIL, START_ANEW],
     };
   }
-  if (listedByEmailAccount) {
-    const message = `An account that signs in by email lists ${phone}. If it is yours, link the number to keep your orders in one place.`;
-    return { title, message, choices: [BY_EMAIL, BY_OLD_NUMBER, START_ANEW] };
-  }
-  const message = `An account that signs in with another number lists ${phone}. If it is yours, link the new number to keep your orders in one place.`;
-  return listedByAccount ? { title, message, choices: [BY_OLD_NUMBER, START_ANEW] } : null;
+  if (!listedByAccount) return null;
+  return {
+    title: 'Do you already have an account?',
+    message: `An account lists ${phone}, but signs in another way. If it is yours, link the number to keep your orders in one place.`,
+    choices: [...(listedByEmailAccount ? [BY_EMAIL] : []), BY_OLD_NUMBER, START_ANEW],
+  };
 }
 
 /** `onLinkInstead(phone, method)` says that its owner will first sign in to the account that they have. */
@@ -34,7 +33,7 @@ export function PhoneSignIn({ onSignedIn, onLinkInstead }) {
   async function check({ phone, code }) {
     const { data, error } = await signInByCode({ phone, code });
     if (error) return error;
-    const question = questionFor(data, formatPhone(phone));
+    const question = questionFor(data, unbrokenPhone(phone));
     const choice = question ? await confirm({ ...question, cancelLabel: null }) : 'new';
     if (choice === 'new') await onSignedIn({ ...data, phone });
     else onLinkInstead(phone, choice ?? question.choices[0].value);

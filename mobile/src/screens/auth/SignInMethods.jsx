@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { Button } from '@/components/buttons/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { Segments } from '@/components/forms/Segments';
 import { Text } from '@/components/base/Text';
@@ -8,7 +9,7 @@ import { useAwaitedCode } from '@/hooks/useAwaitedCode';
 import { useSaved } from '@/hooks/useSaved';
 import { openSession } from '@/store/account';
 import { useSignInOptions } from '@/store/api/auth';
-import { formatPhone } from '@rules/contact';
+import { unbrokenPhone } from '../common/connections/words';
 import { EmailSignIn } from './EmailSignIn';
 import { ForgottenPassword } from './ForgottenPassword';
 import { GoogleSignIn } from './GoogleSignIn';
@@ -61,11 +62,16 @@ export function SignInMethods() {
       {phoneToLink ? (
         <Banner
           kind="info"
-          text={`Sign in as you did before, then link ${formatPhone(phoneToLink)}.`}
+          text={`Sign in as you did before, then link ${unbrokenPhone(phoneToLink)}.`}
           onDismiss={() => setPhoneToLink(undefined)}
         />
       ) : null}
-      {method === 'phone' && <PhoneSignIn key={attempt} onSignedIn={enter} onLinkInstead={linkInstead} />}
+      {method === 'phone' && (
+        <>
+          <PhoneSignIn key={attempt} onSignedIn={enter} onLinkInstead={linkInstead} />
+          <Button variant="link" title="Forgot your password?" onPress={() => recover(typedEmail)} />
+        </>
+      )}
       {method === 'email' && (
         <EmailSignIn initialEmail={typedEmail} onSignedIn={enter} onForgotten={recover} />
       )}

@@ -14,7 +14,7 @@ const WORDS = {
     unverified: 'Not verified. Ask to make sure.',
   },
   email: {
-    verified: 'Email verified by Google',
+    verified: 'Email verified',
     unverified: 'Unverified email. Ask to make sure.',
   },
 };
