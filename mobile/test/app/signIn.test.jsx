@@ -11,6 +11,7 @@ const network = withRealServer();
 test('with no SMS or mail, Sign in opens on Email, and says so before a code is asked for', async () => {
   const dairy = await signUp(network.server.url, 'distributor', { businessName: 'Sahyadri Dairy' });
   await renderApp();
+  await control('Sign in');
   await type('Email', 'asha@example.com');
   await tap('Forgot your password?');
   await screen.findByText(/^This server sends no mail/);
