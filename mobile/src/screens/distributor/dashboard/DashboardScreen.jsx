@@ -8,7 +8,6 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
 import { useOpen } from '@/hooks/useOpen';
-import { VerifyOffer } from '@/screens/common/account/VerifyOffer';
 import { useDashboard, useKeepDayOrders } from '@/store/api/orders';
 import { useOpeningSlot } from '../orders/useOpeningSlot';
 import { QuantityTable } from '../QuantityTable';
@@ -51,7 +50,6 @@ export function DashboardScreen() {
           <>
             <Counters date={date} counts={figures} />
             <NoticeList />
-            <VerifyOffer />
             <HoursOffer />
             <Panel title="Quantities">
               {figures.items.length > 0 ? (
