@@ -238,9 +238,10 @@ export function nextDelivery(standingOrder, inputs) {
   if (soon) return soon.date;
 
   const pastCalendar = dateAfter(inputs.calendar.today, LIMITS.daysAhead + 1);
-  let from = standingOrder.resumeOn > pastCalendar ? standingOrder.resumeOn : pastCalendar;
-  while (holidayOn(inputs.holidays, from)) from = dateAfter(holidayOn(inputs.holidays, from).to, 1);
-  return datesFrom(from, DAYS_SEARCHED_PAST_CALENDAR).find(arrivesOn) ?? null;
+  const from = standingOrder.resumeOn > pastCalendar ? standingOrder.resumeOn : pastCalendar;
+  const lastStop = [from, ...(inputs.holidays ?? []).map(({ to }) => to)].sort().at(-1);
+  const searched = datesAfter(dateAfter(from, -1), dateAfter(lastStop, DAYS_SEARCHED_PAST_CALENDAR));
+  return searched.find(arrivesOn) ?? null;
 }
 
 /** Among a shop's standing orders with one distributor, the one that has that slot on one of those weekdays. */

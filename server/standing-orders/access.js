@@ -1,12 +1,15 @@
 // Who keeps a standing order: the shop, or the distributor of a listed one.
 import { isListedShop } from '../../rules/listed-shops.js';
 import { keeperOf } from '../../rules/schedule.js';
-import { forbidden, invalid } from '../base/refusals.js';
+import { forbidden, invalid, notConnected } from '../base/refusals.js';
 import { lockPair } from '../connections/pair-queries.js';
 import { findRowOf, lockOfPair } from './queries.js';
 import { standingOrderNotFound } from './read.js';
 
 export const keptByShop = () => forbidden('Only the shop can start or change its standing orders');
+
+export const pairNotConnected = ({ retailerUid }) =>
+  isListedShop(retailerUid) ? notConnected('This shop is not in your book') : notConnected();
 
 /** The pair for which the caller starts a standing order. */
 export function pairFor({ role, uid }, { retailerUid, distributorUid }) {

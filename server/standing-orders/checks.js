@@ -5,8 +5,9 @@ import { isOnSale, linesProblem } from '../../rules/order-lines.js';
 import { weekdaysLabel } from '../../rules/schedule-words.js';
 import { clashingStandingOrder, everyLineOf } from '../../rules/schedule.js';
 import { isOffered } from '../../rules/slots.js';
-import { conflict, invalid, notConnected, unprocessable } from '../base/refusals.js';
+import { conflict, invalid, unprocessable } from '../base/refusals.js';
 import { notOfferedRefusal } from '../calendar/calendar.js';
+import { pairNotConnected } from './access.js';
 
 /** Each list of lines in a request, as `{ field, lines }`. */
 export function listsIn({ lines, weekdayLines = [], overrides = [], day }) {
@@ -90,7 +91,7 @@ function checkClash(after, standingOrders) {
  */
 export function checkStandingOrder(after, before, inputs, kept = before ? everyLineOf(before) : []) {
   const { calendar, itemsById, standingOrders, connected } = inputs;
-  if (!connected && !(after.paused && !after.resumeOn)) throw notConnected();
+  if (!connected && !(after.paused && !after.resumeOn)) throw pairNotConnected(after);
   checkSize(after, before);
   checkWeekdayLines(after, before);
   if (after.slot !== before?.slot && !isOffered(calendar, after.slot)) throw notOfferedRefusal(after.slot);

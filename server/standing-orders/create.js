@@ -5,11 +5,11 @@ import { agreedLines, agreedWeekdayLines } from '../../rules/schedule-change.js'
 import { everyLineOf } from '../../rules/schedule.js';
 import { sortedUnique } from '../../rules/sorting.js';
 import { readDistributor } from '../accounts/user-queries.js';
-import { invalid, notConnected } from '../base/refusals.js';
+import { invalid } from '../base/refusals.js';
 import { calendarOf } from '../calendar/calendar.js';
 import { lockPair, pairOf } from '../connections/pair-queries.js';
 import { newId } from '../db/ids.js';
-import { pairFor } from './access.js';
+import { pairFor, pairNotConnected } from './access.js';
 import { announceChange } from './announce.js';
 import { checkLists, checkStandingOrder, listsIn } from './checks.js';
 import { lockCatalogue } from './lines.js';
@@ -78,7 +78,7 @@ export async function startRepeating(tx, request) {
 /** Returns the new standing order's id. The job makes its first order, for tomorrow at the earliest. */
 export async function createStandingOrder(tx, caller, body) {
   const pair = pairFor(caller, body);
-  if (!(await lockPair(tx, pair))) throw notConnected();
+  if (!(await lockPair(tx, pair))) throw pairNotConnected(pair);
   checkLists(body);
   const inputs = await readInputs(tx, pair, body);
 

@@ -26,7 +26,7 @@ async function compareShortfalls(tx, before, after) {
   const { uid } = after.distributor;
   const { today, days } = calendarOf(after.distributor, tx.now);
   const standingOrders = await readWithOutcomes(tx.db, uid);
-  const closedOut = after.item ? [] : await readClosedOut(tx.db, uid, today);
+  const closedOut = await readClosedOut(tx.db, uid, today);
   const pairs = [...standingOrders, ...closedOut];
   if (pairs.length === 0) return [];
 
@@ -72,33 +72,33 @@ async function compareShortfalls(tx, before, after) {
   return [...ofStandingOrders, ...ofOrders];
 }
 
-/** How many shops with an account have each date, as `[date, count]`. */
-function shopsByDate(entries) {
-  const shops = new Map(entries.map(({ date }) => [date, new Set()]));
-  for (const { pair, date } of entries)
-    if (!isListedShop(pair.retailerUid)) shops.get(date).add(pair.retailerUid);
-  return [...shops].map(([date, uids]) => [date, uids.size]).filter(([, count]) => count > 0);
+/** Tells the distributor how many shops with an account can now order each of those dates. */
+async function tellOfCounts(tx, distributor, shortfalls, dates) {
+  const withAccount = shortfalls.filter((each) => each.isReopened && !isListedShop(each.pair.retailerUid));
+  for (const date of dates) {
+    const shops = new Set(
+      withAccount.filter((each) => each.date === date).map(({ pair }) => pair.retailerUid),
+    );
+    if (shops.size > 0) await sendAll(tx, [reopenedCount(distributor, date, shops.size)]);
+    else await withdrawNotices(tx, [{ uid: distributor.uid, about: aboutReopening(date) }]);
+  }
 }
 
 async function tellOfReopened(tx, distributor, shortfalls) {
-  const closedAgain = shortfalls.filter((each) => each.wasReopened && !each.isReopened);
-  await withdrawNotices(tx, [
-    ...closedAgain.map(({ pair, date, slot }) => ({
+  const changed = shortfalls.filter((each) => each.isReopened !== each.wasReopened);
+  const closedAgain = changed.filter((each) => each.wasReopened);
+  await withdrawNotices(
+    tx,
+    closedAgain.map(({ pair, date, slot }) => ({
       uid: keeperOf(pair),
       about: aboutSlot({ ...pair, deliveryDate: date, slot }),
     })),
-    ...shopsByDate(closedAgain).map(([date]) => ({ uid: distributor.uid, about: aboutReopening(date) })),
-  ]);
-
-  const reopened = shortfalls.filter((each) => each.isReopened && !each.wasReopened);
+  );
   await tell(
     tx,
-    reopened.map((each) => reopenedNews(each.pair, distributor, each)),
+    changed.filter((each) => each.isReopened).map((each) => reopenedNews(each.pair, distributor, each)),
   );
-  await sendAll(
-    tx,
-    shopsByDate(reopened).map(([date, count]) => reopenedCount(distributor, date, count)),
-  );
+  await tellOfCounts(tx, distributor, shortfalls, new Set(changed.map(({ date }) => date)));
 }
 
 /** After a change to a distributor's hours or closed dates. `before` is its row as it was. */
