@@ -56,6 +56,7 @@ const DISTRIBUTOR_SCREENS = [
   'listed-shops',
   'QuantityTable.jsx',
   'hours',
+  'order-for-shop',
   'orders',
   'adjust',
   'items',

@@ -184,7 +184,7 @@ inBrowser('Connected shops and distributors', (server) => {
       phone.page.mouse.wheel(0, 2000).then(() => phone.text('Zaika Sweets').isVisible()),
     );
 
-    await phone.tap('Not ordered for tomorrow');
+    await phone.tap(/^Not ordered/);
     await phone.waitForText('Kirana 10');
     assert.equal(await phone.text('Asha Stores').count(), 0);
     await phone.type('Search shops', pair.shop.phone.slice(3));

@@ -100,6 +100,12 @@ export function withoutOwnHours(calendar) {
   return { ...calendar, hours, days };
 }
 
+/** The first date, closed ones aside, whose morning has not closed: the one that orders now come in for. */
+export function nextMorning({ days, now }) {
+  const isAhead = (day) => !day.closed && Date.parse(now) < Date.parse(day.morning.closesAt);
+  return (days.find(isAhead) ?? days[1]).date;
+}
+
 /** The next instant (milliseconds) at which a slot closes or the date changes. */
 export function nextCalendarChange(calendar) {
   const now = Date.parse(calendar.now);

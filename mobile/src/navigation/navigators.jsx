@@ -7,6 +7,7 @@ import { useQueue } from '@/hooks/useQueue';
 import { useSummary } from '@/store/api/orders';
 import { refetchKeptAnswers } from '@/store/cache/slice';
 import { Covered, STACK_OPTIONS, TABS_PROPS } from './covered';
+import { useShopsReadyForOffline } from '@/store/shops';
 import { ROUTES, screensOverTabsOf, tabsOf } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -72,6 +73,7 @@ function RetailerTabs() {
 }
 
 function DistributorTabs() {
+  useShopsReadyForOffline();
   const { data: summary } = useSummary();
   const pending = summary?.openDays.reduce((sum, day) => sum + day.pending, 0);
   return <TabNavigator role="distributor" badges={{ Orders: pending, Retailers: summary?.requests }} />;

@@ -21,6 +21,8 @@ import { ItemsScreen } from '@/screens/distributor/items/ItemsScreen';
 import { AddShopScreen } from '@/screens/distributor/listed-shops/AddShopScreen';
 import { EditShopScreen } from '@/screens/distributor/listed-shops/EditShopScreen';
 import { PasteShopsScreen } from '@/screens/distributor/listed-shops/PasteShopsScreen';
+import { OrderForShopScreen } from '@/screens/distributor/order-for-shop/OrderForShopScreen';
+import { UnsentOrdersScreen } from '@/screens/distributor/order-for-shop/UnsentOrdersScreen';
 import { DayOrdersScreen } from '@/screens/distributor/orders/DayOrdersScreen';
 import { InviteScreen } from '@/screens/distributor/retailers/InviteScreen';
 import { RetailerListScreen } from '@/screens/distributor/retailers/RetailerListScreen';
@@ -131,6 +133,8 @@ export const ROUTES = {
     { name: 'Invite', path: 'invite', component: InviteScreen },
     { name: 'ItemForm', path: 'item-form', component: ItemFormScreen },
     { name: 'NewStandingOrder', path: 'new-standing-order/:retailerUid', component: NewStandingOrderScreen },
+    { name: 'OrderForm', path: 'order-form', component: OrderForShopScreen },
+    { name: 'UnsentOrders', path: 'unsent-orders', component: UnsentOrdersScreen },
     { name: 'OrderingHours', path: 'profile/hours', component: OrderingHoursScreen },
     ...BOTH_ROLES,
   ],

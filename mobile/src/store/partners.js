@@ -37,6 +37,18 @@ import { selectServerMinute } from './server/clock';
 
 const NONE = [];
 
+/** Several lists may hold an order, and its newest version counts. */
+export const newestOfEach = (orders) => [
+  ...new Map([...orders].sort((a, b) => a.version - b.version).map((order) => [order.id, order])).values(),
+];
+
+/** The fields of a Partner that come from its orders and edits in the queue. */
+export const queuePartsOf = (entries) => ({
+  entries: entries.filter(({ state }) => state !== 'sent'),
+  allEntries: entries,
+  unsent: entries.filter(isUnsent).map((entry) => entry.order),
+});
+
 function gatherPartner(party, answers, queue, now) {
   const { distributorUid: uid } = party;
   const isTheirs = (each) => each.distributorUid === uid;
@@ -47,11 +59,6 @@ function gatherPartner(party, answers, queue, now) {
   const upcoming = dataIn(answers, orderQueries.upcomingOrders);
   const standingOrders = dataIn(answers, standingOrderQueries.standingOrders);
   const holidays = dataIn(answers, holidayQueries.holidays);
-  // Both lists may hold an order, and its newest version counts.
-  const orders = [...(recent ?? NONE), ...(upcoming ?? NONE).filter(isTheirs)].sort(
-    (a, b) => a.version - b.version,
-  );
-  const entries = queue.filter((entry) => entry.order && partnerOf(entry).uid === uid);
   return {
     uid,
     name: party.distributorName,
@@ -65,12 +72,10 @@ function gatherPartner(party, answers, queue, now) {
     calendar: calendar && calendarAt(calendar, now),
     items,
     itemsById: indexItems(items ?? NONE),
-    orders: [...new Map(orders.map((order) => [order.id, order])).values()],
+    orders: newestOfEach([...(recent ?? NONE), ...(upcoming ?? NONE).filter(isTheirs)]),
     standingOrders: (standingOrders ?? NONE).filter(isTheirs),
     holidays: holidays ?? NONE,
-    entries: entries.filter(({ state }) => state !== 'sent'),
-    allEntries: entries,
-    unsent: entries.filter(isUnsent).map((entry) => entry.order),
+    ...queuePartsOf(queue.filter((entry) => entry.order && partnerOf(entry).uid === uid)),
   };
 }
 
@@ -96,7 +101,7 @@ const selectPartners = createSelector(
 );
 
 /** Several queries as one, which has `data` once each has its own. */
-const together = (queries, data) => ({
+export const together = (queries, data) => ({
   data: queries.every((query) => query.data !== undefined) ? data : undefined,
   error: queries.find((query) => query.error && query.data === undefined)?.error,
   refetch: () => Promise.all(queries.map((query) => query.refetch())),

@@ -47,6 +47,8 @@ const SHOWN = {
     AdjustOrder: 'Add an item',
     Shortage: '1 shop ordered 10 L',
     TakeOffItem: 'Take it off 1 order',
+    OrderForm: 'Asha Stores',
+    UnsentOrders: 'Nothing is waiting',
     OrderingHours: 'Closed dates',
   },
 };

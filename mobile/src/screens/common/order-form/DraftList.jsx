@@ -3,7 +3,6 @@ import { useDispatch } from 'react-redux';
 import { slotLabel } from '@rules/slots';
 import { Banner } from '@/components/feedback/Banner';
 import { useOpen } from '@/hooks/useOpen';
-import { partnerFor } from '@/store/partners';
 import { existingOrderFor } from './draft';
 import { forgetDraft, paramsOf, useSavedDrafts } from './useSavedDrafts';
 
@@ -26,16 +25,16 @@ function DraftBanner({ draft, partner }) {
   );
 }
 
-function Drafts({ partners }) {
+function Drafts({ partnerFor }) {
   return useSavedDrafts().map((draft) => (
-    <DraftBanner key={draft.id} draft={draft} partner={partnerFor(partners, draft.party)} />
+    <DraftBanner key={draft.id} draft={draft} partner={partnerFor(draft.party)} />
   ));
 }
 
 /**
  * Forms that were left unsent, so that none is mistaken for an order. Hidden behind other screens, where each
- * change to an open form would re-render it.
+ * change to an open form would re-render it. `partnerFor(party)` gives a draft's partner.
  */
-export function DraftList({ partners }) {
-  return useIsFocused() ? <Drafts partners={partners} /> : null;
+export function DraftList({ partnerFor }) {
+  return useIsFocused() ? <Drafts partnerFor={partnerFor} /> : null;
 }

@@ -1,11 +1,10 @@
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryState } from '@/components/feedback/QueryState';
-import { usePartnerQueries } from '@/store/partners';
 
 /** In place of a catalogue that is on its way, could not be fetched, or is empty. */
-export function NoItems({ partner }) {
+export function NoItems({ partner, query }) {
   return (
-    <QueryState query={usePartnerQueries(partner)}>
+    <QueryState query={query}>
       <EmptyState
         icon="cube-outline"
         title={`${partner.name} has no items yet`}

@@ -6,43 +6,57 @@ import { Banner } from '@/components/feedback/Banner';
 import { Field } from '@/components/forms/Field';
 import { Screen } from '@/components/layout/Screen';
 import { useStableCallback } from '@/components/base/useStableCallback';
-import { partnerFor, usePartnerQueries } from '@/store/partners';
 import { QuantityList } from '../quantities/QuantityList';
 import { RepeatCard } from '../standing/RepeatCard';
 import { UnavailableLines } from '../standing/UnavailableLines';
 import { DeliveryChoice } from './DeliveryChoice';
 import { editedOrder, existingOrderFor, ownEntries } from './draft';
+import { followingSlot, usualLinesOf } from './forShop';
 import { FormFooter } from './FormFooter';
 import { LastQuantities } from './LastQuantities';
 import { LineWarnings } from './LineWarnings';
-import { NoItems } from './NoItems';
 import { obstacleOf } from './obstacles';
+import { AdjustFooter, OrderToAdjust } from './OrderToAdjust';
 import { pricedDraft, withLeftOut, withoutLines } from './pricing';
 import { SlotRemark } from './SlotRemark';
 import { usePlacing } from './usePlacing';
 import { useDraftKeeping } from './useSavedDrafts';
 
-const NOTE = 'Note for the distributor';
+const NONE = [];
+
+const OWN_WORDS = { title: 'New order', note: 'Note for the distributor', earlier: 'last time' };
+const FOR_SHOP_WORDS = { title: 'Order for a shop', note: 'Note on the order', earlier: 'usually' };
+
+/** The lines to list first, from which ADD starts. */
+function earlierLines(partner, editOrderId, date, slot) {
+  if (partner.isShop) return usualLinesOf(partner, slot);
+  return editedOrder({ editOrderId }, partner)?.lines ?? usualLines(ordersUpTo(partner.orders, date), slot);
+}
 
 /**
- * The form itself, from its `first` draft on. `onSwitch(partner, draft)` asks for another partner's form.
- * `onStartAgain` is given when the first draft was a saved one. With `goesBack` it ends where it began, not on Orders.
+ * The form itself, for a shop and for a distributor that orders for one.
+ * @param {object} props
+ * @param {import('@/store/partners').Partner} props.partner The other party: a distributor, or a Shop.
+ * @param {import('./draft').Draft} props.first
+ * @param {object[]} [props.partners] Others to offer. `onSwitch(partner, draft)` asks for the form of one of them.
+ * @param {Function} [props.onStartAgain] Given when the first draft was a saved one.
+ * @param {ReactNode} props.noItems Shown in place of an empty catalogue.
+ * @param {boolean} [props.goesBack] It ends where it began, not on Orders.
  */
-export function OrderForm({ partners, first, onSwitch, onStartAgain, goesBack }) {
+export function OrderForm({ partner, first, partners = NONE, onSwitch, onStartAgain, noItems, goesBack }) {
   const [draft, setDraft] = useState(first);
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState(null);
-  const { party, date, slot, lines, note, repeat, editOrderId } = draft;
-  const partner = partnerFor(partners, party);
+  const { date, slot, lines, note, repeat, editOrderId } = draft;
+  const words = partner.isShop ? FOR_SHOP_WORDS : OWN_WORDS;
   // Nothing can be ordered without a calendar, so the items wait for it.
   const items = partner.calendar && partner.items;
-  usePartnerQueries(partner);
   const keeping = useDraftKeeping(draft);
   const { place, sending } = usePlacing({ goesBack, partner, setDraft, keeping, onFailure: setFailure });
 
   function edit(update) {
     setFailure(null);
-    setDraft(update);
+    setDraft(partner.isShop ? (before) => followingSlot(before, update(before), partner) : update);
   }
   const editLines = (update) => edit((before) => ({ ...before, lines: update(before.lines) }));
 
@@ -50,13 +64,15 @@ export function OrderForm({ partners, first, onSwitch, onStartAgain, goesBack })
     Boolean(editOrderId) || ownEntries(draft, partner.allEntries).some(({ state }) => state !== 'refused');
   // Memoised by hand: React Compiler recomputes this at each step, which re-renders every row.
   const earlier = useMemo(
-    () => editedOrder({ editOrderId }, partner)?.lines ?? usualLines(ordersUpTo(partner.orders, date), slot),
+    () => earlierLines(partner, editOrderId, date, slot),
     [editOrderId, partner, date, slot],
   );
   const obstacle = obstacleOf(draft, partner);
   // Destructured, because the object is new at each step and would re-render the list's header.
   const { order: existingOrder, entry: existingEntry } = existingOrderFor(draft, partner) ?? {};
-  const showsRemark = !sending && !obstacle;
+  const toAdjust = partner.isShop && !sending ? existingOrder : undefined;
+  const showsRemark = !sending && !obstacle && !toAdjust;
+  const mayRepeat = !editOrderId && partner.calendar && (!partner.isShop || partner.listed);
   const noteProblem = readText('note', note).problem;
   const priced = pricedDraft(items ? draft : { ...draft, lines: [] }, partner);
   // Marked, so that a line which was shown as left out does not come back by itself with its item.
@@ -79,43 +95,38 @@ export function OrderForm({ partners, first, onSwitch, onStartAgain, goesBack })
     if (!problem) place(draft);
   });
 
-  return (
-    <Screen
-      title={isChange ? 'Edit order' : 'New order'}
-      back
-      footer={
-        <FormFooter
-          date={date}
-          slot={slot}
-          priced={priced}
-          currency={partner.currency}
-          obstacle={obstacle}
-          error={failure ?? (tried ? problem : null)}
-          onEdit={edit}
-          button={{
-            title: isChange ? 'Save changes' : 'Place order',
-            busy: sending,
-            disabled: Boolean(obstacle) || !items,
-            onPress: submit,
-          }}
-        >
-          <LineWarnings
-            lines={lines}
-            capped={priced.capped}
-            itemsById={partner.itemsById}
-            onChange={editLines}
-          />
-        </FormFooter>
-      }
+  const footer = toAdjust ? (
+    <AdjustFooter order={toAdjust} draft={draft} shop={partner} onLeave={keeping.forget} />
+  ) : (
+    <FormFooter
+      date={date}
+      slot={slot}
+      priced={priced}
+      currency={partner.currency}
+      obstacle={obstacle}
+      error={failure ?? (tried ? problem : null)}
+      onEdit={edit}
+      button={{
+        title: isChange ? 'Save changes' : 'Place order',
+        busy: sending,
+        disabled: Boolean(obstacle) || !items,
+        onPress: submit,
+      }}
     >
+      <LineWarnings lines={lines} capped={priced.capped} itemsById={partner.itemsById} onChange={editLines} />
+    </FormFooter>
+  );
+
+  return (
+    <Screen title={isChange ? 'Edit order' : words.title} back footer={footer}>
       <QuantityList
         key={isChange}
-        items={items}
+        items={toAdjust ? NONE : items}
         lines={priced.rows}
         onChange={editLines}
         currency={partner.currency}
         earlier={earlier}
-        earlierLabel={editOrderId ? 'ordered' : 'last time'}
+        earlierLabel={editOrderId ? 'ordered' : words.earlier}
         header={
           <>
             {onStartAgain ? (
@@ -151,7 +162,7 @@ export function OrderForm({ partners, first, onSwitch, onStartAgain, goesBack })
                 onRemove={(itemId) => editLines((before) => withoutLines(before, [{ itemId }]))}
               />
             ) : null}
-            {isChange ? null : (
+            {isChange || partner.isShop ? null : (
               <LastQuantities
                 partner={partner}
                 date={date}
@@ -161,28 +172,32 @@ export function OrderForm({ partners, first, onSwitch, onStartAgain, goesBack })
             )}
           </>
         }
-        empty={partner.connected ? <NoItems partner={partner} /> : null}
+        empty={partner.connected && !toAdjust ? noItems : null}
         footer={
-          <>
-            {editOrderId || !partner.calendar ? null : (
-              <RepeatCard
-                value={repeat}
-                onChange={(next) => edit((before) => ({ ...before, repeat: next }))}
-                date={date}
-                slot={slot}
-                today={partner.calendar.today}
+          toAdjust ? (
+            <OrderToAdjust order={toAdjust} draft={draft} />
+          ) : (
+            <>
+              {mayRepeat ? (
+                <RepeatCard
+                  value={repeat}
+                  onChange={(next) => edit((before) => ({ ...before, repeat: next }))}
+                  date={date}
+                  slot={slot}
+                  today={partner.calendar.today}
+                />
+              ) : null}
+              <Field
+                label={words.note}
+                hideLabel
+                placeholder={words.note}
+                value={note}
+                onChangeText={(next) => edit((before) => ({ ...before, note: next }))}
+                error={noteProblem}
+                enterKeyHint="done"
               />
-            )}
-            <Field
-              label={NOTE}
-              hideLabel
-              placeholder={NOTE}
-              value={note}
-              onChangeText={(next) => edit((before) => ({ ...before, note: next }))}
-              error={noteProblem}
-              enterKeyHint="done"
-            />
-          </>
+            </>
+          )
         }
       />
     </Screen>

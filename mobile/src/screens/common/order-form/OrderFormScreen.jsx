@@ -10,6 +10,7 @@ import { partnerFor, usePartners, usePartnerQueries } from '@/store/partners';
 import { isUnsent } from '@/store/queue/entries';
 import { NoDistributor } from '../connections/NoDistributor';
 import { firstDraft, newDraft } from './draft';
+import { NoItems } from './NoItems';
 import { OrderForm } from './OrderForm';
 import { useDraftFinder } from './useSavedDrafts';
 
@@ -31,7 +32,8 @@ function FormLoader({ params }) {
   const source = entry?.order ?? order.data;
   const asked = partners.find(({ uid }) => uid === params.distributorUid);
   const partner = source ? partnerFor(partners, source) : (asked ?? likelyPartner(partners));
-  const chosen = usePartnerQueries(opened ? undefined : partner);
+  const shown = opened ? partnerFor(partners, opened.draft.party) : partner;
+  const chosen = usePartnerQueries(shown);
 
   /** Each partner has a draft of its own, so what was typed for the last one stays saved. */
   function switchTo(other, { date, slot, repeat }) {
@@ -42,19 +44,21 @@ function FormLoader({ params }) {
   function startAgain() {
     const { draft } = opened;
     setStartedAgain(true);
-    const isOtherPartner = partnerFor(partners, draft.party).uid !== partner?.uid && !draft.editOrderId;
+    const isOtherPartner = shown.uid !== partner?.uid && !draft.editOrderId;
     const { date, slot } = draft;
-    setOpened(isOtherPartner ? { draft: newDraft(partnerFor(partners, draft.party), { date, slot }) } : null);
+    setOpened(isOtherPartner ? { draft: newDraft(shown, { date, slot }) } : null);
   }
 
   if (opened && all.data) {
     return (
       <OrderForm
         key={opened.draft.id}
+        partner={shown}
         partners={partners}
         first={opened.draft}
         onSwitch={switchTo}
         onStartAgain={opened.wasSaved ? startAgain : undefined}
+        noItems={<NoItems partner={shown} query={chosen} />}
         goesBack={Boolean(params.editOrderId)}
       />
     );

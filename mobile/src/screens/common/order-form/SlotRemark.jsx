@@ -44,5 +44,8 @@ export function SlotRemark({ partner, date, slot, order, entry, repeats, onEdit 
     return <Banner text="This day is in a shop holiday. An order placed now still comes." />;
   }
   if (!partner.complete || !awaitsRepetition(partner, date, slot)) return null;
-  return <Banner kind="info" text="This takes the place of your standing order, for that day only." />;
+  const text = partner.isShop
+    ? 'This takes the place of the shop’s standing order, for that day only.'
+    : 'This takes the place of your standing order, for that day only.';
+  return <Banner kind="info" text={text} />;
 }

@@ -2,7 +2,7 @@
  * What the order form holds. It is saved on the phone, so its fields keep their names.
  * @typedef {object} Draft
  * @property {string} id
- * @property {{ distributorUid: string, distributorName: string, currency: string }} party
+ * @property {object} party The `currency`, and `distributorUid` and `distributorName` or else the retailer's.
  * @property {string} date
  * @property {string} slot
  * @property {object[]} lines One that could not be ordered is marked `leftOut`, until the person adds it back.
@@ -36,11 +36,10 @@ import {
   orderEditEntry,
 } from '@/store/queue/entries';
 
-export const partyOf = ({ uid, name, currency }) => ({
-  distributorUid: uid,
-  distributorName: name,
-  currency,
-});
+export const partyOf = ({ isShop, uid, name, currency }) =>
+  isShop
+    ? { retailerUid: uid, retailerName: name, currency }
+    : { distributorUid: uid, distributorName: name, currency };
 
 /** A placed order as an ExistingOrder, with its unsent edit if it has one. */
 function withUnsentEdit(partner, order) {

@@ -14,10 +14,11 @@ function nearestOpenSlots(calendar, { date, slot }) {
   ].map((change) => ({ label: `Use ${weekdayLabel(change.date)} ${change.slot}`, change }));
 }
 
-function closedReason({ calendar, name }, { date, slot }) {
+function closedReason({ calendar, name, isShop }, { date, slot }) {
   const day = dayOf(calendar, date);
   if (!day) return `${dateLabel(date)} ${date < calendar.today ? 'has passed' : 'is too far ahead'}.`;
   if (!isOffered(calendar, slot)) return `There are no deliveries in the ${slot}.`;
+  if (day.closed && isShop) return `You are closed on ${dateLabel(date)}.`;
   return day.closed
     ? `${name} is closed on ${dateLabel(date)}.`
     : `Ordering has closed for ${slotLabel(date, slot)}.`;

@@ -26,7 +26,10 @@ function BothVersions({ titles, order, lines, note }) {
 
 /** Answers "edit", "replace" or "open". The third argument is the PricedDraft that "replace" would send. */
 export function askAboutExistingOrder(existing, draft, { requested: lines, total }) {
-  const title = `You already have an order for ${slotLabel(draft.date, draft.slot)}`;
+  const when = slotLabel(draft.date, draft.slot);
+  const title = draft.party.retailerUid
+    ? `This shop already has an order for ${when}`
+    : `You already have an order for ${when}`;
   const content = (
     <BothVersions titles={['Ordered', 'New']} order={contentsOf(existing)} lines={lines} note={draft.note} />
   );
@@ -60,8 +63,8 @@ export const askToOverwrite = (order, draft, lines) => ({
 });
 
 /** Answers "edit" or "once". */
-export const askAboutStandingOrder = (standingOrder) => ({
-  title: 'You already have a standing order then',
+export const askAboutStandingOrder = (standingOrder, { isShop }) => ({
+  title: isShop ? 'This shop already has a standing order then' : 'You already have a standing order then',
   message: `${standingOrder ? `${rhythmOf(standingOrder)}. ` : ''}Two cannot share a weekday and a slot.`,
   choices: [
     { label: 'Edit standing order', value: 'edit' },

@@ -12,8 +12,8 @@ import { forgetDraft } from './useSavedDrafts';
 
 const STORED = ['sent', 'waiting', 'refused'];
 
-function confirmationOf({ state, result }, { date, slot, editOrderId, repeat, lostRepeat }) {
-  const when = slotLabel(date, slot);
+function confirmationOf({ state, result }, { party, date, slot, editOrderId, repeat, lostRepeat }) {
+  const when = [party.retailerName, slotLabel(date, slot)].filter(Boolean).join(', ');
   const once = editOrderId && lostRepeat ? ' An edit does not repeat.' : '';
   if (state === 'waiting')
     return { kind: 'info', text: `Saved for ${when}. It will be sent by itself.${once}` };
@@ -30,7 +30,7 @@ export const sendDraft = (draft, partner, confirm) => async (dispatch, getState)
       ...partyOf(partner),
       lines,
       closesAt: dayOf(partner.calendar, draft.date)[draft.slot].closesAt,
-      replacesRepetition: awaitsRepetition(partner, draft.date, draft.slot),
+      replacesRepetition: !partner.isShop && awaitsRepetition(partner, draft.date, draft.slot),
     });
   const entry = entryOf(requested);
   const { entries } = partner;

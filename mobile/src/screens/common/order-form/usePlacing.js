@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { clashingStandingOrder } from '@rules/schedule';
-import { farAboveUsual } from '@rules/usual';
+import { farAboveRanges, farAboveUsual } from '@rules/usual';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useOpen } from '@/hooks/useOpen';
 import { fetchOrder } from '@/store/api/orders';
@@ -15,7 +15,7 @@ import { sendDraft } from './sendDraft';
 const DUPLICATE = 'An order for then is already waiting to sync.';
 
 /**
- * Asks the shop any questions that a valid draft raises, then hands it to the queue.
+ * Asks any questions that a valid draft raises, then hands it to the queue.
  * `place` keeps the prices on show at its tap, however long a question stays open.
  * Gives `{ place, sending }`; `onFailure(message)` is for what the form should show.
  */
@@ -54,7 +54,8 @@ export function usePlacing({ goesBack, partner, setDraft, keeping, onFailure }) 
     const refused = asOpened({ ...draft, entryIds: [entryId] });
     setDraft(refused);
     if (declined) return undefined;
-    if (order) return resolveExistingOrder(refused, { order });
+    // A distributor's form now shows that order, to adjust.
+    if (order) return partner.isShop ? onFailure(error.message) : resolveExistingOrder(refused, { order });
     if (error.code === 'standing_order_exists')
       return resolveStandingOrderClash(refused, error.standingOrderId);
     return onFailure(error.message);
@@ -72,14 +73,16 @@ export function usePlacing({ goesBack, partner, setDraft, keeping, onFailure }) 
 
   async function resolveStandingOrderClash(draft, standingOrderId) {
     const standingOrder = partner.standingOrders.find(({ id }) => id === standingOrderId);
-    const answer = await confirm(askAboutStandingOrder(standingOrder));
+    const answer = await confirm(askAboutStandingOrder(standingOrder, partner));
     if (answer === 'edit') open('StandingOrderForm', { standingOrderId });
     if (answer === 'once') await send({ ...draft, repeat: null });
   }
 
   /** Resolves to the draft once the shop has confirmed its large quantities, or to null. */
   async function withLargeLinesConfirmed(draft) {
-    const large = farAboveUsual(linesOf(draft), partner.orders);
+    const large = partner.isShop
+      ? farAboveRanges(linesOf(draft), partner.usual?.ranges ?? [])
+      : farAboveUsual(linesOf(draft), partner.orders);
     const largeLines = await confirmLargeQuantities(confirm, large, draft.largeLines);
     if (!largeLines) return null;
     if (largeLines === draft.largeLines) return draft;

@@ -62,6 +62,7 @@ export const useSavedDrafts = () => since(useSelector(selectOldestDate), useSele
 export const paramsOf = ({ id, party, editOrderId, entryIds }) => ({
   draftId: id,
   distributorUid: party.distributorUid,
+  retailerUid: party.retailerUid,
   editOrderId,
   entryKey: entryIds.at(-1),
 });
@@ -74,10 +75,10 @@ function continues(params, draft, partners) {
   if (draft.editOrderId || draft.entryIds.length > 0 || (params.repeat && !draft.repeat)) return false;
 
   const fields = { ...draft, ...draft.party };
-  const partner = partners.find(({ uid }) => uid === fields.distributorUid);
+  const partner = partners.find(({ uid }) => uid === (fields.distributorUid ?? fields.retailerUid));
   const isAsked = (name) => !params[name] || params[name] === fields[name];
   return (
-    ['distributorUid', 'date', 'slot', 'fromOrderId'].every(isAsked) &&
+    ['distributorUid', 'retailerUid', 'date', 'slot', 'fromOrderId'].every(isAsked) &&
     Boolean(partner?.connected) &&
     !(draft.date < partner.calendar?.today)
   );

@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
 import { useOpen } from '@/hooks/useOpen';
 import { useDashboard, useKeepDayOrders } from '@/store/api/orders';
+import { UnsentBanner } from '../order-for-shop/UnsentBanner';
 import { useOpeningSlot } from '../orders/useOpeningSlot';
 import { QuantityTable } from '../QuantityTable';
 import { Counters } from './Counters';
@@ -42,6 +43,7 @@ export function DashboardScreen() {
       scroll
       onRefresh={query.refetch}
     >
+      <UnsentBanner />
       {calendar.data?.closedDates.includes(date) ? (
         <Banner kind="neutral" text="You are closed on this date, so shops cannot order for it." />
       ) : null}

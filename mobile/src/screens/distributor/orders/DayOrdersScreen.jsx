@@ -1,11 +1,15 @@
+import { IconButton } from '@/components/buttons/IconButton';
 import { Banner } from '@/components/feedback/Banner';
 import { DatePill } from '@/components/pickers/DatePill';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryState } from '@/components/feedback/QueryState';
+import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { useLargeText } from '@/components/base/useLargeText';
+import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 import { isOpenOrder } from '@rules/order-status';
+import { UnsentBanner } from '../order-for-shop/UnsentBanner';
 import { daysWaiting } from './attention';
 import { BulkBar, SelectionBar } from './BulkBar';
 import { DayFilters } from './DayFilters';
@@ -19,6 +23,7 @@ import { useKeyboardShown } from './useKeyboardShown';
 export function DayOrdersScreen() {
   // Under large text, filters that stayed in place would leave no room for the orders.
   const filtersScroll = useLargeText();
+  const open = useOpen();
   const day = useDayView();
   const list = useDayList(day);
   // On a small phone, the bar and the keyboard together would leave no room for the search's results.
@@ -30,11 +35,21 @@ export function DayOrdersScreen() {
   const hasWork = matching.some(isOpenOrder);
 
   const action = (
-    <DatePill value={date} today={today} onChange={(value) => show({ date: value, slot: undefined })} />
+    <Row gap={space.xs}>
+      <DatePill value={date} today={today} onChange={(value) => show({ date: value, slot: undefined })} />
+      <IconButton
+        outlined
+        icon="add"
+        color="accent"
+        label="Order for a shop"
+        onPress={() => open('OrderForm', { date, slot })}
+      />
+    </Row>
   );
 
   const filters = (
     <>
+      <UnsentBanner />
       <DayFilters
         orders={list.searched}
         loaded={Boolean(day.query.data)}

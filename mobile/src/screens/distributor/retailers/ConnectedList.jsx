@@ -13,28 +13,23 @@ import { useCalendar } from '@/store/api/calendar';
 import { useConnectionPages } from '@/store/api/connections';
 import { dateAfter } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
+import { UnsentBanner } from '../order-for-shop/UnsentBanner';
 import { NoShops } from './NoShops';
+import { NotOrderedList } from './NotOrderedList';
 import { ShopRow } from './ShopRow';
 import { useFollowOrders } from './useFollowOrders';
+import { useNotOrdered } from './useNotOrdered';
 
-function NoneShown({ search, onlyMissing }) {
-  if (search) {
-    const among = onlyMissing
-      ? 'Shops that have ordered for tomorrow are left out.'
-      : 'Try its name, area or number.';
-    return <EmptyState icon="search" title="No shop matches" text={among} />;
-  }
-  if (onlyMissing)
-    return <EmptyState icon="checkmark-circle-outline" title="Every shop has ordered for tomorrow" />;
-  return <NoShops title="No shops yet" />;
+function NoneShown({ search }) {
+  return search ? (
+    <EmptyState icon="search" title="No shop matches" text="Try its name, area or number." />
+  ) : (
+    <NoShops title="No shops yet" />
+  );
 }
 
-function Shops({ search, onlyMissing, tomorrow }) {
-  const shops = useConnectionPages({
-    status: 'accepted',
-    search,
-    [onlyMissing ? 'notOrderedFor' : 'orderedFor']: tomorrow,
-  });
+function Shops({ search, tomorrow }) {
+  const shops = useConnectionPages({ status: 'accepted', search, orderedFor: tomorrow });
   useFollowOrders(shops.refetch);
   return (
     <List
@@ -42,7 +37,7 @@ function Shops({ search, onlyMissing, tomorrow }) {
       renderItem={({ item }) => <ShopRow connection={item} />}
       empty={
         <QueryState query={shops}>
-          <NoneShown search={search} onlyMissing={onlyMissing} />
+          <NoneShown search={search} />
         </QueryState>
       }
       onRefresh={shops.refetch}
@@ -58,6 +53,7 @@ export function ConnectedList({ searchable }) {
   const [typed, setTyped] = useState('');
   const search = useSettledText(typed);
   const [onlyMissing, setOnlyMissing] = useState(false);
+  const notOrdered = useNotOrdered();
 
   return (
     <>
@@ -73,24 +69,22 @@ export function ConnectedList({ searchable }) {
           <ChipRow>
             <FilterChip title="All" selected={!onlyMissing} onPress={() => setOnlyMissing(false)} />
             <FilterChip
-              title="Not ordered for tomorrow"
+              title={notOrdered.data ? `Not ordered ${notOrdered.data.length}` : 'Not ordered'}
               selected={onlyMissing}
               onPress={() => setOnlyMissing(true)}
             />
           </ChipRow>
+          <UnsentBanner />
         </View>
       )}
-      <QueryState query={calendar} inset>
-        {({ today }) => (
-          // Keyed, so that the list scrolls back to the top for each new search or filter.
-          <Shops
-            key={`${onlyMissing} ${search}`}
-            search={search}
-            onlyMissing={onlyMissing}
-            tomorrow={dateAfter(today, 1)}
-          />
-        )}
-      </QueryState>
+      {/* Keyed, so that the list scrolls back to the top for each new search. */}
+      {onlyMissing ? (
+        <NotOrderedList key={search} query={notOrdered} search={search} />
+      ) : (
+        <QueryState query={calendar} inset>
+          {({ today }) => <Shops key={search} search={search} tomorrow={dateAfter(today, 1)} />}
+        </QueryState>
+      )}
     </>
   );
 }

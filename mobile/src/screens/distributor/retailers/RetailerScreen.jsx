@@ -35,6 +35,9 @@ function Shop({ connection }) {
         {!connected && <Banner kind="neutral" {...(listed ? REMOVED : NOT_CONNECTED)} />}
         {connected && listed && <Text variant="meta">No app. You enter this shop’s orders.</Text>}
       </PartyCard>
+      {connected && (
+        <Button icon="add" title="Order for this shop" onPress={() => open('OrderForm', { retailerUid })} />
+      )}
       <ButtonRow>
         <StatTile title="Orders" value={orderCount} icon="receipt" onPress={openHistory} />
         <StatTile title="Pending" value={pendingOrders} icon="time" tone="pending" onPress={openHistory} />

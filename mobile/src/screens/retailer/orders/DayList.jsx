@@ -9,6 +9,7 @@ import { NoDistributor } from '@/screens/common/connections/NoDistributor';
 import { DraftList } from '@/screens/common/order-form/DraftList';
 import { EntryCard } from '@/screens/common/queue/EntryCard';
 import { useHolidays } from '@/store/api/holidays';
+import { partnerFor } from '@/store/partners';
 import { HolidayList } from '../holidays/HolidayList';
 import { arrangeDays } from './days';
 import { Holidays } from './Holidays';
@@ -36,7 +37,7 @@ export function DayList({ partners }) {
         <EntryCard key={entry.id} partner={partner} entry={entry} />
       ))}
       <NoticeList />
-      <DraftList partners={partners} />
+      <DraftList partnerFor={(party) => partnerFor(partners, party)} />
     </>
   );
 
