@@ -70,7 +70,8 @@ inBrowser('Layouts with long and Devanagari names', (server) => {
     await check(phone, MILK);
     await phone.tap(/^Morning · Every day/);
     await check(phone, /^Ordered: /);
-    await visit(phone, 'Edit', MILK);
+    await visit(phone, 'Edit Every day', MILK);
+    await visit(phone, 'Shop holiday', /^Will be cancelled/);
 
     await phone.openTab('History');
     await check(phone, 'Order again');

@@ -119,7 +119,8 @@ inBrowser('Standing orders', (server) => {
     await enterQuantities(phone, { 'Toned milk': 10 });
     await phone.assertAccessible();
     await phone.tap('Start');
-    await phone.waitForText('Next delivery Fri 8 Jan');
+    await phone.waitForText('Next from this standing order: Fri 8 Jan');
+    await phone.waitForText('Also coming from Sahyadri Dairy: Thu 7 Jan (morning).');
 
     await phone.tap('Other quantities on some days');
     await phone.tap('Sunday');
@@ -159,6 +160,14 @@ inBrowser('Standing orders', (server) => {
     await phone.tap('3 days');
     await phone.waitForText(/Starts again on Mon 11 Jan\.$/);
     await phone.tap('Close');
+
+    await phone.tap('Edit Mon to Sat');
+    await phone.tap('Sunday');
+    await phone.tap('Save');
+    await phone.waitForText('That day is taken');
+    await phone.tap('Go back');
+    await phone.tap('Sunday');
+    await phone.tap('Back');
 
     await phone.tap('Join the two');
     await phone.tap('Join them');
@@ -224,6 +233,20 @@ inBrowser('Standing orders', (server) => {
     await phone.tap('Pause and keep the order');
     await phone.waitForText('Paused until Sun 10 Jan. Next delivery tomorrow, Thu 7 Jan');
     assert.equal((await standingOrdersOf(shop))[0].resumeOn, day(4));
+    assert.deepEqual(await ledger(), [CANCELLED, PENDING]);
+  });
+
+  test('a weekday that is taken off and put back keeps tomorrow', async () => {
+    const { phone, ledger } = await openRunning();
+    async function toggleThursday(edit) {
+      await phone.tap(edit);
+      await phone.tap('Thursday');
+      await phone.tap('Save');
+    }
+    await toggleThursday('Edit Every day');
+    await phone.tap('Save and cancel Thu 7 Jan');
+    await toggleThursday(/^Edit Mon, Tue, Wed, Fri/);
+    await phone.waitForText('Ordered: 12 L of Toned milk');
     assert.deepEqual(await ledger(), [CANCELLED, PENDING]);
   });
 

@@ -1,7 +1,14 @@
 import { dateAfter, dateLabel, datesFrom, nearDayName, shortWeekdayName, weekdayOf } from './dates.js';
 import { isListedShop } from './listed-shops.js';
 import { isCountedOrder } from './order-status.js';
-import { deliveriesOn, isPausedOn, nextDelivery, repetitionOn, takesPlaceOf } from './schedule.js';
+import {
+  deliveriesAhead,
+  deliveriesOn,
+  isPausedOn,
+  nextDelivery,
+  repetitionOn,
+  takesPlaceOf,
+} from './schedule.js';
 import { isOffered, isSlotOpen } from './slots.js';
 import { listOf } from './text.js';
 
@@ -156,11 +163,13 @@ export function resumeSentence(standingOrder, inputs) {
   return date ? `Starts again on ${dateLabel(date)}` : pauseLabel(standingOrder);
 }
 
-/** An order that was kept when its standing order changed slot says when it comes. */
+/** Claims to be the next delivery only when no other order comes first, and names the slot of one kept from before. */
 function nextDeliveryLabel(standingOrder, date, inputs) {
   const day = spokenDate(date, inputs.calendar.today);
   const { slot } = repetitionOn(standingOrder, date, inputs);
-  return slot === standingOrder.slot ? `Next delivery ${day}` : `Next delivery ${day}, in the ${slot}`;
+  const when = slot === standingOrder.slot ? day : `${day}, in the ${slot}`;
+  const isFirst = !deliveriesAhead(inputs).some((delivery) => delivery.date < date);
+  return isFirst ? `Next delivery ${when}` : `Next from this standing order: ${when}`;
 }
 
 /** "Next delivery tomorrow, Thu 7 Jan", or why there is none. */

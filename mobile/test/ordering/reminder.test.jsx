@@ -14,7 +14,7 @@ const network = withRealServer();
 const reminders = () => setLocalAlerts.mock.calls.findLast(([group]) => group === 'usual')[1];
 const remindedDates = () => reminders().map(({ data }) => data.target.id);
 
-test('the reminder is set before each cut-off, and goes with the order and with the account', async () => {
+test('the reminder is set before each cut-off, and goes with the order, a holiday and the account', async () => {
   const { shop, calendar, draft } = await startTrade(network.server.url);
   await ok(shop.post('/orders', draft({ toned: 10 }, { daysAhead: 0, slot: 'evening' }).request.body));
   const dates = calendar.days.map(({ date }) => date);
@@ -32,6 +32,9 @@ test('the reminder is set before each cut-off, and goes with the order and with 
   await tap(/^Order \w+ · /);
   await screen.findByText(/^Ordered for /);
   expect(remindedDates()).toEqual(dates.slice(2, 4));
+
+  await ok(shop.post('/holidays', { from: dates[2], to: dates[2] }));
+  await waitFor(() => expect(remindedDates()).toEqual([dates[3]]));
 
   await act(() => dispatch(signOut()));
   expect(reminders()).toEqual([]);

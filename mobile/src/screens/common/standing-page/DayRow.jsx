@@ -16,7 +16,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { partyParams } from '../standing/words';
 import { otherDeliveryRemark, summaryOf } from './days';
 
-const NARROWEST_WORDS = 130;
+const NARROWEST = { words: 130, date: 88 };
 
 const SKIPPED = { label: 'Skipped', icon: 'play-skip-forward-outline', tone: 'neutral' };
 const NOT_ORDERED = { label: 'Not ordered', icon: 'alert-circle-outline', tone: 'pending' };
@@ -84,12 +84,13 @@ function DayButtons({ repetition, standingOrder, inputs, actions }) {
 export function DayRow(props) {
   const { repetition, standingOrder, inputs } = props;
   const open = useOpen();
-  const flexBasis = NARROWEST_WORDS * useTextScale();
+  const scale = useTextScale();
   const { date, state, order } = repetition;
   const comes = bringsMilk(repetition);
   const summary = summaryOf(repetition, standingOrder);
   const reason = state === 'skipped' ? null : repetitionReason(repetition);
   const other = comes ? null : otherDeliveryRemark(repetition, inputs);
+  const flexBasis = (summary || reason || other ? NARROWEST.words : NARROWEST.date) * scale;
   const standsOut = state === 'changed';
   const Words = order ? Touchable : View;
   return (

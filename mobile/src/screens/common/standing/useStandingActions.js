@@ -11,9 +11,9 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOpen } from '@/hooks/useOpen';
 import { fetchOrder } from '@/store/api/orders';
 import { useChangeStandingOrder, useDeleteStandingOrder } from '@/store/api/standingOrders';
+import { showOutcome, useExplainRefusal } from './outcome';
 import {
   HOLIDAY,
-  askAboutClash,
   askBeforeDelete,
   askBeforeEdit,
   askBeforeFinalSkip,
@@ -22,24 +22,6 @@ import {
 } from './questions';
 
 const NEEDS_CONNECTION = 'You are offline. Changing a standing order needs a connection.';
-const WARNING_MS = 8000;
-
-/** Says that it is `done`, unless the server has `warnings` on what did not follow. */
-export const showOutcome = (done, warnings = []) =>
-  showToast(
-    warnings.length > 0 ? { kind: 'info', text: warnings.join(' '), duration: WARNING_MS } : { text: done },
-  );
-
-/** Gives `explain(error)`, which says why a standing order was not saved. */
-export function useExplainRefusal() {
-  const confirm = useConfirm();
-  const open = useOpen();
-  return async function explain(error) {
-    if (error.code !== 'standing_order_exists') showToast({ kind: 'error', text: error.message });
-    else if (await confirm(askAboutClash(error)))
-      open('StandingOrder', { standingOrderId: error.standingOrderId });
-  };
-}
 
 /**
  * What its keeper can do to a standing order. Each action is one request. It asks about orders already made, says

@@ -1,7 +1,7 @@
 // What standing orders and holidays say on screen. Whatever speaks of a day speaks for every order on it.
 import { WEEKDAY_NAMES, dateLabel } from '@rules/dates';
 import { isListedShop } from '@rules/listed-shops';
-import { isCountedOrder } from '@rules/order-status';
+import { isOpenOrder } from '@rules/order-status';
 import { holidayOn, unavailableAmong } from '@rules/schedule';
 import { firstNames, weekdaysLabel } from '@rules/schedule-words';
 
@@ -46,7 +46,7 @@ export function alsoComing(standingOrder, deliveries) {
 /** `orders` are the shop's with every distributor, and those that wait to be sent. */
 export function holidayRemark(holiday, orders) {
   const coming = orders.filter(
-    (order) => (!order.status || isCountedOrder(order)) && holidayOn([holiday], order.deliveryDate),
+    (order) => (!order.status || isOpenOrder(order)) && holidayOn([holiday], order.deliveryDate),
   );
   return coming.length > 0
     ? `Shop holiday, but milk is ordered for ${deliveriesLabel(coming)}`

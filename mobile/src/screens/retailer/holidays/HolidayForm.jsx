@@ -7,7 +7,6 @@ import { datesAfter } from '@rules/schedule';
 import { countOf } from '@rules/text';
 import { Text } from '@/components/base/Text';
 import { Button } from '@/components/buttons/Button';
-import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { Banner } from '@/components/feedback/Banner';
 import { FieldError } from '@/components/forms/FieldError';
 import { Card } from '@/components/layout/Card';
@@ -55,22 +54,20 @@ export function HolidayForm({ partners, others, previous, today }) {
       }
     >
       <Card>
-        <ButtonRow>
-          <DatePicker
-            label="First day"
-            value={dates.from}
-            min={start.from < today ? start.from : today}
-            max={latest}
-            onChange={(from) => setDates({ from, to: dates.to < from ? from : dates.to })}
-          />
-          <DatePicker
-            label="Last day"
-            value={dates.to}
-            min={today}
-            max={latest}
-            onChange={(to) => setDates({ ...dates, to })}
-          />
-        </ButtonRow>
+        <DatePicker
+          label="First day"
+          value={dates.from}
+          min={start.from < today ? start.from : today}
+          max={latest}
+          onChange={(from) => setDates({ from, to: dates.to < from ? from : dates.to })}
+        />
+        <DatePicker
+          label="Last day"
+          value={dates.to}
+          min={today}
+          max={latest}
+          onChange={(to) => setDates({ ...dates, to })}
+        />
         <FieldError>{problem?.message}</FieldError>
         <Text color="secondary">
           Standing orders and reminders stop on these days, and start again by themselves. Your distributors

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { holidayLabel } from '@rules/schedule-words';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { showOutcome } from '@/screens/common/standing/useStandingActions';
+import { showOutcome } from '@/screens/common/standing/outcome';
 import { useAddHoliday, useChangeHoliday, useTakeBackHoliday } from '@/store/api/holidays';
 import { PartnerEffects } from './PartnerEffects';
 
