@@ -309,15 +309,19 @@ inBrowser('Standing orders', (server) => {
     await phone.waitForText('now in another unit');
   });
 
-  test("a distributor starts, skips and deletes a listed shop's standing order", async () => {
-    const { dairy } = await openShop(server.url);
+  test("a distributor starts, restores, skips and deletes a listed shop's standing order", async () => {
+    const { dairy, setHours } = await openShop(server.url);
     const listed = await listShop(dairy, { businessName: 'Joshi Tea Stall' });
     const phone = await server.openPhone(dairy, { path: `retailers/${listed.id}` });
     await phone.tap('Add a standing order');
     await enterQuantities(phone, { 'Toned milk': 8 });
     await phone.tap('Start');
     await phone.waitForText('Joshi Tea Stall · Morning');
+    await setHours({ closedDates: [day(1)] });
     await runStandingOrders(server.context);
+    await setHours({ closedDates: [] });
+    await phone.waitForText('Not ordered');
+    await phone.tap('Order for Thu 7 Jan');
     await phone.waitForText('Ordered: 8 L of Toned milk');
     await phone.tap('Skip Sat 9 Jan');
     await phone.waitForText('Skipped');

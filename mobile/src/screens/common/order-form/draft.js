@@ -22,7 +22,6 @@
  * @typedef {{ order?: object, entry?: object }} ExistingOrder
  */
 import { v4 as newId } from 'uuid';
-import { weekdayOf } from '@rules/dates';
 import { wantedLines } from '@rules/order-changes';
 import { isOpenOrder } from '@rules/order-status';
 import { changedLines, mergedLines } from '@rules/usual-lines';
@@ -96,7 +95,6 @@ export function firstDraft(params, partner, { order, entry }, ownTomorrow) {
     slot: params.slot ?? order?.slot ?? likelySlot(partner, date),
     lines: order ? wantedLines(order) : [],
     fromOrderId: order?.id,
-    repeat: params.repeat ? { weekdays: [weekdayOf(date)] } : null,
   });
 }
 

@@ -72,7 +72,7 @@ function continues(params, draft, partners) {
   if (params.draftId) return draft.id === params.draftId;
   if (params.entryKey) return draft.entryIds.includes(params.entryKey);
   if (params.editOrderId) return draft.editOrderId === params.editOrderId;
-  if (draft.editOrderId || draft.entryIds.length > 0 || (params.repeat && !draft.repeat)) return false;
+  if (draft.editOrderId || draft.entryIds.length > 0) return false;
 
   const fields = { ...draft, ...draft.party };
   const partner = partners.find(({ uid }) => uid === (fields.distributorUid ?? fields.retailerUid));
