@@ -27,6 +27,9 @@ export const EDITED = 'edited';
 export const wantedLines = (order) => order.orderedLines ?? order.lines;
 export const changesOf = (order) => order.changes ?? [];
 
+/** An item in another unit is another line. */
+export const lineKey = ({ itemId, unit }) => `${itemId} ${unit}`;
+
 export const changesSince = (order, version) => changesOf(order).filter((change) => change.version > version);
 
 /** Each party has its own allowance, so that neither can use up the other's. */
@@ -122,9 +125,8 @@ export function editedLines(order, requested, itemsById) {
 
 /** The `lines` of the OrderChange that leads from one state of an order to another. Units never share a line. */
 export function linesChanged(before, after) {
-  const keyOf = ({ itemId, unit }) => `${itemId} ${unit}`;
   const [was, is] = [before, after].map(
-    (order) => new Map(supplyRows(order).map((row) => [keyOf(row), row])),
+    (order) => new Map(supplyRows(order).map((row) => [lineKey(row), row])),
   );
   return [...new Map([...was, ...is])].flatMap(([key, { itemId, name, unit }]) => {
     const [from, to] = [was, is].map((rows) => rows.get(key)?.quantity ?? 0);

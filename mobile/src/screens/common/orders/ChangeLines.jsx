@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Text } from '@/components/base/Text';
+import { lineKey } from '@rules/order-changes';
 import { amountLabel } from '@rules/order-lines';
 import { FigureLine } from './FigureLine';
-import { lineKey } from './netChange';
 import { changeFigure } from './orderWords';
 
 function noteSentence({ from, to }) {

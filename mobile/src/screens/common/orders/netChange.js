@@ -1,4 +1,4 @@
-import { changesSince } from '@rules/order-changes';
+import { changesSince, lineKey } from '@rules/order-changes';
 
 /**
  * How an order differs from an earlier version of it.
@@ -6,8 +6,6 @@ import { changesSince } from '@rules/order-changes';
  * @property {{ itemId: string, name: string, unit: string, from: number, to: number }[]} lines
  * @property {?{ from: ?string, to: ?string }} orderNote
  */
-
-export const lineKey = ({ itemId, unit }) => `${itemId} ${unit}`;
 
 const differs = ({ from, to }) => from !== to;
 

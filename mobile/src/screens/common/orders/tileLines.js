@@ -1,6 +1,6 @@
+import { lineKey } from '@rules/order-changes';
 import { amountLabel } from '@rules/order-lines';
 import { remarkedLines } from '../quantities/lineRemarks';
-import { lineKey } from './netChange';
 import { changeFigure } from './orderWords';
 
 /**

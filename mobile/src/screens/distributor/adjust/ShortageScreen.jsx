@@ -17,12 +17,13 @@ import { useToday } from '@/screens/common/orders/useToday';
 import { useDayOrders } from '@/store/api/orders';
 import { LIMITS } from '@rules/limits';
 import { amountLabel } from '@rules/order-lines';
+import { sumOf } from '@rules/sums';
 import { countOf } from '@rules/text';
 import { narrowed, readFilters, withStatus } from '../orders/filters';
 import { Narrowing } from '../orders/Narrowing';
 import { NO_FILTERS } from '../orders/useDayView';
 import { emptiedWarning } from './adjustWords';
-import { claimsOn, sumOf } from './shares';
+import { claimsOn } from './shares';
 import { StepperRow } from './StepperRow';
 import { useShortage } from './useShortage';
 

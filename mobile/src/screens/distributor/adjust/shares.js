@@ -6,8 +6,6 @@ import { byShopName } from '../orders/filters';
 
 /** @typedef {{ id: string, order: object, row: import('@rules/order-changes').SupplyRow }} Claim */
 
-export const sumOf = (things, count) => things.reduce((sum, thing) => sum + count(thing), 0);
-
 /**
  * The Claims on an item, the largest first, and how many `delivered` orders are left out of them. Those have had
  * their goods, so they take part only when no order is open. Units are never mixed: without one, the first order's counts.

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { showToast } from '@/components/feedback/toast';
 import { useStableCallback } from '@/components/base/useStableCallback';
 import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
+import { sumOf } from '@rules/sums';
 import { shortOf } from './adjustment';
 import { adjustedSentence, leftSentence } from './adjustWords';
-import { claimsLeft, sumOf, withShares } from './shares';
+import { claimsLeft, withShares } from './shares';
 import { useAdjust } from './useAdjust';
 
 const UNTOUCHED = { own: {} };

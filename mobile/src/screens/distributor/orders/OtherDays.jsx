@@ -9,10 +9,9 @@ import { slotLook } from '@/constants/looks';
 import { colors, space } from '@/constants/theme';
 import { deliveryLabel } from '@/screens/common/orders/orderWords';
 import { dateLabel, nearDayName } from '@rules/dates';
+import { sumOf } from '@rules/sums';
 import { countOf } from '@rules/text';
 import { NO_FILTERS } from './useDayView';
-
-const sumOf = (days, count) => days.reduce((sum, day) => sum + count(day), 0);
 
 const dayWords = (date, today) => nearDayName(date, today)?.toLowerCase() ?? dateLabel(date);
 

@@ -1,10 +1,11 @@
 import { MOVES } from '@/screens/common/orders/orderWords';
 import { money } from '@/services/deviceFormat';
+import { sumOf } from '@rules/sums';
 import { countOf, listOf } from '@rules/text';
 
 export const worthOf = (orders) =>
   money(
-    orders.reduce((sum, order) => sum + order.total, 0),
+    sumOf(orders, (order) => order.total),
     orders[0].currency,
   );
 

@@ -1,4 +1,4 @@
-import { supplyRows } from '@rules/order-changes';
+import { lineKey, supplyRows } from '@rules/order-changes';
 import { isCountedOrder } from '@rules/order-status';
 import { compareText } from '@rules/sorting';
 import { searchForm } from '@rules/text';
@@ -9,7 +9,7 @@ export function loadOf(orders) {
   for (const order of orders.filter(isCountedOrder)) {
     // An item that ran out keeps its row, so that it can be given back.
     for (const { itemId, name, unit, quantity } of supplyRows(order)) {
-      const key = `${itemId} ${unit}`;
+      const key = lineKey({ itemId, unit });
       if (!rows.has(key)) rows.set(key, { itemId, name, unit, pending: 0, confirmed: 0, delivered: 0 });
       rows.get(key)[order.status] += quantity;
     }
