@@ -95,19 +95,17 @@ export function signInRoutes(app, context) {
       }),
   });
 
-  app.post('/auth/sms/request', {
+  const codeRequest = (summary, field, readContact, sendCode) => ({
     config: forAnyone,
-    schema: {
-      summary: 'Send a code by SMS',
-      body: object({ phone: typed }),
-      response: { 204: noContent },
-    },
+    schema: { summary, body: object({ [field]: typed }), response: { 204: noContent } },
     async handler(request, reply) {
-      const asked = { phone: phoneIn(request.body), address: addressOf(request) };
-      await sendCodeBySms(context, asked, answerClaimOf(request));
+      const asked = { [field]: readContact(request.body), address: addressOf(request) };
+      await sendCode(context, asked, answerClaimOf(request));
       return reply.code(204).send();
     },
   });
+  app.post('/auth/sms/request', codeRequest('Send a code by SMS', 'phone', phoneIn, sendCodeBySms));
+  app.post('/auth/email/request', codeRequest('Send a code by mail', 'email', emailIn, sendCodeByMail));
 
   app.post('/auth/sms/verify', {
     config: forAnyone,
@@ -117,20 +115,6 @@ export function signInRoutes(app, context) {
       response: { 200: signedInByCodeSchema },
     },
     handler: (request) => signInByCode(context, proofIn(request, phoneIn(request.body))),
-  });
-
-  app.post('/auth/email/request', {
-    config: forAnyone,
-    schema: {
-      summary: 'Send a code by mail',
-      body: object({ email: typed }),
-      response: { 204: noContent },
-    },
-    async handler(request, reply) {
-      const asked = { email: emailIn(request.body), address: addressOf(request) };
-      await sendCodeByMail(context, asked, answerClaimOf(request));
-      return reply.code(204).send();
-    },
   });
 
   app.post('/auth/password/reset', {
