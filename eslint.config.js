@@ -83,6 +83,7 @@ const SERVER_ORDER = [
   'standing-orders',
   'holidays',
   'dashboard',
+  'statements',
   // What spans subjects in one transaction.
   'workflows',
   // The running server, and the commands around it.

@@ -5,6 +5,7 @@ export const LIMITS = Object.freeze({
   changesPerParty: 100,
   daysToAdjust: 3,
   quantity: 999,
+  perCrate: 999,
   daysAhead: 14,
   itemName: 40,
   businessName: 80,

@@ -9,6 +9,7 @@ import { countOf, withAsciiDigits, withoutInvisibleMarks } from './text.js';
  * @property {string} unit One of UNITS.
  * @property {number} price In minor units, such as paise.
  * @property {?string} description
+ * @property {?number} perCrate How many go in a crate.
  * @property {boolean} active Whether shops can order it.
  * @property {boolean} everOrdered
  * @property {string} updatedAt

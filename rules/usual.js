@@ -51,6 +51,8 @@ function recentIn(orders, slot) {
 /** The latest order in that slot, or else in the other. */
 export const lastOrder = (orders, slot) => recentIn(orders, slot)[0];
 
+export const lastOrderDate = (orders) => recentOrders(orders)[0]?.deliveryDate;
+
 const keyOf = ({ itemId, unit }) => `${itemId} ${unit}`;
 
 /** A UsualRange for each item and unit in those lines: the middle quantity, and the largest. */

@@ -27,6 +27,7 @@ import { orderRoutes } from './orders/routes.js';
 import { supplyRoutes } from './orders/supply-routes.js';
 import { pushRoutes } from './push/routes.js';
 import { standingOrderRoutes } from './standing-orders/routes.js';
+import { statementRoutes } from './statements/routes.js';
 import { accountWorkflowRoutes } from './workflows/account-routes.js';
 import { calendarWorkflowRoutes } from './workflows/calendar-routes.js';
 import { connectionWorkflowRoutes } from './workflows/connection-routes.js';
@@ -46,6 +47,7 @@ const ROUTES = [
   standingOrderRoutes,
   holidayRoutes,
   dashboardRoutes,
+  statementRoutes,
   eventRoutes,
   pushRoutes,
   accountWorkflowRoutes,

@@ -1,9 +1,11 @@
 import { dateAfter, datesFrom } from '../../rules/dates.js';
 import { COUNTED_STATUSES, ORDER_STATUSES } from '../../rules/order-status.js';
-import { inDeliveryOrder } from '../../rules/slots.js';
+import { SLOTS, inDeliveryOrder } from '../../rules/slots.js';
 import { compareText } from '../../rules/sorting.js';
 import { searchForm } from '../../rules/text.js';
+import { readDistributor } from '../accounts/user-queries.js';
 import { expectedQuantities } from '../standing-orders/expected.js';
+import { likelyQuantities } from './likely.js';
 import { countByDateAndStatus, countConnections, countOpenOrders, sumQuantities } from './queries.js';
 
 const WEEK = 7;
@@ -27,22 +29,33 @@ function itemTotals(sums) {
 
 const earlierNameFirst = (a, b) => compareText(a.namedAt, b.namedAt) || compareText(a.name, b.name);
 
+function countShops(lines) {
+  const among = (some) => new Set(some.map((line) => line.retailerUid)).size;
+  const bySlot = SLOTS.map((slot) => [slot, among(lines.filter((line) => line.slot === slot))]);
+  return { total: among(lines), ...Object.fromEntries(bySlot) };
+}
+
 export async function readDashboard(context, distributorUid, date) {
   const from = dateAfter(date, 1 - WEEK);
-  const [counts, sums, expected] = await Promise.all([
+  const distributor = await readDistributor(context.db, distributorUid);
+  const [counts, sums, expected, likely] = await Promise.all([
     countByDateAndStatus(context.db, { distributorUid, from, to: date }),
     sumQuantities(context.db, { distributorUid, date }),
     expectedQuantities(context, distributorUid, date),
+    likelyQuantities(context, distributor, date),
   ]);
-  const countOf = (day, status) =>
-    counts.find((row) => row.deliveryDate === day && row.status === status)?.count ?? 0;
+  const rowFor = (day, status) => counts.find((row) => row.deliveryDate === day && row.status === status);
+  const countOf = (day, status) => rowFor(day, status)?.count ?? 0;
 
   return {
     date,
     total: COUNTED_STATUSES.reduce((sum, status) => sum + countOf(date, status), 0),
+    amount: COUNTED_STATUSES.reduce((sum, status) => sum + (rowFor(date, status)?.amount ?? 0), 0),
     ...Object.fromEntries(ORDER_STATUSES.map((status) => [status, countOf(date, status)])),
     items: itemTotals(sums.sort(earlierNameFirst)),
     expected: itemTotals(expected),
+    likely: itemTotals(likely),
+    likelyShops: countShops(likely),
     week: datesFrom(from, WEEK).map((day) => ({ date: day, delivered: countOf(day, 'delivered') })),
   };
 }

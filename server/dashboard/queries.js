@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 import { COUNTED_STATUSES } from '../../rules/order-status.js';
+import { unindexed } from '../db/planner.js';
 import { prepared } from '../db/prepared.js';
-import { elementsOf, fieldOf } from '../db/sets.js';
-import { openSlotsOf } from '../orders/queries.js';
+import { elementsOf, fieldOf, isAnyOf } from '../db/sets.js';
+import { openSlotsOf, unindexedDistributor } from '../orders/queries.js';
 
 export const countByDateAndStatus = prepared((db, { distributorUid, from, to }) =>
   db
     .selectFrom('orders')
-    .select(['deliveryDate', 'status', sql`count(*)`.as('count')])
+    .select(['deliveryDate', 'status', sql`count(*)`.as('count'), sql`sum("total")`.as('amount')])
     .where('distributorUid', '=', distributorUid)
     .where('deliveryDate', '>=', from)
     .where('deliveryDate', '<=', to)
@@ -50,4 +51,29 @@ export const countConnections = prepared((db, { distributorUid }) =>
       sql`count(*) filter (where "status" = 'accepted')`.as('connected'),
     ])
     .where('distributorUid', '=', distributorUid),
+);
+
+/** The connected shops that are not on holiday on a date, and have no order for it, not even a cancelled one. */
+export const readShopsWithoutOrder = prepared((db, { distributorUid, date }) => {
+  const ofShop = (table) =>
+    db.selectFrom(table).select('id').whereRef(`${table}.retailerUid`, '=', 'connections.retailerUid');
+  const orders = ofShop('orders')
+    .where('deliveryDate', '=', date)
+    .where(unindexedDistributor, '=', distributorUid);
+  const holidays = ofShop('holidays').where('from', '<=', date).where('to', '>=', date);
+  return db
+    .selectFrom('connections')
+    .select('retailerUid')
+    .where('distributorUid', '=', distributorUid)
+    .where('status', '=', 'accepted')
+    .where(({ and, not, exists }) => and([not(exists(orders)), not(exists(holidays))]));
+});
+
+/** When those shops' standing orders run. */
+export const readSchedules = prepared((db, { distributorUid, uids }) =>
+  db
+    .selectFrom('standingOrders')
+    .select(['retailerUid', 'weekdays', 'startsOn', 'paused', 'resumeOn'])
+    .where(isAnyOf(db, 'retailerUid', uids))
+    .where(unindexed('distributorUid'), '=', distributorUid),
 );

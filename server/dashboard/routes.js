@@ -18,9 +18,12 @@ const quantities = arrayOf(
 const dashboardSchema = object({
   date: string,
   total: integer,
+  amount: integer,
   ...Object.fromEntries(ORDER_STATUSES.map((status) => [status, integer])),
   items: quantities,
   expected: quantities,
+  likely: quantities,
+  likelyShops: object({ total: integer, morning: integer, evening: integer }),
   week: arrayOf(object({ date: string, delivered: integer })),
 });
 

@@ -19,7 +19,11 @@ export async function listItems(db, caller, { distributorUid = caller.uid, limit
   return readItemPage(db, { distributorUid, activeOnly: !own, limit, cursor });
 }
 
-export async function addItem(tx, distributorUid, { name, unit, price, description, active = true }) {
+export async function addItem(
+  tx,
+  distributorUid,
+  { name, unit, price, description, perCrate = null, active = true },
+) {
   // So that nothing is added to an account while it is being deleted.
   await lockSelf(tx, { uid: distributorUid }, 'share');
   const item = {
@@ -29,6 +33,7 @@ export async function addItem(tx, distributorUid, { name, unit, price, descripti
     unit,
     price,
     description: description || null,
+    perCrate,
     active,
     everOrdered: false,
     updatedAt: tx.at,
@@ -46,7 +51,9 @@ export async function lockItem(tx, distributorUid, id) {
 
 /** Stores changes to a locked Item, and returns it as it now is. */
 export async function saveItem(tx, before, changes) {
-  const item = { ...before, ...changes, updatedAt: tx.at };
+  // A crate of 24 packs is not a crate of 24 litres.
+  const perCrate = (changes.unit ?? before.unit) === before.unit ? before.perCrate : null;
+  const item = { ...before, perCrate, ...changes, updatedAt: tx.at };
   item.description ||= null;
   await updateItem(tx, item);
   await announceItem(tx, item, before.active);

@@ -8,7 +8,11 @@ const required = {
   price: { type: 'integer', minimum: 0, maximum: LIMITS.price },
 };
 
-const optional = { description: nullable(text('description')), active: boolean };
+const optional = {
+  description: nullable(text('description')),
+  perCrate: nullable({ type: 'integer', minimum: 1, maximum: LIMITS.perCrate }),
+  active: boolean,
+};
 
 export const newItemBody = object(required, optional);
 
@@ -21,6 +25,7 @@ export const itemSchema = object({
   unit: required.unit,
   price: integer,
   description: nullable(string),
+  perCrate: nullable(integer),
   active: boolean,
   everOrdered: boolean,
   updatedAt: string,

@@ -1,11 +1,10 @@
 // What each of a distributor's shops usually orders.
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { usualOf } from '../../rules/usual.js';
+import { lastOrderDate, usualOf } from '../../rules/usual.js';
 import { readRecentOrders, readShopPage } from './usual-queries.js';
 
-const SHOPS_PER_READ = 100;
+export const SHOPS_PER_READ = 100;
 
-/** `{ retailerUid, ...usualOf }` for those `shops` that had ordered before `date`. */
 async function readUsuals(db, shops, { distributorUid, date }) {
   const ordersOf = new Map(shops.map(({ retailerUid }) => [retailerUid, []]));
   for (const row of await readRecentOrders(db, { shops: JSON.stringify(shops), distributorUid, date })) {
@@ -15,17 +14,25 @@ async function readUsuals(db, shops, { distributorUid, date }) {
   }
   return [...ordersOf].flatMap(([retailerUid, orders]) => {
     const usual = usualOf(orders);
-    return usual ? [{ retailerUid, ...usual }] : [];
+    return usual ? [{ retailerUid, lastDate: lastOrderDate(orders), ...usual }] : [];
   });
 }
 
-/** A page of them. The date's own orders are left out, so that a slip in one never passes for usual. */
-export async function listUsualOrders(db, asked) {
-  const { data: shops, next } = await readShopPage(db, asked);
-  const data = [];
+/**
+ * `{ retailerUid, lastDate, ...usualOf }` for those `shops` that had ordered before `asked.date`.
+ * The date's own orders are left out, so that a slip in one never passes for usual.
+ */
+export async function readUsualOrders(db, shops, asked) {
+  const usuals = [];
   for (let from = 0; from < shops.length; from += SHOPS_PER_READ) {
-    data.push(...(await readUsuals(db, shops.slice(from, from + SHOPS_PER_READ), asked)));
+    usuals.push(...(await readUsuals(db, shops.slice(from, from + SHOPS_PER_READ), asked)));
     await yieldToEventLoop();
   }
-  return { data, next };
+  return usuals;
+}
+
+/** A page of them. */
+export async function listUsualOrders(db, asked) {
+  const { data: shops, next } = await readShopPage(db, asked);
+  return { data: await readUsualOrders(db, shops, asked), next };
 }

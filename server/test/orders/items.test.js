@@ -14,7 +14,7 @@ onBothDatabases('items', (server) => {
     const item = await ok(dairy.post('/items', { name: ' Ghee ', unit: 'kg', price: 0, description: 'Cow' }));
     assert.deepEqual(item, {
       ...{ id: item.id, distributorUid: dairy.uid, name: 'Ghee', unit: 'kg', price: 0, description: 'Cow' },
-      ...{ active: true, everOrdered: false, updatedAt: START },
+      ...{ perCrate: null, active: true, everOrdered: false, updatedAt: START },
     });
     const smuggled = { id: 'mine', distributorUid: 'theirs', everOrdered: true };
     await ok(dairy.patch(`/items/${item.id}`, { price: 65000, description: ' ', ...smuggled }));
@@ -26,6 +26,16 @@ onBothDatabases('items', (server) => {
     });
   });
 
+  test('how many go in a crate stays until it is cleared, or the unit changes', async () => {
+    const { dairy } = await trade(server.url);
+    const { id } = await ok(dairy.post('/items', { name: 'Lassi', unit: 'ml-pack', price: 1, perCrate: 24 }));
+    const after = async (changes) => (await ok(dairy.patch(`/items/${id}`, changes))).perCrate;
+    assert.equal(await after({ price: 2, unit: 'ml-pack' }), 24);
+    assert.equal(await after({ unit: 'L' }), null);
+    assert.equal(await after({ unit: 'kg', perCrate: 12 }), 12);
+    assert.equal(await after({ perCrate: null }), null);
+  });
+
   test('each limit is refused beside its field', async () => {
     const { dairy } = await trade(server.url);
     const add = (changes) => dairy.post('/items', { name: 'Ghee', unit: 'kg', price: 1, ...changes });
@@ -33,6 +43,7 @@ onBothDatabases('items', (server) => {
       name: ['', '  ', 'द'.repeat(41)],
       unit: ['l'],
       price: [-1, 56.5, '56', 100_000_001],
+      perCrate: [0, 1.5, '24', 1000],
       active: [1],
     };
     for (const [field, values] of Object.entries(bad)) {

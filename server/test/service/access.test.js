@@ -79,6 +79,8 @@ const RULES = {
   'PATCH /holidays/{id}': hidden('retailer'),
   'DELETE /holidays/{id}': hidden('retailer'),
   'GET /dashboard': ownOnly('distributor'),
+  'GET /statement': ownOnly(BOTH),
+  'GET /statement.csv': ownOnly(BOTH),
   'GET /summary': ownOnly('distributor'),
   'GET /events': ownOnly(BOTH),
 };

@@ -67,6 +67,8 @@ export async function furnish(url) {
     'GET /standing-orders': ofPair,
     'GET /holidays': { retailerUid: shop.uid },
     'GET /usual-orders': { date: '2027-01-08', retailerUid: shop.uid },
+    'GET /statement': { ...ofPair, from: TOMORROW, to: TOMORROW },
+    'GET /statement.csv': { ...ofPair, from: TOMORROW, to: TOMORROW },
     'GET /dashboard': { date: TOMORROW },
   };
   const bodies = {

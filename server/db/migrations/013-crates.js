@@ -1,0 +1,1 @@
+export const up = (db) => db.schema.alterTable('items').addColumn('perCrate', 'integer').execute();

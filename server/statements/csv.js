@@ -1,0 +1,45 @@
+import { Readable } from 'node:stream';
+import { stringify } from 'csv-stringify/sync';
+import { priceSpelling } from '../../rules/money.js';
+import { unitLabel } from '../../rules/order-lines.js';
+import { orderBatches } from './batches.js';
+
+const COLUMNS = {
+  Date: (order) => order.deliveryDate,
+  Slot: (order) => order.slot,
+  Shop: (order) => order.retailer.name,
+  Area: (order) => order.retailer.area,
+  Distributor: (order) => order.distributor.name,
+  Item: (_, line) => line.name,
+  Unit: (_, line) => unitLabel(line.unit),
+  Quantity: (_, line) => line.quantity,
+  Price: (_, line) => priceSpelling(line.unitPrice),
+  Amount: (_, line) => priceSpelling(line.unitPrice * line.quantity),
+  Currency: (order) => order.currency,
+  Order: (order) => order.id,
+};
+
+// Spreadsheets also end a cell or a row at these, and what follows one could start a formula.
+const FORMAT = { record_delimiter: 'windows', escape_formulas: true, quoted_match: /[;\t\r\n]/ };
+
+// Without the byte order mark, Excel misreads Devanagari.
+const HEADING = stringify([Object.keys(COLUMNS)], { ...FORMAT, bom: true });
+
+const cells = Object.values(COLUMNS);
+
+const rowsOf = (order) =>
+  order.status === 'delivered' ? order.lines.map((line) => cells.map((cell) => cell(order, line))) : [];
+
+async function* csvParts(batches) {
+  // It waits for the first read, so that a database that is down still gets a refusal.
+  let heading = HEADING;
+  for await (const orders of batches) {
+    yield heading + stringify(orders.flatMap(rowsOf), FORMAT);
+    heading = '';
+  }
+  yield heading;
+}
+
+/** A stream with a row for each delivered line. It reads on only as fast as it is taken. */
+export const statementCsv = (db, caller, asked) =>
+  Readable.from(csvParts(orderBatches(db, caller, asked)), { objectMode: false });
