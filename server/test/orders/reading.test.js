@@ -129,7 +129,13 @@ onBothDatabases('the dashboard', (server) => {
     const { week, ...counters } = await ok(dairy.get('/dashboard'));
     assert.deepEqual(counters, {
       ...{ date: '2027-01-05', total: 0, pending: 0, confirmed: 0, delivered: 0, rejected: 0, cancelled: 0 },
-      ...{ items: [], expected: [] },
+      ...{
+        amount: 0,
+        items: [],
+        expected: [],
+        likely: [],
+        likelyShops: { total: 0, morning: 0, evening: 0 },
+      },
     });
     assert.deepEqual([week.length, week[0]], [7, { date: '2026-12-30', delivered: 0 }]);
     assert.deepEqual(await ok(dairy.get('/summary')), { requests: 0, connected: 0, openDays: [] });
@@ -149,9 +155,12 @@ onBothDatabases('the dashboard', (server) => {
     await place({ lines: [line(toned, 2)] }, await anotherShop());
     await ok((await signUp(server.url, 'retailer')).post('/connections', { distributorUid: dairy.uid }));
 
-    const { items, week, expected, date, ...counters } = await ok(dairy.get(`/dashboard?date=${TOMORROW}`));
+    const { items, week, expected, likely, likelyShops, date, ...counters } = await ok(
+      dairy.get(`/dashboard?date=${TOMORROW}`),
+    );
     assert.deepEqual(counters, {
       total: 3,
+      amount: 16 * 5600 + 3500,
       pending: 1,
       confirmed: 1,
       delivered: 1,
