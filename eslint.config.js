@@ -54,7 +54,6 @@ const COMMON_SCREENS = [
 ];
 const DISTRIBUTOR_SCREENS = [
   'listed-shops',
-  'QuantityTable.jsx',
   'hours',
   'order-for-shop',
   'orders',

@@ -9,6 +9,8 @@ import { TimeLimitError, withinTimeLimit } from './timeLimit';
  * @property {any} [body]
  * @property {string} [token]
  * @property {string} [idempotencyKey]
+ * @property {boolean} [isFile] Gives the answer as bytes.
+ * @property {number} [timeLimitMs] For a call that may rightly take longer than others.
  */
 
 /**
@@ -40,7 +42,7 @@ function addressOf(path, params = {}) {
   return `${serverAddress()}${path}${query && `?${query}`}`;
 }
 
-async function exchange({ method = 'GET', path, params, body, token, idempotencyKey }, signal) {
+async function exchange({ method = 'GET', path, params, body, token, idempotencyKey, isFile }, signal) {
   const response = await fetch(addressOf(path, params), {
     method,
     signal,
@@ -58,6 +60,7 @@ async function exchange({ method = 'GET', path, params, body, token, idempotency
 
   const clockOffset = Number(serverTime) - Date.now();
   const { ok, status } = response;
+  if (ok && isFile) return { clockOffset, data: new Uint8Array(await response.arrayBuffer()) };
   const answer = status === 204 ? null : await response.json();
   if (ok) return { clockOffset, data: answer };
   return { clockOffset, error: { ...answer.error, status, temporary: status >= 500 || status === 429 } };
@@ -68,7 +71,7 @@ async function exchange({ method = 'GET', path, params, body, token, idempotency
  * with `clockOffset` (the server's clock less ours) whenever the server itself answered, or else perhaps `timedOut`.
  */
 export const request = (call) =>
-  withinTimeLimit((signal) => exchange(call, signal)).catch((cause) => ({
+  withinTimeLimit((signal) => exchange(call, signal), call.timeLimitMs).catch((cause) => ({
     error: UNREACHABLE,
     timedOut: cause instanceof TimeLimitError,
   }));

@@ -1,57 +1,49 @@
 import { useState } from 'react';
-import { ChipRow } from '@/components/layout/ChipRow';
-import { DatePicker } from '@/components/pickers/DatePicker';
+import { StyleSheet } from 'react-native';
+import { Row } from '@/components/layout/Row';
 import { FilterChip } from '@/components/forms/FilterChip';
-import { Pill } from '@/components/forms/Pill';
 import { Sheet } from '@/components/overlays/Sheet';
-import { dayAndMonth } from '@rules/dates';
+import { useServerNow } from '@/hooks/useServerNow';
+import { fromLocalTime } from '@rules/dates';
 import { PartyChoices } from './PartyChoices';
+import { RangeChoices } from './RangeChoices';
+import { rangeLabel } from './ranges';
 
 /** `partyName` is null for everyone. Either end of `range` may be open. */
 export function HistoryFilters({ party, partyName, onParty, range, onRange }) {
-  const [choosing, setChoosing] = useState(false);
-  const { from, to } = range;
+  const today = fromLocalTime(useServerNow());
+  const [choosing, setChoosing] = useState(null);
+  const close = () => setChoosing(null);
 
   function pick(chosen) {
-    setChoosing(false);
+    close();
     onParty(chosen);
   }
 
-  // A date on the wrong side of the other end opens that end, so the range is never empty.
   return (
     <>
-      <ChipRow>
+      <Row wrap style={styles.chips}>
         <FilterChip
           title={partyName ?? `All ${party.many}`}
           selected={Boolean(partyName)}
           chevron
-          onPress={() => setChoosing(true)}
+          onPress={() => setChoosing('party')}
         />
-        <RangeEnd
-          label="From"
-          value={from}
-          onChange={(date) => onRange({ from: date, to: to < date ? undefined : to })}
+        <FilterChip
+          title={rangeLabel(range, today.slice(0, 4))}
+          selected={Boolean(range.from || range.to)}
+          chevron
+          onPress={() => setChoosing('dates')}
         />
-        <RangeEnd
-          label="To"
-          value={to}
-          onChange={(date) => onRange({ from: from > date ? undefined : from, to: date })}
-        />
-        {from || to ? <FilterChip icon="close" label="Clear dates" onPress={() => onRange({})} /> : null}
-      </ChipRow>
-      <Sheet visible={choosing} title={party.one} onClose={() => setChoosing(false)}>
+      </Row>
+      <Sheet visible={choosing === 'party'} title={party.one} onClose={close}>
         <PartyChoices party={party} onPick={pick} />
+      </Sheet>
+      <Sheet visible={choosing === 'dates'} title="Dates" onClose={close}>
+        <RangeChoices range={range} today={today} onChange={onRange} onDone={close} />
       </Sheet>
     </>
   );
 }
 
-const RangeEnd = ({ label, value, onChange }) => (
-  <DatePicker label={label} value={value} onChange={onChange}>
-    <Pill
-      icon={value ? null : 'calendar-outline'}
-      title={value ? `${label} ${dayAndMonth(value)}` : label}
-      selected={Boolean(value)}
-    />
-  </DatePicker>
-);
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

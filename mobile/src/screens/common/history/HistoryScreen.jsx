@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { IconButton } from '@/components/buttons/IconButton';
+import { Segments } from '@/components/forms/Segments';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { List } from '@/components/layout/List';
@@ -12,8 +14,13 @@ import { useHistory } from '@/store/api/orders';
 import { dayAndMonth } from '@rules/dates';
 import { OrderTile } from '../orders/OrderTile';
 import { otherParty } from '../orders/orderWords';
+import { shareText } from '../sharing';
 import { HistoryFilters } from './HistoryFilters';
 import { PARTIES } from './parties';
+import { PartyTotal } from './PartyTotal';
+import { StatementCard } from './StatementCard';
+import { statementText } from './statementWords';
+import { useTotals } from './useTotals';
 
 const monthOf = ({ deliveryDate }) =>
   `${dayAndMonth(deliveryDate).split(' ')[1]} ${deliveryDate.slice(0, 4)}`;
@@ -24,20 +31,28 @@ const underMonths = (orders) =>
     return place > 0 && month === monthOf(orders[place - 1]) ? [order] : [{ id: month, month }, order];
   });
 
+const partyRow = (total) => ({ id: `${total.uid} ${total.currency}`, party: total });
+
+const kindOf = (row) => ['month', 'party'].find((kind) => row[kind]) ?? 'order';
+
 export function HistoryScreen({ navigation, route }) {
   const open = useOpen();
-  const { role } = useUser();
+  const { role, businessName } = useUser();
   const isShop = role === 'retailer';
   const party = PARTIES[role];
   const partyUid = route.params?.partyUid;
   const [picked, setPicked] = useState(null);
   const [range, setRange] = useState({});
-  const query = useHistory({
-    ...(isShop ? { distributorUid: partyUid } : { retailerUid: partyUid }),
-    ...range,
-  });
+  const [view, setView] = useState('orders');
+  const filters = { [`${party.role}Uid`]: partyUid, ...range };
+  const query = useHistory(filters);
+  const totals = useTotals(filters);
+  const statement = totals.data;
+  const hasParties = !partyUid && statement?.parties.length > 0;
+  const showsParties = hasParties && view === 'parties';
   const { data: connections = [] } = useConnections(undefined, { skip: !isShop });
   const orders = query.data ?? [];
+  const hasMore = query.hasMore && !showsParties;
 
   const nameOnOrders =
     orders.length > 0 ? otherParty(orders[0], role).name : `One ${party.one.toLowerCase()}`;
@@ -58,10 +73,10 @@ export function HistoryScreen({ navigation, route }) {
       (connection) => connection.distributorUid === distributorUid && connection.status === 'accepted',
     );
 
-  const renderItem = ({ item }) =>
-    item.month ? (
-      <SectionTitle title={item.month} />
-    ) : (
+  function renderItem({ item }) {
+    if (item.month) return <SectionTitle title={item.month} />;
+    if (item.party) return <PartyTotal total={item.party} onPress={() => pickParty(item.party)} />;
+    return (
       <OrderTile
         order={item}
         role={role}
@@ -76,6 +91,20 @@ export function HistoryScreen({ navigation, route }) {
         }
       />
     );
+  }
+
+  const share = () => shareText(statementText(statement, { ownName: businessName, partyName, range }));
+
+  const views = [
+    { value: 'orders', label: 'Orders' },
+    { value: 'parties', label: party.byEach },
+  ];
+  const header = orders.length > 0 && (
+    <>
+      <StatementCard query={totals} filters={filters} />
+      {hasParties ? <Segments label="List" options={views} value={view} onChange={setView} /> : null}
+    </>
+  );
 
   const empty =
     partyUid || range.from || range.to ? (
@@ -97,6 +126,7 @@ export function HistoryScreen({ navigation, route }) {
     <Screen
       title="History"
       back={!isShop}
+      action={statement?.totals.length > 0 && <IconButton icon="share-outline" label="Share totals" onPress={share} />}
       toolbar={
         <HistoryFilters
           party={party}
@@ -109,14 +139,15 @@ export function HistoryScreen({ navigation, route }) {
     >
       <List
         key={[partyUid, range.from, range.to].join()}
-        data={underMonths(orders)}
+        header={header}
+        data={showsParties ? statement.parties.map(partyRow) : underMonths(orders)}
         renderItem={renderItem}
-        getItemType={(item) => (item.month ? 'month' : 'order')}
+        getItemType={kindOf}
         empty={<QueryState query={query}>{empty}</QueryState>}
-        footer={query.hasMore && query.error && <ErrorState error={query.error} onRetry={query.refetch} />}
-        loadingMore={query.hasMore && !query.error}
-        onEndReached={query.loadMore}
-        onRefresh={query.refetch}
+        footer={hasMore && query.error && <ErrorState error={query.error} onRetry={query.refetch} />}
+        loadingMore={hasMore && !query.error}
+        onEndReached={hasMore ? query.loadMore : undefined}
+        onRefresh={() => Promise.all([query.refetch(), totals.refetch()])}
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
       />
     </Screen>

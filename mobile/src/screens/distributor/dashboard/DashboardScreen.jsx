@@ -11,7 +11,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { useDashboard, useKeepDayOrders } from '@/store/api/orders';
 import { UnsentBanner } from '../order-for-shop/UnsentBanner';
 import { useOpeningSlot } from '../orders/useOpeningSlot';
-import { QuantityTable } from '../QuantityTable';
+import { QuantityTable } from '@/screens/common/quantities/QuantityTable';
 import { Counters } from './Counters';
 import { HoursOffer } from './HoursOffer';
 import { WeekChart } from './WeekChart';

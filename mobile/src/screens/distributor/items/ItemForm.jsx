@@ -15,6 +15,7 @@ import { useUser } from '@/hooks/useUser';
 import { money } from '@/services/deviceFormat';
 import { useAddItem, useChangeItem, useDeleteItem, useItems } from '@/store/api/items';
 import { useItemIsOnOrder } from '@/store/api/orders';
+import { goesInCrates } from '@rules/crates';
 import { UNITS, unitLabel } from '@rules/order-lines';
 import { READERS, draftOf } from './itemDraft';
 import { UNIT_NAMES, deleteQuestion, inactiveWarning, saveQuestions, unitWarning } from './itemWords';
@@ -54,11 +55,20 @@ export function ItemForm({ item }) {
     // An earlier Save may have arrived unheard: its fields are sent again, and it is no namesake of itself.
     const isTouched = (name) => !item || draft[name] !== initial[name] || name in (saving.originalArgs ?? {});
     const changes = Object.fromEntries(Object.entries(values).filter(([name]) => isTouched(name)));
+    // The server clears it with a new unit, unless it is sent too.
+    if ('unit' in changes) changes.perCrate = values.perCrate;
     const others = items.filter(({ id }) => id !== item?.id);
     for (const question of saveQuestions(changes, { others, tried: saving.originalArgs })) {
       if (!(await confirm(question))) return;
     }
     finish(await (item ? changeItem({ id: item.id, ...changes }) : addItem(changes)), 'Item saved');
+  }
+
+  // A crate of 24 packs is not a crate of 24 litres.
+  function changeUnit(unit) {
+    if (unit === draft.unit) return;
+    form.set('unit', unit);
+    form.set('perCrate', unit === initial.unit ? initial.perCrate : '');
   }
 
   async function remove() {
@@ -91,7 +101,7 @@ export function ItemForm({ item }) {
           label="Unit"
           options={unitOptions(initial.unit)}
           value={draft.unit}
-          onChange={(unit) => form.set('unit', unit)}
+          onChange={changeUnit}
         />
         {item && draft.unit !== item.unit ? <Banner text={unitWarning(item)} /> : null}
         <Field
@@ -104,6 +114,14 @@ export function ItemForm({ item }) {
           }
           {...form.field('price')}
         />
+        {goesInCrates(draft.unit) ? (
+          <Field
+            label="How many in a crate (optional)"
+            inputMode="numeric"
+            hint="The Dashboard then counts this item in crates"
+            {...form.field('perCrate')}
+          />
+        ) : null}
         <Field label="Description (optional)" multiline {...form.field('description')} />
       </Card>
       <Card rows>

@@ -1,4 +1,5 @@
 import { decimalMark } from '@/services/deviceFormat';
+import { readPerCrate } from '@rules/crates';
 import { priceSpelling, readPrice } from '@rules/money';
 import { readText } from '@rules/text-fields';
 
@@ -7,6 +8,7 @@ export const draftOf = (item) => ({
   name: item?.name ?? '',
   unit: item?.unit ?? 'L',
   price: item ? priceSpelling(item.price, decimalMark) : '',
+  perCrate: String(item?.perCrate ?? ''),
   description: item?.description ?? '',
   active: item?.active ?? true,
 });
@@ -14,5 +16,6 @@ export const draftOf = (item) => ({
 export const READERS = {
   name: (text) => readText('itemName', text),
   price: (text) => readPrice(text, decimalMark),
+  perCrate: readPerCrate,
   description: (text) => readText('description', text),
 };

@@ -3,7 +3,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { deliveryLabel } from '@/screens/common/orders/orderWords';
 import { isCountedOrder } from '@rules/order-status';
 import { countOf } from '@rules/text';
-import { QuantityTable } from '../QuantityTable';
+import { QuantityTable } from '@/screens/common/quantities/QuantityTable';
 import { loadOf } from './load';
 import { Narrowing } from './Narrowing';
 import { NO_FILTERS } from './useDayView';

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
@@ -7,19 +7,30 @@ import { useTextScale } from '@/components/base/useTextScale';
 import { colors, size, space } from '@/constants/theme';
 import { unitLabel } from '@rules/order-lines';
 
-const titleOf = ({ name, unit }) => `${name}, ${unitLabel(unit)}`;
+const DIGIT_WIDTH = 8.5;
+const NARROWEST_NAME = 80;
+const AROUND_TABLE = 2 * (space.gutter + space.lg);
+
+const titleOf = ({ title, name, unit }) => title ?? `${name}, ${unitLabel(unit)}`;
+
+const widthOf = ({ key, width }, rows) =>
+  rows.reduce((widest, row) => Math.max(widest, String(row[key]).length * DIGIT_WIDTH), width);
 
 /**
- * Quantities by item and unit. Each of `columns` is `{ key, title, width, strong }`.
+ * Quantities by item and unit. Each of `columns` is `{ key, title, width, strong }`, and widens to its figures.
+ * A row may have its own `title`, and a `remark` to go under it.
  * With `onShareOut(row)`, each row is a button.
- * Under large text, each name has a line of its own above its figures.
+ * Under large text, or where there is no room, each name has a line of its own above its figures.
  */
 export function QuantityTable({ label, rows, columns, onShareOut }) {
   const scale = useTextScale();
-  const stacked = useLargeText();
+  const widths = new Map(columns.map((column) => [column, widthOf(column, rows) * scale]));
+  const room = Math.min(useWindowDimensions().width, size.column) - AROUND_TABLE;
+  const nameRoom = [...widths.values()].reduce((left, width) => left - width - space.xs, room);
+  const stacked = useLargeText() || nameRoom < NARROWEST_NAME;
   const rowStyle = stacked ? [styles.row, styles.stacked] : styles.row;
   const nameStyle = stacked ? styles.wholeLine : styles.share;
-  const cellStyle = ({ width }) => (stacked ? styles.share : { minWidth: width * scale });
+  const cellStyle = (column) => (stacked ? styles.share : { minWidth: widths.get(column) });
   return (
     <View role="table" aria-label={label}>
       <View role="row" style={[rowStyle, styles.heading, onShareOut && styles.besideChevron]}>
@@ -45,9 +56,10 @@ export function QuantityTable({ label, rows, columns, onShareOut }) {
           role="row"
           style={[rowStyle, styles.line, onShareOut && [styles.tappable, styles.besideChevron]]}
         >
-          <Text role="rowheader" style={nameStyle}>
-            {titleOf(row)}
-          </Text>
+          <View role="rowheader" style={nameStyle}>
+            <Text>{titleOf(row)}</Text>
+            {row.remark ? <Text variant="caption">{row.remark}</Text> : null}
+          </View>
           {columns.map((column) => (
             <Text
               key={column.key}

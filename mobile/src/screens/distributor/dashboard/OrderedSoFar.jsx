@@ -1,0 +1,20 @@
+import { Text } from '@/components/base/Text';
+import { Card } from '@/components/layout/Card';
+import { ListRow } from '@/components/layout/ListRow';
+import { useUser } from '@/hooks/useUser';
+import { money } from '@/services/deviceFormat';
+import { countOf } from '@rules/text';
+
+/** What the orders of a dashboard's `figures` come to. */
+export function OrderedSoFar({ figures: { total, amount } }) {
+  const { currency } = useUser();
+  return amount > 0 ? (
+    <Card rows>
+      <ListRow
+        title="Ordered so far"
+        subtitle={countOf(total, 'order')}
+        right={<Text variant="total">{money(amount, currency)}</Text>}
+      />
+    </Card>
+  ) : null;
+}
