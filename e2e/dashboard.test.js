@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { ok } from '../server/test/support/client.js';
 import { TODAY, TOMORROW } from '../server/test/support/clock.js';
 import { openDairy } from './support/dairy.js';
+import { recordSharing } from './support/sharing.js';
 import { inBrowser } from './support/suite.js';
 
 const counter = (phone, name) => phone.control('button', name);
@@ -34,17 +35,43 @@ inBrowser('The dashboard and ordering hours', (server) => {
     await phone.waitForText('Balaji Kirana');
   });
 
-  test('a future date shows what standing orders will bring, apart from what is ordered', async () => {
+  test("the plant's order is shared in two taps, and keeps standing orders and the estimate apart", async () => {
     const trade = await openDairy(server.url);
+    await ok(trade.dairy.patch(`/items/${trade.toned.id}`, { perCrate: 12 }));
     await trade.place(trade.shop, { quantity: 12, repeat: { weekdays: [6] } });
-    await trade.addOrder('Balaji Kirana', { deliveryDate: '2027-01-09', quantity: 5 });
+    const { shop } = await trade.addOrder('Balaji Kirana', { quantity: 30 });
+    await trade.addOrder('Daily Needs', { deliveryDate: '2027-01-09', slot: 'evening', quantity: 5 });
     const phone = await server.openPhone(trade.dairy);
+    const shared = await recordSharing(phone);
 
-    await phone.waitForText('Today, 6 Jan');
+    const taps = await phone.countTaps(async () => {
+      await phone.tap('See tomorrow');
+      await phone.control('row', 'Toned milk, L 3 crates + 6 L 42 0 42').waitFor();
+      await phone.tap('Share quantities');
+    });
+    assert.equal(taps, 2);
+    assert.equal(await shared(), 'Sahyadri Dairy\n\nThu 7 Jan, morning\nToned milk: 42 L (3 crates + 6 L)');
+
     await phone.field('Date').fill('2027-01-09');
-    const row = (table, name) => phone.control('table', table).getByRole('row', { name });
-    await row('Expected quantities', 'Toned milk, L 12 0 12').waitFor();
-    await row('Quantities', 'Toned milk, L 5 0 5').waitFor();
+    await phone.control('row', 'Toned milk, L 3 crates + 11 L 5 12 ~30 47').waitFor();
+    await phone.assertAccessible();
+    await phone.tap('Share quantities');
+    assert.deepEqual((await shared()).split('\n\n').slice(1), [
+      'Sat 9 Jan, morning\nToned milk: 42 L (3 crates + 6 L), of which 30 estimated',
+      'Sat 9 Jan, evening\nToned milk: 5 L',
+    ]);
+    await phone.tap('Morning');
+    await phone.control('row', 'Toned milk, L 3 crates + 6 L 0 12 ~30 42').waitFor();
+
+    await phone.tap('See those shops');
+    await phone.waitForText(/Sat 9 Jan/);
+    await phone.control('button', 'Order for Balaji Kirana').waitFor();
+    assert.equal(await phone.text('Daily Needs').count(), 0);
+
+    await phone.openTab('Dashboard');
+    await trade.place(shop, { deliveryDate: '2027-01-09', quantity: 24 });
+    await phone.control('row', 'Toned milk, L 3 crates 24 12 36').waitFor();
+    await phone.waitForText('₹1,624.00');
   });
 
   test('ordering hours are offered once, checked and saved', async () => {

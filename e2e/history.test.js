@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { datesFrom } from '../rules/dates.js';
 import { SLOTS } from '../rules/slots.js';
 import { ok } from '../server/test/support/client.js';
 import { TOMORROW } from '../server/test/support/clock.js';
 import { openDairy } from './support/dairy.js';
+import { recordSharing } from './support/sharing.js';
 import { inBrowser } from './support/suite.js';
 
 const orderCards = (phone) => phone.control('button', /₹/);
@@ -57,12 +59,66 @@ inBrowser('History and order detail', (server) => {
     await phone.type('Search shops', 'BALAJI');
     await phone.waitForNoText('Asha Stores');
     await phone.tap(/^Balaji Kirana/);
+    await phone.tap('All dates');
     await phone.field('From').fill('2027-01-09');
     await phone.field('To').fill('2027-01-09');
-    await phone.waitForText('To 9 Jan');
+    await phone.tap('Done');
+    await phone.waitForText('9 Jan');
     await phone.waitForText('Sat 9 Jan, evening');
     assert.equal(await phone.control('button', /^Balaji Kirana.*Sat 9 Jan/).count(), 2);
     assert.equal(await orderCards(phone).count(), 2);
+  });
+
+  test("last month's total is three taps from a shop's page, and is shared and saved as the shop sees it", async () => {
+    const trade = await openDairy(server.url);
+    const other = await trade.addShop('गुरुकृपा किराणा');
+    const deliver = async (shop, order) =>
+      trade.move(await trade.place(shop, order), 'confirmed', 'delivered');
+    await deliver(trade.shop);
+    await deliver(other, { quantity: 3 });
+    const leftOpen = await trade.place(trade.shop, { slot: 'evening', quantity: 2 });
+    server.clock.set('2027-02-01T04:30:00Z');
+    await deliver(trade.shop, { deliveryDate: '2027-02-01', slot: 'evening', quantity: 100 });
+    const phone = await server.openPhone(trade.dairy, { path: `retailers/${trade.connection.id}` });
+    const shared = await recordSharing(phone);
+
+    const taps = await phone.countTaps(async () => {
+      for (const name of ['Order history', 'All dates', 'Last month']) await phone.tap(name);
+      await phone.control('row', 'Toned milk 10 L ₹560.00').waitFor();
+    });
+    assert.equal(taps, 3);
+    await phone.assertAccessible();
+    await phone.tap('Share totals');
+    assert.deepEqual((await shared()).split('\n\n'), [
+      'Sahyadri Dairy · Asha Stores\n1 to 31 Jan 2027',
+      'Toned milk: 10 L, ₹560.00',
+      'Delivered: 1 order, ₹560.00',
+      '1 earlier order is still open and is not counted.',
+    ]);
+    await trade.move(leftOpen, 'confirmed', 'delivered');
+    await phone.control('row', 'Toned milk 12 L ₹672.00').waitFor();
+
+    await phone.tap('Asha Stores');
+    await phone.tap('All shops');
+    await phone.tap('By shop');
+    await phone.control('button', 'Asha Stores 2 orders ₹672.00').waitFor();
+    await phone.assertAccessible();
+    const [download] = await Promise.all([
+      phone.page.waitForEvent('download'),
+      phone.tap('Spreadsheet (CSV)'),
+    ]);
+    assert.equal(download.suggestedFilename(), 'statement-from-2027-01-01-to-2027-01-31.csv');
+    assert.match(await readFile(await download.path(), 'utf8'), /^\ufeffDate,.*गुरुकृपा किराणा,.*,168\.00,INR/s);
+    await phone.tap('गुरुकृपा किराणा 1 order ₹168.00');
+    await phone.control('row', 'Toned milk 3 L ₹168.00').waitFor();
+    await phone.goOffline();
+    await phone.tap('Spreadsheet (CSV)');
+    await phone.waitForText('No connection. Check your signal and try again.');
+
+    const shopPhone = await server.openPhone(trade.shop, { path: 'history' });
+    await shopPhone.waitForText('₹6,272.00');
+    for (const name of ['All dates', 'Last month']) await shopPhone.tap(name);
+    await shopPhone.control('row', 'Toned milk 12 L ₹672.00').waitFor();
   });
 
   test('a shop sees a final order with its reason and timeline but no action, and can order it again', async () => {

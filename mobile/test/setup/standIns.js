@@ -40,6 +40,22 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+jest.mock('expo-file-system', () => {
+  const written = new Map();
+  class Entry {
+    constructor(parent, name) {
+      this.uri = `${parent.uri}/${name}`;
+    }
+    create() {}
+    write(bytes) {
+      written.set(this.uri, bytes);
+    }
+  }
+  return { Directory: Entry, File: Entry, Paths: { cache: { uri: 'cache' } }, written };
+});
+
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 jest.mock('expo-background-task', () => ({

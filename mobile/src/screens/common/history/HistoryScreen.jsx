@@ -126,7 +126,11 @@ export function HistoryScreen({ navigation, route }) {
     <Screen
       title="History"
       back={!isShop}
-      action={statement?.totals.length > 0 && <IconButton icon="share-outline" label="Share totals" onPress={share} />}
+      action={
+        statement?.totals.length > 0 && (
+          <IconButton icon="share-outline" label="Share totals" onPress={share} />
+        )
+      }
       toolbar={
         <HistoryFilters
           party={party}
@@ -147,7 +151,7 @@ export function HistoryScreen({ navigation, route }) {
         footer={hasMore && query.error && <ErrorState error={query.error} onRetry={query.refetch} />}
         loadingMore={hasMore && !query.error}
         onEndReached={hasMore ? query.loadMore : undefined}
-        onRefresh={() => Promise.all([query.refetch(), totals.refetch()])}
+        onRefresh={() => [query.refetch(), totals.refetch()]}
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: 0 }}
       />
     </Screen>

@@ -11,20 +11,16 @@ import { useOpen } from '@/hooks/useOpen';
 import { useDashboard, useKeepDayOrders } from '@/store/api/orders';
 import { UnsentBanner } from '../order-for-shop/UnsentBanner';
 import { useOpeningSlot } from '../orders/useOpeningSlot';
-import { QuantityTable } from '@/screens/common/quantities/QuantityTable';
 import { Counters } from './Counters';
 import { HoursOffer } from './HoursOffer';
+import { OrderedSoFar } from './OrderedSoFar';
+import { Quantities } from './Quantities';
+import { TomorrowPointer } from './TomorrowPointer';
 import { WeekChart } from './WeekChart';
-
-const BY_SLOT = [
-  { key: 'morning', title: 'Morning', width: 48 },
-  { key: 'evening', title: 'Evening', width: 48 },
-  { key: 'quantity', title: 'Total', width: 44, strong: true },
-];
 
 export function DashboardScreen() {
   const open = useOpen();
-  const { calendar, suggested } = useOpeningSlot();
+  const { calendar, openDays, suggested } = useOpeningSlot();
   // The app starts here, so Orders opens at once, and has its day even if the signal goes first.
   useKeepDayOrders(suggested?.date, { skip: !suggested });
   const today = calendar.data?.today;
@@ -50,25 +46,20 @@ export function DashboardScreen() {
       <QueryState query={query} rows={5}>
         {(figures) => (
           <>
+            {date === today && figures.total === 0 ? (
+              <TomorrowPointer today={today} openDays={openDays} onPick={setPicked} />
+            ) : null}
             <Counters date={date} counts={figures} />
             <NoticeList />
             <HoursOffer />
-            <Panel title="Quantities">
-              {figures.items.length > 0 ? (
-                <QuantityTable label="Quantities" rows={figures.items} columns={BY_SLOT} />
-              ) : (
-                <Text color="secondary">No orders for this day</Text>
-              )}
-            </Panel>
-            {figures.expected.length > 0 ? (
-              <Panel title="Expected from standing orders">
-                <Text variant="meta">Not ordered yet, and not counted above.</Text>
-                <QuantityTable label="Expected quantities" rows={figures.expected} columns={BY_SLOT} />
-              </Panel>
-            ) : null}
-            <Panel title="Delivered, last 7 days">
+            <Quantities figures={figures} />
+            <OrderedSoFar figures={figures} />
+            <Card>
+              <Text variant="cardTitle" role="heading" aria-level={2}>
+                Delivered, last 7 days
+              </Text>
               <WeekChart week={figures.week} />
-            </Panel>
+            </Card>
             <Button
               variant="neutral"
               icon="time-outline"
@@ -81,12 +72,3 @@ export function DashboardScreen() {
     </Screen>
   );
 }
-
-const Panel = ({ title, children }) => (
-  <Card>
-    <Text variant="cardTitle" role="heading" aria-level={2}>
-      {title}
-    </Text>
-    {children}
-  </Card>
-);

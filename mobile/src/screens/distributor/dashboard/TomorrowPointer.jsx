@@ -11,7 +11,11 @@ export function TomorrowPointer({ today, openDays = [], onPick }) {
     <Banner
       kind="info"
       icon="calendar-outline"
-      text={count === 1 ? 'Nothing for today. Tomorrow has 1 order.' : `Nothing for today. Tomorrow has ${count} orders.`}
+      text={
+        count === 1
+          ? 'Nothing for today. Tomorrow has 1 order.'
+          : `Nothing for today. Tomorrow has ${count} orders.`
+      }
       action={{ label: 'See tomorrow', onPress: () => onPick(tomorrow) }}
     />
   ) : null;

@@ -97,12 +97,7 @@ export function ItemForm({ item }) {
       ) : null}
       <Card>
         <Field label="Name" placeholder="Toned milk" autoCapitalize="sentences" {...form.field('name')} />
-        <Select
-          label="Unit"
-          options={unitOptions(initial.unit)}
-          value={draft.unit}
-          onChange={changeUnit}
-        />
+        <Select label="Unit" options={unitOptions(initial.unit)} value={draft.unit} onChange={changeUnit} />
         {item && draft.unit !== item.unit ? <Banner text={unitWarning(item)} /> : null}
         <Field
           label="Price"
