@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { priceSpelling } from '../../rules/money.js';
 import { unitLabel } from '../../rules/order-lines.js';
@@ -22,22 +23,29 @@ const COLUMNS = {
 // Spreadsheets also end a cell or a row at these, and what follows one could start a formula.
 const FORMAT = { record_delimiter: 'windows', escape_formulas: true, quoted_match: /[;\t\r\n]/ };
 
-// Without the byte order mark, Excel misreads Devanagari.
-const HEADING = stringify([Object.keys(COLUMNS)], { ...FORMAT, bom: true });
+// Another request needs several turns of the event loop, and waits for this many rows in each.
+const ROWS_PER_TURN = 100;
 
 const cells = Object.values(COLUMNS);
 
 const rowsOf = (order) =>
   order.status === 'delivered' ? order.lines.map((line) => cells.map((cell) => cell(order, line))) : [];
 
+// The heading waits for the first rows, so that a database that is down still gets a refusal.
 async function* csvParts(batches) {
-  // It waits for the first read, so that a database that is down still gets a refusal.
-  let heading = HEADING;
+  let rows = [Object.keys(COLUMNS)];
+  // Without the byte order mark, Excel misreads Devanagari.
+  let bom = true;
   for await (const orders of batches) {
-    yield heading + stringify(orders.flatMap(rowsOf), FORMAT);
-    heading = '';
+    for (const order of orders) {
+      rows.push(...rowsOf(order));
+      if (rows.length < ROWS_PER_TURN) continue;
+      yield stringify(rows, { ...FORMAT, bom });
+      [rows, bom] = [[], false];
+      await yieldToEventLoop();
+    }
   }
-  yield heading;
+  yield stringify(rows, { ...FORMAT, bom });
 }
 
 /** A stream with a row for each delivered line. It reads on only as fast as it is taken. */
