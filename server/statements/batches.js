@@ -1,23 +1,26 @@
 // Reads any number of orders a few at a time. No transaction is held, and other requests run in between.
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import { ROLES } from '../../rules/connection-status.js';
 import { DELETED_NAME } from '../../rules/deleted-account.js';
 import { readCountedPage, readParties } from './queries.js';
 
 export const ORDERS_PER_READ = 500;
 
 async function addParties(db, orders, parties) {
-  const uids = new Set(orders.flatMap((order) => [order.retailerUid, order.distributorUid]));
-  const unknown = [...uids].filter((uid) => !parties.has(uid));
-  if (unknown.length > 0) {
-    // A listed shop that joins its account meanwhile has no row left.
-    for (const uid of unknown) parties.set(uid, { uid, name: DELETED_NAME, area: null });
-    for (const { businessName, ...party } of await readParties(db, { uids: unknown })) {
-      parties.set(party.uid, { ...party, name: businessName ?? DELETED_NAME });
+  const unread = [];
+  function partyOf(uid) {
+    if (!parties.has(uid)) {
+      parties.set(uid, { uid, name: DELETED_NAME, area: null });
+      unread.push(uid);
     }
+    return parties.get(uid);
   }
   for (const order of orders) {
-    for (const role of ROLES) order[role] = parties.get(order[`${role}Uid`]);
+    order.retailer = partyOf(order.retailerUid);
+    order.distributor = partyOf(order.distributorUid);
+  }
+  if (unread.length === 0) return;
+  for (const { uid, businessName, area, timeZone } of await readParties(db, { uids: unread })) {
+    Object.assign(parties.get(uid), { name: businessName ?? DELETED_NAME, area, timeZone });
   }
 }
 
