@@ -37,7 +37,6 @@ export async function* orderBatches(db, caller, asked) {
   let cursor;
   do {
     const { data, next } = await readCountedPage(db, filter, { limit: ORDERS_PER_READ, cursor });
-    for (const order of data) order.lines = JSON.parse(order.lines);
     await addParties(db, data, parties);
     yield data;
     cursor = next;

@@ -3,21 +3,29 @@ import { searchForm } from '../../rules/text.js';
 import { todayIn } from '../../rules/zoned-calendar.js';
 import { orderBatches } from './batches.js';
 
-function rowIn(rows, key, newRow) {
-  if (!rows.has(key)) rows.set(key, newRow());
-  return rows.get(key);
+/**
+ * The row of that id, currency and unit among `rows`, which `newRow()` makes when there is none.
+ * Joining the three into one key for each line would be much slower.
+ */
+function rowIn(rows, id, { currency, unit }, newRow) {
+  const known = rows.get(id)?.find((row) => row.currency === currency && row.unit === unit);
+  if (known) return known;
+  const row = { ...newRow(), currency, unit, amount: 0 };
+  rows.set(id, [...(rows.get(id) ?? []), row]);
+  return row;
 }
 
 function byName(rows) {
-  const keyed = [...rows].map(([key, row]) => [`${searchForm(row.name)}\0${key}`, row]);
+  const keyed = [...rows].flatMap(([id, group]) =>
+    group.map((row) => [`${searchForm(row.name)}\0${id}`, row]),
+  );
   return keyed.sort(([a], [b]) => compareText(a, b)).map(([, row]) => row);
 }
 
 function addLines(items, { lines, distributorUid, currency }) {
   let total = 0;
   for (const { itemId, name, unit, unitPrice, quantity } of lines) {
-    const newItem = () => ({ itemId, distributorUid, unit, currency, quantity: 0, amount: 0 });
-    const item = rowIn(items, `${itemId} ${unit} ${currency}`, newItem);
+    const item = rowIn(items, itemId, { currency, unit }, () => ({ itemId, distributorUid, quantity: 0 }));
     item.name = name;
     item.quantity += quantity;
     item.amount += unitPrice * quantity;
@@ -27,20 +35,20 @@ function addLines(items, { lines, distributorUid, currency }) {
 }
 
 function totalsOf(parties) {
-  const totals = new Map();
-  for (const { currency, orders, amount } of parties.values()) {
-    const total = rowIn(totals, currency, () => ({ currency, orders: 0, amount: 0 }));
-    total.orders += orders;
-    total.amount += amount;
+  const totals = {};
+  for (const { currency, orders, amount } of [...parties.values()].flat()) {
+    totals[currency] ??= { currency, orders: 0, amount: 0 };
+    totals[currency].orders += orders;
+    totals[currency].amount += amount;
   }
-  return [...totals.values()].sort((a, b) => compareText(a.currency, b.currency));
+  return Object.values(totals).sort((a, b) => compareText(a.currency, b.currency));
 }
 
 /** The caller's Statement. It stops short, and gives nothing, once `isAbandoned()`. */
 export async function readStatement({ db, clock }, caller, asked, isAbandoned) {
-  const [items, parties, todays] = [new Map(), new Map(), new Map()];
+  const [items, parties, todays] = [new Map(), new Map(), {}];
   const otherRole = caller.role === 'retailer' ? 'distributor' : 'retailer';
-  const todayOf = ({ uid, timeZone }) => rowIn(todays, uid, () => todayIn(timeZone, clock.now()));
+  const todayOf = ({ timeZone }) => (todays[timeZone] ??= todayIn(timeZone, clock.now()));
   let stillOpen = 0;
 
   for await (const orders of orderBatches(db, caller, asked)) {
@@ -48,8 +56,7 @@ export async function readStatement({ db, clock }, caller, asked, isAbandoned) {
     for (const order of orders) {
       if (order.status === 'delivered') {
         const { currency, [otherRole]: other } = order;
-        const newParty = () => ({ ...other, currency, orders: 0, amount: 0 });
-        const party = rowIn(parties, `${other.uid} ${currency}`, newParty);
+        const party = rowIn(parties, other.uid, { currency }, () => ({ ...other, orders: 0 }));
         party.orders += 1;
         party.amount += addLines(items, order);
       } else if (order.deliveryDate < todayOf(order.distributor)) {

@@ -8,6 +8,7 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
 import { useOpen } from '@/hooks/useOpen';
+import { VerifyOffer } from '@/screens/common/account/VerifyOffer';
 import { useDashboard, useKeepDayOrders } from '@/store/api/orders';
 import { UnsentBanner } from '../order-for-shop/UnsentBanner';
 import { useOpeningSlot } from '../orders/useOpeningSlot';
@@ -51,6 +52,7 @@ export function DashboardScreen() {
             ) : null}
             <Counters date={date} counts={figures} />
             <NoticeList />
+            <VerifyOffer />
             <HoursOffer />
             <Quantities figures={figures} />
             <OrderedSoFar figures={figures} />

@@ -7,6 +7,7 @@ import { List } from '@/components/layout/List';
 import { QueryState } from '@/components/feedback/QueryState';
 import { SearchField } from '@/components/forms/SearchField';
 import { space } from '@/constants/theme';
+import { useFollowOrders } from '@/hooks/useFollowOrders';
 import { useSettledText } from '@/hooks/useSettledText';
 import { useUser } from '@/hooks/useUser';
 import { useCalendar } from '@/store/api/calendar';
@@ -17,7 +18,6 @@ import { UnsentBanner } from '../order-for-shop/UnsentBanner';
 import { NoShops } from './NoShops';
 import { NotOrderedList } from './NotOrderedList';
 import { ShopRow } from './ShopRow';
-import { useFollowOrders } from './useFollowOrders';
 import { useNotOrdered } from './useNotOrdered';
 
 function NoneShown({ search }) {
