@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { written } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { ok } from '../../../server/test/support/client';
 import { withRealServer } from '../support/device';
 import { control, renderApp, tap, type } from '../support/renderApp';
 import { startTrade } from '../support/trade';
 
+const { written } = jest.requireMock('expo-file-system');
 const network = withRealServer();
 
 test('a shop saves its spreadsheet through the share sheet, and is told when that fails', async () => {
