@@ -95,13 +95,17 @@ inBrowser('Layouts with long and Devanagari names', (server) => {
 
     await phone.openTab('Orders');
     await check(phone, SHOP);
+    await visit(phone, 'Order for a shop', /^Already ordered/);
 
     await phone.openTab('Retailers');
     await check(phone, NEW_SHOP);
     await visit(phone, /^Invite/, 'Copy link');
     await phone.tap(/^Connected/);
     await check(phone, 'Ordered for tomorrow');
-    await visit(phone, starting(SHOP), 'Morning · Every day');
+    await phone.tap(starting(SHOP));
+    await check(phone, 'Morning · Every day');
+    await visit(phone, 'Order for this shop', 'Already ordered');
+    await phone.tap('Back');
 
     await phone.openTab('Items');
     await check(phone, MILK);

@@ -105,3 +105,27 @@ test('a shop finds a distributor, who accepts its request and shares an invite',
   await tap('Share link');
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(`/app/invite/${dairy.uid}`) });
 });
+
+test("a distributor's waiting order that is sent while it is edited becomes an adjustment", async () => {
+  const { dairy, ordersOnServer } = await startTrade(network.server.url);
+  await renderApp(dairy);
+  await tap('Orders', 'tab');
+  await tap('Order for a shop');
+  await tap(/^Asha Stores/);
+  await tap('Add Toned milk');
+  network.proxy.faultFor = () => 'requestLost';
+  setConnected(false);
+  await tap('Place order');
+  await tap('See them');
+  await tap('Edit');
+  await tap('More Toned milk');
+
+  network.proxy.faultFor = () => 'none';
+  setConnected(true);
+  await waitFor(async () => expect(await ordersOnServer()).toHaveLength(1));
+  await tap('Save changes');
+  await tap('Adjust order');
+  await tap('Save');
+  await screen.findByText('Nothing is waiting');
+  expect(await ordersOnServer()).toMatchObject([{ status: 'pending', lines: [{ quantity: 2 }] }]);
+});

@@ -16,7 +16,7 @@ import { FormFooter } from './FormFooter';
 import { LastQuantities } from './LastQuantities';
 import { LineWarnings } from './LineWarnings';
 import { obstacleOf } from './obstacles';
-import { AdjustFooter, OrderToAdjust } from './OrderToAdjust';
+import { OrderToAdjust } from './OrderToAdjust';
 import { pricedDraft, withLeftOut, withoutLines } from './pricing';
 import { SlotRemark } from './SlotRemark';
 import { usePlacing } from './usePlacing';
@@ -95,9 +95,7 @@ export function OrderForm({ partner, first, partners = NONE, onSwitch, onStartAg
     if (!problem) place(draft);
   });
 
-  const footer = toAdjust ? (
-    <AdjustFooter order={toAdjust} draft={draft} shop={partner} onLeave={keeping.forget} />
-  ) : (
+  const footer = (
     <FormFooter
       date={date}
       slot={slot}
@@ -118,7 +116,7 @@ export function OrderForm({ partner, first, partners = NONE, onSwitch, onStartAg
   );
 
   return (
-    <Screen title={isChange ? 'Edit order' : words.title} back footer={footer}>
+    <Screen title={isChange ? 'Edit order' : words.title} back footer={toAdjust ? null : footer}>
       <QuantityList
         key={isChange}
         items={toAdjust ? NONE : items}
@@ -175,7 +173,7 @@ export function OrderForm({ partner, first, partners = NONE, onSwitch, onStartAg
         empty={partner.connected && !toAdjust ? noItems : null}
         footer={
           toAdjust ? (
-            <OrderToAdjust order={toAdjust} draft={draft} />
+            <OrderToAdjust order={toAdjust} draft={draft} shop={partner} onLeave={keeping.forget} />
           ) : (
             <>
               {mayRepeat ? (

@@ -31,19 +31,23 @@ function withUsualLines(draft, shop) {
   return { ...draft, lines, opening: { ...draft.opening, lines } };
 }
 
-/** The draft on which the form opens: an unsent order that `params` name or that is in the slot, or else the usual. */
+/** The draft on which the form opens: the order that `params` name, an unsent one in the slot, or else the usual. */
 export function firstDraftFor(shop, params) {
   const date = params.date ?? nextMorning(shop.calendar);
-  const slot = likelySlotOf(shop, date, params.slot);
+  const slot = params.slot ?? likelySlotOf(shop, date);
   const isMeant = ({ id, order }) => (params.entryKey ? id === params.entryKey : isFor(date, slot)(order));
   const entry = shop.entries.filter(isUnsent).find(isMeant);
-  if (entry) return firstDraft(params, shop, { entry });
+  const order = shop.orders.find(({ id }) => id === params.fromOrderId);
+  if (entry || order) return firstDraft({ date, slot }, shop, { entry, order });
   return withUsualLines(newDraft(shop, { date, slot }), shop);
 }
 
 /** Whether the draft's lines are somebody's wish, and not merely the usual ones. */
-export const hasOwnLines = ({ lines, opening, entryIds }) =>
-  entryIds.length > 0 || changedLines(opening.lines, lines).length > 0 || lines.some((line) => line.problem);
+export const hasOwnLines = ({ lines, opening, entryIds, fromOrderId }) =>
+  entryIds.length > 0 ||
+  Boolean(fromOrderId) ||
+  changedLines(opening.lines, lines).length > 0 ||
+  lines.some((line) => line.problem);
 
 /** The draft `after` a change. Until a quantity is typed, the lines follow the chosen slot. */
 export function followingSlot(before, after, shop) {
