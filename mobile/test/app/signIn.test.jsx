@@ -38,5 +38,6 @@ test("a distributor's currency is that of its contact phone, not of the device",
   await type('Contact phone', '+254 712 345678');
   await tap('Continue');
   await screen.findByText('Total orders');
+  await screen.findByText('Keep a way back in');
   expect((await ok(clientFor(url, token).get('/me'))).currency).toBe('KES');
 });
