@@ -76,11 +76,13 @@ const SERVER_ORDER = [
   'push',
   'accounts',
   'connections',
+  'rounds',
   'calendar',
   'items',
   'orders',
   'standing-orders',
   'holidays',
+  'reminders',
   'dashboard',
   'statements',
   // What spans subjects in one transaction.

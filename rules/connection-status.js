@@ -18,6 +18,8 @@ import { DAY_MS } from './dates.js';
  * @property {?string} distributorPhone Shown while accepted.
  * @property {boolean} distributorDeleted
  * @property {string} currency The distributor's.
+ * @property {?string} [round] Only the distributor is shown this and `stop`. The server keeps both in `place` until then.
+ * @property {?number} [stop]
  * @property {?{ id: string, businessName: string }} [listedMatch] The listed shop with a waiting request's phone.
  */
 

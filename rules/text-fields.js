@@ -6,6 +6,7 @@ export const TEXT_FIELDS = {
   businessName: { max: LIMITS.businessName, whenEmpty: 'Enter your business name' },
   shopName: { max: LIMITS.businessName, whenEmpty: 'Enter the shop’s name' },
   area: { max: LIMITS.area },
+  round: { max: LIMITS.round, whenEmpty: 'Enter a name for this round' },
   itemName: { max: LIMITS.itemName, whenEmpty: 'Enter a name for this item' },
   description: { max: LIMITS.longText },
   note: { max: LIMITS.longText },

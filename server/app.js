@@ -26,6 +26,8 @@ import { itemRoutes } from './items/routes.js';
 import { orderRoutes } from './orders/routes.js';
 import { supplyRoutes } from './orders/supply-routes.js';
 import { pushRoutes } from './push/routes.js';
+import { reminderRoutes } from './reminders/routes.js';
+import { roundRoutes } from './rounds/routes.js';
 import { standingOrderRoutes } from './standing-orders/routes.js';
 import { statementRoutes } from './statements/routes.js';
 import { accountWorkflowRoutes } from './workflows/account-routes.js';
@@ -39,6 +41,7 @@ const ROUTES = [
   accountRoutes,
   connectionRoutes,
   shopRoutes,
+  roundRoutes,
   itemRoutes,
   calendarRoutes,
   orderRoutes,
@@ -46,6 +49,7 @@ const ROUTES = [
   idempotencyRoutes,
   standingOrderRoutes,
   holidayRoutes,
+  reminderRoutes,
   dashboardRoutes,
   statementRoutes,
   eventRoutes,

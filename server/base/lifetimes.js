@@ -11,5 +11,8 @@ export const PUSH_LIFETIME_MS = 7 * DAY_MS;
 // For a notice that names no last day.
 export const NOTICE_LIFETIME_MS = 7 * DAY_MS;
 
+// From the start of its date, which has then ended everywhere.
+export const REMINDER_LIFETIME_MS = 3 * DAY_MS;
+
 // From its last day. A job that is far behind still needs to know of it.
 export const HOLIDAY_LIFETIME_MS = 366 * DAY_MS;

@@ -30,8 +30,9 @@ const selectConnections = (db) =>
       'distributor.currency',
     ]);
 
-const toConnection = (row) => ({
+const toConnection = ({ round, stop, ...row }) => ({
   ...row,
+  place: { round, stop },
   listed: isListedShop(row.retailerUid),
   retailerName: row.retailerName ?? DELETED_NAME,
   distributorName: row.distributorName ?? DELETED_NAME,
@@ -82,7 +83,7 @@ const partyMatches = (party, search) => (where) => {
 };
 
 // PostgreSQL may turn an EXISTS into a join of every shop with every order of the day.
-const hasOrderOn = (date) => (where) =>
+export const hasOrderOn = (date) => (where) =>
   where(
     where
       .selectFrom('orders')
@@ -135,7 +136,9 @@ export const saveDecision = (tx, ids, status) =>
 
 export const lockConnectionsOf = (tx, distributorUid) =>
   tx
-    .locking(tx.db.selectFrom('connections').select('id').where('distributorUid', '=', distributorUid))
+    .locking(
+      tx.db.selectFrom('connections').select('id').where('distributorUid', '=', distributorUid).orderBy('id'),
+    )
     .execute();
 
 /** Disconnects the account from everyone. Returns the rows that changed, as they were before. */

@@ -5,7 +5,7 @@ import { withListedMatches } from './listed-shops.js';
 import { lookUp, lookUpInvite } from './lookup.js';
 import { acceptRequests, requestConnection } from './moves.js';
 import { findConnection, readConnections } from './queries.js';
-import { connectionSchema, connectionStatus, matchSchema } from './schemas.js';
+import { connectionSchema, connectionStatus, matchSchema, seenBy } from './schemas.js';
 
 const forShops = { access: 'retailer' };
 
@@ -46,10 +46,8 @@ export function connectionRoutes(app, context) {
     },
     async handler({ caller, query }) {
       const { data, next } = await readConnections(db, caller, query);
-      return {
-        data: caller.role === 'distributor' ? await withListedMatches(db, caller.uid, data) : data,
-        next,
-      };
+      const rows = caller.role === 'distributor' ? await withListedMatches(db, caller.uid, data) : data;
+      return { data: rows.map((row) => seenBy(caller, row)), next };
     },
   });
 

@@ -1,7 +1,16 @@
 import { CONNECTION_STATUSES } from '../../rules/connection-status.js';
-import { boolean, nullable, object, oneOf, string } from '../http/schemas.js';
+import { boolean, integer, nullable, object, oneOf, string } from '../http/schemas.js';
 
 export const connectionStatus = oneOf(CONNECTION_STATUSES);
+
+export const placeFields = {
+  round: { ...nullable(string), description: 'Shown to the distributor only' },
+  stop: { ...nullable(integer), description: 'Shown to the distributor only' },
+};
+
+/** A Connection for a reply. No schema names `place`, so a round reaches nobody unless it passes through here. */
+export const seenBy = ({ role }, { place, ...connection }) =>
+  role === 'distributor' ? { ...connection, ...place } : connection;
 
 export const connectionFields = {
   id: string,
@@ -26,7 +35,11 @@ const listedMatch = {
   description: "In a distributor's list, on a waiting request: the listed shop that has the same phone",
 };
 
-export const connectionSchema = object(connectionFields, { hasOrdered: boolean, listedMatch });
+export const connectionSchema = object(connectionFields, {
+  ...placeFields,
+  hasOrdered: boolean,
+  listedMatch,
+});
 
 export const matchSchema = object({
   uid: string,

@@ -2,7 +2,7 @@ import { LIMITS } from '../../rules/limits.js';
 import { typed } from '../accounts/schemas.js';
 import { arrayOf, idParams, integer, nullable, object, string, text } from '../http/schemas.js';
 import { addShop, addShops, changeShop } from './listed-shops.js';
-import { connectionSchema } from './schemas.js';
+import { connectionSchema, seenBy } from './schemas.js';
 
 const forDistributors = { access: 'distributor' };
 
@@ -19,7 +19,7 @@ export function shopRoutes(app, { settings }) {
     },
     handler({ caller, body, write }, reply) {
       reply.code(201);
-      return write((tx) => addShop(tx, caller, body, settings));
+      return write(async (tx) => seenBy(caller, await addShop(tx, caller, body, settings)));
     },
   });
 
@@ -44,6 +44,6 @@ export function shopRoutes(app, { settings }) {
       response: { 200: connectionSchema },
     },
     handler: ({ caller, params, body, write }) =>
-      write((tx) => changeShop(tx, caller, params.id, body, settings)),
+      write(async (tx) => seenBy(caller, await changeShop(tx, caller, params.id, body, settings))),
   });
 }

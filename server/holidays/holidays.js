@@ -8,7 +8,7 @@ import { lockPair } from '../connections/pair-queries.js';
 import { newId } from '../db/ids.js';
 import { cancelOrders } from '../orders/moves.js';
 import { findOrders } from '../orders/queries.js';
-import { send } from '../push/send.js';
+import { send, withdrawReminders } from '../push/send.js';
 import { announceChange } from '../standing-orders/announce.js';
 import { decideNow } from '../standing-orders/follow.js';
 import { lockInputs } from '../standing-orders/inputs.js';
@@ -58,6 +58,11 @@ async function followWith(tx, distributorUid, { shop, holiday, previous }) {
     const dates = standingOrder.outcomes.map(({ date }) => date).filter((date) => holidayOn([holiday], date));
     await withdrawNewsOf(tx, standingOrder, dates);
   }
+  const daysOff = holiday ? inputs.calendar.days.filter(({ date }) => holidayOn([holiday], date)) : [];
+  await withdrawReminders(
+    tx,
+    daysOff.map(({ date }) => ({ ...pair, deliveryDate: date })),
+  );
   if (connected) {
     tx.emit([distributorUid], 'holiday', { id: (holiday ?? previous).id });
     await send(tx, distributorUid, holidayPush(shop, holiday, previous));

@@ -1,4 +1,5 @@
 import { markOrdered } from '../items/queries.js';
+import { withdrawReminders } from '../push/send.js';
 import { MOST_ANNOUNCED_WHOLE, announceDates, announceOrders } from './announce.js';
 import { newOrder } from './fields.js';
 import { findOrders } from './queries.js';
@@ -15,6 +16,7 @@ export async function insertOrders(tx, drafts) {
   const stored = await storeOrders(tx, orders);
   const ids = stored.map(({ id }) => id);
   await markOrdered(tx, itemIdsOf(stored));
+  await withdrawReminders(tx, stored);
   if (ids.length > MOST_ANNOUNCED_WHOLE) announceDates(tx, stored);
   else announceOrders(tx, await findOrders(tx.db, { ids }));
   return stored;

@@ -9,7 +9,7 @@ export const transferOrders = (tx, listed, retailerUid) =>
     .set({ retailerUid })
     .where('retailerUid', '=', listed.retailerUid)
     .where(unindexedDistributor, '=', listed.distributorUid)
-    .returning(['retailerUid', 'distributorUid', 'deliveryDate'])
+    .returning(['retailerUid', 'distributorUid', 'deliveryDate', 'status'])
     .execute();
 
 export const deleteListedOrders = (tx, distributorUid) =>

@@ -10,6 +10,7 @@ import {
   readZonesOfDistributors,
   rewriteMessagesFrom,
 } from './message-queries.js';
+import { aboutReminder } from './topics.js';
 
 /**
  * @typedef {object} Push
@@ -37,6 +38,13 @@ export async function withdrawNotices(tx, topics) {
   const gone = await deleteNoticesAbout(tx.db, { rows: JSON.stringify(topics) });
   if (gone.length > 0) announceNoticesGone(tx, [...new Set(gone.map(({ uid }) => uid))]);
 }
+
+/** Removes the reminder to order for each `{ retailerUid, distributorUid, deliveryDate }`, such as an order. */
+export const withdrawReminders = (tx, days) =>
+  withdrawNotices(
+    tx,
+    days.map((day) => ({ uid: day.retailerUid, about: aboutReminder(day) })),
+  );
 
 /** Gives `expiryOf(push)` for these stored pushes. */
 async function readExpiries(tx, pushes) {

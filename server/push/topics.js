@@ -4,6 +4,10 @@
 export const aboutSlot = ({ retailerUid, distributorUid, deliveryDate, slot }) =>
   `slot ${retailerUid} ${distributorUid} ${deliveryDate} ${slot}`;
 
+/** That a shop has not ordered from a distributor for a date. */
+export const aboutReminder = ({ distributorUid, deliveryDate }) =>
+  `reminder ${distributorUid} ${deliveryDate}`;
+
 export const aboutConnection = ({ retailerUid, distributorUid }) =>
   `connection ${retailerUid} ${distributorUid}`;
 

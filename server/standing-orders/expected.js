@@ -24,24 +24,39 @@ async function repetitionsToOrder(db, standingOrders, date, { distributor, now }
     connected: true,
   });
   return standingOrders
-    .map((each) => repetitionOn(each, date, inputsOf(each)))
-    .filter((repetition) => repetition && isToBeOrdered(repetition));
+    .map((each) => ({ ...repetitionOn(each, date, inputsOf(each)), retailerUid: each.retailerUid }))
+    .filter(isToBeOrdered);
 }
 
-/** What standing orders will still order for a date after today, as `{ itemId, name, unit, slot, quantity }`. */
+/** What standing orders will still order for a date after today, in chunks of repetitions with their `retailerUid`. */
+async function* expectedRepetitions(db, date, terms) {
+  if (date <= calendarOf(terms.distributor, terms.now).today) return;
+  const asked = { distributorUid: terms.distributor.uid, date, most: CHUNK };
+  let rows = await readUndecided(db, { ...asked, afterId: '' });
+  while (rows.length > 0) {
+    yield await repetitionsToOrder(db, rows.map(fromRow), date, terms);
+    rows = rows.length < CHUNK ? [] : await readUndecided(db, { ...asked, afterId: rows.at(-1).id });
+  }
+}
+
+/** Their lines, as `{ itemId, name, unit, slot, quantity }`. */
 export async function expectedQuantities({ db, clock }, distributorUid, date) {
   const terms = { distributor: await readDistributor(db, distributorUid), now: clock.now() };
-  if (date <= calendarOf(terms.distributor, terms.now).today) return [];
-
   const expected = [];
-  let rows = await readUndecided(db, { distributorUid, date, afterId: '', most: CHUNK });
-  while (rows.length > 0) {
-    for (const { slot, lines } of await repetitionsToOrder(db, rows.map(fromRow), date, terms)) {
+  for await (const repetitions of expectedRepetitions(db, date, terms)) {
+    for (const { slot, lines } of repetitions) {
       for (const line of lines) expected.push({ ...line, slot });
     }
-    if (rows.length < CHUNK) break;
     await yieldToEventLoop();
-    rows = await readUndecided(db, { distributorUid, date, afterId: rows.at(-1).id, most: CHUNK });
   }
   return expected;
+}
+
+/** The uids of their shops. `terms` is `{ distributor, now }`. It awaits only SQL, so a write may call it. */
+export async function shopsExpectedOn(db, date, terms) {
+  const uids = new Set();
+  for await (const repetitions of expectedRepetitions(db, date, terms)) {
+    for (const { retailerUid } of repetitions) uids.add(retailerUid);
+  }
+  return [...uids];
 }

@@ -3,6 +3,7 @@ import { saveOrdering } from '../calendar/ordering.js';
 import { closedDates, hours, orderingSchema } from '../calendar/schemas.js';
 import { date, nullable, object, text } from '../http/schemas.js';
 import { endOrders } from '../orders/moves.js';
+import { withdrawRemindersOfClosedDates } from '../reminders/reminders.js';
 import { tellOfCalendarChange } from '../standing-orders/reopen.js';
 
 const config = { access: 'distributor' };
@@ -14,6 +15,7 @@ async function changeCalendar(tx, uid, changes) {
   const before = await lockSelf(tx, { uid });
   const ordering = await saveOrdering(tx, uid, changes);
   await tellOfCalendarChange(tx, before);
+  await withdrawRemindersOfClosedDates(tx, uid);
   return ordering;
 }
 

@@ -2,6 +2,7 @@ import { moveConnection } from '../connections/moves.js';
 import { pairOf } from '../connections/pair-queries.js';
 import { cancelOrders } from '../orders/moves.js';
 import { countOrdersOfPair, findLastOrderOfPair } from '../orders/queries.js';
+import { withdrawRemindersOfPair } from '../reminders/reminders.js';
 import { countRunningStandingOrders } from '../standing-orders/queries.js';
 import { endStandingOrders, pauseStandingOrders } from '../standing-orders/upkeep.js';
 
@@ -14,6 +15,7 @@ export async function changeConnection(tx, caller, id, status) {
   if (status === 'disconnected') {
     const pair = pairOf(connection);
     await (connection.listed ? endStandingOrders : pauseStandingOrders)(tx, pair);
+    await withdrawRemindersOfPair(tx, pair);
     await cancelOrders(
       tx,
       { ...pair, statuses: ['pending'] },

@@ -1,18 +1,27 @@
 import { notFound } from '../base/refusals.js';
 import { findConnection, ownedBy } from '../connections/queries.js';
-import { connectionFields, connectionSchema, connectionStatus } from '../connections/schemas.js';
+import {
+  connectionFields,
+  connectionSchema,
+  connectionStatus,
+  placeFields,
+  seenBy,
+} from '../connections/schemas.js';
 import { id, idParams, integer, nullable, object } from '../http/schemas.js';
 import { orderSchema } from '../orders/fields.js';
 import { activityOf, changeConnection } from './change-connection.js';
 import { joinShop } from './join-shop.js';
 
-const connectionDetailSchema = object({
-  ...connectionFields,
-  orderCount: integer,
-  lastOrder: nullable(orderSchema),
-  pendingOrders: integer,
-  runningStandingOrders: integer,
-});
+const connectionDetailSchema = object(
+  {
+    ...connectionFields,
+    orderCount: integer,
+    lastOrder: nullable(orderSchema),
+    pendingOrders: integer,
+    runningStandingOrders: integer,
+  },
+  placeFields,
+);
 
 export function connectionWorkflowRoutes(app, { db }) {
   app.get('/connections/:id', {
@@ -24,7 +33,7 @@ export function connectionWorkflowRoutes(app, { db }) {
     async handler({ caller, params }) {
       const connection = await findConnection(db, { id: params.id, ...ownedBy(caller) });
       if (!connection) throw notFound('This connection');
-      return { ...connection, ...(await activityOf(db, connection)) };
+      return { ...seenBy(caller, connection), ...(await activityOf(db, connection)) };
     },
   });
 
@@ -39,10 +48,11 @@ export function connectionWorkflowRoutes(app, { db }) {
       response: { 200: connectionSchema },
     },
     handler: ({ caller, params, body, write }) =>
-      write((tx) =>
-        body.joins
-          ? joinShop(tx, caller, params.id, body)
-          : changeConnection(tx, caller, params.id, body.status),
-      ),
+      write(async (tx) => {
+        const connection = body.joins
+          ? await joinShop(tx, caller, params.id, body)
+          : await changeConnection(tx, caller, params.id, body.status);
+        return seenBy(caller, connection);
+      }),
   });
 }

@@ -15,7 +15,9 @@ import { eraseMentions, findMentions } from '../orders/mentions.js';
 import { cancelOrders } from '../orders/moves.js';
 import { deleteListedOrders } from '../orders/transfer-queries.js';
 import { deleteMessagesTo } from '../push/message-queries.js';
-import { forgetSender } from '../push/send.js';
+import { forgetSender, withdrawReminders } from '../push/send.js';
+import { deleteRemindersOf } from '../reminders/queries.js';
+import { deleteRoundsOf } from '../rounds/queries.js';
 import { removeStandingOrdersOf } from '../standing-orders/upkeep.js';
 
 async function endTrade(tx, user, mentions) {
@@ -24,9 +26,11 @@ async function endTrade(tx, user, mentions) {
   await removeStandingOrdersOf(tx, uid);
   await deleteHolidaysOf(tx, uid);
   await deleteItemsOf(tx, uid);
+  await withdrawReminders(tx, await deleteRemindersOf(tx, user));
   if (role === 'distributor') {
     await deleteListedOrders(tx, uid);
     await deleteListedShops(tx, uid);
+    await deleteRoundsOf(tx, uid);
   }
   if (mentions) await eraseMentions(tx, user, eraserFor(user), mentions);
   // A deleted shop's confirmed orders are left for the distributor to finish.

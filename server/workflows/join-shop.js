@@ -1,6 +1,6 @@
 // A listed shop takes up the app: all that the distributor kept for it passes to its account.
 import { isListedShop } from '../../rules/listed-shops.js';
-import { OPEN_STATUSES } from '../../rules/order-status.js';
+import { OPEN_STATUSES, isOpenOrder } from '../../rules/order-status.js';
 import { weekdaysLabel } from '../../rules/schedule-words.js';
 import { clashingStandingOrder } from '../../rules/schedule.js';
 import { slotLabel } from '../../rules/slots.js';
@@ -18,6 +18,8 @@ import { announceDates } from '../orders/announce.js';
 import { lockOrders } from '../orders/queries.js';
 import { transferOrders } from '../orders/transfer-queries.js';
 import { transferNotices } from '../push/message-queries.js';
+import { withdrawReminders } from '../push/send.js';
+import { passOnPlace } from '../rounds/rounds.js';
 import { announceChange } from '../standing-orders/announce.js';
 import { lockStandingOrdersOfShops, transferStandingOrders } from '../standing-orders/transfer-queries.js';
 
@@ -44,7 +46,7 @@ export async function joinShop(tx, caller, id, { status, joins }) {
   await refuseClashingStandingOrders(tx, listed, connection);
   await refuseClashingOrders(tx, listed, connection);
   await passToAccount(tx, listed, connection);
-  return connection;
+  return passOnPlace(tx, listed, connection);
 }
 
 async function refuseClashingStandingOrders(tx, listed, account) {
@@ -83,6 +85,7 @@ async function passToAccount(tx, listed, account) {
   const standingOrders = await transferStandingOrders(tx, listed, account.retailerUid);
   const orders = await transferOrders(tx, listed, account.retailerUid);
   await transferNotices(tx, listed, account.retailerUid);
+  await withdrawReminders(tx, orders.filter(isOpenOrder));
   await saveJoin(tx, listed, account.retailerUid);
   await deleteUsers(tx, [listed.retailerUid]);
 

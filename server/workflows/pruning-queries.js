@@ -3,6 +3,7 @@ import {
   HOLIDAY_LIFETIME_MS,
   KEY_LIFETIME_MS,
   PUSH_LIFETIME_MS,
+  REMINDER_LIFETIME_MS,
   SESSION_LIFETIME_MS,
 } from '../base/lifetimes.js';
 import { isAnyOf } from '../db/sets.js';
@@ -22,6 +23,7 @@ export function expiriesAt(now) {
     { table: 'quotas', key: 'key', isExpired: before('expiresAt', 0) },
     { table: 'idempotencyKeys', key: 'createdAt', isExpired: before('createdAt', KEY_LIFETIME_MS) },
     { table: 'holidays', key: 'id', isExpired: before('to', HOLIDAY_LIFETIME_MS) },
+    { table: 'reminders', key: 'deliveryDate', isExpired: before('deliveryDate', REMINDER_LIFETIME_MS) },
     { table: 'renames', key: 'position', isExpired: before('createdAt', DAY_MS) },
     { table: 'notices', key: 'id', isExpired: before('expiresAt', 0) },
     { table: 'outbox', key: 'position', isExpired: before('createdAt', PUSH_LIFETIME_MS) },

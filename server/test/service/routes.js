@@ -69,6 +69,7 @@ export async function furnish(url) {
     'GET /usual-orders': { date: '2027-01-08', retailerUid: shop.uid },
     'GET /statement': { ...ofPair, from: TOMORROW, to: TOMORROW },
     'GET /statement.csv': { ...ofPair, from: TOMORROW, to: TOMORROW },
+    'GET /reminders': { date: TOMORROW },
     'GET /dashboard': { date: TOMORROW },
   };
   const bodies = {
@@ -92,6 +93,8 @@ export async function furnish(url) {
     },
     'PATCH /shops/{id}': { businessName: 'Renamed', phone: '98200 12345', area: 'Baner' },
     'POST /connections/accept': { ids: [connection.id] },
+    'PUT /rounds': { connections: [{ id: connection.id, round: 'Baner van', stop: 1 }] },
+    'POST /reminders': { date: '2027-01-09', note: 'Please order', retailerUids: [shop.uid] },
     'POST /items': { name: 'Ghee', unit: 'kg', price: 1 },
     'PATCH /items/{id}': { price: 1 },
     'PUT /me/ordering': { ...DEFAULT_HOURS, closedDates: ['2027-01-15'] },
