@@ -68,6 +68,24 @@ inBrowser('The dashboard and ordering hours', (server) => {
     await phone.waitForText('₹1,624.00');
   });
 
+  test('the estimate follows a holiday, and goes when its slot closes', async () => {
+    const trade = await openDairy(server.url);
+    await trade.place(trade.shop, { quantity: 10 });
+    const { shop } = await trade.addOrder('Balaji Kirana', { quantity: 30 });
+    server.clock.set('2027-01-08T05:00+05:30');
+    const phone = await server.openPhone(trade.dairy);
+    await phone.waitForText('~40');
+    await ok(shop.post('/holidays', { from: '2027-01-08', to: '2027-01-08' }));
+    await phone.waitForText('~10');
+
+    // Any answer sets the phone's clock, and this one fetches nothing of the Dashboard's.
+    server.clock.set('2027-01-08T06:01+05:30');
+    await phone.tap('Order history');
+    await phone.waitForText('Nothing delivered');
+    await phone.tap('Back');
+    await phone.waitForText('No orders for this day');
+  });
+
   test('ordering hours are offered once, checked and saved', async () => {
     const { dairy } = await openDairy(server.url);
     const phone = await server.openPhone(dairy);

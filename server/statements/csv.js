@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
@@ -31,7 +32,6 @@ const cells = Object.values(COLUMNS);
 const rowsOf = (order) =>
   order.status === 'delivered' ? order.lines.map((line) => cells.map((cell) => cell(order, line))) : [];
 
-// The heading waits for the first rows, so that a database that is down still gets a refusal.
 async function* csvParts(batches) {
   let rows = [Object.keys(COLUMNS)];
   // Without the byte order mark, Excel misreads Devanagari.
@@ -49,5 +49,9 @@ async function* csvParts(batches) {
 }
 
 /** A stream with a row for each delivered line. It reads on only as fast as it is taken. */
-export const statementCsv = (db, caller, asked) =>
-  Readable.from(csvParts(orderBatches(db, caller, asked)), { objectMode: false });
+export async function statementCsv(db, caller, asked) {
+  const stream = Readable.from(csvParts(orderBatches(db, caller, asked)), { objectMode: false });
+  // Once a reply has its stream, it is too late to refuse because the database is down.
+  await once(stream, 'readable');
+  return stream;
+}

@@ -47,10 +47,12 @@ export function statementRoutes(app, context) {
       response: { 200: { description: 'In UTF-8', content: { 'text/csv': { schema: string } } } },
     },
     preHandler: checkDates,
-    handler: async ({ caller, query }, reply) =>
-      reply
+    async handler({ caller, query }, reply) {
+      const csv = await statementCsv(context.db, caller, query);
+      return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', `attachment; filename="${statementFileName(query)}"`)
-        .send(statementCsv(context.db, caller, query)),
+        .send(csv);
+    },
   });
 }

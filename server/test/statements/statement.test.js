@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Papa from 'papaparse';
 import { DAY_MS, datesFrom } from '../../../rules/dates.js';
+import { DatabaseUnavailable } from '../../db/unavailable.js';
 import { newOrder } from '../../orders/fields.js';
 import { storeOrders } from '../../orders/write-queries.js';
 import { ORDERS_PER_READ } from '../../statements/batches.js';
@@ -162,7 +163,7 @@ onBothDatabases('statements', (server) => {
     }
   });
 
-  test('more orders than one read holds are each counted once', async () => {
+  test('more orders than one read holds are each counted once, and a part never passes for all', async (t) => {
     const { dairy, shop, toned } = await trade(server.url);
     const dates = datesFrom('2020-01-01', ORDERS_PER_READ + 3);
     const lines = [{ itemId: toned.id, name: toned.name, unit: 'L', unitPrice: 5600, quantity: 1 }];
@@ -195,5 +196,16 @@ onBothDatabases('statements', (server) => {
         dates.slice(1, -1).flatMap((date) => [date, date]),
       );
     }
+
+    const { db, log } = server.context;
+    const selectFrom = db.selectFrom.bind(db);
+    let readsLeft = 1;
+    t.mock.method(log, 'error', () => {});
+    t.mock.method(db, 'selectFrom', (table) => {
+      if (table === 'orders' && readsLeft-- <= 0) throw new DatabaseUnavailable(new Error('Gone'));
+      return selectFrom(table);
+    });
+    await assert.rejects(csvFor(server.url, dairy, range), TypeError);
+    await refused(dairy.get('/statement.csv'), 503, 'unavailable');
   });
 });

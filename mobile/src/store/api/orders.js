@@ -117,7 +117,7 @@ const QUERIES = {
   },
   dashboard: {
     query: (date) => ({ path: '/dashboard', params: { date } }),
-    providesTags: ['OrderViews', 'StandingOrders', 'Items', 'Calendar'],
+    providesTags: ['OrderViews', 'StandingOrders', 'Holidays', 'Items', 'Calendar'],
   },
   summary: { query: () => ({ path: '/summary' }), providesTags: ['OrderViews', 'Connections'] },
 };

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { FilterChip } from '@/components/forms/FilterChip';
@@ -17,7 +18,7 @@ export function RangeChoices({ range, today, onChange, onDone }) {
   // A date on the wrong side of the other end opens that end, so the range is never empty.
   return (
     <>
-      <Row wrap>
+      <Row wrap style={styles.chips}>
         {quickRanges(today).map(({ title, range: quick }) => (
           <FilterChip
             key={title}
@@ -45,3 +46,5 @@ export function RangeChoices({ range, today, onChange, onDone }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -14,7 +14,7 @@ const AROUND_TABLE = 2 * (space.gutter + space.lg);
 const titleOf = ({ title, name, unit }) => title ?? `${name}, ${unitLabel(unit)}`;
 
 const widthOf = ({ key, width }, rows) =>
-  rows.reduce((widest, row) => Math.max(widest, String(row[key]).length * DIGIT_WIDTH), width);
+  rows.reduce((widest, row) => Math.max(widest, String(row[key]).length * DIGIT_WIDTH + space.sm), width);
 
 /**
  * Quantities by item and unit. Each of `columns` is `{ key, title, width, strong }`, and widens to its figures.

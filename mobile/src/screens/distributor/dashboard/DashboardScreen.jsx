@@ -17,6 +17,7 @@ import { HoursOffer } from './HoursOffer';
 import { OrderedSoFar } from './OrderedSoFar';
 import { Quantities } from './Quantities';
 import { TomorrowPointer } from './TomorrowPointer';
+import { useOnSlotClosing } from './useOnSlotClosing';
 import { WeekChart } from './WeekChart';
 
 export function DashboardScreen() {
@@ -29,6 +30,8 @@ export function DashboardScreen() {
   const [picked, setPicked] = useState(null);
   const date = picked ?? today;
   const dashboard = useDashboard(date, { skip: !date });
+  // Nothing more is likely in a closed slot.
+  useOnSlotClosing(calendar.data, date, dashboard.refetch);
   const query = date ? dashboard : calendar;
 
   return (
@@ -55,7 +58,7 @@ export function DashboardScreen() {
             <VerifyOffer />
             <HoursOffer />
             <Quantities figures={figures} />
-            <OrderedSoFar figures={figures} />
+            <OrderedSoFar figures={figures} today={today} />
             <Card>
               <Text variant="cardTitle" role="heading" aria-level={2}>
                 Delivered, last 7 days
