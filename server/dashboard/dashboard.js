@@ -2,6 +2,7 @@ import { dateAfter, datesFrom } from '../../rules/dates.js';
 import { COUNTED_STATUSES, ORDER_STATUSES } from '../../rules/order-status.js';
 import { SLOTS, inDeliveryOrder } from '../../rules/slots.js';
 import { compareText } from '../../rules/sorting.js';
+import { sumOf } from '../../rules/sums.js';
 import { searchForm } from '../../rules/text.js';
 import { readDistributor } from '../accounts/user-queries.js';
 import { expectedQuantities } from '../standing-orders/expected.js';
@@ -49,8 +50,8 @@ export async function readDashboard(context, distributorUid, date) {
 
   return {
     date,
-    total: COUNTED_STATUSES.reduce((sum, status) => sum + countOf(date, status), 0),
-    amount: COUNTED_STATUSES.reduce((sum, status) => sum + (rowFor(date, status)?.amount ?? 0), 0),
+    total: sumOf(COUNTED_STATUSES, (status) => countOf(date, status)),
+    amount: sumOf(COUNTED_STATUSES, (status) => rowFor(date, status)?.amount ?? 0),
     ...Object.fromEntries(ORDER_STATUSES.map((status) => [status, countOf(date, status)])),
     items: itemTotals(sums.sort(earlierNameFirst)),
     expected: itemTotals(expected),

@@ -1,5 +1,6 @@
 import { money } from '@/services/deviceFormat';
 import { amountLabel } from '@rules/order-lines';
+import { sumOf } from '@rules/sums';
 import { countOf } from '@rules/text';
 import { rangeLabel } from './ranges';
 
@@ -8,7 +9,7 @@ const MOST_PARTIES_IN_TEXT = 300;
 
 export const amountOf = ({ amount, currency }) => money(amount, currency);
 
-export const ordersIn = ({ totals }) => totals.reduce((sum, total) => sum + total.orders, 0);
+export const ordersIn = ({ totals }) => sumOf(totals, (total) => total.orders);
 
 export const stillOpenSentence = (count) =>
   count === 1

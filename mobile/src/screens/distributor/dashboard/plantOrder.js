@@ -1,5 +1,6 @@
 // What to ask of the plant, from a dashboard's figures. `slot` is one of them, or null for both.
 import { cratesLabel } from '@rules/crates';
+import { lineKey } from '@rules/order-changes';
 import { amountLabel } from '@rules/order-lines';
 import { SLOTS, slotLabel } from '@rules/slots';
 import { compareNames } from '@rules/sorting';
@@ -11,7 +12,7 @@ export function plantRows(figures, slot, itemsById) {
   const rows = new Map();
   for (const [source, totals] of Object.entries(sources)) {
     for (const { itemId, name, unit, morning, evening, [slot ?? 'quantity']: quantity } of totals) {
-      const key = `${itemId} ${unit}`;
+      const key = lineKey({ itemId, unit });
       const row = rows.get(key) ?? { ordered: 0, standing: 0, likely: 0, total: 0, morning: 0, evening: 0 };
       Object.assign(row, { itemId, name, unit, [source]: quantity });
       row.total += quantity;
