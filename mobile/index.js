@@ -3,14 +3,12 @@ import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import { defineBackgroundWork } from '@/services/backgroundWork';
-import { keepFilesOffline } from '@/services/offlineFiles';
 import { createStore } from '@/store/createStore';
 import { runInBackground } from '@/store/runInBackground';
 
 const state = createStore();
 
 defineBackgroundWork(() => runInBackground(state));
-keepFilesOffline();
 
 registerRootComponent(function Root() {
   return <App state={state} />;

@@ -1,4 +1,4 @@
-import { buildWebApp } from './lib/expo.js';
 import { main } from './lib/project.js';
+import { buildWebApp } from './web/build.js';
 
 await main(buildWebApp);

@@ -5,11 +5,12 @@ import pLimit from 'p-limit';
 import { exitOnSignals } from '../server/operations/terminal.js';
 import { IS_LONG_RUN } from '../server/test/support/length.js';
 import { findChromium } from './lib/chromium.js';
-import { BABEL_NODE_OPTIONS, buildWebApp, exportApp, exportedSize, inAppPackage } from './lib/expo.js';
+import { BABEL_NODE_OPTIONS, exportApp, exportedSize, inAppPackage } from './lib/expo.js';
 import { groupsUnder, runGroup } from './lib/node-tests.js';
 import { findPostgres, startCluster } from './lib/postgres.js';
 import { HALF_THE_CORES, inProject, main, runNode, say } from './lib/project.js';
 import { installProgram } from './lib/system-packages.js';
+import { buildWebApp } from './web/build.js';
 
 const LARGEST_ANDROID_MB = 8;
 

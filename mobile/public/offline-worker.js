@@ -1,47 +1,36 @@
-// Lets the web app open without a network. It holds the app's own files only, never the API's answers.
-const CACHE = 'app-files';
-const PAGE = self.registration.scope;
-const PATIENCE_MS = 3000;
+// Opens the web app at once on any signal. It holds the app's own files only, never the API's answers.
+// The build puts `self.release = { id, page, files }` above this, so each release is a new worker.
+importScripts('push-worker.js');
 
-const pathsIn = (text, pattern) => [...new Set(text.match(pattern))];
+const { id, page, files } = self.release;
+const CACHE = `release-${id}`;
 
-// The page is stored last, so a stored page always finds the script and fonts that it names.
-async function keepRelease(page) {
-  if (!page.ok || page.redirected) return;
-  const cache = await caches.open(CACHE);
-  const html = await page.clone().text();
-  if (html === (await (await cache.match(PAGE))?.text())) return;
-
-  const scripts = pathsIn(html, /\/app\/_expo\/[^"]+\.js/g);
-  if (scripts.length === 0) return;
-  await cache.addAll(scripts);
-  const sources = await Promise.all(scripts.map(async (path) => (await cache.match(path)).text()));
-  const fonts = pathsIn(sources.join(), /\/app\/assets\/[^"]+\.ttf/g);
-  await cache.addAll(fonts);
-  await cache.put(PAGE, page);
-
-  const needed = [PAGE, ...scripts, ...fonts].map((path) => new URL(path, PAGE).href);
-  for (const request of await cache.keys()) if (!needed.includes(request.url)) await cache.delete(request);
-}
-
-// A stored page wins over a signal that is up but passes nothing.
-async function openPage(event) {
-  const fresh = fetch(PAGE);
-  event.waitUntil(fresh.then((page) => keepRelease(page.clone())));
-  const stored = await caches.match(PAGE);
-  if (!stored) return fresh;
-  const slow = new Promise((resolve) => setTimeout(resolve, PATIENCE_MS, stored));
-  return Promise.race([fresh.then((page) => (page.ok ? page : stored)), slow]).catch(() => stored);
-}
-
+// Every name holds its content's hash, and addAll keeps all or none, so a kept release is whole.
 self.addEventListener('install', (event) => {
   self.skipWaiting();
-  event.waitUntil(fetch(PAGE).then(keepRelease));
+  event.waitUntil(caches.open(CACHE).then((cache) => cache.addAll([page, ...files])));
 });
+
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+
+// A tab on an earlier release may still ask for its files, so they stay until a page opens with no other.
+async function dropOtherReleases(openingPageId) {
+  await self.clients.get(openingPageId);
+  const names = await caches.keys();
+  const pages = await self.clients.matchAll({ includeUncontrolled: true });
+  const { installing, waiting } = self.registration;
+  if (installing || waiting || pages.some((each) => each.id !== openingPageId)) return;
+  await Promise.all(names.filter((name) => name !== CACHE).map((name) => caches.delete(name)));
+}
+
+const kept = (request) => caches.match(request, { ignoreVary: true });
 
 self.addEventListener('fetch', (event) => {
   const { request } = event;
-  if (!request.url.startsWith(PAGE)) return;
-  const storedOrFetched = async () => (await caches.match(request, { ignoreVary: true })) ?? fetch(request);
-  event.respondWith(request.mode === 'navigate' ? openPage(event) : storedOrFetched());
+  const { scope } = self.registration;
+  const isPage = request.mode === 'navigate';
+  // The app fetches its own page to learn which release the server has.
+  if (!request.url.startsWith(scope) || (request.url === scope && !isPage)) return;
+  if (isPage) event.waitUntil(dropOtherReleases(event.resultingClientId));
+  event.respondWith(kept(isPage ? page : request).then((file) => file ?? fetch(request)));
 });

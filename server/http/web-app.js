@@ -39,7 +39,9 @@ export async function webAppRoutes(app, { settings, webDir }) {
   const root = resolve(webDir);
   const route = { config: { access: 'public', rateLimit: false }, schema: { hide: true } };
   await app.register(helmet, protections(settings.PUBLIC_URL.startsWith('https:')));
-  await app.register(fastifyStatic, { serve: false, cacheControl: false, preCompressed: true });
+  // These validators come from a file's size and time, which two releases' pages and workers can share.
+  const validators = { etag: false, lastModified: false };
+  await app.register(fastifyStatic, { serve: false, cacheControl: false, preCompressed: true, ...validators });
 
   for (const path of ['/', '/app']) app.get(path, route, (request, reply) => reply.redirect('/app/'));
 

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { colors } from '@/constants/theme';
 import { useFreshProfile } from '@/store/api/profile';
 import { selectSession } from '@/store/session/slice';
+import { LaterScreensLoader } from './later';
 import { linkingFor } from './linking';
 import { RoleNavigator, SignedOutNavigator } from './navigators';
 import { useInviteLinks } from './useInviteLinks';
@@ -39,6 +40,7 @@ function Navigation({ token, role }) {
       onReady={() => setReady(true)}
     >
       {role ? <RoleNavigator role={role} /> : <SignedOutNavigator needsProfile={Boolean(token)} />}
+      {ready && <LaterScreensLoader />}
       {ready && <InviteLinks role={role} />}
       {ready && role && <AccountListeners />}
     </NavigationContainer>

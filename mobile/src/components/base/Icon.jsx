@@ -1,6 +1,6 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { useColor } from './Accent';
+import { Glyph } from './Glyph';
 
 /** Decoration, unless it has a `label`. */
 export function Icon({ name, size = 20, color = 'text', label, style }) {
@@ -8,7 +8,7 @@ export function Icon({ name, size = 20, color = 'text', label, style }) {
   const meaning = label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true };
   return (
     <View style={[{ width: size, height: size }, style]} {...meaning}>
-      <Ionicons name={name} size={size} color={ink} selectable={false} style={{ lineHeight: size }} />
+      <Glyph name={name} size={size} color={ink} />
     </View>
   );
 }

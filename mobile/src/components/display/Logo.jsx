@@ -1,6 +1,6 @@
-import Svg, { Path } from 'react-native-svg';
 import logo from '@/constants/logo.json';
 import { accents, colors } from '@/constants/theme';
+import { Path, Svg } from './svg';
 
 export function Logo({ size = 64, color = accents.signedOut.color }) {
   return (

@@ -4,7 +4,7 @@ import { Field } from '@/components/forms/Field';
 import { FieldError } from '@/components/forms/FieldError';
 import { useForm } from '@/hooks/useForm';
 import { useLogIn, useRegister } from '@/store/api/auth';
-import { readEmail } from '@rules/contact';
+import { readEmail } from '@rules/contact-email';
 import { LIMITS } from '@rules/limits';
 import { readNewPassword } from '@rules/text-fields';
 import { EmailField } from '../common/account/EmailField';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Logo } from '@/components/display/Logo';
+import { Defs, LinearGradient, Rect, Stop, Svg } from '@/components/display/svg';
 import { accents, colors, radius, shadows, space } from '@/constants/theme';
 
 const TILE = 128;

@@ -2,18 +2,14 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '@/components/buttons/Button';
-import { Banner } from '@/components/feedback/Banner';
 import { Segments } from '@/components/forms/Segments';
 import { Text } from '@/components/base/Text';
 import { useAwaitedCode } from '@/hooks/useAwaitedCode';
 import { useSaved } from '@/hooks/useSaved';
 import { openSession } from '@/store/account';
 import { useSignInOptions } from '@/store/api/auth';
-import { unbrokenPhone } from '../common/connections/words';
 import { EmailSignIn } from './EmailSignIn';
-import { ForgottenPassword } from './ForgottenPassword';
 import { GoogleSignIn } from './GoogleSignIn';
-import { PhoneSignIn } from './PhoneSignIn';
 
 const METHODS = [
   { value: 'phone', label: 'Mobile number' },
@@ -22,7 +18,7 @@ const METHODS = [
 
 const METHOD_OF_PURPOSE = { signIn: 'phone', recover: 'forgotten' };
 
-export function SignInMethods() {
+export function SignInMethods({ PhoneSignIn, ForgottenPassword, LinkReminder }) {
   const dispatch = useDispatch();
   const options = useSignInOptions();
   const [awaited, setAwaited] = useAwaitedCode();
@@ -59,13 +55,7 @@ export function SignInMethods() {
   return (
     <>
       <Segments label="Sign in with" options={METHODS} value={method} onChange={setMethod} />
-      {phoneToLink ? (
-        <Banner
-          kind="info"
-          text={`Sign in as you did before, then link ${unbrokenPhone(phoneToLink)}.`}
-          onDismiss={() => setPhoneToLink(undefined)}
-        />
-      ) : null}
+      {phoneToLink ? <LinkReminder phone={phoneToLink} onDismiss={() => setPhoneToLink(undefined)} /> : null}
       {method === 'phone' && (
         <>
           <PhoneSignIn key={attempt} onSignedIn={enter} onLinkInstead={linkInstead} />

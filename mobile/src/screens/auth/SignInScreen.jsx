@@ -8,7 +8,8 @@ import { SignedOutBanner } from './SignedOutBanner';
 import { SignInArt } from './SignInArt';
 import { SignInMethods } from './SignInMethods';
 
-export function SignInScreen() {
+/** `parts` are the components that need phone-number data, which a browser fetches later. */
+export function SignInScreen({ parts }) {
   return (
     <Screen scroll style={styles.screen} contentStyle={styles.content}>
       <SignInArt />
@@ -23,7 +24,7 @@ export function SignInScreen() {
         </View>
         <InviteBanner />
         <SignedOutBanner />
-        <SignInMethods />
+        <SignInMethods {...parts} />
         <OpenInAppOffer />
       </View>
     </Screen>

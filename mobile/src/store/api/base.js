@@ -54,3 +54,6 @@ export const whenAnswered =
     const answer = await queryFulfilled.catch(() => null);
     if (answer) await dispatch(actionFor(answer.data, arg));
   };
+
+export const selectIsFetching = (state) =>
+  Object.values(state.api.queries).some((query) => query.status === 'pending');

@@ -1,0 +1,1 @@
+// The worker's handlers for Web Push. offline-worker.js loads this file.

@@ -1,0 +1,35 @@
+// What a browser fetches after its first screen. It is one script, because Metro would put whatever two of
+// them share back into the first visit.
+export { ForgottenPassword } from '@/screens/auth/ForgottenPassword';
+export { LinkReminder } from '@/screens/auth/LinkReminder';
+export { PhoneSignIn } from '@/screens/auth/PhoneSignIn';
+export { RoleSetupScreen } from '@/screens/auth/RoleSetupScreen';
+export { HistoryScreen } from '@/screens/common/history/HistoryScreen';
+export { OrderDetailScreen } from '@/screens/common/order-detail/OrderDetailScreen';
+export { OrderFormScreen } from '@/screens/common/order-form/OrderFormScreen';
+export { BusinessDetailsScreen } from '@/screens/common/profile/BusinessDetailsScreen';
+export { ChangePasswordScreen } from '@/screens/common/profile/ChangePasswordScreen';
+export { ProfileScreen } from '@/screens/common/profile/ProfileScreen';
+export { VerifyEmailScreen, VerifyPhoneScreen } from '@/screens/common/profile/VerifyScreens';
+export { NewStandingOrderScreen } from '@/screens/common/standing-form/NewStandingOrderScreen';
+export { StandingOrderFormScreen } from '@/screens/common/standing-form/StandingOrderFormScreen';
+export { StandingOrderScreen } from '@/screens/common/standing-page/StandingOrderScreen';
+export { AdjustOrderScreen } from '@/screens/distributor/adjust/AdjustOrderScreen';
+export { ShortageScreen } from '@/screens/distributor/adjust/ShortageScreen';
+export { TakeOffItemScreen } from '@/screens/distributor/adjust/TakeOffItemScreen';
+export { DashboardScreen } from '@/screens/distributor/dashboard/DashboardScreen';
+export { OrderingHoursScreen } from '@/screens/distributor/hours/OrderingHoursScreen';
+export { ItemFormScreen } from '@/screens/distributor/items/ItemFormScreen';
+export { ItemsScreen } from '@/screens/distributor/items/ItemsScreen';
+export { AddShopScreen } from '@/screens/distributor/listed-shops/AddShopScreen';
+export { EditShopScreen } from '@/screens/distributor/listed-shops/EditShopScreen';
+export { PasteShopsScreen } from '@/screens/distributor/listed-shops/PasteShopsScreen';
+export { OrderForShopScreen } from '@/screens/distributor/order-for-shop/OrderForShopScreen';
+export { UnsentOrdersScreen } from '@/screens/distributor/order-for-shop/UnsentOrdersScreen';
+export { DayOrdersScreen } from '@/screens/distributor/orders/DayOrdersScreen';
+export { InviteScreen } from '@/screens/distributor/retailers/InviteScreen';
+export { RetailerListScreen } from '@/screens/distributor/retailers/RetailerListScreen';
+export { RetailerScreen } from '@/screens/distributor/retailers/RetailerScreen';
+export { DistributorListScreen } from '@/screens/retailer/distributors/DistributorListScreen';
+export { DistributorScreen } from '@/screens/retailer/distributors/DistributorScreen';
+export { HolidayScreen } from '@/screens/retailer/holidays/HolidayScreen';

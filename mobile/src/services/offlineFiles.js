@@ -1,2 +1,0 @@
-/** On a phone the app's files are installed with it. */
-export function keepFilesOffline() {}
