@@ -39,6 +39,7 @@ const KIT = [
 const COMMON_SCREENS = [
   'sharing.js',
   'account',
+  'web-app',
   'connections',
   'slots',
   'quantities',

@@ -57,6 +57,9 @@ export function readPhone(text, region) {
   return { problem: 'Check the digits of this number. For another country, start with + and its code' };
 }
 
+/** As `readPhone`, but nothing typed is a `value` of null. */
+export const readOptionalPhone = (text, region) => (text?.trim() ? readPhone(text, region) : { value: null });
+
 /** "IN" for "+919820012345"; undefined when there is no number, or it belongs to no one region. */
 export const regionOfPhone = (e164) => parsePhoneNumberFromString(e164 ?? '')?.country;
 

@@ -4,7 +4,7 @@ import { plainText, readPhone } from './contact-phone.js';
 import { withoutInvisibleMarks } from './text.js';
 
 export { readEmail } from './contact-email.js';
-export { formatPhone, readPhone, regionOfPhone } from './contact-phone.js';
+export { formatPhone, readOptionalPhone, readPhone, regionOfPhone } from './contact-phone.js';
 
 const LONGEST_PASTE = 500;
 const FEWEST_DIGITS_IN_A_NUMBER = 7;

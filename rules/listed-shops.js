@@ -1,5 +1,4 @@
 // A listed shop has no account: it is a name in one distributor's book.
-import { readPhone } from './contact.js';
 import { searchForm } from './text.js';
 
 /** @typedef {{ businessName: string, phone: ?string, area: ?string }} ShopDetails The phone is in E.164. */
@@ -8,9 +7,6 @@ import { searchForm } from './text.js';
 export const LISTED_PREFIX = 'listed-';
 
 export const isListedShop = (retailerUid) => retailerUid.startsWith(LISTED_PREFIX);
-
-/** As `readPhone`, but a listed shop need not have one. */
-export const readShopPhone = (text, region) => (text?.trim() ? readPhone(text, region) : { value: null });
 
 /** The ShopDetails that a Connection shows. */
 export const detailsOf = ({ retailerName, retailerPhone, retailerArea }) => ({

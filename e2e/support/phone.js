@@ -42,6 +42,14 @@ async function takeScreenshot(page, name, folder) {
   return path;
 }
 
+export const LATER_SCREENS = /\/laterScreens-\w+\.js$/;
+
+const waitForLaterScreens = (page) =>
+  page.waitForFunction(
+    (pattern) => performance.getEntriesByType('resource').some(({ name }) => pattern.test(name)),
+    LATER_SCREENS,
+  );
+
 /** The web app in a new page of this context. */
 export async function openApp(context, url, path = '') {
   context.setDefaultTimeout(PATIENCE_MS);
@@ -58,7 +66,10 @@ export async function openApp(context, url, path = '') {
     errors,
     goTo,
     ...controlsOf(page),
-    goOffline: () => context.setOffline(true),
+    async goOffline() {
+      await waitForLaterScreens(page);
+      await context.setOffline(true);
+    },
     goOnline: () => context.setOffline(false),
     countTaps: (work) => countTaps(page, work),
     assertAccessible: () => assertAccessible(page),

@@ -26,7 +26,9 @@ const readSources = () =>
 function iconsNamedIn(source) {
   const codes = JSON.parse(readFileSync(inAppPackage(`${ICON_SET}/glyphmaps/Ionicons.json`), 'utf8'));
   const quoted = new Set(source.match(/(?<=['"`])[a-z][a-z\d-]*(?=['"`])/g));
-  return Object.entries(codes).filter(([name]) => quoted.has(name) || quoted.has(name.replace(/-outline$/, '')));
+  return Object.entries(codes).filter(
+    ([name]) => quoted.has(name) || quoted.has(name.replace(/-outline$/, '')),
+  );
 }
 
 const subset = (file, text) =>
@@ -54,7 +56,10 @@ export async function addFonts(addAsset) {
     const accented = addAsset(`${family}-accented.woff2`, await subset(file, ACCENTED_TEXT));
     const face = `font-weight:${weight};font-display:swap`;
     preloaded.push(everyday);
-    rules.push(fontFace(family, everyday, face), fontFace(family, accented, `${face};unicode-range:${ACCENTED_RANGE}`));
+    rules.push(
+      fontFace(family, everyday, face),
+      fontFace(family, accented, `${face};unicode-range:${ACCENTED_RANGE}`),
+    );
   }
 
   const icons = iconsNamedIn(source);

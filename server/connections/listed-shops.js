@@ -1,6 +1,7 @@
 // A listed shop is a row of `users` with no way to sign in, so orders and lists treat it like any shop.
+import { readOptionalPhone } from '../../rules/contact.js';
 import { LIMITS } from '../../rules/limits.js';
-import { LISTED_PREFIX, createShopIndex, readShopPhone } from '../../rules/listed-shops.js';
+import { LISTED_PREFIX, createShopIndex } from '../../rules/listed-shops.js';
 import { announceToPartners } from '../accounts/profile.js';
 import { deleteUsers, insertUsers, lockUser, updateUser } from '../accounts/user-queries.js';
 import { listingColumns, lockSelf, phoneRegionOf } from '../accounts/users.js';
@@ -58,7 +59,7 @@ async function storeShops(tx, distributorUid, shops) {
 /** Adds the shop even if it looks like another: one owner may have two. */
 export async function addShop(tx, caller, body, settings) {
   const region = await lockBook(tx, caller, settings);
-  const shop = detailsFrom(body, accepted('phone', readShopPhone(body.phone, region)));
+  const shop = detailsFrom(body, accepted('phone', readOptionalPhone(body.phone, region)));
   const [id] = await storeShops(tx, caller.uid, [shop]);
   return findConnection(tx.db, { id });
 }
@@ -70,7 +71,7 @@ export async function addShops(tx, caller, rows, settings) {
   const fresh = [];
   const skipped = [];
   for (const [index, row] of rows.entries()) {
-    const { value: phone, problem } = readShopPhone(row.phone, region);
+    const { value: phone, problem } = readOptionalPhone(row.phone, region);
     if (problem) throw invalid('shops', `shops.${index}.phone: ${problem}`);
     const shop = detailsFrom(row, phone);
     if (book.find(shop)) {
@@ -99,7 +100,7 @@ export async function changeShop(tx, caller, id, body, settings) {
   const { connection, user } = (await lockListedShop(tx, caller, id)) ?? {};
   if (!connection) throw notFound('This listed shop');
 
-  const phone = 'phone' in body ? accepted('phone', readShopPhone(body.phone, region)) : user.phone;
+  const phone = 'phone' in body ? accepted('phone', readOptionalPhone(body.phone, region)) : user.phone;
   const shop = detailsFrom({ ...user, ...body }, phone);
   const saved = await updateUser(tx, user.uid, { ...shop, ...listingColumns(shop) });
   if (saved.sortName !== user.sortName)

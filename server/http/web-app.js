@@ -41,7 +41,12 @@ export async function webAppRoutes(app, { settings, webDir }) {
   await app.register(helmet, protections(settings.PUBLIC_URL.startsWith('https:')));
   // These validators come from a file's size and time, which two releases' pages and workers can share.
   const validators = { etag: false, lastModified: false };
-  await app.register(fastifyStatic, { serve: false, cacheControl: false, preCompressed: true, ...validators });
+  await app.register(fastifyStatic, {
+    serve: false,
+    cacheControl: false,
+    preCompressed: true,
+    ...validators,
+  });
 
   for (const path of ['/', '/app']) app.get(path, route, (request, reply) => reply.redirect('/app/'));
 

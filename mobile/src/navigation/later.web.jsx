@@ -45,7 +45,12 @@ function WaitingScreen({ failed }) {
   return (
     <Screen title="Milk Orders" back={type === 'stack' && index > 0} scroll>
       {failed ? (
-        <EmptyState icon="cloud-offline-outline" title="Could not load this" text={NOT_FETCHED} action={TRY_AGAIN} />
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="Could not load this"
+          text={NOT_FETCHED}
+          action={TRY_AGAIN}
+        />
       ) : (
         <QueryState query={{}} />
       )}
@@ -54,7 +59,11 @@ function WaitingScreen({ failed }) {
 }
 
 const WaitingPart = ({ failed }) =>
-  failed ? <Banner text={NOT_FETCHED} action={TRY_AGAIN} /> : <ActivityIndicator aria-label="Loading" size="large" />;
+  failed ? (
+    <Banner text={NOT_FETCHED} action={TRY_AGAIN} />
+  ) : (
+    <ActivityIndicator aria-label="Loading" size="large" />
+  );
 
 function Later({ name, Waiting, props }) {
   const { screens, failed } = useSyncExternalStore(later.subscribe, later.get);

@@ -62,11 +62,20 @@ export const ROUTES = {
       tab: { title: 'Distributors', icon: 'business' },
       stack: [
         { name: 'DistributorList', path: 'distributors', component: laterScreen('DistributorListScreen') },
-        { name: 'Distributor', path: 'distributors/:distributorUid', component: laterScreen('DistributorScreen') },
+        {
+          name: 'Distributor',
+          path: 'distributors/:distributorUid',
+          component: laterScreen('DistributorScreen'),
+        },
         STANDING_ORDER,
       ],
     },
-    { name: 'History', path: 'history', component: laterScreen('HistoryScreen'), tab: { title: 'History', icon: 'time' } },
+    {
+      name: 'History',
+      path: 'history',
+      component: laterScreen('HistoryScreen'),
+      tab: { title: 'History', icon: 'time' },
+    },
     {
       name: 'Profile',
       path: 'profile',
@@ -90,7 +99,12 @@ export const ROUTES = {
       component: laterScreen('DashboardScreen'),
       tab: { title: 'Dashboard', icon: 'grid' },
     },
-    { name: 'Orders', path: 'orders', component: laterScreen('DayOrdersScreen'), tab: { title: 'Orders', icon: 'receipt' } },
+    {
+      name: 'Orders',
+      path: 'orders',
+      component: laterScreen('DayOrdersScreen'),
+      tab: { title: 'Orders', icon: 'receipt' },
+    },
     {
       name: 'Retailers',
       tab: { title: 'Retailers', icon: 'storefront' },
@@ -100,7 +114,12 @@ export const ROUTES = {
         STANDING_ORDER,
       ],
     },
-    { name: 'Items', path: 'items', component: laterScreen('ItemsScreen'), tab: { title: 'Items', icon: 'cube' } },
+    {
+      name: 'Items',
+      path: 'items',
+      component: laterScreen('ItemsScreen'),
+      tab: { title: 'Items', icon: 'cube' },
+    },
     { name: 'Profile', path: 'profile', component: ProfileScreen, tab: { title: 'Profile', icon: 'person' } },
     { name: 'History', path: 'history', component: laterScreen('HistoryScreen') },
     { name: 'AdjustOrder', path: 'orders/:orderId/adjust', component: laterScreen('AdjustOrderScreen') },
@@ -111,7 +130,11 @@ export const ROUTES = {
     { name: 'EditShop', path: 'retailers/:connectionId/edit', component: laterScreen('EditShopScreen') },
     { name: 'Invite', path: 'invite', component: laterScreen('InviteScreen') },
     { name: 'ItemForm', path: 'item-form', component: laterScreen('ItemFormScreen') },
-    { name: 'NewStandingOrder', path: 'new-standing-order/:retailerUid', component: laterScreen('NewStandingOrderScreen') },
+    {
+      name: 'NewStandingOrder',
+      path: 'new-standing-order/:retailerUid',
+      component: laterScreen('NewStandingOrderScreen'),
+    },
     { name: 'OrderForm', path: 'order-form', component: laterScreen('OrderForShopScreen') },
     { name: 'UnsentOrders', path: 'unsent-orders', component: laterScreen('UnsentOrdersScreen') },
     { name: 'OrderingHours', path: 'profile/hours', component: laterScreen('OrderingHoursScreen') },

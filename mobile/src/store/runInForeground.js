@@ -1,6 +1,7 @@
 import { addListener } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { setBackgroundWork } from '@/services/backgroundWork';
+import { askForLastingStorage } from '@/services/lastingStorage';
 import { watchOtherTabs } from '@/services/otherTabs';
 import { isQueueKey } from '@/services/queueStorage';
 import { watchSignal } from '@/services/signal';
@@ -80,7 +81,9 @@ export function runInForeground({ store: { dispatch, getState }, persistor }) {
 
   function onWaiting(waiting) {
     setBackgroundWork(waiting);
-    if (waiting) dispatch(resumeQueue());
+    if (!waiting) return;
+    askForLastingStorage();
+    dispatch(resumeQueue());
   }
 
   function onOtherTab(key) {

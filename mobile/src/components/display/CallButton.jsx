@@ -1,5 +1,4 @@
 import { Linking } from 'react-native';
-import { formatPhone } from '@rules/contact';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { showToast } from '../feedback/toast';
@@ -10,7 +9,7 @@ export function CallButton({ name, phone, title, ...rest }) {
 
   const call = () =>
     Linking.openURL(`tel:${phone}`).catch(() =>
-      showToast({ kind: 'error', text: `This device cannot call. The number is ${formatPhone(phone)}.` }),
+      showToast({ kind: 'error', text: `This device cannot call. The number is ${phone}.` }),
     );
 
   return title ? (

@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
 import { useOpen } from '@/hooks/useOpen';
 import { VerifyOffer } from '@/screens/common/account/VerifyOffer';
+import { WebAppOffers } from '@/screens/common/web-app/WebAppOffers';
 import { useDashboard, useKeepDayOrders } from '@/store/api/orders';
 import { UnsentBanner } from '../order-for-shop/UnsentBanner';
 import { useOpeningSlot } from '../orders/useOpeningSlot';
@@ -57,6 +58,7 @@ export function DashboardScreen() {
             <NoticeList />
             <VerifyOffer />
             <HoursOffer />
+            <WebAppOffers hasOrders={figures.total > 0} />
             <Quantities figures={figures} />
             <OrderedSoFar figures={figures} today={today} />
             <Card>

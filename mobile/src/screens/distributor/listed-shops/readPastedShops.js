@@ -1,5 +1,6 @@
 import { LIMITS } from '@rules/limits';
-import { createShopIndex, readShopPhone } from '@rules/listed-shops';
+import { readOptionalPhone } from '@rules/contact';
+import { createShopIndex } from '@rules/listed-shops';
 import { readText } from '@rules/text-fields';
 import { readTable } from './pastedTable';
 import { columnsOf, isRounded, readByColumns, readByLook, usualNameColumn } from './shopColumns';
@@ -23,7 +24,7 @@ const TOTAL = /^(?:(?:grand |sub ?)?totals?|एकूण|कुल)(?:[\s:]+\p{N
 function readShop({ name, phone, area }, region) {
   const readings = [
     name ? readText('shopName', name) : { problem: 'This row has no name' },
-    isRounded(phone) ? { problem: ROUNDED } : readShopPhone(phone, region),
+    isRounded(phone) ? { problem: ROUNDED } : readOptionalPhone(phone, region),
     readText('area', area),
   ];
   const problem = readings.find((reading) => reading.problem)?.problem;

@@ -1,8 +1,7 @@
 import { useForm } from '@/hooks/useForm';
 import { useUser } from '@/hooks/useUser';
 import { useLikelyRegion } from '@/screens/common/account/PhoneField';
-import { formatPhone, regionOfPhone } from '@rules/contact';
-import { readShopPhone } from '@rules/listed-shops';
+import { formatPhone, readOptionalPhone, regionOfPhone } from '@rules/contact';
 import { readText } from '@rules/text-fields';
 
 /** A distributor's shops are where the distributor is. */
@@ -23,7 +22,7 @@ export function useShopForm({ businessName = '', phone, area } = {}) {
     },
     {
       businessName: (text) => readText('shopName', text),
-      phone: (text, { region }) => readShopPhone(text, region),
+      phone: (text, { region }) => readOptionalPhone(text, region),
       area: (text) => readText('area', text),
     },
   );

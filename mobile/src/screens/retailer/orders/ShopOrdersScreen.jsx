@@ -4,6 +4,7 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useOpen } from '@/hooks/useOpen';
 import { VerifyOffer } from '@/screens/common/account/VerifyOffer';
+import { WebAppOffers } from '@/screens/common/web-app/WebAppOffers';
 import { usePartners, usePartnerQueries } from '@/store/partners';
 import { refreshEverything } from '@/store/live/keepLive';
 import { sendQueue } from '@/store/queue/sender';
@@ -45,6 +46,7 @@ export function ShopOrdersScreen() {
       ))}
       <QueryState query={query}>{(all) => <DayList partners={all} />}</QueryState>
       <VerifyOffer />
+      <WebAppOffers hasOrders={partners?.some((partner) => partner.orders.length > 0)} />
     </Screen>
   );
 }

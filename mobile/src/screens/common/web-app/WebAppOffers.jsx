@@ -1,0 +1,2 @@
+// A phone's store installs and updates the app.
+export const WebAppOffers = () => null;
