@@ -56,6 +56,12 @@ inBrowser('Connection requests', (server) => {
     await shopPhone.waitForText('Accepted');
     await shopPhone.tap('Place first order');
     await shopPhone.control('button', 'Add Toned milk').waitFor();
+
+    await dairyPhone.waitForText('Can order from you now');
+    const [{ id }] = (await ok(shop.get('/connections'))).data;
+    await ok(shop.patch(`/connections/${id}`, { status: 'disconnected' }));
+    await dairyPhone.waitForText('Cannot order from you');
+    await dairyPhone.waitForText('Disconnected');
   });
 
   test('a double tap on Accept accepts one shop', async () => {
@@ -78,7 +84,7 @@ inBrowser('Connection requests', (server) => {
     assert.deepEqual(await statusesOf(dairy, '/connections'), ['accepted', 'rejected']);
   });
 
-  test('a request made offline waits, and arrives when the signal is back', async () => {
+  test('a request made offline arrives when the signal is back, even under the question of withdrawing it', async () => {
     const { shop, dairy } = await strangers();
     const phone = await findOnPhone(shop, dairy);
     await phone.goOffline();
@@ -93,9 +99,12 @@ inBrowser('Connection requests', (server) => {
     await phone.waitForText('Waiting to sync');
     assert.deepEqual(await statusesOf(dairy, '/connections'), []);
 
+    await phone.tap('Withdraw request: Sahyadri Dairy');
     await phone.goOnline();
-    await phone.waitForText('Pending');
+    await phone.page.getByText('Pending').waitFor();
     assert.deepEqual(await statusesOf(dairy, '/connections'), ['pending']);
+    await phone.tap('Withdraw');
+    await phone.waitForText('Withdrawn');
   });
 
   test('a request past the daily limit is "Not sent", with the reason, until it is discarded', async () => {
@@ -109,10 +118,10 @@ inBrowser('Connection requests', (server) => {
     await phone.waitForText(/5 times in a day/);
     await phone.assertAccessible();
     await phone.tap('Discard');
-    await phone.waitForText('Disconnected');
+    await phone.waitForText('Withdrawn');
   });
 
-  test('a withdrawn request leaves the distributor’s list, and can be sent again', async () => {
+  test('a withdrawn request leaves the distributor’s list, and an accepted one is not withdrawn', async () => {
     const { shop, dairy } = await strangers();
     await ask(shop, dairy);
     const dairyPhone = await server.openPhone(dairy, { path: 'retailers' });
@@ -125,6 +134,13 @@ inBrowser('Connection requests', (server) => {
     await dairyPhone.waitForText('No requests waiting');
     await shopPhone.tap('Ask again: Sahyadri Dairy');
     await dairyPhone.control('button', 'Accept Asha Stores').waitFor();
+
+    await shopPhone.tap('Withdraw request: Sahyadri Dairy');
+    await dairyPhone.tap('Accept Asha Stores');
+    await dairyPhone.waitForText('Accepted');
+    await shopPhone.tap('Withdraw');
+    await shopPhone.waitForText('Your request had already been accepted, so it was not withdrawn.');
+    assert.deepEqual(await statusesOf(dairy, '/connections'), ['accepted']);
   });
 
   test('after a rejection the shop waits 24 hours, and the distributor can undo it until then', async () => {

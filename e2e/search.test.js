@@ -19,6 +19,8 @@ const SPELLINGS = [
   'tel:+919820012345',
   'https://wa.me/919820012345',
   'Godavari Milk: 98200 12345',
+  '[9:15 am, 06/01/2027] Godavari: 98200 12345',
+  'My email is ORDERS@GODAVARI.EXAMPLE',
   '  ORDERS@Godavari.Example ',
   'mailto:orders@godavari.example?subject=Milk',
 ];
@@ -58,6 +60,11 @@ inBrowser('Distributor search', (server) => {
       await phone.tap('Clear search');
       await phone.waitForNoText('Godavari Milk Agency');
     }
+
+    await phone.type(BOX, 'Sai 91234 56789, Godavari 98200 12345');
+    await phone.waitForText('Enter one number only');
+    await phone.tap(/^Search for \+91\s98200/);
+    await phone.waitForText('Godavari Milk Agency');
   });
 
   test('typing a number or an email key by key costs one search each', async () => {

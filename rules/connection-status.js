@@ -9,6 +9,7 @@ import { DAY_MS } from './dates.js';
  * @property {'pending' | 'accepted' | 'rejected' | 'disconnected'} status
  * @property {string} requestedAt
  * @property {?string} decidedAt
+ * @property {boolean} withdrawn It is disconnected because the shop took its request back.
  * @property {boolean} listed The shop has no account: see listed-shops.js.
  * @property {string} retailerName
  * @property {?string} retailerArea
@@ -20,7 +21,9 @@ import { DAY_MS } from './dates.js';
  * @property {string} currency The distributor's.
  * @property {?string} [round] Only the distributor is shown this and `stop`. The server keeps both in `place` until then.
  * @property {?number} [stop]
- * @property {?{ id: string, businessName: string }} [listedMatch] The listed shop with a waiting request's phone.
+ * @property {?{ id: string, businessName: string, by: 'phone' | 'name' }} [listedMatch] The listed shop that a
+ *   waiting request may be.
+ * @property {string[]} [joinedFrom] The uids that the shop had as a listed one.
  */
 
 export const ROLES = ['retailer', 'distributor'];

@@ -41,6 +41,16 @@ function couldBeFinished(digits, region) {
   return false;
 }
 
+/** The E.164 form of plain digits and separators, or undefined if they are no whole number. */
+export function phoneOf(spelling, region) {
+  const digits = spelling.replace(SEPARATORS, '');
+  return asWritten(digits, region) ?? withPlusRestored(digits, region);
+}
+
+export const WRONG_DIGITS = {
+  problem: 'Check the digits of this number. For another country, start with + and its code',
+};
+
 /**
  * Reads a typed number, as dialled from `region` ("IN"): `{ value }` in E.164, or `{ problem }` fit to show,
  * with `incomplete` when more digits could finish it.
@@ -51,10 +61,10 @@ export function readPhone(text, region) {
   if (digits === '') return { problem: 'Enter a mobile number', incomplete: true };
   if (!/^\+?\d*$/.test(digits)) return { problem: 'Use only digits in a mobile number' };
 
-  const value = asWritten(digits, region) ?? withPlusRestored(digits, region);
+  const value = phoneOf(digits, region);
   if (value) return { value };
   if (couldBeFinished(digits, region)) return { problem: 'This number is too short', incomplete: true };
-  return { problem: 'Check the digits of this number. For another country, start with + and its code' };
+  return WRONG_DIGITS;
 }
 
 /** As `readPhone`, but nothing typed is a `value` of null. */

@@ -13,6 +13,7 @@ export const LIMITS = Object.freeze({
   round: 40,
   stop: 99_999,
   email: 254,
+  searchPaste: 1000,
   longText: 500,
   price: 100_000_000,
   passwordMin: 8,

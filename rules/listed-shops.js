@@ -1,5 +1,5 @@
 // A listed shop has no account: it is a name in one distributor's book.
-import { searchForm } from './text.js';
+import { searchWords } from './text.js';
 
 /** @typedef {{ businessName: string, phone: ?string, area: ?string }} ShopDetails The phone is in E.164. */
 
@@ -15,7 +15,10 @@ export const detailsOf = ({ retailerName, retailerPhone, retailerArea }) => ({
   area: retailerArea,
 });
 
-const comparable = (text) => searchForm(text ?? '').replace(/[\s.,'’"()-]/g, '');
+const comparable = (text) =>
+  searchWords(text ?? '')
+    .join('')
+    .replace(/["()]/g, '');
 
 const agree = (a, b) => !a || !b || a === b;
 

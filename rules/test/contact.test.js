@@ -102,6 +102,33 @@ describe('Reading an email', () => {
     ));
 });
 
+describe('Reading a message', () => {
+  const chatter = fc.constantFrom(
+    ...['[9:15 am, 06/01/2027] Sai:', '6/1/27', '5am', '9 to 5', '10 L', '₹56', 'Shop 12', 'Pune 411038'],
+    ...['5.30-9.30', '6 बजे', 'फोन करा', 'call', 'Thanks.', '🙏', '24x7', '7'],
+  );
+  const message = (...keys) =>
+    fc
+      .array(chatter, { maxLength: 6 })
+      .chain((words) => fc.shuffledSubarray([...words, ...keys], { minLength: words.length + keys.length }))
+      .map((words) => words.join(' '));
+
+  it('gives its one number or a message, and never another number', () =>
+    holds(message('98200 12345'), (text) => {
+      const { value = '+919820012345' } = readSearchKey(text, 'IN');
+      assert.equal(value, '+919820012345');
+    }));
+
+  it('never chooses between two numbers', () =>
+    holds(message('98200 12345', '9123456789'), (text) => Boolean(readSearchKey(text, 'IN').problem)));
+
+  it('offers each key that it may mean', () => {
+    const choicesIn = (text) => readSearchKey(text, 'IN').choices;
+    assert.deepEqual(choicesIn('Call 98200 12345 91234 56789'), ['+919820012345', '+919123456789']);
+    assert.deepEqual(choicesIn('It is sai dairy@x.in'), ['dairy@x.in', 'saidairy@x.in']);
+  });
+});
+
 it('answers any search with a problem, or with a key that reads as itself', () =>
   holds(anyText, fc.constantFrom('IN', 'DE', undefined), (text, region) => {
     const { kind, value, problem, incomplete } = readSearchKey(text, region);

@@ -26,6 +26,15 @@ it('finds a name by every word of a search, in any order', () => {
   assert.deepEqual(matchingNames(items, ' '), items);
 });
 
+it('finds any name by itself, and by each beginning of it', () =>
+  holds(
+    fc.constantFrom('S. K. D’Souza-Pinto 1.5', 'गाँधी ताज़ा भण्डार', 'एस. के. आनन्द'),
+    fc.nat(30),
+    (name, length) => {
+      assert.equal(matchingNames([{ name }], name.slice(0, length)).length, 1);
+    },
+  ));
+
 it('joins and counts words', () => {
   assert.deepEqual([[], ['a'], ['a', 'b', 'c']].map(listOf), ['', 'a', 'a, b and c']);
   assert.deepEqual(

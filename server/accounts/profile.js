@@ -2,7 +2,7 @@ import { readPhone } from '../../rules/contact.js';
 import { DEFAULT_LOCALE } from '../../rules/zones.js';
 import { accepted } from '../base/refusals.js';
 import { noteRename } from '../db/names.js';
-import { claimSearchPhone } from './search-phone.js';
+import { claimSearchPhone, passOnSearchPhone } from './search-phone.js';
 import { partnersOf, updateUser } from './user-queries.js';
 import { listingColumns, phoneRegionOf, profileOf } from './users.js';
 import { readCurrency, readTimeZone } from './zones-and-currencies.js';
@@ -33,6 +33,7 @@ export async function storeProfile(tx, user, changes) {
   const after = { ...user, ...changes };
   const searchPhone = await claimSearchPhone(tx, user, after);
   const saved = await updateUser(tx, user.uid, { ...changes, ...listingColumns(after), searchPhone });
+  if (searchPhone !== user.searchPhone) await passOnSearchPhone(tx, user.searchPhone);
   if (user.role && saved.sortName !== user.sortName) await noteRename(tx, { ...user, id: user.uid });
   tx.emit([user.uid], 'profile', { id: user.uid });
   if (user.role && SHOWN_TO_PARTNERS.some((name) => saved[name] !== user[name])) {

@@ -3,18 +3,33 @@ import { conflict } from '../base/refusals.js';
 import { send, withdrawNotices } from '../push/send.js';
 import { ABOUT_SEARCH_PHONE } from '../push/topics.js';
 import { lockName } from '../quotas/quotas.js';
-import { lockUser, updateUser } from './user-queries.js';
+import { lockUnfindable, lockUser, updateUser } from './user-queries.js';
 import { isPhoneVerified } from './users.js';
 
-async function releaseSearchPhone(tx, owner) {
-  await updateUser(tx, owner.uid, { searchPhone: null });
-  tx.emit([owner.uid], 'profile', { id: owner.uid });
-  await send(tx, owner.uid, {
+async function setSearchPhone(tx, user, searchPhone, news) {
+  await updateUser(tx, user.uid, { searchPhone });
+  tx.emit([user.uid], 'profile', { id: user.uid });
+  const target = { type: 'day', id: todayIn(user.timeZone, tx.now) };
+  await send(tx, user.uid, { ...news, target, about: ABOUT_SEARCH_PHONE });
+}
+
+const releaseSearchPhone = (tx, owner) =>
+  setSearchPhone(tx, owner, null, {
     title: 'Shops can no longer find you by phone',
     body: 'Another distributor proved by SMS that your contact phone is theirs. Check your number in Profile.',
-    target: { type: 'day', id: todayIn(owner.timeZone, tx.now) },
     stored: true,
-    about: ABOUT_SEARCH_PHONE,
+  });
+
+/** Gives a `searchPhone` that its holder has just left to a distributor who still has it as a contact phone. */
+export async function passOnSearchPhone(tx, phone) {
+  if (!phone) return;
+  await lockName(tx, 'phone', phone);
+  const next = await lockUnfindable(tx, phone);
+  if (!next || (await lockUser(tx, 'searchPhone', phone))) return;
+  await setSearchPhone(tx, next, phone, {
+    title: 'Shops can find you by phone again',
+    body: 'No other distributor uses your contact phone now.',
+    quiet: true,
   });
 }
 

@@ -40,6 +40,16 @@ export const findAccountListing = (db, phone) =>
     .limit(1)
     .executeTakeFirst();
 
+/** The oldest distributor that has this contact phone and is not found by it. */
+export const lockUnfindable = (tx, phone) =>
+  tx
+    .locking(
+      userWhere(tx.db, 'phone', phone).where('role', '=', 'distributor').where('searchPhone', 'is', null),
+    )
+    .orderBy('createdAt')
+    .orderBy('uid')
+    .executeTakeFirst();
+
 /** The accounts with that `formerEmail` or `formerPhone`. Few are read, as each may cost a password check. */
 export const findFormerOwners = (db, column, value) =>
   userWhere(db, column, value).orderBy('createdAt').limit(3).execute();

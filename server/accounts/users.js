@@ -1,6 +1,6 @@
 import { regionOfPhone } from '../../rules/contact.js';
 import { LIMITS } from '../../rules/limits.js';
-import { searchForm } from '../../rules/text.js';
+import { searchForm, searchableName } from '../../rules/text.js';
 import { currentZoneName } from '../../rules/zones.js';
 import { unauthorized } from '../base/refusals.js';
 import { findUser, lockUser, updateUser } from './user-queries.js';
@@ -37,7 +37,7 @@ export const lockSelf = (tx, { uid }, strength) => lockUser(tx, 'uid', uid, stre
 /** The columns by which lists sort and search a business. */
 export const listingColumns = ({ businessName, area }) => ({
   sortName: searchForm(businessName).slice(0, LIMITS.businessName).toWellFormed(),
-  searchText: searchForm(`${businessName} ${area ?? ''}`),
+  searchText: searchableName(`${businessName} ${area ?? ''}`),
 });
 
 /** Where a number that this user types without a country code is taken to be. */

@@ -24,6 +24,11 @@ const MESSAGES = {
     body: 'A business that you were connected with deleted its account. Standing orders with it have ended.',
     stored: true,
   }),
+  deletedUnanswered: () => ({
+    title: 'Your request has ended',
+    body: 'A distributor that you had asked deleted its account before answering.',
+    stored: true,
+  }),
 };
 
 export function emitChange(tx, { id, retailerUid, distributorUid }) {

@@ -18,11 +18,11 @@ const selectShops = (db, distributorUid) =>
 /** The connection's `id` and the ShopDetails of every connected shop, listed or not. */
 export const readConnectedShops = (db, distributorUid) => selectShops(db, distributorUid).execute();
 
-/** The same of the listed shops that have one of those phones. */
-export const readListedByPhone = (db, distributorUid, phones) =>
+/** The same of the listed shops that have one of those phones, or none. */
+export const readListedCandidates = (db, distributorUid, phones) =>
   selectShops(db, distributorUid)
     .where(isListedIn('users.uid'))
-    .where(isAnyOf(db, 'users.phone', phones))
+    .where((where) => where.or([isAnyOf(db, 'users.phone', phones), where('users.phone', 'is', null)]))
     .orderBy('connections.id')
     .execute();
 
@@ -66,3 +66,12 @@ export async function findJoinedUid(db, distributorUid, shop) {
     .executeTakeFirst();
   return row?.retailerUid;
 }
+
+/** The `listedUid` of each listed shop that became one of these accounts, beside its `retailerUid`. */
+export const readJoins = (db, distributorUid, retailerUids) =>
+  db
+    .selectFrom('joinedShops')
+    .select(['listedUid', 'retailerUid'])
+    .where('distributorUid', '=', distributorUid)
+    .where(isAnyOf(db, 'retailerUid', retailerUids))
+    .execute();

@@ -1,7 +1,7 @@
 // A listed shop is a row of `users` with no way to sign in, so orders and lists treat it like any shop.
 import { readOptionalPhone } from '../../rules/contact.js';
 import { LIMITS } from '../../rules/limits.js';
-import { LISTED_PREFIX, createShopIndex } from '../../rules/listed-shops.js';
+import { LISTED_PREFIX, createShopIndex, detailsOf } from '../../rules/listed-shops.js';
 import { announceToPartners } from '../accounts/profile.js';
 import { deleteUsers, insertUsers, lockUser, updateUser } from '../accounts/user-queries.js';
 import { listingColumns, lockSelf, phoneRegionOf } from '../accounts/users.js';
@@ -15,7 +15,8 @@ import {
   deleteListedConnections,
   insertConnections,
   readConnectedShops,
-  readListedByPhone,
+  readJoins,
+  readListedCandidates,
 } from './listed-queries.js';
 import { findConnection, ownedBy } from './queries.js';
 
@@ -109,16 +110,32 @@ export async function changeShop(tx, caller, id, body, settings) {
   return findConnection(tx.db, { id });
 }
 
-/** A distributor's Connections again, each waiting request with the listed shop that has its phone. */
+/** A distributor's Connections again, each waiting request with the listed shop that it may be. */
 export async function withListedMatches(db, distributorUid, connections) {
   const requests = connections.filter(({ status }) => status === 'pending');
   if (requests.length === 0) return connections;
   const phones = requests.map((request) => request.retailerPhone);
-  const listed = await readListedByPhone(db, distributorUid, phones);
-  const byPhone = new Map(listed.map(({ id, businessName, phone }) => [phone, { id, businessName }]));
+  const book = createShopIndex(await readListedCandidates(db, distributorUid, phones));
+  function matchFor(request) {
+    const shop = detailsOf(request);
+    // The two sides seldom write an area alike, so it only chooses among namesakes.
+    const listed = book.find(shop) ?? book.find({ ...shop, area: null });
+    return listed
+      ? { id: listed.id, businessName: listed.businessName, by: listed.phone ? 'phone' : 'name' }
+      : null;
+  }
   return connections.map((each) =>
-    each.status === 'pending' ? { ...each, listedMatch: byPhone.get(each.retailerPhone) ?? null } : each,
+    each.status === 'pending' ? { ...each, listedMatch: matchFor(each) } : each,
   );
+}
+
+/** The same with `joinedFrom`, by which a phone finds the shop of an order that it stored before the join. */
+export async function withJoins(db, distributorUid, connections) {
+  const uids = connections.map(({ retailerUid }) => retailerUid);
+  const joinedFrom = new Map();
+  for (const { retailerUid, listedUid } of await readJoins(db, distributorUid, uids))
+    joinedFrom.set(retailerUid, [...(joinedFrom.get(retailerUid) ?? []), listedUid]);
+  return connections.map((each) => ({ ...each, joinedFrom: joinedFrom.get(each.retailerUid) }));
 }
 
 /** For a distributor whose account is being deleted. */

@@ -58,17 +58,24 @@ function badMove({ status: current }, status) {
   return conflict('bad_transition', `This connection is ${current}, so you cannot mark it ${status}`);
 }
 
-/** Changes the connection alone. What that means for the pair's orders is in workflows/change-connection.js. */
-export async function moveConnection(tx, caller, id, status) {
+const movedMeanwhile = ({ status }) =>
+  conflict('stale', `This connection is now ${status}, so nothing was changed`, { connectionStatus: status });
+
+/**
+ * Changes the connection alone, and only if its status is still `from`, when that is given.
+ * What that means for the pair's orders is in workflows/change-connection.js.
+ */
+export async function moveConnection(tx, caller, id, status, from) {
   const before = await lockConnection(tx, { id, ...ownedBy(caller) });
   if (!before) throw notFound('This connection');
+  if (from && before.status !== from) throw movedMeanwhile(before);
   if (!mayMoveConnection(caller.role, before, status, tx.now)) throw badMove(before, status);
 
-  await saveDecision(tx, [id], status);
+  const withdrawn = status === 'disconnected' && before.status === 'pending';
+  await saveDecision(tx, [id], status, { withdrawn });
   const connection = await findConnection(tx.db, { id });
-  const isWithdrawal = status === 'disconnected' && before.status === 'pending';
   emitChange(tx, connection);
-  await pushChange(tx, [connection], caller.role, isWithdrawal ? 'withdrawn' : status);
+  await pushChange(tx, [connection], caller.role, withdrawn ? 'withdrawn' : status);
   return connection;
 }
 
@@ -97,6 +104,7 @@ export async function acceptRequests(tx, caller, ids) {
 export async function endConnectionsOf(tx, { uid, role }) {
   const ended = await disconnectAll(tx, { uid, role });
   for (const connection of ended) emitChange(tx, connection);
-  const trading = ended.filter(({ status }) => status === 'accepted');
-  await pushChange(tx, trading, role, 'deleted');
+  const thatWere = (status) => ended.filter((connection) => connection.status === status);
+  await pushChange(tx, thatWere('accepted'), role, 'deleted');
+  if (role === 'distributor') await pushChange(tx, thatWere('pending'), role, 'deletedUnanswered');
 }

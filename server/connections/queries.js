@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { DELETED_NAME } from '../../rules/deleted-account.js';
 import { LISTED_PREFIX, isListedShop } from '../../rules/listed-shops.js';
 import { COUNTED_STATUSES } from '../../rules/order-status.js';
-import { searchForm } from '../../rules/text.js';
+import { searchDigits, searchWords } from '../../rules/text.js';
 import { newId } from '../db/ids.js';
 import { readPageByName } from '../db/names.js';
 import { readPage } from '../db/paging.js';
@@ -36,6 +36,7 @@ const toConnection = ({ round, stop, ...row }) => ({
   listed: isListedShop(row.retailerUid),
   retailerName: row.retailerName ?? DELETED_NAME,
   distributorName: row.distributorName ?? DELETED_NAME,
+  withdrawn: row.withdrawn === 1,
   distributorDeleted: row.distributorName === null,
   retailerPhone: PHONE_SHOWN_WHILE.retailer.includes(row.status) ? row.retailerPhone : null,
   distributorPhone: PHONE_SHOWN_WHILE.distributor.includes(row.status) ? row.distributorPhone : null,
@@ -71,13 +72,12 @@ const contains = (column, text) =>
 
 /** Every word is in the party's name or area, or the digits are in a phone that the caller may see. */
 const partyMatches = (party, search) => (where) => {
-  const words = searchForm(search).split(' ');
-  const byWords = where.and(words.map((word) => contains(`${party}.searchText`, word)));
-  const digits = words.join('').replace(/[().-]/g, '');
-  if (!/^\+?\d+$/.test(digits)) return byWords;
+  const byWords = where.and(searchWords(search).map((word) => contains(`${party}.searchText`, word)));
+  const digits = searchDigits(search);
+  if (!digits) return byWords;
   const byPhone = where.and([
     where('connections.status', 'in', PHONE_SHOWN_WHILE[party]),
-    contains(`${party}.phone`, digits.replace(/^0{1,2}(?=\d)/, '')),
+    contains(`${party}.phone`, digits),
   ]);
   return where.or([byWords, byPhone]);
 };
@@ -119,7 +119,7 @@ export async function readConnections(db, caller, asked) {
 
 /** A pair has one connection, so a new request takes the place of one that has ended. */
 export function saveRequest(tx, pair) {
-  const request = { status: 'pending', requestedAt: tx.at, decidedAt: null };
+  const request = { status: 'pending', requestedAt: tx.at, decidedAt: null, withdrawn: 0 };
   return tx.db
     .insertInto('connections')
     .values({ id: newId(), ...pair, ...request })
@@ -127,10 +127,10 @@ export function saveRequest(tx, pair) {
     .execute();
 }
 
-export const saveDecision = (tx, ids, status) =>
+export const saveDecision = (tx, ids, status, { withdrawn = false } = {}) =>
   tx.db
     .updateTable('connections')
-    .set({ status, decidedAt: tx.at })
+    .set({ status, decidedAt: tx.at, withdrawn: Number(withdrawn) })
     .where(isAnyOf(tx.db, 'id', ids))
     .execute();
 

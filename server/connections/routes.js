@@ -1,7 +1,7 @@
 import { LIMITS } from '../../rules/limits.js';
 import { arrayOf, boolean, date, id, object, pageOf, pageQuery, string } from '../http/schemas.js';
 import { idempotencyHeaders, writeOnce } from '../idempotency/once.js';
-import { withListedMatches } from './listed-shops.js';
+import { withJoins, withListedMatches } from './listed-shops.js';
 import { lookUp, lookUpInvite } from './lookup.js';
 import { acceptRequests, requestConnection } from './moves.js';
 import { findConnection, readConnections } from './queries.js';
@@ -46,7 +46,10 @@ export function connectionRoutes(app, context) {
     },
     async handler({ caller, query }) {
       const { data, next } = await readConnections(db, caller, query);
-      const rows = caller.role === 'distributor' ? await withListedMatches(db, caller.uid, data) : data;
+      const rows =
+        caller.role === 'distributor'
+          ? await withJoins(db, caller.uid, await withListedMatches(db, caller.uid, data))
+          : data;
       return { data: rows.map((row) => seenBy(caller, row)), next };
     },
   });
@@ -71,7 +74,7 @@ export function connectionRoutes(app, context) {
   app.post('/connections/accept', {
     config: { access: 'distributor' },
     schema: {
-      summary: "Accept many requests, except those with a listed shop's phone",
+      summary: 'Accept many requests, except those that may be a listed shop',
       body: object({ ids: arrayOf(id, { minItems: 1, maxItems: LIMITS.requestsAtOnce }) }),
       response: {
         200: object({ accepted: arrayOf(string), skipped: arrayOf(object({ id: string, code: string })) }),

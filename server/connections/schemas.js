@@ -1,5 +1,5 @@
 import { CONNECTION_STATUSES } from '../../rules/connection-status.js';
-import { boolean, integer, nullable, object, oneOf, string } from '../http/schemas.js';
+import { arrayOf, boolean, integer, nullable, object, oneOf, string } from '../http/schemas.js';
 
 export const connectionStatus = oneOf(CONNECTION_STATUSES);
 
@@ -19,6 +19,7 @@ export const connectionFields = {
   status: connectionStatus,
   requestedAt: string,
   decidedAt: nullable(string),
+  withdrawn: { ...boolean, description: 'It is disconnected because the shop took its request back' },
   listed: { ...boolean, description: 'The shop has no account, and the distributor keeps its orders' },
   retailerName: string,
   retailerArea: nullable(string),
@@ -31,14 +32,20 @@ export const connectionFields = {
 };
 
 const listedMatch = {
-  ...nullable(object({ id: string, businessName: string })),
-  description: "In a distributor's list, on a waiting request: the listed shop that has the same phone",
+  ...nullable(object({ id: string, businessName: string, by: oneOf(['phone', 'name']) })),
+  description: "In a distributor's list, on a waiting request: the listed shop that it may be",
+};
+
+const joinedFrom = {
+  ...arrayOf(string),
+  description: "In a distributor's list: the uids that this shop had as a listed one",
 };
 
 export const connectionSchema = object(connectionFields, {
   ...placeFields,
   hasOrdered: boolean,
   listedMatch,
+  joinedFrom,
 });
 
 export const matchSchema = object({

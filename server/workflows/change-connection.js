@@ -10,8 +10,8 @@ import { endStandingOrders, pauseStandingOrders } from '../standing-orders/upkee
  * Moves a connection. A disconnect also cancels the pair's pending orders, and pauses its standing orders.
  * For a listed shop it is the removal, which cannot be undone, so those end.
  */
-export async function changeConnection(tx, caller, id, status) {
-  const connection = await moveConnection(tx, caller, id, status);
+export async function changeConnection(tx, caller, id, { status, from }) {
+  const connection = await moveConnection(tx, caller, id, status, from);
   if (status === 'disconnected') {
     const pair = pairOf(connection);
     await (connection.listed ? endStandingOrders : pauseStandingOrders)(tx, pair);

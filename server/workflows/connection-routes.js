@@ -43,7 +43,10 @@ export function connectionWorkflowRoutes(app, { db }) {
       params: idParams,
       body: object(
         { status: connectionStatus },
-        { joins: { ...id, description: 'The listed connection that this shop is' } },
+        {
+          from: { ...connectionStatus, description: 'Move it only if it still has this status' },
+          joins: { ...id, description: 'The listed connection that this shop is' },
+        },
       ),
       response: { 200: connectionSchema },
     },
@@ -51,7 +54,7 @@ export function connectionWorkflowRoutes(app, { db }) {
       write(async (tx) => {
         const connection = body.joins
           ? await joinShop(tx, caller, params.id, body)
-          : await changeConnection(tx, caller, params.id, body.status);
+          : await changeConnection(tx, caller, params.id, body);
         return seenBy(caller, connection);
       }),
   });

@@ -1,6 +1,7 @@
 import { eraserFor } from '../../rules/deleted-account.js';
 import { OPEN_STATUSES } from '../../rules/order-status.js';
 import { announceToPartners } from '../accounts/profile.js';
+import { passOnSearchPhone } from '../accounts/search-phone.js';
 import { endSessions } from '../accounts/sessions.js';
 import { partnersOf } from '../accounts/user-queries.js';
 import { blankUser, findSelf, lockSelf } from '../accounts/users.js';
@@ -45,6 +46,7 @@ export async function erase(tx, caller, mentions) {
   const user = await lockSelf(tx, caller);
   // Blanked first, so that the pushes below already say "Deleted account".
   await blankUser(tx, user.uid);
+  await passOnSearchPhone(tx, user.searchPhone);
   if (user.role) await endTrade(tx, user, mentions);
   await endSessions(tx, user.uid);
   await deleteMessagesTo(tx, user.uid);

@@ -24,7 +24,7 @@ import { announceChange } from '../standing-orders/announce.js';
 import { lockStandingOrdersOfShops, transferStandingOrders } from '../standing-orders/transfer-queries.js';
 
 /** Accepts the request `id` as the listed connection `joins`. A connection that is already accepted can join too. */
-export async function joinShop(tx, caller, id, { status, joins }) {
+export async function joinShop(tx, caller, id, { status, from, joins }) {
   if (caller.role !== 'distributor' || status !== 'accepted')
     throw invalid('joins', 'Only a distributor who accepts a shop can join it to a listed one');
   const { retailerUid } = (await findConnection(tx.db, { id, ...ownedBy(caller) })) ?? {};
@@ -42,7 +42,8 @@ export async function joinShop(tx, caller, id, { status, joins }) {
     throw notFound('This listed shop');
   }
 
-  const connection = before.status === 'accepted' ? before : await moveConnection(tx, caller, id, status);
+  const connection =
+    before.status === 'accepted' ? before : await moveConnection(tx, caller, id, status, from);
   await refuseClashingStandingOrders(tx, listed, connection);
   await refuseClashingOrders(tx, listed, connection);
   await passToAccount(tx, listed, connection);

@@ -9,6 +9,7 @@ const STATUS_LOOKS = {
   cancelled: { label: 'Cancelled', icon: 'close', tone: 'danger' },
   accepted: { label: 'Accepted', icon: 'checkmark-circle-outline', tone: 'success' },
   disconnected: { label: 'Disconnected', icon: 'unlink-outline', tone: 'neutral' },
+  withdrawn: { label: 'Withdrawn', icon: 'arrow-undo-outline', tone: 'neutral' },
   waiting: { label: 'Waiting to sync', icon: 'cloud-upload-outline', tone: 'neutral' },
   discarded: { label: 'Discarded', icon: 'trash-outline', tone: 'neutral' },
   notSent: { label: 'Not sent', icon: 'alert-circle-outline', tone: 'danger' },

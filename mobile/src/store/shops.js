@@ -60,17 +60,37 @@ const selectUsualOrders = (state) =>
     .filter(({ endpointName }) => endpointName === usualOrderQueries.usualOrders.name)
     .at(-1)?.data;
 
+const selectConnected = (state) => connectionQueries.connections.selectAnswer(state, 'accepted');
+
+/** Gives `uidOf({ retailerUid })`. What this phone stored for a listed shop belongs to the account that it has joined. */
+const selectUidFinder = createSelector([selectConnected], (connections = NONE) => {
+  const joins = connections.flatMap(({ retailerUid, joinedFrom = NONE }) =>
+    joinedFrom.map((uid) => [uid, retailerUid]),
+  );
+  const accounts = new Map(joins);
+  return ({ retailerUid }) => accounts.get(retailerUid) ?? retailerUid;
+});
+
 const selectBook = createSelector(
-  [selectAnswers, selectCalendar, selectCatalogue, selectUsualOrders, selectKnownOrders, selectAllEntries],
-  (answers, calendar, catalogue, usualOrders, orders, queue) => ({
+  [
+    selectAnswers,
+    selectCalendar,
+    selectCatalogue,
+    selectUsualOrders,
+    selectKnownOrders,
+    selectAllEntries,
+    selectUidFinder,
+  ],
+  (answers, calendar, catalogue, usualOrders, orders, queue, uidOf) => ({
     answers,
+    uidOf,
     calendar,
     catalogue,
     usualOrders: groupedByShop(usualOrders ?? NONE),
     orders: groupedByShop(orders),
     entries: groupedByShop(
       queue.filter((entry) => entry.order),
-      (entry) => entry.order.retailerUid,
+      (entry) => uidOf(entry.order),
     ),
     holidays: groupedByShop(dataIn(answers, holidayQueries.holidays) ?? NONE),
     connections: groupedByShop(dataIn(answers, connectionQueries.connections, 'accepted') ?? NONE),
@@ -78,7 +98,7 @@ const selectBook = createSelector(
 );
 
 function gatherShop(book, named) {
-  const { retailerUid: uid } = named;
+  const uid = book.uidOf(named);
   const connection = book.connections.get(uid)?.[0];
   const party = connection ?? named;
   const orders = newestOfEach(book.orders.get(uid) ?? NONE);
@@ -134,9 +154,10 @@ export const useShops = () => useBookQueries(useSelector(selectShops));
 
 /** One Shop as a query. Its own orders and standing orders are fetched too, but not waited for. */
 export function useShop(party) {
-  useUpcomingOrders(party.retailerUid);
-  useStandingOrders(party.retailerUid);
-  return useBookQueries(useShopFinder()(party));
+  const shop = useShopFinder()(party);
+  useUpcomingOrders(shop.uid);
+  useStandingOrders(shop.uid);
+  return useBookQueries(shop);
 }
 
 /**

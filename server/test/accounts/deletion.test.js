@@ -63,6 +63,42 @@ onBothDatabases(
       return { ...pair, orders: [pending, confirmed, delivered] };
     }
 
+    it('leaves words that only hold the name, in notes, reasons, changes and notices', async () => {
+      const pair = await tradingPair(server.url, { shop: { businessName: 'राम' } });
+      const { dairy, shop, toned } = pair;
+      const [typed, kept] = ['राम: आराम से रखना', 'Deleted account: आराम से रखना'];
+      const placed = await ok(order(pair, { note: 'आराम' }));
+      const edited = await ok(shop.put(`/orders/${placed.id}`, { ...placed, note: typed }));
+      const lines = [{ itemId: toned.id, quantity: 5 }];
+      await ok(
+        dairy.post('/orders/adjust', { reason: 'other', note: typed, orders: [{ ...edited, lines }] }),
+      );
+      await ok(dairy.patch(`/orders/${placed.id}/status`, { status: 'rejected', reason: typed }));
+      await ok(shop.delete('/account'));
+
+      const { note, rejectReason, changes } = await ok(dairy.get(`/orders/${placed.id}`));
+      assert.deepEqual([note, rejectReason, changes[1].note], [kept, kept, kept]);
+      assert.deepEqual(changes[0].orderNote, { from: 'आराम', to: kept });
+
+      const other = await tradingPair(server.url, { dairy: { businessName: 'राम' } });
+      const { id } = await ok(order(other));
+      await ok(other.dairy.patch(`/orders/${id}/status`, { status: 'rejected', reason: typed }));
+      await ok(other.dairy.delete('/account'));
+      const notices = (await ok(other.shop.get('/notices'))).data;
+      assert.ok(notices.some(({ body }) => body.includes(kept)));
+    });
+
+    it('tells a shop whose request was still waiting', async () => {
+      const [dairy, shop] = [await signUp(server.url, 'distributor'), await signUp(server.url, 'retailer')];
+      await ok(shop.post('/connections', { distributorUid: dairy.uid }));
+      await ok(dairy.delete('/account'));
+      const notices = (await ok(shop.get('/notices'))).data;
+      assert.deepEqual(
+        notices.map(({ title }) => title),
+        ['Your request has ended'],
+      );
+    });
+
     const CASES = [
       { leaver: 'shop', stayer: 'dairy', statuses: ['cancelled', 'confirmed', 'delivered'] },
       { leaver: 'dairy', stayer: 'shop', statuses: ['cancelled', 'cancelled', 'delivered'] },

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { ok, refused } from '../support/client.js';
 import { TOMORROW } from '../support/clock.js';
-import { connect, signUp, tradingPair } from '../support/people.js';
+import { NAME_SEARCHES, namesAndSearches } from '../support/name-spellings.js';
+import { connect, listShop, signUp, tradingPair } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';
 
 const list = (person, query) => ok(person.get(`/connections?${new URLSearchParams(query)}`));
@@ -68,6 +69,13 @@ onBothDatabases('Lists of connections', (server) => {
     for (const search of ['_', '\\', '!', "'", 'cafe baner'])
       assert.deepEqual(await namesIn(dairy, { search }), []);
     assert.equal((await namesIn(dairy, { search: ' ' })).length, 2);
+  });
+
+  it('finds a name however its marks, apostrophes and initials are written', async () => {
+    const dairy = await signUp(server.url, 'distributor');
+    for (const businessName of Object.keys(NAME_SEARCHES)) await listShop(dairy, { businessName });
+    for (const [name, search] of namesAndSearches)
+      assert.deepEqual(await namesIn(dairy, { search }), [name], search);
   });
 
   it('lists requests oldest first, and shows each phone only while it is needed', async () => {

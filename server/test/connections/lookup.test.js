@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { readSearchKey } from '../../../rules/contact.js';
 import { MINUTE_MS } from '../../../rules/dates.js';
+import { BYSTANDERS, FINDING, GODAVARI, REFUSED } from '../support/chat-messages.js';
 import { clientFor, ok, refused } from '../support/client.js';
 import { NOT_KEYS, SEARCHERS, SPELLINGS } from '../support/contact-spellings.js';
 import { PASSWORD, signUp } from '../support/people.js';
@@ -142,11 +143,40 @@ onBothDatabases('Searching for a distributor', (server) => {
     }
   });
 
+  it('gives a number back once the distributor who took it has gone, or has moved to another', async () => {
+    const shop = await newShop();
+    for (const leave of [(owner) => owner.delete('/account'), (owner) => savePhone(owner, '9700000003')]) {
+      const [typist, owner] = [await newDairy(), await newDairy()];
+      await ok(verifyPhone(server, owner, typist.phone));
+      await ok(leave(owner));
+      const { uid, verified } = await ok(search(shop, typist.phone));
+      assert.deepEqual([uid, verified], [typist.uid, false]);
+      assert.equal((await ok(typist.get('/me'))).foundByPhone, true);
+      assert.deepEqual((await ok(typist.get('/notices'))).data, []);
+    }
+  });
+
   it('stops finding the old owner of a changed phone, and does not call the new number verified', async () => {
     const [shop, dairy] = [await newShop(), await newDairy()];
     await ok(verifyPhone(server, dairy, dairy.phone));
     await ok(savePhone(dairy, '9700000002'));
     await refused(search(shop, dairy.phone), 404, 'not_found');
     assert.equal((await ok(search(shop, '9700000002'))).verified, false);
+  });
+});
+
+onBothDatabases('Pasting a chat message', (server) => {
+  it('finds the right distributor or names what is wrong, and never finds another', async () => {
+    const shop = await signUp(server.url, 'retailer');
+    const godavari = await signUp(server.url, 'distributor', GODAVARI);
+    for (const profile of BYSTANDERS) await signUp(server.url, 'distributor', profile);
+    for (const message of FINDING) {
+      server.clock.advance(MINUTE_MS);
+      assert.equal((await search(shop, message)).body.uid, godavari.uid, message);
+    }
+    for (const [message, problem] of REFUSED) {
+      const error = await refused(search(shop, message), 400, 'invalid');
+      assert.match(error.message, problem, message);
+    }
   });
 });

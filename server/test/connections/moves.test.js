@@ -126,6 +126,20 @@ onBothDatabases('Connection moves', (server) => {
     await ok(move(pair.dairy, rejected, 'accepted'));
   });
 
+  it('withdraws only a request that still waits, and tells a withdrawal from a disconnect', async () => {
+    const pair = await strangers();
+    const { shop, dairy } = pair;
+    const request = await ok(ask(pair));
+    const withdraw = () =>
+      shop.patch(`/connections/${request.id}`, { status: 'disconnected', from: 'pending' });
+    assert.equal((await ok(withdraw())).withdrawn, true);
+    assert.equal((await ok(ask(pair))).withdrawn, false);
+
+    await ok(move(dairy, request, 'accepted'));
+    assert.equal((await refused(withdraw(), 409, 'stale')).connectionStatus, 'accepted');
+    assert.equal((await ok(move(shop, request, 'disconnected'))).withdrawn, false);
+  });
+
   it('takes five requests a day, with no wait after a withdrawal', async () => {
     const pair = await strangers();
     for (let requests = 0; requests < 5; requests += 1) {

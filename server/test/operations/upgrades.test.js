@@ -102,6 +102,20 @@ for (const dialect of DIALECTS) {
     assert.equal(briefLines(made.lines), '6 Curd 400 g');
   });
 
+  test(`names that 1.1.0 stored are found by today's search, and so is a number left free (${dialect})`, async (t) => {
+    const users = dialect === 'postgres' ? 'public.users' : 'users';
+    const change = `update ${users} set "businessName" = 'S. K. ताज़ा', "searchText" = 's. k. ताज़ा' where role = 'retailer';
+      update ${users} set "searchPhone" = null;`;
+    const server = await startTestServer({ database: await databaseOfRelease('1.1.0', dialect, change) });
+    t.after(server.stop);
+    const login = { ...signIn, email: 'dairy@example.com' };
+    const { token, user } = await ok(clientFor(server.url).post('/auth/login', login));
+    const { data } = await ok(
+      clientFor(server.url, token).get(`/connections?search=${encodeURIComponent('sk ताजा')}`),
+    );
+    assert.deepEqual([data[0].retailerName, user.foundByPhone], ['S. K. ताज़ा', true]);
+  });
+
   test(`a day that was skipped under 1.1.0 can be brought back (${dialect})`, async (t) => {
     const schema = dialect === 'postgres' ? 'public.' : '';
     const skip = `update ${schema}"standingOrders" set "skipDates" = '["2027-01-07"]';

@@ -23,9 +23,36 @@ withJobOnBothDatabases('joining a listed shop to its account', (server) => {
     await ok(account.post('/connections', { distributorUid: rival.uid }));
     const matchesFor = async (person) =>
       (await rowsAt(person, '/connections?status=pending')).map((request) => request.listedMatch);
-    assert.deepEqual(await matchesFor(dairy), [{ id: listed.id, businessName: 'Joshi Tea Stall' }]);
+    assert.deepEqual(await matchesFor(dairy), [
+      { id: listed.id, businessName: 'Joshi Tea Stall', by: 'phone' },
+    ]);
     assert.deepEqual(await matchesFor(rival), [null]);
     assert.deepEqual(await matchesFor(account), [undefined, undefined]);
+  });
+
+  test('is suggested by name when it has no phone, and Accept all leaves it', async () => {
+    const dairy = await signUp(server.url, 'distributor');
+    await listShop(dairy, { businessName: 'S. K. Traders', area: 'Baner' });
+    const namesake = await listShop(dairy, { businessName: 'SK Traders', area: 'Warje' });
+    const elsewhere = await listShop(dairy, { businessName: 'ताज़ा दूध', area: 'Kothrud' });
+    await listShop(dairy, { businessName: 'Om Sweets', phone: '9700000009' });
+    const ids = [];
+    for (const [businessName, area] of [
+      ['s.k. traders', 'warje'],
+      ['ताजा दूध', 'Kothrud, Pune'],
+      ['Om Sweets'],
+    ]) {
+      const shop = await signUp(server.url, 'retailer', { businessName, area });
+      ids.push((await ok(shop.post('/connections', { distributorUid: dairy.uid }))).id);
+      server.clock.advance(1000);
+    }
+    assert.deepEqual(
+      (await rowsAt(dairy, '/connections?status=pending')).map(
+        ({ listedMatch: match }) => match && [match.id, match.by],
+      ),
+      [[namesake.id, 'name'], [elsewhere.id, 'name'], null],
+    );
+    assert.deepEqual((await ok(dairy.post('/connections/accept', { ids }))).accepted, [ids[2]]);
   });
 
   test('passes on orders and standing orders with who placed them, tells both, and is safe to repeat', async (t) => {

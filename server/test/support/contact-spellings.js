@@ -88,10 +88,11 @@ export const NOT_KEYS = [
   ['98200 123456', /Check the digits/, false],
   ['94712 345678', /Check the digits/, false],
   ['+999 98200 12345', /Check the digits/, false],
-  ['9820012345 9123456789', /Check the digits/, false],
+  ['9820012345 9123456789', /one number only/, false],
   ['9820012345 or 9123456789', /one number only/, false],
   ['+44 mobile 7400123456', /one number only/, false],
   ['dairy@example.com, saidairy@example.com', /one email only/, false],
   ['@example.com', /such as name@example.com/, false],
   ['9'.repeat(501), /too long/, false],
+  ['Call 98200 12345. '.repeat(60), /too long/, false],
 ];

@@ -39,6 +39,12 @@ export const connectionQueries = defineQueries({
     providesTags: ['Connections', 'OrderViews', 'StandingOrders'],
     patches: { [connectionChanged.type]: updated },
   },
+  // The same for a screen that shows no orders, and so is not fetched again for each one.
+  connectionState: {
+    query: oneConnection,
+    providesTags: ['Connections'],
+    patches: { [connectionChanged.type]: updated },
+  },
 });
 
 const searches = defineSearches({
@@ -50,7 +56,7 @@ const searches = defineSearches({
 
 const writes = defineWrites({
   moveConnection: {
-    query: ({ id, status }) => ({ method: 'PATCH', path: `/connections/${id}`, body: { status } }),
+    query: ({ id, ...body }) => ({ method: 'PATCH', path: `/connections/${id}`, body }),
     onQueryStarted: whenAnswered((connection) => connectionChanged(connection)),
     invalidatesTags: ['Connections', 'Items', 'Orders', 'OrderViews', 'StandingOrders'],
   },
@@ -63,6 +69,7 @@ const writes = defineWrites({
 export const useConnections = connectionQueries.connections.useAnswer;
 export const useConnectionPages = connectionQueries.connectionPages.useAnswer;
 export const useConnection = connectionQueries.connection.useAnswer;
+export const useConnectionState = connectionQueries.connectionState.useAnswer;
 export const useFindDistributor = searches.findDistributor.useMutation;
 export const useMoveConnection = writes.moveConnection.useMutation;
 export const useAcceptRequests = writes.acceptRequests.useMutation;

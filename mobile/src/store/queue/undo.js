@@ -37,7 +37,8 @@ const move = (entry, path, body) => async (dispatch) => {
 };
 
 function undoRequest(entry, { id, status }) {
-  if (status === 'pending') return move(entry, `/connections/${id}`, { status: 'disconnected' });
+  if (status === 'pending')
+    return move(entry, `/connections/${id}`, { status: 'disconnected', from: status });
   return status === 'accepted' ? keep(entry, status) : done(entry);
 }
 

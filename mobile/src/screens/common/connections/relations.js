@@ -4,7 +4,7 @@ import { isUnsent } from '@/store/queue/entries';
 // A relation is all that a shop has with one distributor: `{ distributor, connection, entry }`,
 // where `entry` is a request still in the queue. Either of the last two may be missing.
 
-const LIST_ORDER = ['accepted', 'notSent', 'waiting', 'pending', 'rejected', 'disconnected'];
+const LIST_ORDER = ['accepted', 'notSent', 'waiting', 'pending', 'rejected', 'withdrawn', 'disconnected'];
 
 const distributorOf = (connection) => ({
   uid: connection.distributorUid,
@@ -15,7 +15,7 @@ const distributorOf = (connection) => ({
 /** A StatusChip's status, or undefined for strangers. What the server has outranks what is queued. */
 export function statusOf({ connection, entry }) {
   if (!entry || connection?.status === 'accepted' || connection?.status === 'pending')
-    return connection?.status;
+    return connection?.withdrawn ? 'withdrawn' : connection?.status;
   return entry.state === 'refused' ? 'notSent' : 'waiting';
 }
 

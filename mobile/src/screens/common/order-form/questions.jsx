@@ -71,3 +71,9 @@ export const askAboutStandingOrder = (standingOrder, { isShop }) => ({
     { label: 'Order once, without Repeat', value: 'once' },
   ],
 });
+
+export const askToOrderOnce = (shop) => ({
+  title: 'This order cannot repeat',
+  message: `${shop.name} now has the app, and keeps its own standing orders.`,
+  choices: [{ label: 'Order once' }],
+});

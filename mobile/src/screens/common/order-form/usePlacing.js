@@ -9,7 +9,7 @@ import { fetchOrder } from '@/store/api/orders';
 import { confirmLargeQuantities } from '../quantities/largeQuantities';
 import { asOpened, editedOrder, existingOrderFor, joining, replacing } from './draft';
 import { pricedDraft } from './pricing';
-import { askAboutExistingOrder, askAboutStandingOrder, askToOverwrite } from './questions';
+import { askAboutExistingOrder, askAboutStandingOrder, askToOrderOnce, askToOverwrite } from './questions';
 import { sendDraft } from './sendDraft';
 
 const DUPLICATE = 'An order for then is already waiting to sync.';
@@ -92,6 +92,11 @@ export function usePlacing({ goesBack, partner, setDraft, keeping, onFailure }) 
   }
 
   async function place(typed) {
+    // Repeat was set for a listed shop, which has since joined its account.
+    if (typed.repeat && partner.isShop && !partner.listed) {
+      if (await confirm(askToOrderOnce(partner))) await place({ ...typed, repeat: null });
+      return;
+    }
     const draft = await withLargeLinesConfirmed(typed);
     if (!draft) return;
 

@@ -2,7 +2,7 @@ import { isDate } from '@rules/dates';
 import { ORDER_STATUSES } from '@rules/order-status';
 import { SLOTS } from '@rules/slots';
 import { compareText } from '@rules/sorting';
-import { nameMatcher, searchForm } from '@rules/text';
+import { nameMatcher, searchForm, searchableName } from '@rules/text';
 
 /** A route's filters. Params may be typed into a browser's address bar, so unknown values are dropped. */
 export const readFilters = ({ date, slot, status, area, search = '' } = {}) => ({
@@ -17,7 +17,7 @@ export const readFilters = ({ date, slot, status, area, search = '' } = {}) => (
 const foldedNames = new WeakMap();
 
 function foldedName(order) {
-  if (!foldedNames.has(order)) foldedNames.set(order, searchForm(order.retailerName));
+  if (!foldedNames.has(order)) foldedNames.set(order, searchableName(order.retailerName));
   return foldedNames.get(order);
 }
 

@@ -11,8 +11,8 @@ import { countOf } from '@rules/text';
 
 const leftForYou = (count) =>
   count === 1
-    ? '1 request has the phone of a shop in your list, and is left for you to answer.'
-    : `${count} requests have the phones of shops in your list, and are left for you to answer.`;
+    ? '1 request may be from a shop in your list, and is left for you to answer.'
+    : `${count} requests may be from shops in your list, and are left for you to answer.`;
 
 const question = (fresh, matching) => ({
   title: `Accept ${countOf(fresh, 'request')}?`,

@@ -19,7 +19,9 @@ export function useAnswers() {
     const moved = await write();
     // The phone and the match are kept so that the card keeps its height.
     setAnswered(({ [id]: _sent, ...others }) =>
-      moved ? { ...others, [id]: { ...moved, retailerPhone, listedMatch, ...outcome } } : others,
+      moved
+        ? { ...others, [id]: { ...moved, retailerPhone, listedMatch, isAnswered: true, ...outcome } }
+        : others,
     );
   }
 

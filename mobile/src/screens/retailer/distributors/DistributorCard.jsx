@@ -50,7 +50,7 @@ export function DistributorCard({ relation, match }) {
         title={businessName}
         subtitle={match ? areaAndContact(area, match.key) : progressOf(relation, standingOrders, now)}
         right={!isLongName && chip}
-        onPress={accepted || status === 'disconnected' ? openPage : undefined}
+        onPress={accepted || status === 'disconnected' || status === 'withdrawn' ? openPage : undefined}
         style={styles.heading}
       >
         {isLongName && chip && <Row style={styles.chip}>{chip}</Row>}

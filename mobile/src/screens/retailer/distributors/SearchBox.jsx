@@ -10,7 +10,7 @@ export function SearchBox({ ref, text, onChange, onSubmit }) {
   async function paste() {
     // Phones and browsers may refuse to hand over the clipboard.
     const copied = await getStringAsync().catch(() => '');
-    if (copied.trim()) onChange(copied.replace(/[\r\n]+/g, ' '));
+    if (copied.trim()) onChange(copied.trim().replace(/\s*[\r\n]\s*/g, ', '));
     else
       showToast({ kind: 'info', text: 'Nothing was pasted. Copy the number, then press and hold the box.' });
   }

@@ -7,9 +7,12 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/base/Text';
 import { useIsServerDown } from '@/hooks/useIsOffline';
 import { useUser } from '@/hooks/useUser';
+import { unbrokenPhone } from '@/screens/common/connections/words';
 import { shareText } from '@/screens/common/sharing';
 import { serverAddress } from '@/services/serverAddress';
 import { formatPhone } from '@rules/contact';
+
+const MOST_CHOICES = 4;
 
 function Searching() {
   const accent = useAccent();
@@ -66,12 +69,22 @@ function Failure({ wanted, error, onRetry }) {
   return error.status === 404 ? <NoMatch wanted={wanted} /> : <Banner kind="error" text={error.message} />;
 }
 
+function Problem({ wanted: { problem, incomplete, choices = [] }, onChoose }) {
+  const actions = choices.slice(0, MOST_CHOICES).map((key) => ({
+    label: `Search for ${key.startsWith('+') ? unbrokenPhone(key) : key}`,
+    onPress: () => onChoose(key),
+  }));
+  return (
+    <Banner kind={incomplete || actions.length > 0 ? 'info' : 'error'} text={problem} actions={actions} />
+  );
+}
+
 /** Why a search shows no distributor. */
-export function SearchMessage({ search: { state, wanted, error, searchNow } }) {
+export function SearchMessage({ search: { state, wanted, error, searchNow, setText } }) {
   const isServerDown = useIsServerDown();
   switch (state) {
     case 'problem':
-      return <Banner kind={wanted.incomplete ? 'info' : 'error'} text={wanted.problem} />;
+      return <Problem wanted={wanted} onChoose={setText} />;
     case 'searching':
       return <Searching />;
     case 'offline':

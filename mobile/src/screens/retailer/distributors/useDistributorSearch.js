@@ -10,7 +10,7 @@ import { readSearchKey, regionOfPhone } from '@rules/contact';
 const NUMBER_PAUSE_MS = 200;
 const TYPING_PAUSE_MS = 900;
 
-/** What the box asks for: `{ uid }`, `{ key, kind }`, `{ problem, incomplete }`, or `{}` for nothing. */
+/** What the box asks for: `{ uid }`, `{ key, kind }`, `{ problem, incomplete, choices }`, or `{}` for nothing. */
 function readWanted(text, invite, region) {
   if (text.trim() === '') return invite ? { uid: invite } : {};
   const uid = invitedBy(text);

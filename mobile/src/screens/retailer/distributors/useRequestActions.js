@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { useStableCallback } from '@/components/base/useStableCallback';
 import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueueActions } from '@/hooks/useQueue';
+import { statusOf } from '@/screens/common/connections/relations';
 import { useConnectionMove } from '@/screens/common/connections/useConnectionMove';
 import { connectionRequestEntry } from '@/store/queue/entries';
 
@@ -21,7 +23,14 @@ export function useRequestActions({ distributor, connection, entry }) {
   }
 
   const send = () => inQueue(queue.submit(connectionRequestEntry(distributor)));
-  const discard = () => inQueue(queue.discard(entry.id));
+  const discard = () => inQueue(queue.discard(entry?.id));
+
+  // A queued request may have been sent, and even answered, while the question was open.
+  const withdrawAsItStands = useStableCallback(async () => {
+    const isQueued = ['waiting', 'notSent'].includes(statusOf({ connection, entry }));
+    if (isQueued) await discard();
+    else if (connection) await move(connection, 'disconnected', 'pending');
+  });
 
   async function withdraw() {
     const agreed = await confirm({
@@ -29,9 +38,7 @@ export function useRequestActions({ distributor, connection, entry }) {
       message: `${distributor.businessName} will not be able to accept it. You can ask again later.`,
       choices: [{ label: 'Withdraw', variant: 'danger' }],
     });
-    if (!agreed) return;
-    if (connection?.status === 'pending') await move(connection, 'disconnected');
-    else await discard();
+    if (agreed) await withdrawAsItStands();
   }
 
   return { send, withdraw, discard, busy: queueing || moving };
