@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { DAY_MS, MINUTE_MS, dateAfter, weekdayOf } from '../../../rules/dates.js';
 import { DEFAULT_HOURS } from '../../../rules/slots.js';
 import { SHOPS_PER_READ } from '../../orders/usual.js';
-import { line, together, trade } from '../orders/support.js';
+import { line, several, trade } from '../orders/support.js';
 import { withJobOnBothDatabases } from '../standing-orders/support/server.js';
 import { ok } from '../support/client.js';
 import { TOMORROW } from '../support/clock.js';
@@ -82,7 +82,7 @@ withJobOnBothDatabases('likely quantities', (server) => {
 
   test("remember many shops' usual orders for ten minutes, but never who has ordered", async () => {
     const { dairy, toned, postFor, adjusted } = await trade(server.url);
-    const shops = await together(SHOPS_PER_READ + 2, (n) => listShop(dairy, { businessName: `Shop ${n}` }));
+    const shops = await several(SHOPS_PER_READ + 2, (n) => listShop(dairy, { businessName: `Shop ${n}` }));
     const orders = await Promise.all(shops.map(({ retailerUid }) => ok(postFor(retailerUid))));
     assert.deepEqual(await likelyFor(dairy), [['Toned milk', 1020, 0]]);
 

@@ -5,7 +5,7 @@ import { ok, refused } from '../support/client.js';
 import { listShop, signUp } from '../support/people.js';
 import { pushesTo } from '../support/pushes.js';
 import { onBothDatabases } from '../support/server.js';
-import { freshKey, line, together, trade } from './support.js';
+import { freshKey, line, several, together, trade } from './support.js';
 
 onBothDatabases('a distributor ordering for a shop', (server) => {
   test('the order says who entered it, and the shop is told and may edit or cancel it', async () => {
@@ -76,7 +76,7 @@ onBothDatabases('a distributor ordering for a shop', (server) => {
 
   test('sending and replaying orders for 50 shops at once makes 50', async () => {
     const { dairy, postFor, orders } = await trade(server.url);
-    const shops = await together(50, (n) => listShop(dairy, { businessName: `Shop ${n}` }));
+    const shops = await several(50, (n) => listShop(dairy, { businessName: `Shop ${n}` }));
     const keys = shops.map(freshKey);
     const answers = await together(150, (n) => ok(postFor(shops[n % 50].retailerUid, {}, keys[n % 50])));
 

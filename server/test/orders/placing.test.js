@@ -6,7 +6,7 @@ import { START, TOMORROW } from '../support/clock.js';
 import { signUp, tradingPair } from '../support/people.js';
 import { pushesTo } from '../support/pushes.js';
 import { onBothDatabases } from '../support/server.js';
-import { line, together, trade } from './support.js';
+import { line, several, together, trade } from './support.js';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 
@@ -60,7 +60,7 @@ onBothDatabases('placing an order', (server) => {
 
   test('the largest order keeps its exact total', async () => {
     const { dairy, place, orders } = await trade(server.url);
-    const items = await together(200, (n) =>
+    const items = await several(200, (n) =>
       ok(dairy.post('/items', { name: `Item ${n}`, unit: 'kg', price: 100_000_000 })),
     );
     await place({ lines: items.map((item) => line(item, 999)) });

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { dateAfter } from '../../../rules/dates.js';
@@ -11,6 +12,9 @@ export const freshKey = () => ({ 'idempotency-key': randomUUID() });
 
 export const together = (count, call) =>
   Promise.all(Array.from({ length: count }, (_, index) => call(index)));
+
+/** For setting up, a few at a time. Writes that wait long for one lock are refused on a slow machine. */
+export const several = (count, call) => pLimit(4).map(Array(count).keys(), call);
 
 /** A date and slot of its own for each number, from tomorrow morning on. */
 export const nthSlot = (n) => ({

@@ -10,7 +10,7 @@ import { IS_LONG_RUN } from '../support/length.js';
 import { listShop } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';
 import { follow } from '../support/streams.js';
-import { line, together, trade } from './support.js';
+import { line, several, together, trade } from './support.js';
 
 const holds = (runs, ...parts) =>
   fc.assert(fc.asyncProperty(...parts), { seed: 2027, numRuns: IS_LONG_RUN ? runs * 10 : runs });
@@ -76,7 +76,7 @@ onBothDatabases('totals', (server) => {
   test('however a shortage is shared out, exactly what there is gets loaded', async (t) => {
     const { dairy, toned, curd, postFor, orders } = await trade(server.url);
     // More than are announced one by one.
-    const shops = await together(105, (n) => listShop(dairy, { businessName: `Shop ${n}` }));
+    const shops = await several(105, (n) => listShop(dairy, { businessName: `Shop ${n}` }));
     const linesOf = (n) => [line(toned, 1 + ((n * 7) % 40)), line(curd, 1)];
     await together(shops.length, (n) => ok(postFor(shops[n].retailerUid, { lines: linesOf(n) })));
     const placed = await orders();
