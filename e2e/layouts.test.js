@@ -115,5 +115,21 @@ inBrowser('Layouts with long and Devanagari names', (server) => {
     await check(phone, 'Sign out');
     await visit(phone, /^Ordering hours/, 'Closed dates');
     await visit(phone, 'Order history', SHOP);
+
+    await phone.tap(/^Rounds/);
+    await phone.tap('New round');
+    await phone.type('Round name', DAIRY);
+    await phone.tap(/^Shops in/);
+    await phone.tap(starting(SHOP));
+    await check(phone, '1 shop');
+    await phone.tap('Order of stops');
+    await check(phone, 'Sort');
+    await phone.tap('Save round');
+    await check(phone, 'Every shop is on a round.');
+    await phone.tap('Back');
+    await phone.openTab('Orders');
+    await phone.page.getByLabel('Round', { exact: true }).first().selectOption({ label: DAIRY });
+    await check(phone, SWEET);
+    await visit(phone, 'Round sheet', 'To load');
   });
 });

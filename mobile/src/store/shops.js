@@ -11,6 +11,7 @@ import { connectionQueries, useConnections } from './api/connections';
 import { holidayQueries, useHolidays } from './api/holidays';
 import { itemQueries, useItems } from './api/items';
 import { orderQueries, selectKnownOrders, useUpcomingOrders } from './api/orders';
+import { roundQueries } from './api/rounds';
 import { standingOrderQueries, useStandingOrders } from './api/standingOrders';
 import { usualOrderQueries, useUsualOrders } from './api/usualOrders';
 import { dataIn, selectAnswers } from './cache/slice';
@@ -179,6 +180,7 @@ export function useShopsReadyForOffline() {
     fetch(connectionQueries.connections, 'accepted');
     fetch(itemQueries.items, uid);
     fetch(holidayQueries.holidays);
+    fetch(roundQueries.stops);
     fetch(usualOrderQueries.usualOrders, date);
     fetch(orderQueries.dayOrders, date);
   }, [dispatch, uid, date, isOnline]);

@@ -46,7 +46,11 @@ const SHOWN = {
     ItemForm: 'Save item',
     AdjustOrder: 'Add an item',
     Shortage: '1 shop ordered 10 L',
-    TakeOffItem: 'Take it off 1 order',
+    RoundSheet: 'To load',
+    Rounds: 'No rounds yet',
+    Round: 'No area',
+    // On the eve of its weekdays, the job may already have made the standing order's next one.
+    TakeOffItem: /^Take it off \d orders?$/,
     OrderForm: 'Asha Stores',
     UnsentOrders: 'Nothing is waiting',
     OrderingHours: 'Closed dates',

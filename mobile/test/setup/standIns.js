@@ -40,6 +40,8 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock('expo-file-system', () => {

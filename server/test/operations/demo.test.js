@@ -36,6 +36,7 @@ describe('demo', () => {
       assert.ok(tomorrow.some((order) => isListedShop(order.retailerUid)));
       const { data: standingOrders } = await ok(dairy.get('/standing-orders'));
       assert.ok(standingOrders.some(({ weekdayLines }) => weekdayLines.length > 0));
+      assert.equal((await ok(dairy.get('/rounds'))).data.length, 33);
       assert.equal((await ok(dairy.get('/holidays'))).data.length, 2);
       const { data: waiting } = await ok(dairy.get('/connections?status=pending'));
       assert.equal(waiting[0].listedMatch.businessName, 'Sunrise Kirana');

@@ -16,6 +16,8 @@ export const ALL_TAGS = [
   'OrderViews',
   'StandingOrders',
   'Holidays',
+  'Rounds',
+  'Reminders',
 ];
 
 export const api = createApi({

@@ -17,6 +17,8 @@ const STALE_AFTER = {
   item: ['Items'],
   'standing-order': ['StandingOrders'],
   holiday: ['Holidays'],
+  rounds: ['Rounds'],
+  reminders: ['Reminders'],
   calendar: ['Calendar'],
   profile: ['Me'],
   notice: [],

@@ -5,7 +5,7 @@ import { amountLabel } from '@rules/order-lines';
 import { FigureLine } from './FigureLine';
 import { changeFigure } from './orderWords';
 
-function noteSentence({ from, to }) {
+export function noteSentence({ from, to }) {
   if (!from) return `Note added: “${to}”`;
   return to ? `Note changed from “${from}” to “${to}”` : `Note removed: “${from}”`;
 }

@@ -7,25 +7,17 @@ import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { useLargeText } from '@/components/base/useLargeText';
 import { colors, space, tones } from '@/constants/theme';
-import { useServerNow } from '@/hooks/useServerNow';
-import { momentLabel, money } from '@/services/deviceFormat';
+import { money } from '@/services/deviceFormat';
 import { FigureLine } from './FigureLine';
 import { deliveryLabel, otherParty } from './orderWords';
 import { tileLines } from './tileLines';
+import { EnteredByYou, MarkTag, Tick, needsLook, tileControl } from './tileParts';
 
 const ITEMS_NAMED = 2;
 // Room for any status, so that a move never rewraps the name and shifts the rows beneath.
 const WIDEST_CHIP = 104;
 // Room for two lines, so that an edit does not shift the rows beneath either.
 const TILE_HEIGHT = 68;
-
-const isEnteredByDistributor = (order) =>
-  !order.standingOrderId && order.history[0]?.byUid === order.distributorUid;
-
-function EnteredByYou({ order }) {
-  const moment = momentLabel(order.history[0].at, useServerNow());
-  return <Text variant="caption">{`Entered by you ${moment}`}</Text>;
-}
 
 /**
  * One order in a list, under the name of the party that `role` trades with.
@@ -48,25 +40,12 @@ export function OrderTile({
   const title = hideParty ? deliveryLabel(order) : otherParty(order, role).name;
   const delivery = dated && !hideParty ? deliveryLabel(order) : null;
   const lines = tileLines(order, marks);
-  const needsLook = marks.change || marks.large?.length > 0;
-  const selectable = checked !== undefined;
-
-  const control = {
-    role: selectable ? 'checkbox' : 'button',
-    'aria-checked': checked,
-    ...handlers,
-  };
+  const control = tileControl(checked, handlers);
   const layout = stacked ? styles.stacked : styles.order;
 
   const face = (
     <>
-      {selectable ? (
-        <Icon
-          name={checked ? 'checkbox' : 'square-outline'}
-          size={22}
-          color={checked ? 'accent' : 'secondary'}
-        />
-      ) : null}
+      <Tick checked={checked} />
       <View style={stacked ? null : styles.words}>
         <View style={styles.heading}>
           <Text variant="cardTitle" numberOfLines={stacked ? undefined : 3} style={styles.title}>
@@ -78,17 +57,13 @@ export function OrderTile({
           {order.note ? (
             <Icon name="chatbox-ellipses-outline" label="has a note" size={15} color="notice" />
           ) : null}
-          {marks.tag ? (
-            <Text variant="tag" color={needsLook ? 'notice' : 'accent'}>
-              {marks.tag}
-            </Text>
-          ) : null}
+          <MarkTag marks={marks} />
         </View>
         {delivery ? <Text>{delivery}</Text> : null}
         {lines.slice(0, ITEMS_NAMED).map(({ key, ...line }) => (
           <FigureLine key={key} {...line} brief={!stacked} />
         ))}
-        {role === 'distributor' && isEnteredByDistributor(order) ? <EnteredByYou order={order} /> : null}
+        {role === 'distributor' ? <EnteredByYou order={order} /> : null}
       </View>
       <View style={stacked ? styles.figuresBelow : styles.figures}>
         <StatusChip status={order.status} />
@@ -109,7 +84,7 @@ export function OrderTile({
       <Button variant="link" {...action} style={styles.action} />
     </Card>
   ) : (
-    <Card highlighted={checked} style={[layout, needsLook && styles.needsLook, style]} {...control}>
+    <Card highlighted={checked} style={[layout, needsLook(marks) && styles.needsLook, style]} {...control}>
       {face}
     </Card>
   );

@@ -22,6 +22,7 @@ const DISTRIBUTOR_ROWS = [
     icon: 'time-outline',
     tone: 'pending',
   },
+  { screen: 'Rounds', title: 'Rounds', subtitle: 'Which van serves which shop', icon: 'bus-outline' },
   { screen: 'History', title: 'Order history', icon: 'receipt-outline', tone: 'info' },
 ];
 

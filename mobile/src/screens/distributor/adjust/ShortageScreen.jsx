@@ -15,13 +15,16 @@ import { useOpen } from '@/hooks/useOpen';
 import { NO_SIGNAL, deliveryLabel } from '@/screens/common/orders/orderWords';
 import { useToday } from '@/screens/common/orders/useToday';
 import { useDayOrders } from '@/store/api/orders';
+import { together } from '@/store/partners';
 import { LIMITS } from '@rules/limits';
 import { amountLabel } from '@rules/order-lines';
+import { isOpenOrder } from '@rules/order-status';
 import { sumOf } from '@rules/sums';
 import { countOf } from '@rules/text';
-import { narrowed, readFilters, withStatus } from '../orders/filters';
+import { narrowed, onlyTicked, readFilters, withStatus } from '../orders/filters';
 import { Narrowing } from '../orders/Narrowing';
 import { NO_FILTERS } from '../orders/useDayView';
+import { useRounds } from '../rounds/useRounds';
 import { emptiedWarning } from './adjustWords';
 import { claimsOn } from './shares';
 import { StepperRow } from './StepperRow';
@@ -32,17 +35,28 @@ const MOST_IN_STOCK = LIMITS.quantity * LIMITS.ordersPerMove;
 /** Shares out one item among the orders that Van load counted. Its params are those of Orders, with the item's. */
 export function ShortageScreen({ navigation, route: { params } }) {
   const open = useOpen();
-  const filters = readFilters(params);
+  const today = useToday();
+  const { book, round, query: stops } = useRounds(params?.round);
+  const filters = { ...readFilters(params), round };
   const { date, slot, status } = filters;
-  const query = useDayOrders(date, { skip: !date });
-  const inSlot = narrowed(query.data ?? [], filters).filter((order) => order.slot === slot);
-  const { claims: live, delivered } = claimsOn(withStatus(inSlot, status), params, useToday());
+  const ticked = params?.ticked?.split(',');
+  const orders = useDayOrders(date, { skip: !date });
+  const query = round ? together([orders, stops], orders.data) : orders;
+  const inSlot = (query.data ?? []).filter((order) => order.slot === slot);
+  const counted = onlyTicked(withStatus(narrowed(book.on(round, inSlot), filters), status), ticked);
+  const { claims: live, delivered } = claimsOn(counted, params, today);
+  const isCounted = new Set(counted);
+  const outside = claimsOn(
+    inSlot.filter((order) => isOpenOrder(order) && !isCounted.has(order)),
+    params,
+    today,
+  ).claims;
   const shortage = useShortage(live);
   const { claims, report } = shortage;
   const { name = 'Share out', unit } = (claims[0] ?? live[0])?.row ?? {};
 
   function countAll() {
-    navigation.setParams(NO_FILTERS);
+    navigation.setParams({ ...NO_FILTERS, ticked: undefined });
     shortage.release();
   }
 
@@ -61,7 +75,7 @@ export function ShortageScreen({ navigation, route: { params } }) {
   const header = (
     <>
       {report ? <Banner {...report} /> : null}
-      <Narrowing filters={filters} onClear={countAll} />
+      <Narrowing filters={filters} ticked={ticked} outcome={outsideSentence(outside)} onClear={countAll} />
       {claims.length > 0 ? (
         <Stock
           shortage={shortage}
@@ -98,6 +112,17 @@ export function ShortageScreen({ navigation, route: { params } }) {
 }
 
 const wantedIn = (claims) => sumOf(claims, ({ row }) => row.wanted);
+
+function outsideSentence(claims) {
+  if (claims.length === 0) return null;
+  const amount = amountLabel(
+    sumOf(claims, ({ row }) => row.quantity),
+    claims[0].row.unit,
+  );
+  return claims.length === 1
+    ? `1 other shop keeps its ${amount}.`
+    : `${claims.length} other shops keep their ${amount}.`;
+}
 
 const Stock = ({ shortage: { claims, have, setHave }, title, name, unit }) => (
   <Card rows>

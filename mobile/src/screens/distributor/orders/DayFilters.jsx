@@ -6,10 +6,11 @@ import { Segments } from '@/components/forms/Segments';
 import { slotLook, statusLook } from '@/constants/looks';
 import { OPEN_STATUSES, ORDER_STATUSES, isCountedOrder } from '@rules/order-status';
 import { SLOTS } from '@rules/slots';
+import { RoundPicker } from '../rounds/RoundPicker';
 import { withStatus } from './filters';
 
-/** Slot, status and search. `orders` are the day's that the area and search leave, and give the counts. */
-export function DayFilters({ orders, loaded, slot, status, search, onShow }) {
+/** Slot, round, status and search. `orders` are the day's that the round, area and search leave, and give the counts. */
+export function DayFilters({ orders, loaded, slot, status, search, book, round, onShow }) {
   const [askedToSearch, setSearching] = useState(false);
   const searching = askedToSearch || search !== '';
   const onSearch = (text) => onShow({ search: text || undefined });
@@ -43,6 +44,7 @@ export function DayFilters({ orders, loaded, slot, status, search, onShow }) {
     <>
       <Segments label="Slot" options={segments} value={slot} onChange={(value) => onShow({ slot: value })} />
       <ChipRow ref={chipRow} onContentSizeChange={showChosen}>
+        <RoundPicker book={book} round={round} onChange={(value) => onShow({ round: value })} />
         <FilterChip icon="search" label="Search shops" selected={searching} onPress={toggleSearch} />
         <FilterChip title="All" selected={!status} onPress={() => onShow({ status: undefined })} />
         {chips.map(({ value, count }) => (

@@ -4,6 +4,7 @@ import { List } from '@/components/layout/List';
 import { OrderTile } from '@/screens/common/orders/OrderTile';
 import { isOpenOrder } from '@rules/order-status';
 import { OrderSheet } from './OrderSheet';
+import { StopTile } from './StopTile';
 
 // A screenful in one go, in place of two rows at a time.
 const FIRST_DRAW = { initialDrawBatchSize: 7 };
@@ -11,7 +12,7 @@ const FIRST_DRAW = { initialDrawBatchSize: 7 };
 const DRAW_DISTANCE = 250;
 
 export function DayList({ list, header, empty }) {
-  const { all, rows, view, marksOf, selection, refresh } = list;
+  const { all, rows, view, isRound, placeOf, marksOf, selection, refresh } = list;
   const scroller = useRef(null);
   const [openedId, setOpenedId] = useState(null);
   const openedOrder = openedId && all.find(({ id }) => id === openedId);
@@ -23,16 +24,18 @@ export function DayList({ list, header, empty }) {
   function renderItem({ item: order }) {
     const selectable = isOpenOrder(order);
     const ticking = selection.active && selectable;
-    return (
-      <OrderTile
-        order={order}
-        role="distributor"
-        marks={marksOf(order)}
-        checked={ticking ? selection.has(order) : undefined}
-        onPress={() => (ticking ? selection.toggle(order) : setOpenedId(order.id))}
-        onLongPress={selectable && !ticking ? () => selection.start([order]) : undefined}
-        style={styles.card}
-      />
+    const tile = {
+      order,
+      marks: marksOf(order),
+      checked: ticking ? selection.has(order) : undefined,
+      onPress: () => (ticking ? selection.toggle(order) : setOpenedId(order.id)),
+      onLongPress: selectable && !ticking ? () => selection.start([order]) : undefined,
+      style: styles.card,
+    };
+    return isRound ? (
+      <StopTile {...tile} number={placeOf(order)?.stop} />
+    ) : (
+      <OrderTile {...tile} role="distributor" />
     );
   }
 

@@ -56,6 +56,8 @@ export function DayOrdersScreen() {
         slot={slot}
         status={status}
         search={day.search}
+        book={day.book}
+        round={day.round}
         onShow={show}
       />
       {list.all.length > 0 ? (

@@ -5,10 +5,11 @@ import { compareText } from '@rules/sorting';
 import { nameMatcher, searchForm, searchableName } from '@rules/text';
 
 /** A route's filters. Params may be typed into a browser's address bar, so unknown values are dropped. */
-export const readFilters = ({ date, slot, status, area, search = '' } = {}) => ({
+export const readFilters = ({ date, slot, round, status, area, search = '' } = {}) => ({
   date: isDate(date) ? date : undefined,
   slot: SLOTS.find((known) => known === slot),
   status: ORDER_STATUSES.find((known) => known === status),
+  round,
   area,
   search,
 });
@@ -22,6 +23,9 @@ function foldedName(order) {
 }
 
 export const byShopName = (a, b) => compareText(foldedName(a), foldedName(b));
+
+/** Compares orders by their stops on a chosen `round`, and otherwise by name. `book` is the RoundBook. */
+export const inStopOrder = (book, round) => (a, b) => (round && book.byStop(a, b)) || byShopName(a, b);
 
 /** The areas of these orders, by name. "Kothrud" and "kothrud " are one. */
 export function areasOf(orders) {
@@ -43,6 +47,12 @@ export function narrowed(orders, { area, search }) {
   return orders.filter(
     (order) => matches(foldedName(order)) && (!area || searchForm(order.retailerArea ?? '') === foldedArea),
   );
+}
+
+/** The orders with those `ids`, or all of them without any. */
+export function onlyTicked(orders, ids) {
+  const ticked = new Set(ids);
+  return ids ? orders.filter(({ id }) => ticked.has(id)) : orders;
 }
 
 export const withStatus = (orders, status) =>

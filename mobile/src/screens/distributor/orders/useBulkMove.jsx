@@ -7,6 +7,7 @@ import { useReason } from '@/screens/common/orders/useReason';
 import { useMoveOrders } from '@/store/api/orders';
 import { markSeen } from '@/store/seen';
 import { mayMoveOrder } from '@rules/order-status';
+import { roundLabel } from '../rounds/roundBook';
 import { bulkQuestion, leftSentence, movedSentence, worthOf } from './bulkWords';
 import { MarkedOrders } from './MarkedOrders';
 import { reviewOf } from './review';
@@ -32,7 +33,7 @@ function whatWasLeft({ status, moved, skipped, ofAll }, matching, marksOf) {
  * Moves many orders in two taps, each at the version that was on show at the first.
  * `report` is `{ title, text }` while orders that the last move left are still in this `view`.
  */
-export function useBulkMove({ matching, marksOf, loadMarks, slotIsOpen, isDue, view, onMoved }) {
+export function useBulkMove({ matching, marksOf, loadMarks, slotIsOpen, isDue, view, round, onMoved }) {
   const dispatch = useDispatch();
   const confirm = useConfirm();
   const withReason = useReason();
@@ -40,8 +41,11 @@ export function useBulkMove({ matching, marksOf, loadMarks, slotIsOpen, isDue, v
   const [checking, setChecking] = useState(false);
   const [last, setLast] = useState(null);
 
+  const scopeOf = ([order]) =>
+    round ? `${deliveryLabel(order)} · ${roundLabel(round)}` : deliveryLabel(order);
+
   async function choose(status, review, unchecked) {
-    const about = deliveryLabel(review.offered[0]);
+    const about = scopeOf(review.offered);
     const content = review.marked.length > 0 && <MarkedOrders review={review} />;
     const chosen = await confirm({
       ...bulkQuestion({ status, review, slotIsOpen, isDue, about, unchecked }),
@@ -59,7 +63,7 @@ export function useBulkMove({ matching, marksOf, loadMarks, slotIsOpen, isDue, v
     if (!orders) return null;
     if (!needsReason) return moveOrders({ status, orders });
 
-    const message = `${deliveryLabel(orders[0])} · ${worthOf(orders)}. The shops will see your reason.`;
+    const message = `${scopeOf(orders)} · ${worthOf(orders)}. The shops will see your reason.`;
     const send = (reason) => moveOrders({ status, reason, orders });
     // The reasons come up where the question's buttons were, so after a question they only fill in the field.
     return withReason({ status, count: orders.length, message, send, ...(asksFirst && { verb: null }) });

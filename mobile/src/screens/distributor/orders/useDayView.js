@@ -2,12 +2,14 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDayOrders } from '@/store/api/orders';
 import { SLOTS } from '@rules/slots';
+import { together } from '@/store/partners';
+import { useRounds } from '../rounds/useRounds';
 import { slotToShow } from './attention';
 import { readFilters } from './filters';
 import { useOnNewDay } from './useOnNewDay';
 import { useOpeningSlot } from './useOpeningSlot';
 
-export const NO_FILTERS = { status: undefined, area: undefined, search: undefined };
+export const NO_FILTERS = { round: undefined, status: undefined, area: undefined, search: undefined };
 
 /**
  * The date, slot and filters on show, with that date's orders. What the route leaves open is chosen
@@ -32,6 +34,8 @@ export function useDayView() {
   const date = asked.date ?? held?.date ?? suggested?.date;
   const orders = useDayOrders(date, { skip: !date });
   const { status, area, search } = asked;
+  const { book, round, query: stops } = useRounds(asked.round);
+  const query = round ? together([orders, stops], orders.data) : orders;
   const openingSlot = asked.date ? slotToShow(orders.data ?? [], status) : (suggested?.slot ?? SLOTS[0]);
   const slot = asked.slot ?? held?.slot ?? openingSlot;
 
@@ -41,12 +45,14 @@ export function useDayView() {
   return {
     date,
     slot,
+    round,
+    book,
     status,
     area,
     search,
     calendar: calendar.data,
     openDays,
-    query: date ? orders : { error: calendar.error, refetch: calendar.refetch },
+    query: date ? query : { error: calendar.error, refetch: calendar.refetch },
     show: (changes) => navigation.setParams({ date, slot, ...changes }),
   };
 }

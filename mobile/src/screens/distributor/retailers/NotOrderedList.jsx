@@ -1,5 +1,6 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { StyleSheet } from 'react-native';
-import { dateLabel } from '@rules/dates';
+import { dateLabel, fromLocalTime } from '@rules/dates';
 import { Text } from '@/components/base/Text';
 import { Button } from '@/components/buttons/Button';
 import { CallButton } from '@/components/display/CallButton';
@@ -12,11 +13,21 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Row } from '@/components/layout/Row';
 import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
+import { useServerNow } from '@/hooks/useServerNow';
 import { likelySlotOf } from '@/screens/common/order-form/forShop';
-import { matchingShops } from '../order-for-shop/matchingShops';
 import { usualSummary } from '../order-for-shop/shopWords';
 
 const uidOf = (shop) => shop.uid;
+
+function Reminded({ at }) {
+  const [day, time] = [fromLocalTime(at), lightFormat(at, 'HH:mm')];
+  const isToday = day === fromLocalTime(useServerNow());
+  return (
+    <Text variant="meta" color="accent">
+      {isToday ? `Reminded at ${time}` : `Reminded on ${dateLabel(day)} at ${time}`}
+    </Text>
+  );
+}
 
 function NotOrderedRow({ shop, date }) {
   const open = useOpen();
@@ -31,6 +42,7 @@ function NotOrderedRow({ shop, date }) {
         onPress={() => open('Retailer', { connectionId })}
         style={!isStacked && styles.shop}
       >
+        {shop.remindedAt ? <Reminded at={shop.remindedAt} /> : null}
         {refused ? (
           <Text variant="meta" color="danger">
             Your order for this shop was not sent.
@@ -51,7 +63,16 @@ function NotOrderedRow({ shop, date }) {
   );
 }
 
-function NoneShown({ search, date }) {
+function leftOutSentences({ onHoliday, standing }) {
+  return [
+    onHoliday === 1 && '1 shop is on holiday and is not listed.',
+    onHoliday > 1 && `${onHoliday} shops are on holiday and are not listed.`,
+    standing === 1 && '1 shop has a standing order coming and is not listed.',
+    standing > 1 && `${standing} shops have a standing order coming and are not listed.`,
+  ].filter(Boolean);
+}
+
+function NoneShown({ search, date, isPartial }) {
   const day = dateLabel(date);
   return search ? (
     <EmptyState
@@ -62,23 +83,29 @@ function NoneShown({ search, date }) {
   ) : (
     <EmptyState
       icon="checkmark-circle-outline"
-      title="Every shop has ordered"
-      text={`None is missing for ${day}.`}
+      title={isPartial ? 'No shop is left to order' : 'Every shop has ordered'}
+      text={isPartial ? `None of these shops is missing for ${day}.` : `None is missing for ${day}.`}
     />
   );
 }
 
 /** `query` is what `useNotOrdered` gives. */
-export function NotOrderedList({ query, search }) {
-  const { date } = query;
-  const shops = matchingShops(query.data ?? [], search);
+export function NotOrderedList({ query, search, round }) {
+  const { date, shown: shops } = query;
+  const leftOut = query.data ? leftOutSentences(query) : [];
+  const isPartial = Boolean(round) || leftOut.length > 0;
   return (
     <List
       data={shops}
       keyExtractor={uidOf}
       header={shops.length > 0 && <Text variant="meta">{`No order yet for ${dateLabel(date)}`}</Text>}
       renderItem={({ item }) => <NotOrderedRow shop={item} date={date} />}
-      empty={<QueryState query={query}>{() => <NoneShown search={search} date={date} />}</QueryState>}
+      empty={
+        <QueryState query={query}>
+          {() => <NoneShown search={search} date={date} isPartial={isPartial} />}
+        </QueryState>
+      }
+      footer={leftOut.length > 0 && <Text variant="meta">{leftOut.join('\n')}</Text>}
       onRefresh={query.refetch}
     />
   );

@@ -6,13 +6,16 @@ import { Segments } from '@/components/forms/Segments';
 import { useOpen } from '@/hooks/useOpen';
 import { useSummary } from '@/store/api/orders';
 import { ConnectedList } from './ConnectedList';
+import { RemindBar } from './RemindBar';
 import { RequestList } from './RequestList';
 import { useSegment } from './useSegment';
+import { useShopFilters } from './useShopFilters';
 
 export function RetailerListScreen({ route, navigation }) {
   const open = useOpen();
   const { data: summary } = useSummary();
   const [segment, setSegment] = useSegment({ route, navigation }, summary);
+  const filters = useShopFilters({ route, navigation });
   const segments = [
     { value: 'requests', label: 'Requests', badge: summary?.requests },
     { value: 'connected', label: summary?.connected ? `Connected · ${summary.connected}` : 'Connected' },
@@ -40,8 +43,13 @@ export function RetailerListScreen({ route, navigation }) {
         </Row>
       }
       toolbar={<Segments label="Retailers" options={segments} value={segment} onChange={setSegment} />}
+      footer={segment === 'connected' && filters.notOrderedFor && <RemindBar filters={filters} />}
     >
-      {segment === 'connected' ? <ConnectedList searchable={summary?.connected !== 0} /> : <RequestList />}
+      {segment === 'connected' ? (
+        <ConnectedList filters={filters} searchable={summary?.connected !== 0} />
+      ) : (
+        <RequestList />
+      )}
     </Screen>
   );
 }

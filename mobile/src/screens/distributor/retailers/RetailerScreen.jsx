@@ -15,6 +15,8 @@ import { PartyCard } from '@/screens/common/connections/PartyCard';
 import { OrderTile } from '@/screens/common/orders/OrderTile';
 import { useConnection } from '@/store/api/connections';
 import { ListedShopActions } from '../listed-shops/ListedShopActions';
+import { placeLabel } from '../rounds/roundBook';
+import { useRounds } from '../rounds/useRounds';
 import { ShopStandingOrders } from './ShopStandingOrders';
 
 const NOT_CONNECTED = { title: 'Not connected', text: 'This shop cannot order from you now.' };
@@ -26,6 +28,7 @@ const REMOVED = {
 function Shop({ connection }) {
   const { retailerUid, retailerName, orderCount, pendingOrders, lastOrder, listed } = connection;
   const open = useOpen();
+  const place = useRounds().book.placeOf(connection);
   const connected = connection.status === 'accepted';
   const openHistory = () => open('History', { partyUid: retailerUid });
 
@@ -34,6 +37,14 @@ function Shop({ connection }) {
       <PartyCard name={retailerName} area={connection.retailerArea} phone={connection.retailerPhone}>
         {!connected && <Banner kind="neutral" {...(listed ? REMOVED : NOT_CONNECTED)} />}
         {connected && listed && <Text variant="meta">No app. You enter this shop’s orders.</Text>}
+        {connected && place && (
+          <Button
+            variant="link"
+            icon="bus-outline"
+            title={placeLabel(place)}
+            onPress={() => open('Round', { round: place.round })}
+          />
+        )}
       </PartyCard>
       {connected && (
         <Button icon="add" title="Order for this shop" onPress={() => open('OrderForm', { retailerUid })} />

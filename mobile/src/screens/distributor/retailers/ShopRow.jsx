@@ -6,8 +6,10 @@ import { ListRow } from '@/components/layout/ListRow';
 import { Text } from '@/components/base/Text';
 import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
+import { placeLabel } from '../rounds/roundBook';
 
-export function ShopRow({ connection }) {
+/** `place` is the shop's Stop, if it is on a round. */
+export function ShopRow({ connection, place }) {
   const { id, retailerName: name, retailerArea, retailerPhone, hasOrdered, listed } = connection;
   const open = useOpen();
   const tomorrow = hasOrdered ? 'Ordered for tomorrow' : 'No order for tomorrow';
@@ -16,7 +18,7 @@ export function ShopRow({ connection }) {
       <ListRow
         left={<Avatar name={name} />}
         title={name}
-        subtitle={[listed && 'No app', retailerArea].filter(Boolean).join(' · ')}
+        subtitle={[listed && 'No app', place ? placeLabel(place) : retailerArea].filter(Boolean).join(' · ')}
         onPress={() => open('Retailer', { connectionId: id })}
         style={styles.shop}
       >
