@@ -1,6 +1,6 @@
-// What to offer a shop, and when to remind it. A `partner` is one distributor as that shop knows it: the
+// What to offer a shop. A `partner` is one distributor as that shop knows it: the
 // ScheduleInputs, its `uid`, the `standingOrders`, and the `{ deliveryDate, slot }` of orders still `unsent`.
-import { MINUTE_MS, dateAfter } from './dates.js';
+import { dateAfter } from './dates.js';
 import { wantedLines } from './order-changes.js';
 import { isCountedOrder } from './order-status.js';
 import {
@@ -16,9 +16,6 @@ import { SLOTS, dayOf, inDeliveryOrder, isSlotOpen, offeredSlots, otherSlot } fr
 import { compareText } from './sorting.js';
 import { repriced } from './usual-lines.js';
 import { usualOrder, usualSlots } from './usual.js';
-
-// A shop that has stopped opening the app is not reminded for ever.
-const DAYS_REMINDED = 4;
 
 export const isFor = (date, slot) => (order) => order.deliveryDate === date && order.slot === slot;
 
@@ -144,11 +141,3 @@ export function likelyPartner(partners) {
     .filter((partner) => partner.connected)
     .sort((a, b) => isDue(b) - isDue(a) || compareText(lastDate(b), lastDate(a)))[0];
 }
-
-/** The usual orders of the next days that are not placed yet, each with the instant `at` to remind of it. */
-export const remindersFor = (partner, minutesBefore) =>
-  partner.calendar.days
-    .slice(0, DAYS_REMINDED)
-    .flatMap(({ date }) => offersOn(partner, date))
-    .map((offer) => ({ ...offer, at: Date.parse(offer.closesAt) - minutesBefore * MINUTE_MS }))
-    .filter(({ at }) => at > Date.parse(partner.calendar.now));

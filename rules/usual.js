@@ -6,6 +6,8 @@ import { SLOTS, inDeliveryOrder } from './slots.js';
 /** @typedef {{ itemId: string, unit: string, usual: number, most: number }} UsualRange */
 
 export const RECENT_DAYS = 10;
+/** A pair's latest orders, this many, hold those days and all that is booked ahead. */
+export const RECENT_ORDERS = 60;
 const USUAL_SHARE = 1 / 3;
 const FAR_ABOVE = { timesUsual: 3, unitsOverUsual: 10, timesMost: 1.5 };
 // Twice as much may be a change of habit. Clearly more than that, or as much less, is an occasion.

@@ -4,13 +4,20 @@ import { buildApp } from './app.js';
 import { openContext } from './context.js';
 import { startPushDelivery } from './push/delivery.js';
 import { startStandingOrderJob } from './standing-orders/job.js';
+import { startOrderReminders } from './workflows/order-reminders.js';
 import { startPruning } from './workflows/pruning.js';
 
-const BACKGROUND_WORK = [startPushDelivery, startStandingOrderJob, startPruning, startSavingUses];
+const BACKGROUND_WORK = [
+  startPushDelivery,
+  startStandingOrderJob,
+  startOrderReminders,
+  startPruning,
+  startSavingUses,
+];
 
 /** Migrates, listens and starts the background work. Returns `{ url, app, context, stop }`. */
-export async function startServer({ settings, clock, webDir, log = pino() }) {
-  const context = await openContext({ settings, clock, log });
+export async function startServer({ settings, clock, webDir, pushNetwork, log = pino() }) {
+  const context = await openContext({ settings, clock, log, pushNetwork });
   const stops = [context.close];
   async function stop() {
     while (stops.length > 0) await stops.pop()();

@@ -23,7 +23,7 @@ async function describeScreens(test, phones) {
  * first test, and adds `openPhone(person, options)` to `startTestServer`'s. Each test starts at START,
  * and fails on an uncaught error in any of its pages.
  */
-export function inBrowser(name, declareTests, serverOptions) {
+export function inBrowser(name, declareTests, { launch = launchLightChromium, ...serverOptions } = {}) {
   describe(name, () => {
     const phones = [];
     const server = {
@@ -48,7 +48,7 @@ export function inBrowser(name, declareTests, serverOptions) {
     before(async () => {
       if (!existsSync(join(webDir, 'index.html'))) throw new Error('Run "npm test browser", or set WEB_DIR');
       Object.assign(server, await startTestServer({ webDir, ...serverOptions }));
-      server.browser = await launchLightChromium();
+      server.browser = await launch();
     });
     beforeEach(() => server.clock.set(START));
     afterEach(async (test) => {

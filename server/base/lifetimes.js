@@ -8,6 +8,9 @@ export const KEY_LIFETIME_MS = 30 * DAY_MS;
 // By then a push that the relay never took is about a day long past.
 export const PUSH_LIFETIME_MS = 7 * DAY_MS;
 
+// A browser that has been off for longer finds what still matters among its notices.
+export const BROWSER_PUSH_LIFETIME_MS = DAY_MS;
+
 // For a notice that names no last day.
 export const NOTICE_LIFETIME_MS = 7 * DAY_MS;
 

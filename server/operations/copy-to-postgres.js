@@ -10,6 +10,9 @@ const ROWS_PER_INSERT = 1000;
 
 const isBookkeeping = (table) => /^(sqlite|kysely)_/.test(table);
 
+// A server that was only started on the target has filled these. The source's rows take their place.
+const FILLED_AT_START = ['pushKeys'];
+
 /** The tables are read from the database itself, so those of later migrations are copied too. */
 function tablesOf(source) {
   const names = source.prepare("SELECT name FROM sqlite_schema WHERE type = 'table'").pluck().all();
@@ -20,7 +23,8 @@ function tablesOf(source) {
 
 async function refuseUnlessEmpty(db) {
   const { rows } = await sql`select tablename from pg_tables where schemaname = current_schema()`.execute(db);
-  for (const { tablename } of rows.filter((row) => !isBookkeeping(row.tablename))) {
+  for (const { tablename } of rows) {
+    if (isBookkeeping(tablename) || FILLED_AT_START.includes(tablename)) continue;
     if (await db.selectFrom(tablename).selectAll().limit(1).executeTakeFirst()) {
       throw new Error(`That PostgreSQL database is not empty: its table "${tablename}" has rows`);
     }
@@ -53,6 +57,7 @@ async function copyTables(source, db, onProgress) {
   const names = sql.join(tables.map(({ name }) => sql.table(name)));
   await sql`lock table ${names}`.execute(db);
   await refuseUnlessEmpty(db);
+  for (const table of FILLED_AT_START) await db.deleteFrom(table).execute();
 
   const total = tables.reduce((sum, { count }) => sum + count, 0);
   let copied = 0;

@@ -112,12 +112,14 @@ export const countOrdersOfPair = (db, pair) =>
     ])
     .executeTakeFirst();
 
-export async function findLastOrderOfPair(db, pair) {
+export function findLatestOrdersOfPair(db, pair, count) {
   const latestFirst = narrowToPair(selectOrders(db), pair)
     .orderBy('orders.deliveryDate', 'desc')
     .orderBy('orders.id', 'desc');
-  return (await fetchOrders(latestFirst.limit(1)))[0] ?? null;
+  return fetchOrders(latestFirst.limit(count));
 }
+
+export const findLastOrderOfPair = async (db, pair) => (await findLatestOrdersOfPair(db, pair, 1))[0] ?? null;
 
 export async function hasAnyOrder(db, distributorUid) {
   const orders = db.selectFrom('orders').select('id').where('distributorUid', '=', distributorUid);

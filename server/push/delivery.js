@@ -1,7 +1,7 @@
 import { inBatches } from '../db/batches.js';
 import { wakeQueues } from './outbox-queries.js';
 import { dispatchNewPushes } from './outbox.js';
-import { claimQueues, finishAttempts, sendQueue } from './relay-queues.js';
+import { claimQueues, finishAttempts, sendQueue } from './queues.js';
 
 const LOOK_EVERY_MS = 250;
 const WARN_EVERY_MS = 10_000;
@@ -14,20 +14,22 @@ const ATTEMPTS_PER_WRITE = 200;
 
 /** Sends the outbox on, until the function that it returns is awaited. */
 export function startPushDelivery(context) {
-  const { clock, log, push, write } = context;
+  const { clock, log, push, webPush, write } = context;
   const pools = POOLS.map((pool) => ({ ...pool, attempts: new Set() }));
-  let stopped = false;
+  const stopping = new AbortController();
+  const { signal } = stopping;
   let wake = () => {};
   let warnedAt = -Infinity;
 
   function warn(error) {
-    if (stopped || Math.abs(clock.now() - warnedAt) < WARN_EVERY_MS) return;
+    if (signal.aborted || Math.abs(clock.now() - warnedAt) < WARN_EVERY_MS) return;
     warnedAt = clock.now();
-    log.warn({ reason: error.message || error.code }, 'Pushes could not be sent, and will be tried again');
+    log.warn({ reason: error.message || error.code }, 'A push could not be sent');
   }
 
-  const relay = {
-    send: (message) => (stopped ? Promise.reject(new Error('The server is stopping')) : push.send(message)),
+  const delivery = {
+    signal,
+    warn,
     finishAttempt: inBatches((attempts) => write((tx) => finishAttempts(tx, attempts)).then(() => attempts), {
       most: ATTEMPTS_PER_WRITE,
     }),
@@ -35,8 +37,8 @@ export function startPushDelivery(context) {
 
   async function startAttempts({ failing, most, attempts }) {
     for (const queue of await claimQueues(context, { failing, count: most - attempts.size })) {
-      const attempt = sendQueue(context, queue, relay)
-        .then((failure) => failure && warn(failure), warn)
+      const attempt = sendQueue(context, queue, delivery)
+        .catch(warn)
         .finally(() => {
           attempts.delete(attempt);
           wake();
@@ -47,12 +49,12 @@ export function startPushDelivery(context) {
 
   async function look() {
     if (await dispatchNewPushes(context)) wake();
-    if (push.isRelay) for (const pool of pools) await startAttempts(pool);
+    for (const pool of pools) await startAttempts(pool);
   }
 
   async function run() {
-    if (push.isRelay) await write(wakeQueues).catch(warn);
-    while (!stopped) {
+    await write(wakeQueues).catch(warn);
+    while (!signal.aborted) {
       const woken = new Promise((resolve) => (wake = resolve));
       await look().catch(warn);
       const timer = setTimeout(wake, LOOK_EVERY_MS);
@@ -63,10 +65,11 @@ export function startPushDelivery(context) {
 
   const running = run();
   return async function stop() {
-    stopped = true;
+    stopping.abort();
     wake();
     await running;
     if (push.isRelay) push.hangUp();
+    webPush.hangUp();
     await Promise.all(pools.flatMap(({ attempts }) => [...attempts]));
   };
 }

@@ -1,6 +1,6 @@
 import { notFound } from '../base/refusals.js';
+import { contentOf } from './content.js';
 import { deleteNotice, deleteNoticesThrough, readNoticePage } from './message-queries.js';
-import { contentOf } from './outbox.js';
 import { announceNoticesGone } from './send.js';
 
 const toNotice = (row) => ({

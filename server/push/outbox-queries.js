@@ -18,27 +18,41 @@ export const removePushes = (db, rows) => db.deleteFrom('outbox').where(position
 export const hasNewPushes = async (db) =>
   Boolean(await db.selectFrom('outbox').select('position').where(isNew).limit(1).executeTakeFirst());
 
+const COPIED = ['id', 'uid', 'fromUid', 'message', 'createdAt'];
+
 export function lockNewPushes(tx, most) {
-  const pushes = tx.db.selectFrom('outbox').select(['position', 'uid', 'message']).where(isNew);
+  const pushes = tx.db
+    .selectFrom('outbox')
+    .select(['position', ...COPIED])
+    .where(isNew);
   return tx.locking(pushes.orderBy('position').limit(most)).execute();
 }
 
-export async function queueForRelay(tx, rows) {
-  const uids = [...new Set(rows.map((row) => row.uid))].sort();
-  const queues = JSON.stringify(uids.map((uid) => ({ uid, dueAt: tx.at, failures: 0 })));
+/** Adds each row to the end of its `recipient`'s queue. */
+export async function enqueue(tx, rows) {
+  if (rows.length === 0) return;
+  const recipients = [...new Set(rows.map((row) => row.recipient))].sort();
+  const queues = JSON.stringify(recipients.map((recipient) => ({ recipient, dueAt: tx.at, failures: 0 })));
   // The update changes nothing, but its lock keeps `saveAttempts` from removing the queue.
-  await insertFrom(tx.db, 'pushQueues', ['uid', 'dueAt', 'failures'], queues)
-    .onConflict((clash) => clash.column('uid').doUpdateSet(({ ref }) => ({ dueAt: ref('pushQueues.dueAt') })))
+  await insertFrom(tx.db, 'pushQueues', ['recipient', 'dueAt', 'failures'], queues)
+    .onConflict((clash) =>
+      clash.column('recipient').doUpdateSet(({ ref }) => ({ dueAt: ref('pushQueues.dueAt') })),
+    )
     .execute();
-  await tx.db.updateTable('outbox').set({ queued: 1 }).where(positionsIn(tx.db, rows)).execute();
+  const queued = JSON.stringify(rows.map((row) => ({ ...row, queued: 1 })));
+  await insertFrom(tx.db, 'outbox', [...COPIED, 'recipient', 'queued'], queued).execute();
 }
 
 const PUSHES_PER_ATTEMPT = 100;
 
-const queuedIn = (db) => db.selectFrom('outbox').select(['position', 'id', 'message']).where(isQueued);
+const queuedIn = (db) =>
+  db
+    .selectFrom('outbox')
+    .select(['position', 'recipient', ...COPIED])
+    .where(isQueued);
 
-export const oldestPushes = prepared((db, { uid }) =>
-  queuedIn(db).where('uid', '=', uid).orderBy('position').limit(sql.lit(PUSHES_PER_ATTEMPT)),
+export const oldestPushes = prepared((db, { recipient }) =>
+  queuedIn(db).where('recipient', '=', recipient).orderBy('position').limit(sql.lit(PUSHES_PER_ATTEMPT)),
 );
 
 /** Makes every queue due, whatever it was waiting for. */
@@ -47,39 +61,41 @@ export const wakeQueues = (tx) => tx.db.updateTable('pushQueues').set({ dueAt: t
 export async function findDueQueues(db, { at, failing, count }) {
   const due = await db
     .selectFrom('pushQueues')
-    .select('uid')
+    .select('recipient')
     .where('dueAt', '<=', at)
     .where('failures', failing ? '>' : '=', 0)
     .orderBy('dueAt')
     .limit(count)
     .execute();
-  return due.map((queue) => queue.uid);
+  return due.map((queue) => queue.recipient);
 }
 
 /** Moves those of the queues that are still due on to `dueAt`, and returns them. */
-export const postponeQueues = (tx, uids, dueAt) =>
+export const postponeQueues = (tx, recipients, dueAt) =>
   tx.db
     .updateTable('pushQueues')
     .set({ dueAt })
-    .where(isAnyOf(tx.db, 'uid', uids))
+    .where(isAnyOf(tx.db, 'recipient', recipients))
     .where('dueAt', '<=', tx.at)
-    .returning(['uid', 'failures'])
+    .returning(['recipient', 'failures'])
     .execute();
 
-/** Removes the `sent` pushes and the queues that this empties. The other `{ uid, failures, dueAt }` are stored. */
+/** Removes the `sent` pushes and the queues that this empties. The other `{ recipient, failures, dueAt }` are stored. */
 export async function saveAttempts(tx, queues, sent) {
-  const uids = queues.map((queue) => queue.uid);
-  const isAttempted = isAnyOf(tx.db, 'pushQueues.uid', uids);
-  // Locked in the same order as in `queueForRelay`, or the two could deadlock.
-  await tx.locking(tx.db.selectFrom('pushQueues').select('uid').where(isAttempted).orderBy('uid')).execute();
+  const recipients = queues.map((queue) => queue.recipient);
+  const isAttempted = isAnyOf(tx.db, 'pushQueues.recipient', recipients);
+  // Locked in the same order as in `enqueue`, or the two could deadlock.
+  await tx
+    .locking(tx.db.selectFrom('pushQueues').select('recipient').where(isAttempted).orderBy('recipient'))
+    .execute();
   await removePushes(tx.db, sent);
-  const waiting = queuedIn(tx.db).whereRef('outbox.uid', '=', 'pushQueues.uid').limit(1);
+  const waiting = queuedIn(tx.db).whereRef('outbox.recipient', '=', 'pushQueues.recipient').limit(1);
   await tx.db
     .deleteFrom('pushQueues')
     .where(isAttempted)
     .where(({ not, exists }) => not(exists(waiting)))
     .execute();
-  await updateFrom(tx.db, 'pushQueues', 'uid', ['failures', 'dueAt'], JSON.stringify(queues))
+  await updateFrom(tx.db, 'pushQueues', 'recipient', ['failures', 'dueAt'], JSON.stringify(queues))
     .where(isAttempted)
     .execute();
 }

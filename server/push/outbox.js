@@ -1,30 +1,34 @@
-// A push is new until it is dispatched. That drops it when nobody can receive it, hands it to the local
-// version, or queues it for the relay behind the earlier pushes of the same account.
-import { accountsWithNotificationsOn, reachableDevices } from './device-queries.js';
-import { hasNewPushes, lockNewPushes, queueForRelay, removePushes } from './outbox-queries.js';
+// A push is new until it is dispatched. That hands it to the local version, and puts a copy in the queue of each
+// recipient: the relay, for all of the account's phones, and each of its browsers.
+import { contentOf } from './content.js';
+import { listenersOf } from './device-queries.js';
+import { enqueue, hasNewPushes, lockNewPushes, removePushes } from './outbox-queries.js';
+import { browserRecipient } from './recipients.js';
+import { isBrowser } from './subscriptions.js';
 
 const DISPATCHED_AT_ONCE = 1000;
 
-export function contentOf(row) {
-  const { title, body, quiet, target } = JSON.parse(row.message);
-  return { title, body, quiet, target };
+/** A set of recipients for each of those accounts that has notifications on. */
+async function recipientsByAccount(tx, rows, hasRelay) {
+  const listeners = await listenersOf(tx.db, [...new Set(rows.map((row) => row.uid))], tx.now);
+  const recipients = new Map(listeners.map(({ uid }) => [uid, new Set()]));
+  for (const device of listeners.filter(({ token }) => token !== null)) {
+    if (isBrowser(device)) recipients.get(device.uid).add(browserRecipient(device));
+    else if (hasRelay) recipients.get(device.uid).add(device.uid);
+  }
+  return recipients;
 }
 
-async function deliverablePushes(tx, rows, forRelay) {
-  const uids = [...new Set(rows.map((row) => row.uid))];
-  const accounts = await (forRelay
-    ? reachableDevices(tx.db, uids, tx.now)
-    : accountsWithNotificationsOn(tx.db, uids));
-  const reachable = new Set(accounts.map((account) => account.uid));
-  return new Set(rows.filter((row) => reachable.has(row.uid)));
-}
-
-async function dispatchBatch(tx, forRelay) {
+async function dispatchBatch(tx, hasRelay) {
   const rows = await lockNewPushes(tx, DISPATCHED_AT_ONCE);
-  const deliverable = await deliverablePushes(tx, rows, forRelay);
-  if (forRelay && deliverable.size > 0) await queueForRelay(tx, [...deliverable]);
-  await removePushes(tx.db, forRelay ? rows.filter((row) => !deliverable.has(row)) : rows);
-  return { forLocalVersion: forRelay ? [] : deliverable, isFull: rows.length === DISPATCHED_AT_ONCE };
+  const recipients = await recipientsByAccount(tx, rows, hasRelay);
+  const wanted = rows.filter((row) => recipients.has(row.uid));
+  await enqueue(
+    tx,
+    wanted.flatMap((row) => [...recipients.get(row.uid)].map((recipient) => ({ ...row, recipient }))),
+  );
+  await removePushes(tx.db, rows);
+  return { forLocalVersion: hasRelay ? [] : wanted, isFull: rows.length === DISPATCHED_AT_ONCE };
 }
 
 async function dispatchIfAny({ db, write, push }) {

@@ -1,6 +1,9 @@
-import { id, idParams, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
+import { REMINDER_LEADS } from '../../rules/reminders.js';
+import { invalid } from '../base/refusals.js';
+import { id, idParams, integer, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
 import { registerDevice, removeDevice } from './device-queries.js';
 import { dismissNotice, dismissNotices, listNotices } from './notices.js';
+import { isBrowser, subscriptionIn } from './subscriptions.js';
 
 const noticeSchema = object({
   id: string,
@@ -11,10 +14,22 @@ const noticeSchema = object({
   expiresAt: string,
 });
 
-const deviceSchema = object({
-  platform: { ...string, pattern: '^[\\w-]{1,32}$' },
-  token: { ...string, pattern: '^[ -~]{1,2048}$' },
-});
+const deviceSchema = object(
+  {
+    platform: { ...string, pattern: '^[\\w-]{1,32}$' },
+    token: { ...string, pattern: '^[ -~]{1,2048}$' },
+  },
+  { reminderLead: { ...integer, enum: REMINDER_LEADS.map(({ value }) => value) } },
+);
+
+/** A subscription is stored in one spelling, so that a browser is one device whoever signs in on it. */
+function deviceIn({ platform, token, reminderLead }) {
+  if (!isBrowser({ platform })) return { platform, token };
+  const subscription = subscriptionIn(token);
+  if (!subscription)
+    throw invalid('token', 'Give a push subscription with an https:// endpoint and its two keys');
+  return { platform, token: JSON.stringify(subscription), reminderLead };
+}
 
 const signedIn = { access: 'signed-in' };
 
@@ -27,7 +42,8 @@ export function pushRoutes(app, context) {
       response: { 204: noContent },
     },
     async handler({ caller, body, write }, reply) {
-      await write((tx) => registerDevice(tx, caller, body));
+      const device = deviceIn(body);
+      await write((tx) => registerDevice(tx, caller, device));
       return reply.code(204).send();
     },
   });

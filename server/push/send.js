@@ -10,6 +10,8 @@ import {
   readZonesOfDistributors,
   rewriteMessagesFrom,
 } from './message-queries.js';
+import { enqueue } from './outbox-queries.js';
+import { browserRecipient } from './recipients.js';
 import { aboutReminder } from './topics.js';
 
 /**
@@ -22,6 +24,7 @@ import { aboutReminder } from './topics.js';
  * @property {boolean} [quiet]
  * @property {boolean} [stored] It is also a notice.
  * @property {string} [lastDay] The notice goes when this date ends for the distributor, or else after a week.
+ * @property {number} [lifetimeMs] How long it is worth sending to a browser, if less than a day.
  * @property {string} [about] One of topics.js. Earlier notices on it go, the receiver's and the sender's.
  */
 
@@ -64,6 +67,11 @@ async function readExpiries(tx, pushes) {
 
 const topicsOf = (push) => (push.about ? partiesTo(push).map((uid) => ({ uid, about: push.about })) : []);
 
+function rowOf(tx, { uid, title, body, target, from, lifetimeMs, quiet = false }) {
+  const message = { title, body, target, quiet, lifetimeMs, fromName: from?.name };
+  return { id: newId(), uid, fromUid: from?.uid, message, createdAt: tx.at };
+}
+
 /** Stores Pushes in the transaction of their cause, and shows them on open streams. */
 export async function sendAll(tx, news) {
   await withdrawNotices(tx, news.flatMap(topicsOf));
@@ -77,19 +85,24 @@ export async function sendAll(tx, news) {
   const outbox = [];
   const notices = [];
   for (const push of pushes) {
-    const { uid, title, body, target, from, about, quiet = false, stored = false } = push;
-    const id = newId();
-    const message = { title, body, target, quiet, fromName: from?.name };
-    const row = { id, uid, fromUid: from?.uid, message, createdAt: tx.at };
+    const { uid, title, body, target, about, quiet = false, stored = false } = push;
+    const row = rowOf(tx, push);
     outbox.push(row);
     if (stored) notices.push({ ...row, about, expiresAt: expiryOf(push) });
-    tx.emit([uid], 'notice', { id, title, body, target, quiet, stored });
+    tx.emit([uid], 'notice', { id: row.id, title, body, target, quiet, stored });
   }
   await insertPushes(tx.db, { rows: JSON.stringify(outbox) });
   if (notices.length > 0) await insertNotices(tx.db, { rows: JSON.stringify(notices) });
 }
 
 export const send = (tx, uid, push) => sendAll(tx, [{ uid, ...push }]);
+
+/** Queues Pushes for one of the account's browsers alone. They are neither notices nor shown on streams. */
+export const sendToBrowser = (tx, device, pushes) =>
+  enqueue(
+    tx,
+    pushes.map((push) => ({ ...rowOf(tx, push), recipient: browserRecipient(device) })),
+  );
 
 /** Takes a deleted user's details, and its name as it was at the time, out of every stored push and notice. */
 export function forgetSender(tx, user) {

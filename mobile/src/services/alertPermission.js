@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { AppState, Linking } from 'react-native';
 
 const { HIGH, LOW } = Notifications.AndroidImportance;
 
@@ -8,7 +9,16 @@ const CHANNELS = {
   reminders: { name: 'Reminders and unsent orders', importance: HIGH },
 };
 
-export const mayAlert = async () => (await Notifications.getPermissionsAsync()).granted;
+/** Calls back with what keeps alerts from this device, or null, now and after each visit to Settings. Gives a stop. */
+export function watchAlertObstacle(handler) {
+  const check = async () =>
+    handler((await Notifications.getPermissionsAsync()).granted ? null : 'phoneBlocks');
+  check();
+  const visibility = AppState.addEventListener('change', check);
+  return () => visibility.remove();
+}
+
+export const openAlertSettings = () => Linking.openSettings();
 
 /** Asks for permission to show alerts unless the phone has decided already, and resolves to whether it is given. */
 export async function askToAlert() {
@@ -17,3 +27,5 @@ export async function askToAlert() {
     await Notifications.setNotificationChannelAsync(id, channel);
   return (await Notifications.requestPermissionsAsync()).granted;
 }
+
+export const askToAlertAtStart = askToAlert;

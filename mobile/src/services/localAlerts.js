@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
+export const HAS_LOCAL_ALERTS = true;
+
 async function replaceGroup(group, alerts) {
   const prefix = `${group}/`;
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createLocalPushGateway } from '@/services/push/localPushGateway';
 import { createPushGateway } from '@/services/push/pushGateway';
 import { ok } from '../../../server/test/support/client';
@@ -20,6 +20,7 @@ const playTap = (response) =>
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   trade = await startTrade(network.server.url);
   order = await ok(trade.shop.post('/orders', trade.draft({ toned: 10 }).request.body));
   deviceCalls = [];
@@ -65,7 +66,7 @@ test('a tap opens nothing for another account', async () => {
 });
 
 test('with permission denied the app works, and Profile shows how to allow it', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
   Notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await renderApp(trade.shop);
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
@@ -76,6 +77,7 @@ test('with permission denied the app works, and Profile shows how to allow it', 
 test('signing out clears the pushes on show', async () => {
   await renderApp(trade.shop);
   await tap('Profile', 'tab');
+  Notifications.dismissAllNotificationsAsync.mockClear();
   await tap('Sign out');
   await control('Sign in');
   expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
@@ -87,6 +89,16 @@ test('leaving the app keeps them', async () => {
   Notifications.dismissAllNotificationsAsync.mockClear();
   screen.unmount();
   expect(Notifications.dismissAllNotificationsAsync).not.toHaveBeenCalled();
+});
+
+test('the tray is emptied each time the app comes forward, so that it never fills', async () => {
+  await renderApp(trade.dairy);
+  await waitFor(() => expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1));
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  for (const state of ['background', 'active']) {
+    await act(async () => listeners.forEach((listener) => listener(state)));
+  }
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(2);
 });
 
 test('Expo Go is not asked for a token, which would throw on Android', () => {

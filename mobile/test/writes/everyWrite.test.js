@@ -45,7 +45,7 @@ test('every write has a case', () => {
 test('nothing else writes, but for the push token, which no tap sends', () => {
   const writing = sourcesMatching(/'(POST|PUT|PATCH|DELETE)'/);
   const undeclared = writing.filter((file) => !declaring.includes(file) && !file.startsWith('store/queue/'));
-  expect(undeclared).toEqual(['services/push/pushGateway.js']);
+  expect(undeclared).toEqual(['services/push/pushGateway.js', 'services/push/pushGateway.web.js']);
 });
 
 const { network, newWorld } = withWorld();

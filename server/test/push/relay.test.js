@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import pino from 'pino';
 import { DAY_MS } from '../../../rules/dates.js';
-import { sendAll } from '../../push/send.js';
 import { startServer } from '../../server.js';
 import { readSettings } from '../../settings.js';
 import { clientFor, ok, refused } from '../support/client.js';
@@ -11,27 +10,12 @@ import { DIALECTS, createDatabase } from '../support/databases.js';
 import { PASSWORD, signUp, tradingPair } from '../support/people.js';
 import { eventually } from '../support/pushes.js';
 import { RELAY_SECRET, startRelay } from '../support/relay.js';
+import { drained, never, rowsIn, target, tell } from './support.js';
 
-const target = { type: 'day', id: TODAY };
-const never = () => new Promise(() => {});
 const numbers = (count) => Array.from({ length: count }, (_, index) => String(index));
 const addDevice = (person, token = person.uid) => ok(person.put('/devices', { platform: 'android', token }));
 const messagesTo = (messages, { uid }) => messages.filter((message) => message.uid === uid);
 const titlesTo = (messages, person) => messagesTo(messages, person).map(({ title }) => title);
-
-const tell = ({ context }, people, titles) =>
-  context.write((tx) =>
-    sendAll(
-      tx,
-      titles.flatMap((title) => people.map(({ uid }) => ({ uid, title, body: '', target }))),
-    ),
-  );
-
-const rowsIn = ({ context }, table) => context.db.selectFrom(table).selectAll().execute();
-const drained = (server) =>
-  eventually(
-    async () => (await rowsIn(server, 'outbox')).length + (await rowsIn(server, 'pushQueues')).length === 0,
-  );
 
 /** A relay, a database and a clock, and a way to start any number of servers on them. */
 async function installation(t, dialect) {

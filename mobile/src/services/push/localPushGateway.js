@@ -1,7 +1,7 @@
 import { onPushLink } from './pushLinks';
 
 /**
- * The PushGateway where the system delivers no pushes, as in a browser. It has no device token to offer,
+ * The PushGateway where the system delivers no pushes, as in a browser on plain HTTP. It has no device token to offer,
  * keeps in memory what it is sent, and `open` plays the user's tap.
  */
 export function createLocalPushGateway() {
@@ -16,6 +16,7 @@ export function createLocalPushGateway() {
     register: async (deviceToken) => void (gateway.deviceToken = deviceToken),
     unregister: async () => void (gateway.deviceToken = null),
     clear: () => void gateway.sent.splice(0),
+    forget: () => gateway.clear(),
     onOpen(handler) {
       handlers.add(handler);
       const stopLinks = onPushLink(handler);

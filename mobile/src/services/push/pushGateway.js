@@ -36,14 +36,18 @@ function onOpen(handler) {
   };
 }
 
+const clear = () => void Notifications.dismissAllNotificationsAsync();
+
 /**
  * The phone's PushGateway. `call` reaches the API as the signed-in account.
  * `onOpen` gives the `{ uid, target }` of each tapped push; it and `onDeviceToken` return a way to stop.
+ * `clear` empties the tray, and `forget` is for when the account leaves this device.
  */
 export const createPushGateway = (call) => ({
   onDeviceToken,
   register: (token) => call({ method: 'PUT', path: '/devices', body: { platform: Platform.OS, token } }),
   unregister: () => call({ method: 'DELETE', path: '/devices' }),
-  clear: () => void Notifications.dismissAllNotificationsAsync(),
+  clear,
+  forget: clear,
   onOpen,
 });

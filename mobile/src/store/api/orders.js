@@ -6,6 +6,7 @@ import { earliestToday } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
 import { supplyRows } from '@rules/order-changes';
 import { requestedLines } from '@rules/order-lines';
+import { RECENT_ORDERS } from '@rules/usual';
 import { ordersChanged } from '../cache/changes';
 import { selectAnswers } from '../cache/slice';
 import { callServer } from '../server/callServer';
@@ -13,8 +14,6 @@ import { selectServerMinute } from '../server/clock';
 import { api, pagedList, whenAnswered, wholeList } from './base';
 import { defineQueries, defineWrites } from './define';
 import { newer, provisionallyMoved, withOrders } from './orderVersions';
-
-const RECENT_ORDERS = 60;
 
 async function moveInBatches({ orders, ...move }, _queryApi, _options, call) {
   const outcome = { moved: [], skipped: [] };

@@ -8,6 +8,7 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
 import { useOpen } from '@/hooks/useOpen';
+import { PushOffer } from '@/screens/common/account/PushOffer';
 import { VerifyOffer } from '@/screens/common/account/VerifyOffer';
 import { WebAppOffers } from '@/screens/common/web-app/WebAppOffers';
 import { useDashboard, useKeepDayOrders } from '@/store/api/orders';
@@ -57,6 +58,7 @@ export function DashboardScreen() {
             <Counters date={date} counts={figures} />
             <NoticeList />
             <VerifyOffer />
+            <PushOffer />
             <HoursOffer />
             <WebAppOffers hasOrders={figures.total > 0} />
             <Quantities figures={figures} />

@@ -1,17 +1,25 @@
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '@/components/base/IconCircle';
 import { Select } from '@/components/pickers/Select';
 import { showToast } from '@/components/feedback/toast';
 import { Toggle } from '@/components/forms/Toggle';
 import { space } from '@/constants/theme';
-import { askToAlert } from '@/services/alertPermission';
-import { REMINDER_LEADS, useReminderLead } from './useReminders';
+import { useAlertObstacle } from '@/hooks/useAlertObstacle';
+import { useReminderLead } from '@/hooks/useReminderLead';
+import { useUser } from '@/hooks/useUser';
+import { askToAlert, openAlertSettings } from '@/services/alertPermission';
+import { HAS_LOCAL_ALERTS } from '@/services/localAlerts';
+import { REMINDER_LEADS } from '@rules/reminders';
 
 const FIRST_LEAD = 60;
 
-/** Profile's row for the reminder that this phone raises when the usual order is missing. */
+/** Profile's row for the reminder that this device gets when the usual order is missing. */
 export function ReminderToggle() {
   const [lead, setLead] = useReminderLead();
+  const { notificationsOn } = useUser() ?? {};
+  const obstacle = useAlertObstacle();
+  // A browser is reminded by a push, so the row is there only while one could come.
+  if (!HAS_LOCAL_ALERTS && (!notificationsOn || (obstacle && obstacle !== 'unasked'))) return null;
 
   async function change(on) {
     if (!on) return setLead(undefined);
@@ -19,7 +27,7 @@ export function ReminderToggle() {
     return showToast({
       kind: 'error',
       text: 'Allow notifications for this app to get reminders.',
-      action: { label: 'Settings', onPress: () => Linking.openSettings() },
+      action: openAlertSettings && { label: 'Settings', onPress: openAlertSettings },
     });
   }
 

@@ -3,6 +3,7 @@ import { Button } from '@/components/buttons/Button';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useOpen } from '@/hooks/useOpen';
+import { PushOffer } from '@/screens/common/account/PushOffer';
 import { VerifyOffer } from '@/screens/common/account/VerifyOffer';
 import { WebAppOffers } from '@/screens/common/web-app/WebAppOffers';
 import { usePartners, usePartnerQueries } from '@/store/partners';
@@ -47,6 +48,7 @@ export function ShopOrdersScreen() {
       <QueryState query={query}>{(all) => <DayList partners={all} />}</QueryState>
       <VerifyOffer />
       <WebAppOffers hasOrders={partners?.some((partner) => partner.orders.length > 0)} />
+      <PushOffer />
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { slotLabel } from '@rules/slots';
-import { remindersFor } from '@rules/usual-offer';
-import { useSaved } from '@/hooks/useSaved';
+import { reminderPush, remindersFor } from '@rules/reminders';
+import { useReminderLead } from '@/hooks/useReminderLead';
 import { useUser } from '@/hooks/useUser';
 import { setLocalAlerts } from '@/services/localAlerts';
 import { selectClockOffset } from '@/store/server/clock';
@@ -10,28 +9,15 @@ import { selectUid } from '@/store/session/slice';
 
 const GROUP = 'usual';
 
-export const REMINDER_LEADS = [
-  { value: 30, label: '30 minutes' },
-  { value: 60, label: '1 hour' },
-  { value: 180, label: '3 hours' },
-  { value: 540, label: '9 hours' },
-];
-
-/** How many minutes before the cut-off the shop is reminded; undefined when it is not. */
-export const useReminderLead = () => useSaved('reminder lead');
-
 function alertsFor(partners, lead, uid, clockOffset) {
-  const left = REMINDER_LEADS.find(({ value }) => value === lead).label;
   return partners
     .filter((partner) => partner.complete)
     .flatMap((partner) =>
-      remindersFor(partner, lead).map(({ deliveryDate, slot, at }) => ({
-        id: `${partner.uid} ${deliveryDate} ${slot}`,
-        at: at - clockOffset,
-        title: 'You have not ordered yet',
-        body: `${partner.name}, ${slotLabel(deliveryDate, slot)}. Ordering closes in ${left}.`,
-        data: { uid, target: { type: 'day', id: deliveryDate } },
-      })),
+      remindersFor(partner, lead).map((reminder) => {
+        const { target, ...words } = reminderPush(partner.name, reminder, lead);
+        const id = `${partner.uid} ${reminder.deliveryDate} ${reminder.slot}`;
+        return { id, at: reminder.at - clockOffset, ...words, data: { uid, target } };
+      }),
     );
 }
 

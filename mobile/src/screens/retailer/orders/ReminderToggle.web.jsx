@@ -1,2 +1,0 @@
-/** A browser cannot raise a reminder once its page is closed. */
-export const ReminderToggle = () => null;
