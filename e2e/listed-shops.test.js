@@ -126,8 +126,9 @@ inBrowser('Listed shops', (server) => {
     await phone.tap('Yes, join them');
     await phone.waitForText('They cannot be joined yet');
     await checkLayout(phone);
-    await phone.tap('Open the order');
-    await phone.waitForText('Pending');
+    await phone.tap('Open the listed shop’s order');
+    await phone.waitForText(/placed by you/);
+    await phone.waitForText('Joshi Tea Stall');
   });
 
   test('a queued order that is refused after its shop has joined is fixed for the account', async () => {

@@ -62,7 +62,7 @@ async function refuseClashingStandingOrders(tx, listed, account) {
     const days = weekdaysLabel(weekdays.filter((day) => own.weekdays.includes(day)));
     throw conflict(
       'join_conflict',
-      `Both shops have a standing order for the ${slot} (${days}). End one of the two, then join them`,
+      `Both shops have a standing order for the ${slot} (${days}). End the one in your list, or ask the shop to end its own, then join them`,
       { standingOrderId: own.id, listedStandingOrderId: id },
     );
   }
@@ -76,7 +76,7 @@ async function refuseClashingOrders(tx, listed, account) {
     if (!own) continue;
     throw conflict(
       'join_conflict',
-      `Both shops have an order for ${slotLabel(deliveryDate, slot)}. Cancel one of the two, then join them`,
+      `Both shops have an order for ${slotLabel(deliveryDate, slot)}. Reject or cancel one of the two, then join them`,
       { orderId: own.id, listedOrderId: id },
     );
   }

@@ -28,11 +28,15 @@ export function useJoining() {
       ],
     });
 
-  async function showClash({ message, listedOrderId }, listed) {
-    const choices = [{ label: listedOrderId ? 'Open the order' : `Open ${listed.businessName}` }];
-    if (!(await confirm({ title: 'They cannot be joined yet', message, choices }))) return;
-    if (listedOrderId) open('OrderDetail', { orderId: listedOrderId });
-    else open('Retailer', { connectionId: listed.id });
+  async function showClash({ message, orderId, listedOrderId }, listed) {
+    const choices = orderId
+      ? [
+          { label: 'Open the listed shop’s order', value: ['OrderDetail', { orderId: listedOrderId }] },
+          { label: 'Open the account’s order', value: ['OrderDetail', { orderId }] },
+        ]
+      : [{ label: `Open ${listed.businessName}`, value: ['Retailer', { connectionId: listed.id }] }];
+    const screen = await confirm({ title: 'They cannot be joined yet', message, choices });
+    if (screen) open(...screen);
   }
 
   async function join(account, listed) {
