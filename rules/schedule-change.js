@@ -5,13 +5,13 @@ import { compareText, sortedUnique } from './sorting.js';
 
 /** The body of PATCH /standing-orders/:id. @typedef {object} ChangeRequest */
 
-const lineKey = ({ itemId, quantity, unit }) => `${itemId} ${quantity} ${unit}`;
+const wishKey = ({ itemId, quantity, unit }) => `${itemId} ${quantity} ${unit}`;
 
 /** The items whose quantity or unit differs between two lists of lines. */
 export function itemsChanged(before, after) {
   function onlyIn(lines, others) {
-    const keys = new Set(others.map(lineKey));
-    return lines.filter((line) => !keys.has(lineKey(line)));
+    const keys = new Set(others.map(wishKey));
+    return lines.filter((line) => !keys.has(wishKey(line)));
   }
   return new Set([...onlyIn(before, after), ...onlyIn(after, before)].map((line) => line.itemId));
 }
@@ -89,7 +89,7 @@ const scheduleKey = (standingOrder) =>
     standingOrder.paused,
     standingOrder.resumeOn,
     weekdayLinesOf(standingOrder).map((group) => [group.weekdays, group.lines.length]),
-    everyLineOf({ ...standingOrder, overrides: [] }).map(lineKey),
+    everyLineOf({ ...standingOrder, overrides: [] }).map(wishKey),
   ]);
 
 export const hasNewSchedule = (before, after) => scheduleKey(before) !== scheduleKey(after);

@@ -1,5 +1,6 @@
 // The lines of a form that is being filled in: `{ itemId, name, unit, unitPrice, quantity }`.
 // Text that is no quantity counts as 0, and stays on its line as `text`, with its `problem`.
+import { lineKey } from './order-changes.js';
 import { isOnSale, linesProblem, priceLines } from './order-lines.js';
 
 /** The lines with that item's quantity set. A line keeps the price at which it was first chosen. */
@@ -44,7 +45,7 @@ export function comparedLines(before, after) {
   const rows = new Map();
   for (const [side, lines] of Object.entries({ before, after })) {
     for (const { itemId, name, unit, quantity } of lines) {
-      const key = `${itemId} ${unit}`;
+      const key = lineKey({ itemId, unit });
       rows.set(key, { before: 0, after: 0, ...rows.get(key), key, name, unit, [side]: quantity });
     }
   }

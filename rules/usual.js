@@ -1,5 +1,5 @@
 // What a shop usually orders from one distributor, read from what it wanted in its orders with them.
-import { wantedLines } from './order-changes.js';
+import { lineKey, wantedLines } from './order-changes.js';
 import { isCountedOrder } from './order-status.js';
 import { SLOTS, inDeliveryOrder } from './slots.js';
 
@@ -55,13 +55,11 @@ export const lastOrder = (orders, slot) => recentIn(orders, slot)[0];
 
 export const lastOrderDate = (orders) => recentOrders(orders)[0]?.deliveryDate;
 
-const keyOf = ({ itemId, unit }) => `${itemId} ${unit}`;
-
 /** A UsualRange for each item and unit in those lines: the middle quantity, and the largest. */
 function rangesOf(lines) {
   const groups = new Map();
   for (const line of lines) {
-    const key = keyOf(line);
+    const key = lineKey(line);
     if (groups.has(key)) groups.get(key).push(line);
     else groups.set(key, [line]);
   }

@@ -1,8 +1,12 @@
 // Any write may carry an Idempotency-Key. Its answer is stored in its own transaction, and a repeat gets that.
-import { claimKeys, readKey, recordAnswer } from './queries.js';
+import { unprocessable } from '../base/refusals.js';
+import { claimKeys, forgetLongAnswers, readKey, recordAnswer } from './queries.js';
 import { fingerprintOf, idempotencyHeaders, keyIn, refusalToRepeat } from './once.js';
 
 const WRITE_METHODS = ['POST', 'PUT', 'PATCH', 'DELETE'];
+
+// An answer may list thousands of orders, and one account must not fill the disk with them.
+const LONG_ANSWERS = { length: 10_000, kept: 20 };
 
 // A fingerprint is a fast hash, from which these could be guessed.
 const SECRETS = ['password', 'current', 'code', 'idToken'];
@@ -23,15 +27,21 @@ export function answerClaimOf(request, owner = request.caller?.uid ?? '') {
 export const wasAnswered = async (db, claim) =>
   claim !== null && (await readKey(db, claim))?.fingerprint === claim.fingerprint;
 
+const answerForgotten = ({ resultId }) =>
+  unprocessable('key_reused', 'This has already been done', { id: resultId });
+
 async function answerOnce(tx, claim, work) {
   if ((await claimKeys(tx, [claim])).size === 0) {
     const earlier = await readKey(tx.db, claim);
     const refusal = refusalToRepeat(earlier, claim);
     if (refusal) throw refusal;
+    if (earlier.answer === null) throw answerForgotten(earlier);
     return JSON.parse(earlier.answer);
   }
   const answer = (await work(tx)) ?? null;
-  await recordAnswer(tx, claim, { resultId: answer?.id ?? claim.key, answer: JSON.stringify(answer) });
+  const text = JSON.stringify(answer);
+  if (text.length > LONG_ANSWERS.length) await forgetLongAnswers(tx, claim.uid, LONG_ANSWERS);
+  await recordAnswer(tx, claim, { resultId: answer?.id ?? claim.key, answer: text });
   return answer;
 }
 

@@ -16,6 +16,7 @@ const insertKeys = prepared((db, { rows, oldest }) =>
         .doUpdateSet(({ ref }) => ({
           fingerprint: ref('excluded.fingerprint'),
           resultId: ref('excluded.resultId'),
+          answer: null,
           createdAt: ref('excluded.createdAt'),
         }))
         .where('idempotencyKeys.createdAt', '<', oldest),
@@ -50,10 +51,25 @@ export const releaseKey = (tx, claim) => tx.db.deleteFrom('idempotencyKeys').whe
 
 export const deleteKeysOf = (tx, uid) => tx.db.deleteFrom('idempotencyKeys').where('uid', '=', uid).execute();
 
-/** An answer that shows an account's details also holds its uid. Only the `others` that it dealt with have any. */
-export const deleteAnswersNaming = (tx, uid, others) =>
-  tx.db
-    .deleteFrom('idempotencyKeys')
+// The key stays, so its write is still never done twice.
+const forgetAnswers = (tx) => tx.db.updateTable('idempotencyKeys').set({ answer: null });
+
+/** Forgets an account's answers of more than `length` characters, but for the latest `kept` of them. */
+export function forgetLongAnswers(tx, uid, { length, kept }) {
+  const isLong = (where) => where('uid', '=', uid).and(where.fn('length', ['answer']), '>', length);
+  const latest = tx.db.selectFrom('idempotencyKeys').select('key').where(isLong);
+  return forgetAnswers(tx)
+    .where(isLong)
+    .where('key', 'not in', latest.orderBy('createdAt', 'desc').limit(kept))
+    .execute();
+}
+
+/**
+ * An answer that shows an account's details holds its uid, or else `warnings`, which name it in words.
+ * Only the `others` that it dealt with have any.
+ */
+export const forgetAnswersNaming = (tx, uid, others) =>
+  forgetAnswers(tx)
     .where(isAnyOf(tx.db, 'uid', others))
-    .where('answer', 'like', `%${uid}%`)
+    .where((where) => where('answer', 'like', `%${uid}%`).or('answer', 'like', '%"warnings":["%'))
     .execute();

@@ -96,43 +96,47 @@ export function adjustedPush(order, today) {
   return isAfterTheEvent ? { ...push, lastDay: dateAfter(today, 1) } : push;
 }
 
-function movedPush([order, ...others], byUid) {
+function movedPush(order, byUid) {
   const { uid, from } = parties(order, byUid);
   const loud = NEEDS_ATTENTION.includes(order.status);
-  const push = { uid, from, quiet: !loud, stored: loud };
-  if (others.length === 0) {
-    const whose = uid === order.retailerUid ? 'your' : 'their';
-    const body = `${from.name} ${order.status} ${whose} order for ${when(order)}${because(order)}`;
-    const lifetime = loud && { lastDay: order.deliveryDate, about: aboutSlot(order) };
-    return {
-      ...push,
-      ...lifetime,
-      title: `Order ${order.status}`,
-      body,
-      target: { type: 'order', id: order.id },
-    };
-  }
-  const dates = [order, ...others].map((each) => each.deliveryDate).sort();
-  const [firstDate] = dates;
-  const orders = `${others.length + 1} orders`;
-  const body = `${from.name} ${order.status} ${orders}, starting ${dateLabel(firstDate)}${because(order)}`;
+  const whose = uid === order.retailerUid ? 'your' : 'their';
   return {
-    ...push,
-    title: `${orders} ${order.status}`,
-    body,
-    target: { type: 'day', id: firstDate },
-    lastDay: dates.at(-1),
+    uid,
+    from,
+    title: `Order ${order.status}`,
+    body: `${from.name} ${order.status} ${whose} order for ${when(order)}${because(order)}`,
+    target: { type: 'order', id: order.id },
+    quiet: !loud,
+    stored: loud,
+    ...(loud && { lastDay: order.deliveryDate, about: aboutSlot(order) }),
   };
 }
 
 /** A push for each order that `byUid` has just moved. */
-export const movedPushes = (orders, byUid) => orders.map((order) => movedPush([order], byUid));
+export const movedPushes = (orders, byUid) => orders.map((order) => movedPush(order, byUid));
 
-/** As `movedPushes`, but someone with several of the orders gets one push for them all. */
+/** One push for them all. Each order still has a notice of its own, which goes once its slot is ordered again. */
+function summedUp(orders, byUid) {
+  const [order] = orders;
+  const { uid, from } = parties(order, byUid);
+  const [firstDate] = orders.map((each) => each.deliveryDate).sort();
+  const summary = {
+    uid,
+    from,
+    title: `${orders.length} orders ${order.status}`,
+    body: `${from.name} ${order.status} ${orders.length} orders, starting ${dateLabel(firstDate)}${because(order)}`,
+    target: { type: 'day', id: firstDate },
+  };
+  return [...movedPushes(orders, byUid).map((push) => ({ ...push, noticeOnly: true })), summary];
+}
+
+/** As `movedPushes`, for cancelled orders. Someone with several of them gets one push. */
 export function movedSummaries(orders, byUid) {
   const ordersOf = new Map(orders.map((order) => [parties(order, byUid).uid, []]));
   for (const order of orders) ordersOf.get(parties(order, byUid).uid).push(order);
-  return [...ordersOf.values()].map((theirs) => movedPush(theirs, byUid));
+  return [...ordersOf.values()].flatMap((theirs) =>
+    (theirs.length > 1 ? summedUp : movedPushes)(theirs, byUid),
+  );
 }
 
 /** For a distributor whose order with Repeat arrived after its listed shop had joined an account. */

@@ -1,7 +1,7 @@
 import { notFound } from '../base/refusals.js';
 import { contentOf } from './content.js';
 import { deleteNotice, deleteNoticesThrough, readNoticePage } from './message-queries.js';
-import { announceNoticesGone } from './send.js';
+import { announceNotices } from './send.js';
 
 const toNotice = (row) => ({
   id: row.id,
@@ -17,11 +17,11 @@ export async function listNotices({ db, clock }, uid, page) {
 
 export async function dismissNotice(tx, uid, id) {
   if (!(await deleteNotice(tx, uid, id))) throw notFound('This notice');
-  announceNoticesGone(tx, [uid]);
+  announceNotices(tx, [uid]);
 }
 
 /** With the id of the newest that was on show, any that has come since then stays. */
 export async function dismissNotices(tx, uid, lastId) {
   await deleteNoticesThrough(tx, uid, lastId);
-  announceNoticesGone(tx, [uid]);
+  announceNotices(tx, [uid]);
 }

@@ -23,6 +23,7 @@ import { aboutReminder } from './topics.js';
  * @property {{ uid: string, name: string }} [from] The account that its words name.
  * @property {boolean} [quiet]
  * @property {boolean} [stored] It is also a notice.
+ * @property {boolean} [noticeOnly] It is stored without being pushed, as when another push sums it up.
  * @property {string} [lastDay] The notice goes when this date ends for the distributor, or else after a week.
  * @property {number} [lifetimeMs] How long it is worth sending to a browser, if less than a day.
  * @property {string} [about] One of topics.js. Earlier notices on it go, the receiver's and the sender's.
@@ -33,13 +34,13 @@ const LATEST_ZONE = 'Etc/GMT+12';
 
 const partiesTo = ({ uid, from }) => (from ? [uid, from.uid] : [uid]);
 
-export const announceNoticesGone = (tx, uids) => tx.emit(uids, 'notices', {});
+export const announceNotices = (tx, uids) => tx.emit(uids, 'notices', {});
 
 /** Removes notices that are no longer true. Takes a list of `{ uid, about }`. */
 export async function withdrawNotices(tx, topics) {
   if (topics.length === 0) return;
   const gone = await deleteNoticesAbout(tx.db, { rows: JSON.stringify(topics) });
-  if (gone.length > 0) announceNoticesGone(tx, [...new Set(gone.map(({ uid }) => uid))]);
+  if (gone.length > 0) announceNotices(tx, [...new Set(gone.map(({ uid }) => uid))]);
 }
 
 /** Removes the reminder to order for each `{ retailerUid, distributorUid, deliveryDate }`, such as an order. */
@@ -87,10 +88,13 @@ export async function sendAll(tx, news) {
   for (const push of pushes) {
     const { uid, title, body, target, about, quiet = false, stored = false } = push;
     const row = rowOf(tx, push);
-    outbox.push(row);
     if (stored) notices.push({ ...row, about, expiresAt: expiryOf(push) });
+    if (push.noticeOnly) continue;
+    outbox.push(row);
     tx.emit([uid], 'notice', { id: row.id, title, body, target, quiet, stored });
   }
+  const unpushed = new Set(pushes.filter(({ noticeOnly }) => noticeOnly).map(({ uid }) => uid));
+  if (unpushed.size > 0) announceNotices(tx, [...unpushed]);
   await insertPushes(tx.db, { rows: JSON.stringify(outbox) });
   if (notices.length > 0) await insertNotices(tx.db, { rows: JSON.stringify(notices) });
 }

@@ -1,6 +1,7 @@
 // What a request to start or change a standing order is refused for. Nothing here reads or writes.
 import { WEEKDAY_NAMES, dateAfter } from '../../rules/dates.js';
 import { LIMITS } from '../../rules/limits.js';
+import { lineKey } from '../../rules/order-changes.js';
 import { isOnSale, linesProblem } from '../../rules/order-lines.js';
 import { weekdaysLabel } from '../../rules/schedule-words.js';
 import { clashingStandingOrder, everyLineOf } from '../../rules/schedule.js';
@@ -49,10 +50,9 @@ export function checkPause(before, { paused = before.paused, resumeOn }, today) 
 
 /** What a standing order has already may stay while unavailable, so it never blocks an edit. */
 function checkItems(after, kept, itemsById) {
-  const keyOf = ({ itemId, unit }) => `${itemId} ${unit}`;
-  const keys = new Set(kept.map(keyOf));
+  const keys = new Set(kept.map(lineKey));
   const refused = everyLineOf(after).filter(
-    (line) => !keys.has(keyOf(line)) && !isOnSale(itemsById.get(line.itemId), line.unit),
+    (line) => !keys.has(lineKey(line)) && !isOnSale(itemsById.get(line.itemId), line.unit),
   );
   if (refused.length === 0) return;
   const itemIds = [...new Set(refused.map((line) => line.itemId))];

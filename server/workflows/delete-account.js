@@ -10,7 +10,7 @@ import { endConnectionsOf } from '../connections/moves.js';
 import { ownedBy } from '../connections/queries.js';
 import { forgetNames } from '../db/names.js';
 import { deleteHolidaysOf } from '../holidays/queries.js';
-import { deleteAnswersNaming, deleteKeysOf } from '../idempotency/queries.js';
+import { forgetAnswersNaming, deleteKeysOf } from '../idempotency/queries.js';
 import { deleteItemsOf } from '../items/queries.js';
 import { eraseMentions, findMentions } from '../orders/mentions.js';
 import { cancelOrders } from '../orders/moves.js';
@@ -38,7 +38,7 @@ async function endTrade(tx, user, mentions) {
   const statuses = role === 'retailer' ? ['pending'] : OPEN_STATUSES;
   await cancelOrders(tx, { ...ownedBy(user), statuses }, { byUid: uid, reason: 'The account was deleted' });
   const partners = await partnersOf(tx.db, user);
-  await deleteAnswersNaming(tx, uid, partners);
+  await forgetAnswersNaming(tx, uid, partners);
   announceToPartners(tx, user, partners);
 }
 

@@ -4,7 +4,7 @@ import { send } from '../../push/send.js';
 import { pruneExpiredRows } from '../../workflows/pruning.js';
 import { line, trade } from '../orders/support.js';
 import { ok, refused } from '../support/client.js';
-import { START, TODAY } from '../support/clock.js';
+import { START, TODAY, TOMORROW } from '../support/clock.js';
 import { connect, signUp } from '../support/people.js';
 import { eventually, pushesTo } from '../support/pushes.js';
 import { onBothDatabases } from '../support/server.js';
@@ -69,6 +69,23 @@ onBothDatabases('Notices and the local push version', (server) => {
     assert.deepEqual(await titlesFor(shop), ['Order rejected']);
     await place();
     assert.deepEqual(await titlesFor(shop), []);
+  });
+
+  it('pushes once for several cancelled orders, and takes back the notice of each that is ordered again', async () => {
+    const { dairy, shop, place } = await trade(server.url);
+    for (const slot of ['morning', 'evening']) await place({ slot });
+    await ok(shop.post('/holidays', { from: TOMORROW, to: TOMORROW }));
+    const pushed = (await pushesTo(server, dairy)).map(({ title }) => title);
+    assert.deepEqual(
+      pushed.filter((title) => title.includes('cancelled')),
+      ['2 orders cancelled'],
+    );
+    await place();
+    const cancelled = (await ok(dairy.get('/notices'))).data.filter(({ body }) => body.includes('cancelled'));
+    assert.deepEqual(
+      cancelled.map(({ body }) => body),
+      ['Asha Stores cancelled their order for Thu 7 Jan, evening: Shop holiday'],
+    );
   });
 
   it("drops a notice when its day ends in the distributor's zone", async () => {

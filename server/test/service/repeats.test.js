@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { it } from 'node:test';
 import { freshKey, together, trade } from '../orders/support.js';
 import { clientFor, ok, refused } from '../support/client.js';
+import { TOMORROW } from '../support/clock.js';
 import { PASSWORD, signUp } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';
 import { call, documentedRoutes, furnish } from './routes.js';
@@ -50,6 +52,31 @@ onBothDatabases('A write that is sent twice under one key', (server) => {
     const confirm = () =>
       ok(dairy.post('/orders/status', { status: 'confirmed', orders: [{ id, version }] }, key));
     assert.deepEqual([await confirm(), await confirm()], Array(2).fill({ moved: [id], skipped: [] }));
+  });
+
+  it("keeps only an account's latest long answers, and still does not do the others again", async () => {
+    const { dairy, place } = await trade(server.url);
+    const { id, version } = await place();
+    const unknown = Array.from({ length: 200 }, () => ({ id: randomUUID(), version }));
+    const body = { status: 'confirmed', orders: [{ id, version }, ...unknown] };
+    const keys = Array.from({ length: 22 }, freshKey);
+    for (const key of keys) {
+      server.clock.advance(1);
+      await ok(dairy.post('/orders/status', body, key));
+    }
+    await refused(dairy.post('/orders/status', body, keys[0]), 422, 'key_reused');
+    await ok(dairy.post('/orders/status', body, keys[1]));
+  });
+
+  it('forgets a warning that names a deleted distributor, and makes no second holiday', async () => {
+    const { dairy, shop, place, move } = await trade(server.url, { dairy: { businessName: 'Fading Dairy' } });
+    await ok(move(await place(), 'confirmed'));
+    const [key, dates] = [freshKey(), { from: TOMORROW, to: TOMORROW }];
+    assert.match((await ok(shop.post('/holidays', dates, key))).warnings[0], /Fading/);
+    await ok(dairy.delete('/account'));
+    const kept = await server.context.db.selectFrom('idempotencyKeys').selectAll().execute();
+    assert.doesNotMatch(JSON.stringify(kept), /Fading/);
+    await refused(shop.post('/holidays', dates, key), 422, 'key_reused');
   });
 
   it('changes a password once, and keeps nothing from which it could be guessed', async () => {
