@@ -198,7 +198,10 @@ export default defineConfig([
     rules: { ...forbid(HEAVY_BARRELS), 'no-restricted-properties': ['error', SLOW_SORT] },
   },
   { files: ['mobile/*.js'], ignores: ['mobile/index.js'], languageOptions: { globals: globals.node } },
-  { files: ['mobile/public/*.js'], languageOptions: { globals: globals.serviceworker } },
+  {
+    files: ['mobile/public/*.js', 'e2e/support/offline-worker-*.js'],
+    languageOptions: { globals: globals.serviceworker },
+  },
   { files: ['mobile/test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 
   // Functions given to page.evaluate run in the browser.

@@ -1,5 +1,6 @@
 import { mock } from 'node:test';
 import { PHONE, sessionEntries } from './phone.js';
+import { BLANK_PAGE } from './traffic.js';
 
 // Playwright cannot undo these, so a context on which a test has called one is not used again.
 const LASTING_CHANGES = [
@@ -15,7 +16,7 @@ async function openContext({ browser, url }) {
   const context = await browser.newContext(PHONE);
   // This page keeps the context's process alive between tests, and with it the compiled app.
   const keeper = await context.newPage();
-  await keeper.goto(`${url}/app/metadata.json`);
+  await keeper.goto(`${url}/app/${BLANK_PAGE}`);
   const spies = [
     ...LASTING_CHANGES.map((method) => mock.method(context, method)),
     ...CLOCK_CHANGES.map((method) => mock.method(context.clock, method)),

@@ -10,7 +10,7 @@ import { startTestServer } from '../../server/test/support/server.js';
 import { createContextPool } from './contexts.js';
 import { openApp, openPhone } from './phone.js';
 
-const webDir = process.env.WEB_DIR ?? fileURLToPath(new URL('../../web', import.meta.url));
+export const BUILT_WEB_DIR = process.env.WEB_DIR ?? fileURLToPath(new URL('../../web', import.meta.url));
 
 async function describeScreens(test, phones) {
   for (const [index, phone] of phones.entries()) {
@@ -46,8 +46,9 @@ export function inBrowser(name, declareTests, { launch = launchLightChromium, ..
     }
 
     before(async () => {
-      if (!existsSync(join(webDir, 'index.html'))) throw new Error('Run "npm test browser", or set WEB_DIR');
-      Object.assign(server, await startTestServer({ webDir, ...serverOptions }));
+      if (!existsSync(join(BUILT_WEB_DIR, 'index.html')))
+        throw new Error('Run "npm test browser", or set WEB_DIR');
+      Object.assign(server, await startTestServer({ webDir: BUILT_WEB_DIR, ...serverOptions }));
       server.browser = await launch();
     });
     beforeEach(() => server.clock.set(START));
