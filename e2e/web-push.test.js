@@ -89,7 +89,6 @@ function declareTests(server) {
     const { phone, browser } = await openSubscribable(shop);
     const { context } = phone;
     await phone.waitForText(/even with the app closed/);
-    await phone.screenshot('push-offer');
     await phone.tap('Allow notifications');
     await eventually(async () => (await devices()).length === 1);
     const key = await phone.page.evaluate(() => JSON.parse(localStorage.serverKey));

@@ -15,8 +15,9 @@ export const toLocalNoon = (date) => parseISO(`${date}T12:00`);
 
 export const fromLocalTime = (time) => lightFormat(time, 'yyyy-MM-dd');
 
+// Node refuses month 13, but Hermes rolls it over into the next year, so the month is checked here.
 export const isDate = (text) =>
-  /^\d{4}-\d\d-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
+  /^\d{4}-(0[1-9]|1[0-2])-\d\d$/.test(text) && new Date(text).getUTCDate() === Number(text.slice(8));
 
 export const dateAfter = (date, days) => fromLocalTime(addDays(toLocalNoon(date), days));
 

@@ -37,3 +37,15 @@ it('names dates', () => {
   const names = [-2, -1, 0, 1, 2].map((days) => nearDayName(dateAfter('2027-01-01', days), '2027-01-01'));
   assert.deepEqual(names, [null, 'Yesterday', 'Today', 'Tomorrow', null]);
 });
+
+it('a month or day out of range is no date where Date rolls it over, as on Hermes', (t) => {
+  const NodeDate = Date;
+  t.mock.method(globalThis, 'Date', function rollingDate(text) {
+    const [year, month, day] = text.split('-').map(Number);
+    return new NodeDate(NodeDate.UTC(year, month - 1, day));
+  });
+  assert.equal(isDate('2027-12-31'), true);
+  for (const text of ['2027-13-01', '2027-00-10', '2027-02-29', '2027-01-00', '2027-01-32']) {
+    assert.equal(isDate(text), false, text);
+  }
+});

@@ -1,5 +1,7 @@
+import { hash } from 'node:crypto';
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import { readEmail } from '../../rules/contact.js';
+import { BOUND_NONCE } from '../../rules/google-return.js';
 import { Refusal, unauthorized, unavailable } from '../base/refusals.js';
 import { lockName } from '../quotas/quotas.js';
 import { emailTaken } from './passwords.js';
@@ -11,7 +13,13 @@ const ISSUERS = ['https://accounts.google.com', 'accounts.google.com'];
 
 const notAccepted = () => unauthorized('Google sign-in did not work. Please try again');
 
-/** `{ configured, identify(idToken) }`, where `identify` gives the proven `{ googleSub, email }`. */
+/** A token that is bound to an attempt needs that attempt's verifier, and a verifier goes with no other token. */
+const belongTogether = (nonce, verifier) =>
+  verifier === undefined
+    ? !String(nonce).startsWith(BOUND_NONCE)
+    : nonce === BOUND_NONCE + hash('sha256', verifier);
+
+/** `{ client, identify }`: what the app asks Google with, if that is set up, and what proves `{ googleSub, email }`. */
 export function createGoogleVerifier({ settings, clock, log }) {
   const audience = settings.GOOGLE_CLIENT_IDS.split(/[\s,]+/).filter(Boolean);
   const publishedKeys = createRemoteJWKSet(new URL(settings.GOOGLE_JWKS_URL));
@@ -28,7 +36,7 @@ export function createGoogleVerifier({ settings, clock, log }) {
     }
   }
 
-  async function identify(idToken) {
+  async function identify({ idToken, verifier }) {
     if (audience.length === 0) {
       throw new Refusal(503, 'not_configured', 'This server has not set up Google sign-in');
     }
@@ -40,11 +48,13 @@ export function createGoogleVerifier({ settings, clock, log }) {
       currentDate: new Date(clock.now()),
     }).catch((error) => Promise.reject(error instanceof Refusal ? error : notAccepted()));
     const { value: email } = readEmail(String(payload.email));
-    if (payload.email_verified !== true || !email) throw notAccepted();
+    if (payload.email_verified !== true || !email || !belongTogether(payload.nonce, verifier))
+      throw notAccepted();
     return { googleSub: String(payload.sub), email };
   }
 
-  return { configured: audience.length > 0, identify };
+  const client = audience.length > 0 ? { clientId: audience[0], authUrl: settings.GOOGLE_AUTH_URL } : null;
+  return { client, identify };
 }
 
 /** An account is keyed on Google's id. An email alone never opens one that was made another way. */

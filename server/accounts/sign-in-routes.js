@@ -2,9 +2,10 @@ import { readEmail, readPhone } from '../../rules/contact.js';
 import { readNewPassword } from '../../rules/text-fields.js';
 import { accepted, invalid, notFound } from '../base/refusals.js';
 import { addressOf } from '../http/address.js';
-import { arrayOf, boolean, id, noContent, object, string } from '../http/schemas.js';
+import { arrayOf, boolean, id, noContent, nullable, object, string } from '../http/schemas.js';
 import { answerClaimOf } from '../idempotency/answers.js';
 import { createGoogleVerifier, signInByGoogle } from './google.js';
+import { privacyUrlFor, servePages } from './pages.js';
 import { register, signInByPassword } from './passwords.js';
 import { signInByCode } from './phone-sign-in.js';
 import { proofIn } from './proof.js';
@@ -26,6 +27,8 @@ export function signInRoutes(app, context) {
   const phoneIn = (body) => accepted('phone', readPhone(body.phone, PHONE_REGION));
   const newPasswordIn = (body) => accepted('password', readNewPassword(body.password));
 
+  servePages(app, context.settings);
+
   app.get('/auth/options', {
     config: forAnyone,
     schema: {
@@ -33,6 +36,8 @@ export function signInRoutes(app, context) {
       response: {
         200: object({
           google: boolean,
+          googleClient: nullable(object({ clientId: string, authUrl: string })),
+          privacyUrl: string,
           sms: boolean,
           mail: boolean,
           webPushKey: string,
@@ -42,8 +47,10 @@ export function signInRoutes(app, context) {
         }),
       },
     },
-    handler: () => ({
-      google: google.configured,
+    handler: (request) => ({
+      google: google.client !== null,
+      googleClient: google.client,
+      privacyUrl: privacyUrlFor(request, context.settings),
       sms: context.sms.isRelay,
       mail: context.mail.isRelay,
       webPushKey: context.webPush.publicKey,
@@ -139,10 +146,10 @@ export function signInRoutes(app, context) {
     config: forAnyone,
     schema: {
       summary: 'Sign in with a Google ID token',
-      body: object({ idToken: { ...string, maxLength: 8192 } }),
+      body: object({ idToken: { ...string, maxLength: 8192 } }, { verifier: { ...string, maxLength: 128 } }),
       response: { 200: signedInSchema },
     },
-    handler: async ({ body }) => signInByGoogle(context, await google.identify(body.idToken)),
+    handler: async ({ body }) => signInByGoogle(context, await google.identify(body)),
   });
 
   app.post('/auth/logout', {

@@ -30,8 +30,8 @@ const protections = (https) => ({
     },
   },
   strictTransportSecurity: https,
-  // Google sign-in answers from a pop-up.
-  crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+  // Google's pop-up comes back to this same page. Under any such policy it would lose its opener on the way.
+  crossOriginOpenerPolicy: false,
 });
 
 /** Serves the exported web app under /app/. Any address there that is not a file is one of its screens. */

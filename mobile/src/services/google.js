@@ -1,22 +1,13 @@
-import { exchangeCodeAsync } from 'expo-auth-session';
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
-import { GOOGLE, promptGoogle } from './googleRequest';
-import { withinTimeLimit } from './timeLimit';
+import { APP_RETURN_URL, RETURN_PATH } from '@rules/google-return';
+import { promptGoogle } from './googleRequest';
+import { serverAddress } from './serverAddress';
 
-export const googleClientId = () =>
-  Platform.OS === 'ios'
-    ? process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID
-    : process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID;
+/** Apple may refuse an app that offers Google and no sign-in of Apple's kind, so a build can leave it out. */
+export const offersGoogle = () => Platform.OS !== 'ios' || process.env.EXPO_PUBLIC_IOS_GOOGLE !== 'off';
 
-/** Resolves to an ID token, or to null when the user backs out. */
-export async function askGoogleForIdToken() {
-  const { ios, android } = Constants.expoConfig;
-  const appId = Platform.OS === 'ios' ? ios.bundleIdentifier : android.package;
-  const client = { clientId: googleClientId(), redirectUri: `${appId}:/oauthredirect` };
-  const answer = await promptGoogle(client);
-  if (!answer) return null;
+export function prepareGoogle() {}
 
-  const proof = { code: answer.params.code, extraParams: { code_verifier: answer.request.codeVerifier } };
-  return (await withinTimeLimit(() => exchangeCodeAsync({ ...client, ...proof }, GOOGLE))).idToken;
-}
+/** Takes `{ clientId, authUrl }`. Google no longer returns to an app's own scheme, so it returns to our server. */
+export const askGoogle = (client) =>
+  promptGoogle({ ...client, redirectUri: serverAddress() + RETURN_PATH, returnUrl: APP_RETURN_URL });

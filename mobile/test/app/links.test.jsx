@@ -49,7 +49,7 @@ test("a push's link opens its order, and Google's answer leaves that on show", a
   await renderApp(shop);
   await screen.findByText('Timeline');
 
-  await openLink('app.milkorders:/oauthredirect?state=a&code=b');
+  await openLink('milkorders://google#state=a&id_token=b');
   await openLink('milkorders://app/no-such-screen');
   expect(screen.getByText('Timeline')).toBeOnTheScreen();
 });

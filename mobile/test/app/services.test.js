@@ -2,6 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import { setBackgroundWork } from '@/services/backgroundWork';
 import { request } from '@/services/http';
 import { serverAddress as addressOnTheWeb } from '@/services/serverAddress.web';
+import { APP_RETURN_URL } from '@rules/google-return';
 import { expo as manifest } from '../../app.json';
 
 afterEach(() => jest.useRealTimers());
@@ -35,6 +36,6 @@ test('the background task ends up as it was last wanted', async () => {
   expect(registered).toBe(true);
 });
 
-test("Android takes links under its package's name, to which Google sends its answer", () => {
-  expect(manifest.android.scheme).toBe(manifest.android.package);
+test("the app takes links under the scheme to which Google's answer is passed on", () => {
+  expect(APP_RETURN_URL.split(':')[0]).toBe(manifest.scheme);
 });

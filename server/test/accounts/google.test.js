@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, it } from 'node:test';
@@ -33,7 +34,8 @@ const claimsOf = (sub, changes) => ({
 const tokenOf = (sub, changes, { key = googleKeys.privateKey, ...header } = {}) =>
   new SignJWT(claimsOf(sub, changes)).setProtectedHeader({ alg: 'RS256', kid: 'one', ...header }).sign(key);
 
-const signIn = async ({ url }, idToken) => clientFor(url).post('/auth/google', { idToken: await idToken });
+const signIn = async ({ url }, idToken, verifier) =>
+  clientFor(url).post('/auth/google', { idToken: await idToken, verifier });
 
 onBothDatabases(
   'Google sign-in',
@@ -63,6 +65,17 @@ onBothDatabases(
       const { email } = await signUp(server.url, 'retailer');
       const { message } = await refused(signIn(server, tokenOf('someone', { email })), 409, 'email_taken');
       assert.match(message, /Sign in with its password/);
+    });
+
+    it("takes a token that is bound to an attempt only with that attempt's verifier", async () => {
+      const nonce = `sha256.${hash('sha256', 'the secret')}`;
+      const bound = tokenOf('bound', { nonce });
+      for (const guess of [undefined, '', 'another secret', nonce]) {
+        await refused(signIn(server, bound, guess), 401, 'unauthorized');
+      }
+      await refused(signIn(server, tokenOf('bound'), 'the secret'), 401, 'unauthorized');
+      await ok(signIn(server, bound, 'the secret'));
+      await ok(signIn(server, tokenOf('bound', { nonce: 'as the app of 1.1.0 made it' })));
     });
 
     it('refuses a token with anything wrong', async () => {

@@ -89,7 +89,7 @@ const RULES = {
   'GET /events': ownOnly(BOTH),
 };
 
-const OUTSIDE_THE_API = ['*', '/', '/app', '/app/*', '/openapi.json'];
+const OUTSIDE_THE_API = ['*', '/', '/app', '/app/*', '/auth/google/return', '/openapi.json', '/privacy'];
 
 const hiddenFromDocs = new Set();
 subscribe('fastify.initialization', ({ fastify }) =>

@@ -3,7 +3,6 @@ import { ActivityIndicator } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '@/components/buttons/Button';
 import { Segments } from '@/components/forms/Segments';
-import { Text } from '@/components/base/Text';
 import { useAwaitedCode } from '@/hooks/useAwaitedCode';
 import { useSaved } from '@/hooks/useSaved';
 import { openSession } from '@/store/account';
@@ -66,9 +65,6 @@ export function SignInMethods({ PhoneSignIn, ForgottenPassword, LinkReminder }) 
         <EmailSignIn initialEmail={typedEmail} onSignedIn={enter} onForgotten={recover} />
       )}
       {method ? null : <ActivityIndicator aria-label="Loading" size="large" />}
-      <Text variant="meta" align="center">
-        or
-      </Text>
       <GoogleSignIn onSignedIn={enter} />
     </>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
 import { colors, radius, space } from '@/constants/theme';
+import { PrivacyLink } from '../common/account/PrivacyLink';
 import { OpenInAppOffer } from '../common/connections/OpenInAppOffer';
 import { InviteBanner } from './InviteBanner';
 import { SignedOutBanner } from './SignedOutBanner';
@@ -26,6 +27,7 @@ export function SignInScreen({ parts }) {
         <SignedOutBanner />
         <SignInMethods {...parts} />
         <OpenInAppOffer />
+        <PrivacyLink />
       </View>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
 import { useUser } from '@/hooks/useUser';
 import { useOpen } from '@/hooks/useOpen';
+import { PrivacyLink } from '@/screens/common/account/PrivacyLink';
 import { unbrokenPhone } from '@/screens/common/connections/words';
 import { LeaveButtons } from './LeaveButtons';
 import { NotificationSettings } from './NotificationSettings';
@@ -97,6 +98,7 @@ export function ProfileScreen({ notificationRows }) {
       </Card>
       <NotificationSettings>{notificationRows}</NotificationSettings>
       <LeaveButtons />
+      <PrivacyLink />
     </Screen>
   );
 }
