@@ -3,9 +3,10 @@ import { spawn } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import qrcode from 'qrcode';
-import { buildWebApp, inAppPackage, runExpo } from './lib/expo.js';
+import { inAppPackage, runExpo } from './lib/expo.js';
 import { SERVING, waitForOutput } from './lib/processes.js';
 import { inProject, main, say } from './lib/project.js';
+import { buildWebApp } from './web/build.js';
 
 const { HOST = '0.0.0.0', PORT = '3000' } = process.env;
 const command = process.argv[2] ?? 'serve';

@@ -61,6 +61,16 @@ onBothDatabases(
       assert.match(again.message, /Sign in with Google$/);
     });
 
+    it('leaves a way in without Google: a mailed code sets a password', async () => {
+      const { token } = await ok(signIn(server, tokenOf('iphone')));
+      const profile = { role: 'retailer', businessName: 'Asha', phone: '9820054321' };
+      const { uid, email } = await ok(clientFor(server.url, token).put('/me', profile));
+      await ok(clientFor(server.url).post('/auth/email/request', { email }));
+      const { code } = server.context.mail.sent.at(-1);
+      const reset = { email, code, password: PASSWORD };
+      assert.equal((await ok(clientFor(server.url).post('/auth/password/reset', reset))).user.uid, uid);
+    });
+
     it('never opens a password account by its email', async () => {
       const { email } = await signUp(server.url, 'retailer');
       const { message } = await refused(signIn(server, tokenOf('someone', { email })), 409, 'email_taken');

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/buttons/Button';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
 import { colors, radius, space } from '@/constants/theme';
-import { PrivacyLink } from '../common/account/PrivacyLink';
+import { openPrivacyPage } from '@/services/privacy';
 import { OpenInAppOffer } from '../common/connections/OpenInAppOffer';
 import { InviteBanner } from './InviteBanner';
 import { SignedOutBanner } from './SignedOutBanner';
@@ -27,7 +28,7 @@ export function SignInScreen({ parts }) {
         <SignedOutBanner />
         <SignInMethods {...parts} />
         <OpenInAppOffer />
-        <PrivacyLink />
+        <Button variant="link" role="link" title="Privacy" onPress={openPrivacyPage} />
       </View>
     </Screen>
   );

@@ -8,8 +8,8 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
 import { useUser } from '@/hooks/useUser';
 import { useOpen } from '@/hooks/useOpen';
-import { PrivacyLink } from '@/screens/common/account/PrivacyLink';
 import { unbrokenPhone } from '@/screens/common/connections/words';
+import { openPrivacyPage } from '@/services/privacy';
 import { LeaveButtons } from './LeaveButtons';
 import { NotificationSettings } from './NotificationSettings';
 
@@ -95,10 +95,18 @@ export function ProfileScreen({ notificationRows }) {
             <ListRow chevron onPress={() => open(screen)} {...row} />
           </Fragment>
         ))}
+        <Divider />
+        <ListRow
+          chevron
+          role="link"
+          title="Privacy"
+          icon="lock-closed-outline"
+          tone="neutral"
+          onPress={openPrivacyPage}
+        />
       </Card>
       <NotificationSettings>{notificationRows}</NotificationSettings>
       <LeaveButtons />
-      <PrivacyLink />
     </Screen>
   );
 }
