@@ -63,6 +63,13 @@ inBrowser('The dashboard and ordering hours', (server) => {
     await phone.tap('Morning');
     await phone.control('row', 'Toned milk, L 3 crates + 6 L 0 12 ~30 42').waitFor();
 
+    await phone.tap('See those shops');
+    await phone.waitForText('No order yet for Sat 9 Jan');
+    await phone.waitForText('1 shop has a standing order coming and is not listed.');
+    await phone.control('button', 'Order for Balaji Kirana').waitFor();
+    assert.equal(await phone.control('button', /^Order for/).count(), 1);
+    await phone.openTab('Dashboard');
+
     await trade.place(shop, { deliveryDate: '2027-01-09', quantity: 24 });
     await phone.control('row', 'Toned milk, L 3 crates 24 12 36').waitFor();
     await phone.waitForText('₹1,624.00');

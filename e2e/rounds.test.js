@@ -202,7 +202,7 @@ inBrowser('Rounds', (server) => {
     const phone = await server.openPhone(dairy, { path: 'retailers' });
     await phone.tap('Not ordered 3');
     await phone.waitForText('1 shop is on holiday and is not listed.');
-    await phone.waitForText('Morning closes at 06:00 tomorrow');
+    await phone.waitForText('Morning · Closes 06:00');
 
     await chooseRound(phone, 'Kothrud van');
     await phone.waitForText('2 to go');

@@ -5,7 +5,7 @@ import { useConfirm } from '@/components/overlays/useConfirm';
 import { slotLook } from '@/constants/looks';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { NO_SIGNAL } from '@/screens/common/orders/orderWords';
-import { closesInFull } from '@/screens/common/slots/slotWords';
+import { closesBriefly } from '@/screens/common/slots/slotWords';
 import { useRemindShops } from '@/store/api/reminders';
 import { dateLabel } from '@rules/dates';
 import { SLOTS, isSlotOpen } from '@rules/slots';
@@ -40,7 +40,7 @@ export function RemindBar({ filters }) {
 
   return (
     <TotalBar
-      caption={slot ? `${slotLook(slot).label} ${closesInFull(calendar, date, slot)}` : 'Closed to shops'}
+      caption={slot ? `${slotLook(slot).label} · ${closesBriefly(calendar, date, slot)}` : 'Closed to shops'}
       total={`${shops.length} to go`}
       detail={offline && due.length > 0 && NO_SIGNAL}
     >

@@ -29,15 +29,12 @@ function RoundForm({ round, book, shops }) {
   const [part, setPart] = useState(before ? 'stops' : 'shops');
   const form = useRoundForm({ before, book, shops });
 
-  const toolbar = (
-    <>
-      <Field label="Round name" placeholder="Such as Kothrud van" {...form.nameField} />
-      <Segments label="Round" options={PARTS} value={part} onChange={setPart} />
-    </>
-  );
+  // The name scrolls with the shops, or the keyboard would leave no room for them.
+  const nameField = <Field label="Round name" placeholder="Such as Kothrud van" {...form.nameField} />;
+  const toolbar = <Segments label="Round" options={PARTS} value={part} onChange={setPart} />;
   const footer = (
     <>
-      <FieldError>{form.error}</FieldError>
+      <FieldError>{form.nameField.error ? 'Check the round’s name, at the top.' : form.error}</FieldError>
       <TotalBar title={countOf(form.stops.length, 'shop')} detail={offline && NO_SIGNAL}>
         <Button title="Save round" busy={form.busy} disabled={offline} onPress={form.save} />
       </TotalBar>
@@ -50,9 +47,16 @@ function RoundForm({ round, book, shops }) {
   return (
     <Screen title={before ? 'Round' : 'New round'} back action={action} toolbar={toolbar} footer={footer}>
       {part === 'shops' ? (
-        <ShopChooser shops={shops} book={book} round={before} chosen={form.stops} onChoose={form.choose} />
+        <ShopChooser
+          header={nameField}
+          shops={shops}
+          book={book}
+          round={before}
+          chosen={form.stops}
+          onChoose={form.choose}
+        />
       ) : (
-        <StopList form={form} onChooseShops={() => setPart('shops')} />
+        <StopList header={nameField} form={form} onChooseShops={() => setPart('shops')} />
       )}
     </Screen>
   );

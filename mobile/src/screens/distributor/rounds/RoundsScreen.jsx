@@ -1,5 +1,5 @@
 import { Text } from '@/components/base/Text';
-import { Button } from '@/components/buttons/Button';
+import { IconButton } from '@/components/buttons/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Card } from '@/components/layout/Card';
@@ -59,7 +59,7 @@ export function RoundsScreen() {
 
   // In the header, since the foot is where a round's Save has just been.
   const action = names.length > 0 && (
-    <Button variant="link" icon="add" title="New" label="New round" onPress={() => open('Round')} />
+    <IconButton outlined icon="add" color="accent" label="New round" onPress={() => open('Round')} />
   );
 
   return (

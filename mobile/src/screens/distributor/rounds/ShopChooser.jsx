@@ -30,7 +30,7 @@ function TickRow({ checked, title, subtitle, style, onPress }) {
 }
 
 /** Ticks shops for a `round`, a whole area at a time or one by one. */
-export function ShopChooser({ shops, book, round, chosen, onChoose }) {
+export function ShopChooser({ header, shops, book, round, chosen, onChoose }) {
   const [search, setSearch] = useState('');
   const [openKey, setOpenKey] = useState(null);
   const chosenIds = new Set(chosen.map(({ id }) => id));
@@ -104,12 +104,15 @@ export function ShopChooser({ shops, book, round, chosen, onChoose }) {
         </CardSlice>
       )}
       header={
-        <SearchField
-          label="Search shops"
-          placeholder="Name, area or number"
-          value={search}
-          onChangeText={setSearch}
-        />
+        <>
+          {header}
+          <SearchField
+            label="Search shops"
+            placeholder="Name, area or number"
+            value={search}
+            onChangeText={setSearch}
+          />
+        </>
       }
       empty={<EmptyState icon="search" title="No shop matches" text="Try its name, area or number." />}
     />

@@ -11,7 +11,7 @@ import { List } from '@/components/layout/List';
 import { Row } from '@/components/layout/Row';
 import { mainPart, space } from '@/constants/theme';
 
-const NUMBER_WIDTH = 64;
+const NUMBER_WIDTH = 60;
 const NARROWEST_NAME = 80;
 
 function StopRow({ stop: { id, retailerName: name, retailerArea, typed, problem }, number, isLast, form }) {
@@ -23,7 +23,6 @@ function StopRow({ stop: { id, retailerName: name, retailerArea, typed, problem 
         hideLabel
         label={`Stop number of ${name}`}
         inputMode="numeric"
-        textAlign="center"
         selectTextOnFocus
         value={typed ?? String(number)}
         onChangeText={(text) => form.type(id, text)}
@@ -56,9 +55,9 @@ function StopRow({ stop: { id, retailerName: name, retailerArea, typed, problem 
 }
 
 /** A round's stops in order. Rows hold still while numbers are typed. `form` is what `useRoundForm` gives. */
-export function StopList({ form, onChooseShops }) {
+export function StopList({ header, form, onChooseShops }) {
   const { stops } = form;
-  const header = stops.length > 0 && (
+  const hint = stops.length > 0 && (
     <Row>
       <Text variant="meta" style={styles.hint}>
         Type the number that a stop should have, or use the arrows.
@@ -76,7 +75,12 @@ export function StopList({ form, onChooseShops }) {
     <List
       joined
       data={stops}
-      header={header}
+      header={
+        <>
+          {header}
+          {hint}
+        </>
+      }
       renderItem={({ item, index }) => (
         <CardSlice isFirst={index === 0} isLast={index === stops.length - 1}>
           <StopRow stop={item} number={index + 1} isLast={index === stops.length - 1} form={form} />
