@@ -116,7 +116,12 @@ inBrowser("A distributor's whole book", (server) => {
     for (const words of ['₹1,228.00', '12 ordered · damaged', '12 → 9 L', '12 → 11 L']) {
       await ashasPhone.waitForText(words);
     }
-    assert.equal(await ashasPhone.page.getByRole('button').count(), 1, 'The shop is offered only Back');
+    // The toast about the leak, with its Open, may still be on show.
+    assert.equal(
+      await ashasPhone.control('button', /^(?!Open$)/).count(),
+      1,
+      'The shop is offered only Back',
+    );
     await assertFitsWidth(ashasPhone.page, 320);
 
     await rowOf(phone, 'Sai Sweets', SUPPLIED['Sai Sweets']).tap();
