@@ -24,6 +24,9 @@ const EMAIL_LIKE = /([\p{L}\p{N}][\p{L}\p{M}\p{N}.!#$%&'*+=?^_{}~-]{0,253}) ?@ ?
 const SPACED_ENDING = / ?\. ?(?=(?:com|co|in|net|org)(?: ?\.|$))/g;
 // Marathi joins its postpositions to the word before.
 const SUFFIX_ON_DOMAIN = /(@[a-z\d.-]+\.[a-z]{2,})(?=[\u0900-\u0dff])/gi;
+// The next sentence, with no space after the dot. A keyboard's capital, as in .Com, starts none.
+const SENTENCE_ON_DOMAIN =
+  /(@[a-z\d.-]+\.[a-z]{2,}\.)(?!Com\b|Net\b|Org\b|Edu\b|Gov\b)(?=[A-Z][A-Za-z]{2,}(?![\w.-]*\.\w)|[\u0900-\u0dff])/g;
 const LABEL_WITH_DASH = /^(?:e-?mail|mail|id)-+(?=.)/i;
 const PART_OF_ADDRESS = /^[a-z\d][\w.+-]*$/i;
 const LEAD_IN = new RegExp(
@@ -32,7 +35,11 @@ const LEAD_IN = new RegExp(
 );
 
 /** The text with the slips round an email's domain put right. */
-export const withDomainsMended = (text) => text.replace(SPACED_ENDING, '.').replace(SUFFIX_ON_DOMAIN, '$1 ');
+export const withDomainsMended = (text) =>
+  text.replace(SPACED_ENDING, '.').replace(SENTENCE_ON_DOMAIN, '$1 ').replace(SUFFIX_ON_DOMAIN, '$1 ');
+
+/** Whether it starts as "Email-orders@x.in" does. In lower case, that is taken for part of the address. */
+export const startsWithLabel = (text) => /^[A-Z]/.test(text) && LABEL_WITH_DASH.test(text);
 
 /** The words at the end of `before` that may be the start of `address`: "sai dairy@x.in" may be saidairy@x.in. */
 function looseWords(before, address) {

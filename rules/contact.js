@@ -1,6 +1,6 @@
 // Emails and phone numbers, read as people type and paste them.
 import { couldBecomeEmail, readEmail } from './contact-email.js';
-import { emailsIn, phonesIn, withDomainsMended, withLinksRead } from './contact-message.js';
+import { emailsIn, phonesIn, startsWithLabel, withDomainsMended, withLinksRead } from './contact-message.js';
 import { plainText, readPhone } from './contact-phone.js';
 import { LIMITS } from './limits.js';
 import { withoutInvisibleMarks } from './text.js';
@@ -39,6 +39,15 @@ function oneEmail(emails, text) {
   return choiceAmong([{ value }, joined], 'It is not clear where the email starts');
 }
 
+function phoneAndEmail(phones, emails) {
+  const choice = choiceAmong(
+    [...phones, ...emails],
+    'This has a number and an email. Search for one of them',
+  );
+  const [phone, email] = choice.choices;
+  return choice.choices.length === 2 ? { ...choice, pair: { phone, email } } : choice;
+}
+
 function unfinishedEmail(text) {
   return couldBecomeEmail(text)
     ? refusal('Type the rest of the email', true)
@@ -50,8 +59,7 @@ function readMessage(text, region) {
   // Digits run into letters may be an email that is still being typed.
   const isBeingTyped = /^[!-~]+$/.test(text) && LETTER_AGAINST_DIGIT.test(text) && couldBecomeEmail(text);
   const phones = isBeingTyped ? [] : phonesIn(text, region);
-  if (emails.length > 0 && valuesOf(phones).length > 0)
-    return choiceAmong([...phones, ...emails], 'This has a number and an email. Search for one of them');
+  if (emails.length > 0 && valuesOf(phones).length > 0) return phoneAndEmail(phones, emails);
   if (emails.length > 0) return oneEmail(emails, text);
   if (phones.length > 0) return onePhone(phones);
   return text.includes('@') ? unfinishedEmail(text) : refusal(NEITHER, couldBecomeEmail(text));
@@ -66,11 +74,12 @@ function readBareNumber(text, region) {
 /**
  * Reads the search box: `{ kind: 'email' | 'phone', value }`, or `{ problem, incomplete, choices }`.
  * `incomplete` says that more typing could finish it, and `choices` are the keys that it may mean, if several.
+ * With just one of each there is also a `pair`, `{ phone, email }`: it is no problem if both find one distributor.
  */
 export function readSearchKey(typed, region) {
   if (typed.length > LIMITS.searchPaste) return refusal('This is too long for an email or a mobile number');
   const whole = withDomainsMended(withoutInvisibleMarks(typed.normalize('NFKC')).trim());
-  const email = !/\s/.test(whole) && readEmail(whole).value;
+  const email = !/\s/.test(whole) && !startsWithLabel(whole) && readEmail(whole).value;
   if (email) return { kind: 'email', value: email };
 
   const text = withLinksRead(whole);

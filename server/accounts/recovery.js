@@ -6,7 +6,7 @@ import { hashPassword } from './hashing.js';
 import { tellPhoneUnlinked } from './notices.js';
 import { needsNoPassword, storePassword } from './passwords.js';
 import { startSession } from './sessions.js';
-import { lockUser, updateUser } from './user-queries.js';
+import { findListingWithoutEmail, findUser, lockUser, updateUser } from './user-queries.js';
 import { profileOf } from './users.js';
 
 // No letter that is easily misread or misheard: an operator passes it on by phone.
@@ -46,13 +46,35 @@ export const recoverByEmail = (context, proof, password) =>
 export const recoverByPhone = (context, proof, password) =>
   recover(context, proof, password, async (tx) => {
     const user = await lockUser(tx, 'signInPhone', proof.to);
-    if (!user) throw unauthorized('No account has verified this number. Use your email');
+    // A code that was tried at Sign in leaves a row with nothing but the number.
+    if (!user?.role && !user?.email)
+      throw unauthorized('No account has verified this number. Use your email');
     if (!user.email && !user.formerEmail) throw needsNoPassword();
     return user;
   });
 
-/** Gives the account a new password and ends its sessions. Returns the password, or null for no such account. */
-export async function resetPassword({ write }, email) {
+/** Gives an email to the account without one that has this number. The number stops opening it, as it is lost. */
+async function giveEmail(tx, phone, email) {
+  const opened = await findUser(tx.db, 'signInPhone', phone);
+  const { uid } = opened?.role ? opened : await onlyAccountListing(tx.db, phone);
+  const user = await lockUser(tx, 'uid', uid);
+  if (user.email) throw new Error(`That account has an email. Run this for ${user.email}, without --phone`);
+  if (await findUser(tx.db, 'email', email)) throw new Error(`Another account has the email ${email}`);
+  return updateUser(tx, uid, { email, formerEmail: null, signInPhone: null });
+}
+
+async function onlyAccountListing(db, phone) {
+  const accounts = await findListingWithoutEmail(db, phone);
+  if (accounts.length === 0) throw new Error(`No account without an email has the number ${phone}`);
+  if (accounts.length > 1) throw new Error(`Several accounts list ${phone}. Give the number that signs in`);
+  return accounts[0];
+}
+
+/**
+ * Gives the email's account a new password and ends its sessions. With a `phone`, that number's account first
+ * gets the email. Returns `{ password, businessName }`.
+ */
+export async function resetPassword({ write }, { email, phone }) {
   const letters = Array.from(
     { length: RESET_LENGTH },
     () => RESET_ALPHABET[randomInt(RESET_ALPHABET.length)],
@@ -60,9 +82,9 @@ export async function resetPassword({ write }, email) {
   const password = letters.join('');
   const passwordHash = await hashPassword(password);
   return write(async (tx) => {
-    const user = await lockUser(tx, 'email', email);
-    if (!user) return null;
+    const user = phone ? await giveEmail(tx, phone, email) : await lockUser(tx, 'email', email);
+    if (!user) throw new Error(`No account has the email ${email}`);
     await storePassword(tx, user.uid, passwordHash);
-    return password;
+    return { password, businessName: user.businessName };
   });
 }

@@ -32,13 +32,19 @@ export const deleteUsers = (tx, uids) =>
     .where(isAnyOf(tx.db, 'uid', uids))
     .execute();
 
-/** An account whose contact phone this is, and one with an email if there is any. A listed shop is no account. */
+// A listed shop is no account.
+const accountsListing = (db, phone) =>
+  userWhere(db, 'phone', phone).where('uid', 'not like', `${LISTED_PREFIX}%`);
+
+/** An account whose contact phone this is, and one with an email if there is any. */
 export const findAccountListing = (db, phone) =>
-  userWhere(db, 'phone', phone)
-    .where('uid', 'not like', `${LISTED_PREFIX}%`)
+  accountsListing(db, phone)
     .orderBy((where) => where('email', 'is', null))
     .limit(1)
     .executeTakeFirst();
+
+export const findListingWithoutEmail = (db, phone) =>
+  accountsListing(db, phone).where('email', 'is', null).execute();
 
 /** The oldest distributor that has this contact phone and is not found by it. */
 export const lockUnfindable = (tx, phone) =>

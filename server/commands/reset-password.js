@@ -1,21 +1,28 @@
 import pino from 'pino';
-import { readEmail } from '../../rules/contact.js';
+import { readEmail, readOptionalPhone } from '../../rules/contact.js';
 import { readSettings } from '../settings.js';
+
+function valueOf({ value, problem }) {
+  if (problem) throw new Error(problem);
+  return value;
+}
 
 export function registerResetPassword(program) {
   program
     .command('reset-password')
     .description("print a new password for an account, and end that account's sessions")
     .argument('<email>', 'the email that the account signs in with')
-    .action(async (text) => {
-      const { value: email, problem } = readEmail(text);
-      if (problem) throw new Error(problem);
+    .option('--phone <number>', 'the lost number of an account without an email, which then gets this one')
+    .action(async (text, options) => {
+      const settings = readSettings();
+      const email = valueOf(readEmail(text));
+      const phone = valueOf(readOptionalPhone(options.phone, settings.PHONE_REGION));
       const { resetPassword } = await import('../accounts/recovery.js');
       const { openContext } = await import('../context.js');
-      const context = await openContext({ settings: readSettings(), log: pino(pino.destination(2)) });
-      const password = await resetPassword(context, email).finally(() => context.close());
-      if (!password) throw new Error(`No account has the email ${email}`);
-      console.error(`${email} is signed out everywhere. Its new password is:`);
-      console.log(password);
+      const context = await openContext({ settings, log: pino(pino.destination(2)) });
+      const reset = await resetPassword(context, { email, phone }).finally(() => context.close());
+      const account = reset.businessName ? `${reset.businessName} (${email})` : email;
+      console.error(`${account} is signed out everywhere. Its new password is:`);
+      console.log(reset.password);
     });
 }

@@ -28,10 +28,17 @@ async function findDistributor({ db, write }, caller, column, value) {
   return { ...match, key, verified: isPhoneVerified(user) };
 }
 
+async function findByBoth(context, caller, { phone, email }) {
+  const match = await findDistributor(context, caller, 'email', email);
+  return match && match.uid === (await findUser(context.db, 'searchPhone', phone))?.uid ? match : null;
+}
+
 /** The one distributor with that email or phone, read in the region of the searcher's own phone. */
 export async function lookUp(context, caller, text) {
   const region = phoneRegionOf(await findSelf(context.db, caller), context.settings);
   const reading = readSearchKey(text, region);
+  const ofBoth = reading.pair && (await findByBoth(context, caller, reading.pair));
+  if (ofBoth) return ofBoth;
   const key = accepted('key', reading);
   const match = await findDistributor(context, caller, KEY_COLUMNS[reading.kind], key);
   if (!match) throw new Refusal(404, 'not_found', `No distributor was found for ${key}`);

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { MINUTE_MS } from '../../../rules/dates.js';
+import { resetPassword } from '../../accounts/recovery.js';
+import { runCommand } from '../operations/support/command.js';
 import { freshKey, together } from '../orders/support.js';
 import { clientFor, ok, refused } from '../support/client.js';
 import { mailedCodeFor, recoverByEmail, verifyEmail } from '../support/mail.js';
@@ -86,6 +88,35 @@ onBothDatabases('A forgotten password', (server) => {
     await together(10, () => logIn(shop, 'a wrong guess'));
     await ok((await signInBySms(server, shop.phone)).put('/me/password', { password: NEW_PASSWORD }));
     await ok(logIn(shop, NEW_PASSWORD));
+  });
+
+  it('is not said to be needless to someone who only tried their number at Sign in', async () => {
+    const shop = await signUp(server.url, 'retailer');
+    await signInBySms(server, shop.phone);
+    assert.match((await opensNothing(await ways.phone(shop))).message, /Use your email/);
+  });
+
+  it('is set by the operator for an SMS account whose number is lost', async () => {
+    const [phone, contactPhone, email] = ['+919700000022', '+919700000023', 'lost@example.com'];
+    const shop = await signInBySms(server, phone);
+    const profile = { role: 'retailer', businessName: 'Sai', phone: contactPhone };
+    const { uid } = await ok(shop.put('/me', profile));
+    const other = await shopWithBoth();
+    for (const [asked, problem] of [
+      [{ email: other.email, phone: contactPhone }, /Another account has the email/],
+      [{ email, phone: other.phone }, /That account has an email/],
+      [{ email, phone: '+919700000024' }, /No account without an email/],
+    ]) {
+      await assert.rejects(resetPassword(server.context, asked), problem);
+    }
+
+    const command = ['reset-password', email, '--phone', '97000 00022'];
+    const { stdout, stderr } = await runCommand(command, server.database.settings);
+    assert.match(stderr, /Sai \(lost@example.com\) is signed out/);
+    const { user } = await ok(logIn({ email }, stdout.trim()));
+    assert.deepEqual([user.uid, user.emailVerified], [uid, false]);
+    await refused(shop.get('/me'), 401, 'unauthorized');
+    assert.equal((await signInBySms(server, phone)).user, null);
   });
 
   it('lets an SMS account in by the email that it added', async () => {

@@ -5,6 +5,7 @@ import { smtpGateway } from '../../push/mail.js';
 import { readSettings } from '../../settings.js';
 import { serveInChild } from '../operations/support/command.js';
 import { freshKey, together } from '../orders/support.js';
+import { makeCertificate } from '../support/certificate.js';
 import { clientFor, ok, refused } from '../support/client.js';
 import { startMailServer } from '../support/mail.js';
 import { PASSWORD, signUp } from '../support/people.js';
@@ -171,4 +172,21 @@ it('does not start with a malformed mail or SMS setting, and never shows its val
     assert.throws(() => readSettings(settings), new RegExp(`^(?!.*secret).*setting ${name} `));
   }
   assert.deepEqual(readSettings({ PHONE_REGION: 'ke' }).SMS_REGIONS, ['KE']);
+});
+
+it('mails over TLS, from the start or by STARTTLS, and only to a server that it trusts', async (t) => {
+  const certificate = makeCertificate();
+  const message = { to: 'asha@example.com', subject: 'Code', text: '123456 is your code' };
+  for (const secure of [true, false]) {
+    const server = await startMailServer({ ...certificate, secure });
+    t.after(server.stop);
+    const { SMTP_URL, MAIL_FROM } = server.settings;
+    const sendBy = (url) => smtpGateway({ SMTP_URL: url, MAIL_FROM }, 20_000).send(message);
+    await assert.rejects(sendBy(SMTP_URL), /self.signed/);
+    await sendBy(`${SMTP_URL}?tls.ca=${encodeURIComponent(certificate.cert)}`);
+    assert.deepEqual(
+      server.taken.map(({ code }) => code),
+      ['123456'],
+    );
+  }
 });

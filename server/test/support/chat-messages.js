@@ -41,7 +41,11 @@ export const FINDING = [
   'Email:-orders@godavari.example, thanks',
   'Godavari Dairy orders@godavari.example',
   'Write to _orders@godavari.example_ before 9 pm',
+  'orders@godavari.example.Thanks',
+  'Mail orders@godavari.example.Thank you',
+  'Godavari Milk\nPh: 98200 12345\nEmail: orders@godavari.example',
   // Hindi
+  'orders@godavari.example.धन्यवाद',
   '[6/1, 9:15 पूर्वाह्न] गोदावरी डेयरी: 98200 12345',
   '[06/01/27, 9:15:32 पू] रमेश: मेरा नंबर ९८२०० १२३४५ है।',
   'सुबह 5 से 9 बजे 98200 12345 पर फोन करें',
@@ -82,6 +86,8 @@ export const REFUSED = [
   ['My email is orders@godavari', /rest of the email/],
   ['My email is sai dairy@example.com', /where the email starts/],
   ['Email-orders@godavari.example please', /where the email starts/],
+  ['Email-orders@godavari.example', /where the email starts/],
   ['Mail orders@godavari.example or dairy@example.com', /one email only/],
   ['Godavari 98200 12345, Sai: saidairy@example.com', /a number and an email/],
+  ['Godavari 98200 12345, nobody@example.com', /a number and an email/],
 ];

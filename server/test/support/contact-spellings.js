@@ -71,6 +71,8 @@ export const SPELLINGS = {
     ],
   },
   'dairy@example.com': { GB: ['Dairy@Example.com'] },
+  'mail-sai@example.co.in': { IN: ['mail-sai@example.co.In', 'MAIL-SAI@EXAMPLE.CO.IN'] },
+  'sai@mail.example.com': { IN: ['sai@mail.example.Com', 'sai@mail.Example.com'] },
   '9820012345@example.com': { IN: ['9820012345@example.com'] },
 };
 

@@ -8,13 +8,13 @@ const LOGIN = { username: 'codes@dairy.example', password: 'p@ss/word' };
 /**
  * An operator's mail server on loopback, with the `settings` that name it. `answer(step)` may throw to refuse,
  * or never settle to hang, at "connect", "recipient" or "message". `taken` holds `{ from, to, raw, code }`.
+ * With a `tls` of `{ key, cert, secure }` it takes a login only over TLS: from the start if `secure`, or by STARTTLS.
  */
-export async function startMailServer() {
+export async function startMailServer(tls) {
   const mail = { taken: [], answer: () => {} };
   const answer = async (step) => void (await mail.answer(step));
   const server = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
+    ...(tls ?? { disabledCommands: ['STARTTLS'], allowInsecureAuth: true }),
     disableReverseLookup: true,
     closeTimeout: 1,
     onConnect: (_, done) => answer('connect').then(done, done),
@@ -36,7 +36,7 @@ export async function startMailServer() {
   const login = Object.values(LOGIN).map(encodeURIComponent).join(':');
   return Object.assign(mail, {
     settings: {
-      SMTP_URL: `smtp://${login}@127.0.0.1:${server.server.address().port}`,
+      SMTP_URL: `${tls?.secure ? 'smtps' : 'smtp'}://${login}@127.0.0.1:${server.server.address().port}`,
       MAIL_FROM: `Milk Orders <${LOGIN.username}>`,
     },
     countConnections: () => server.connections.size,

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import {
   createDecipheriv,
   createECDH,
@@ -9,24 +8,10 @@ import {
   randomUUID,
 } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:https';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { jwtVerify } from 'jose';
-
-function makeCertificate() {
-  const folder = mkdtempSync(join(tmpdir(), 'push-service-'));
-  const subject = '-subj /CN=localhost -addext subjectAltName=IP:127.0.0.1,DNS:localhost';
-  const command = `req -x509 -newkey rsa:2048 -nodes -days 2 ${subject} -keyout key -out cert`;
-  try {
-    execFileSync('openssl', command.split(' '), { cwd: folder, stdio: 'pipe' });
-    return { key: readFileSync(join(folder, 'key')), cert: readFileSync(join(folder, 'cert')) };
-  } finally {
-    rmSync(folder, { recursive: true });
-  }
-}
+import { makeCertificate } from './certificate.js';
 
 const certificate = makeCertificate();
 

@@ -57,6 +57,9 @@ export function ForgottenPassword({ email, onSignedIn, onBack }) {
         onPress={() => setKind(kind === 'email' ? 'phone' : 'email')}
       />
       <Button variant="neutral" title="Back to sign in" onPress={goBack} />
+      <Text variant="meta" align="center">
+        If no code can reach you, whoever runs Milk Orders can let you back in.
+      </Text>
     </>
   );
 }

@@ -15,8 +15,9 @@ function readWanted(text, invite, region) {
   if (text.trim() === '') return invite ? { uid: invite } : {};
   const uid = invitedBy(text);
   if (uid) return { uid };
-  const { value, ...reading } = readSearchKey(text, region);
-  return { key: value, ...reading };
+  const { value, pair, ...reading } = readSearchKey(text, region);
+  // Only the server knows whether a number and an email are one distributor's. If not, the problem stands.
+  return { key: pair ? `${pair.phone}, ${pair.email}` : value, ...reading };
 }
 
 const isSame = (one, other) =>
@@ -65,7 +66,7 @@ export function useDistributorSearch(invite) {
 
   function stateNow() {
     if (box.typing || !(searchable || problem)) return 'idle';
-    if (problem) return 'problem';
+    if (problem && (!searchable || error?.code === 'invalid')) return 'problem';
     if (match) return 'found';
     if (offline && (!error || error.temporary)) return 'offline';
     return error ? 'failed' : 'searching';
