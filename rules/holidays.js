@@ -1,7 +1,7 @@
 // A shop holiday: dates on which nothing comes from any distributor, unless it is ordered by hand afterwards.
 import { dateAfter } from './dates.js';
 import { LIMITS } from './limits.js';
-import { isOpenOrder } from './order-status.js';
+import { isCountedOrder, isOpenOrder } from './order-status.js';
 import {
   bringsMilk,
   datesAfter,
@@ -60,7 +60,7 @@ function freedOn(date, inputs) {
  * - `staying`: other open orders on its dates, which are confirmed or were placed during it;
  * - `restored`: repetitions that will be ordered again;
  * - `decided`: repetitions that are ordered, or found stopped, at once;
- * - `notRestored`: orders placed by hand that it had cancelled on the dates that it gives up.
+ * - `notRestored`: orders that it had cancelled on the dates that it gives up, which no standing order makes again.
  */
 export function holidayEffects(holiday, inputs, previous = null) {
   const { today } = inputs.calendar;
@@ -75,6 +75,9 @@ export function holidayEffects(holiday, inputs, previous = null) {
   const open = orders.filter((order) => isOpenOrder(order) && covers(holiday, order.deliveryDate));
   const isCancelled = (order) => order.status === 'pending' && added.includes(order.deliveryDate);
   const freed = givenUp.flatMap((date) => freedOn(date, now));
+  const isTakenUp = ({ deliveryDate, slot, standingOrderId }) =>
+    freed.some((each) => each.date === deliveryDate && each.standingOrder.id === standingOrderId) ||
+    orders.some((each) => each.deliveryDate === deliveryDate && each.slot === slot && isCountedOrder(each));
   return {
     stopped: added.flatMap((date) => repetitionsOn(inputs, date)).filter(isToBeOrdered),
     cancelled: open.filter(isCancelled),
@@ -82,8 +85,7 @@ export function holidayEffects(holiday, inputs, previous = null) {
     restored: freed.filter(isToBeOrdered),
     decided: freed.filter(({ isDue }) => isDue),
     notRestored: orders.filter(
-      (order) =>
-        order.endCause === 'holiday' && !order.standingOrderId && givenUp.includes(order.deliveryDate),
+      (order) => order.endCause === 'holiday' && givenUp.includes(order.deliveryDate) && !isTakenUp(order),
     ),
   };
 }
@@ -104,7 +106,7 @@ export function holidayWarnings({ staying, decided, notRestored }, name) {
           `No order is made with ${name} for ${slotLabel(each.date, each.slot)}. ${repetitionReason(each)}.`,
       ),
     ...notRestored.map(
-      (order) => `Your own order with ${name} for ${when(order)} was cancelled, and is not placed again.`,
+      (order) => `The order with ${name} for ${when(order)} was cancelled, and is not placed again.`,
     ),
   ];
 }

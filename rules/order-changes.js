@@ -8,7 +8,7 @@ import { priceLines, totalOf } from './order-lines.js';
  * @property {string} id The same on every order of one adjustment.
  * @property {string} at
  * @property {string} byUid
- * @property {number} version The order's version that it produced.
+ * @property {number} version The order's version that it produced: 1 if it came along from the other slot.
  * @property {string} reason EDITED, or one of ADJUST_REASONS.
  * @property {?string} note The distributor's words about an adjustment.
  * @property {?{ from: ?string, to: ?string }} orderNote The order's own note, if that changed.

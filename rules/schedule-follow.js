@@ -19,7 +19,7 @@ import {
   unavailableAmong,
   wantedOn,
 } from './schedule.js';
-import { inDeliveryOrder, isSlotOpen, slotLabel } from './slots.js';
+import { inDeliveryOrder, slotLabel, takesEdits } from './slots.js';
 
 /**
  * What would make one order match the change.
@@ -71,7 +71,7 @@ function inOrderOf(model, lines) {
 
 function updateObstacle(order, followed, { calendar }) {
   if (order.status !== 'pending') return statusObstacle(order);
-  if (!isSlotOpen(calendar, order.deliveryDate, order.slot)) return 'Ordering has closed';
+  if (!takesEdits(calendar, order.deliveryDate, order.slot)) return 'Ordering has closed';
   if (!mayChangeAgain(order, keeperOf(order))) return 'It has been changed too many times';
   const hasNoEffect = followed.lines.length === 0 || linesChanged(order, followed).length === 0;
   return hasNoEffect ? followed.shortfall : null;

@@ -41,17 +41,21 @@ export function firstNames(names) {
 const namesOf = (lines) => firstNames(lines.map((line) => line.name));
 
 const DROP_CAUSES = {
-  inactive: 'not available',
-  unit: 'now sold in another unit',
-  back: 'available again, but not in this order',
+  inactive: (names, many) => (many ? `${names} are not available` : `${names} is not available`),
+  unit: (names, many) =>
+    many ? `${names} are now sold in another unit` : `${names} is now sold in another unit`,
+  back: (names, many) =>
+    many
+      ? `${names} are available again, but not in this order`
+      : `${names} is available again, but not in this order`,
 };
 
 /** "Curd is not available. Toned milk is now sold in another unit" */
 export const droppedReason = (dropped) =>
   Object.entries(DROP_CAUSES)
-    .map(([why, cause]) => [dropped.filter((line) => line.why === why), cause])
+    .map(([why, say]) => [dropped.filter((line) => line.why === why), say])
     .filter(([lines]) => lines.length > 0)
-    .map(([lines, cause]) => `${namesOf(lines)} ${lines.length === 1 ? 'is' : 'are'} ${cause}`)
+    .map(([lines, say]) => say(namesOf(lines), lines.length > 1))
     .join('. ');
 
 const STOP_REASONS = {
@@ -64,13 +68,23 @@ const STOP_REASONS = {
   disconnected: 'You are not connected to this distributor',
 };
 
+const ENDINGS = {
+  ordered: {
+    cancelled: 'The order for this day was cancelled',
+    rejected: 'The order for this day was rejected',
+  },
+  replaced: {
+    cancelled: 'Another order for this day was cancelled',
+    rejected: 'Another order for this day was rejected',
+  },
+};
+
 export const notOffered = (slot) => `The distributor does not deliver in the ${slot}`;
 
 /** Why a repetition is stopped, replaced or smaller than agreed. Null when it runs as agreed. */
 export function repetitionReason({ state, slot, dropped, order }) {
-  if (order?.status === 'cancelled' || order?.status === 'rejected') {
-    return `${state === 'replaced' ? 'Another order' : 'The order'} for this day was ${order.status}`;
-  }
+  const ending = ENDINGS[state]?.[order.status];
+  if (ending) return ending;
   if (state === 'replaced') return 'Another order takes its place';
   if (state === 'not_offered') return notOffered(slot);
   return STOP_REASONS[state] ?? (dropped.length > 0 ? droppedReason(dropped) : null);
@@ -135,7 +149,9 @@ export function cancelRemark(order, standingOrders, orders = [], holidays = []) 
   const own = standingOrders.find(({ id }) => id === order.standingOrderId);
   if (!own) return null;
   if (!own.paused) return `${noOther} It goes on for other days.`;
-  return `${noOther} It is paused${own.resumeOn ? ` until ${dateLabel(own.resumeOn)}` : ''}.`;
+  return own.resumeOn
+    ? `${noOther} It is paused until ${dateLabel(own.resumeOn)}.`
+    : `${noOther} It is paused.`;
 }
 
 /** "Every day, in the morning" or "Every Mon and Wed, in the evening" */

@@ -37,6 +37,7 @@ import { repriced } from './usual-lines.js';
  * @property {boolean} connected
  * @property {Holiday[]} [holidays] The shop's.
  * @property {StandingOrder[]} [standingOrders] All that the shop has with that distributor.
+ * @property {object[]} [waiting] On a phone: the orders and edits that its queue is still to send.
  */
 
 /** @typedef {{ id: string, retailerUid: string, from: string, to: string }} Holiday Both dates are included. */
@@ -75,13 +76,14 @@ export const takesPlaceOf = (order, standingOrder, holidays) =>
 export const isReleased = ({ endCause }) => Boolean(endCause) && endCause !== 'closed';
 
 /** Whether closing its date ended this order, and its slot is now open and still wanted, with no order since. */
-export const isReopened = (order, { calendar, orders, holidays }) =>
-  order.endCause === 'closed' &&
-  isSlotOpen(calendar, order.deliveryDate, order.slot) &&
-  !holidayOn(holidays, order.deliveryDate) &&
-  !orders.some(
-    (other) => other.deliveryDate === order.deliveryDate && other.slot === order.slot && other.id > order.id,
-  );
+export function isReopened(order, { calendar, orders, holidays, standingOrders = [] }) {
+  const { deliveryDate: date, slot } = order;
+  if (order.endCause !== 'closed' || !isSlotOpen(calendar, date, slot)) return false;
+  const own = standingOrders.find(({ id }) => id === order.standingOrderId);
+  const isWanted = own ? isWantedOn(own, date, holidays) : !holidayOn(holidays, date);
+  const isLater = (other) => other.deliveryDate === date && other.slot === slot && other.id > order.id;
+  return isWanted && !orders.some(isLater);
+}
 
 export const overrideOn = ({ overrides }, date) => overrides.find((override) => override.date === date);
 
@@ -213,14 +215,20 @@ export const repetitionsAhead = (standingOrder, inputs) =>
 
 /**
  * All that the shop gets from that distributor on a date, as `{ date, slot, order, standingOrder }`: each order,
- * and each standing order that is still to make one.
+ * each standing order that is still to make one, and each new order that is `waiting` for an empty slot.
  */
-export const deliveriesOn = (inputs, date) => [
-  ...inputs.orders
-    .filter((order) => order.deliveryDate === date && isCountedOrder(order))
-    .map((order) => ({ date, slot: order.slot, order, standingOrder: null })),
-  ...repetitionsOn(inputs, date).filter(isToBeOrdered),
-];
+export function deliveriesOn(inputs, date) {
+  const ofOrders = (orders) =>
+    orders
+      .filter((order) => order.deliveryDate === date)
+      .map((order) => ({ date, slot: order.slot, order, standingOrder: null }));
+  const known = [
+    ...ofOrders(inputs.orders).filter(({ order }) => isCountedOrder(order)),
+    ...repetitionsOn(inputs, date).filter(isToBeOrdered),
+  ];
+  const isExtra = ({ order, slot }) => !order.id && !known.some((each) => each.slot === slot);
+  return [...known, ...ofOrders(inputs.waiting ?? []).filter(isExtra)];
+}
 
 /** The `deliveriesOn` today and the next 14 days that are still to arrive. */
 export const deliveriesAhead = (inputs) =>

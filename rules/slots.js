@@ -117,3 +117,9 @@ export const dayOf = (calendar, date) => calendar.days.find((day) => day.date ==
 
 /** False too for a date or a slot that the calendar lacks. */
 export const isSlotOpen = (calendar, date, slot) => dayOf(calendar, date)?.[slot]?.open ?? false;
+
+/** Whether an order that is already placed can be edited. Its slot need not be offered any more. */
+export function takesEdits(calendar, date, slot) {
+  const day = dayOf(calendar, date);
+  return Boolean(day) && !day.closed && Date.parse(calendar.now) < Date.parse(day[slot]?.closesAt);
+}

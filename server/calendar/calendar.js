@@ -8,6 +8,7 @@ import {
   isOffered,
   latestHours,
   nextCalendarChange,
+  takesEdits,
 } from '../../rules/slots.js';
 import { calendarFor } from '../../rules/zoned-calendar.js';
 import { unprocessable } from '../base/refusals.js';
@@ -44,13 +45,13 @@ export function latestCalendarOf(distributor, now) {
 export const notOfferedRefusal = (slot) =>
   unprocessable('slot_closed', `There are no deliveries in the ${slot}`);
 
-/** Why nothing can be ordered for that date and slot, or null when it can. */
-export function slotRefusal(calendar, { deliveryDate, slot, byUid, distributorUid }) {
+/** Why nothing can be ordered, or edited if it `isEdit`, for that date and slot. Null when it can. */
+export function slotRefusal(calendar, { deliveryDate, slot, byUid, distributorUid, isEdit }) {
   const day = dayOf(calendar, deliveryDate);
   if (!day)
     return unprocessable('date_out_of_range', `Choose a date from today to ${LIMITS.daysAhead} days ahead`);
-  if (day[slot].open) return null;
-  if (!isOffered(calendar, slot)) return notOfferedRefusal(slot);
+  if (isEdit ? takesEdits(calendar, deliveryDate, slot) : day[slot].open) return null;
+  if (!isEdit && !isOffered(calendar, slot)) return notOfferedRefusal(slot);
   const date = dateLabel(deliveryDate);
   const closed =
     byUid === distributorUid ? `You are closed on ${date}` : `Your distributor is closed on ${date}`;

@@ -13,7 +13,7 @@ import { announceChange } from '../standing-orders/announce.js';
 import { decideNow } from '../standing-orders/follow.js';
 import { lockInputs } from '../standing-orders/inputs.js';
 import { lockOfPair } from '../standing-orders/queries.js';
-import { withdrawNewsOf } from '../standing-orders/tell.js';
+import { withdrawNewsOf, withdrawReopenings } from '../standing-orders/tell.js';
 import { updateStandingOrder } from '../standing-orders/write-queries.js';
 import {
   deleteHoliday,
@@ -58,6 +58,7 @@ async function followWith(tx, distributorUid, { shop, holiday, previous }) {
     const dates = standingOrder.outcomes.map(({ date }) => date).filter((date) => holidayOn([holiday], date));
     await withdrawNewsOf(tx, standingOrder, dates);
   }
+  if (holiday) await withdrawReopenings(tx, inputs, { holidays: [holiday] });
   const daysOff = holiday ? inputs.calendar.days.filter(({ date }) => holidayOn([holiday], date)) : [];
   await withdrawReminders(
     tx,

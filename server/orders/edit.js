@@ -13,15 +13,22 @@ import { editedPush } from './pushes.js';
 import { findOrder, lockOrders } from './queries.js';
 import { updateOrders } from './write-queries.js';
 
+/** The Order as an edit by `byUid` leaves it. Nothing is stored. */
+export const withEdit = (tx, order, { lines, orderedLines, note, byUid }) =>
+  withChange(
+    order,
+    { lines, orderedLines, note: note || null },
+    { id: newId(), at: tx.at, byUid, reason: EDITED, note: null },
+  );
+
 /** Gives a locked, pending Order what `editedLines` made of it and a note, and tells the other party. */
-export async function reviseOrder(tx, order, { lines, orderedLines, note, byUid }) {
-  const cause = { id: newId(), at: tx.at, byUid, reason: EDITED, note: null };
-  const revised = withChange(order, { lines, orderedLines, note: note || null }, cause);
+export async function reviseOrder(tx, order, edit) {
+  const revised = withEdit(tx, order, edit);
   if (revised === order) return order;
   await markOrdered(tx, itemIdsOf([revised]));
   await updateOrders(tx, [revised], CHANGED_FIELDS);
   announceOrders(tx, [revised]);
-  await sendAll(tx, [editedPush(revised, byUid)]);
+  await sendAll(tx, [editedPush(revised, edit.byUid)]);
   return revised;
 }
 
@@ -43,7 +50,7 @@ export async function editOrder(tx, caller, id, { lines, note, version, expected
   // Read without a lock first, because its connection and items must be locked before it is.
   const unlocked = await findOrder(tx.db, id);
   if (!isPartyTo(unlocked, caller)) throw notFound('This order');
-  const request = { ...unlocked, lines, note, expectedTotal, byUid: caller.uid };
+  const request = { ...unlocked, lines, note, expectedTotal, byUid: caller.uid, isEdit: true };
   const { refusal, catalogue } = (await lockTerms(tx, [request]))(request);
 
   const [order] = await lockOrders(tx, { id });

@@ -20,6 +20,7 @@ import { slot, status } from './schemas.js';
  * @property {string} slot
  * @property {OrderLine[]} lines
  * @property {?OrderLine[]} [orderedLines]
+ * @property {OrderChange[]} [changes]
  * @property {string} currency
  * @property {?string} [note]
  * @property {?string} [standingOrderId]
@@ -74,7 +75,7 @@ export const STORED_FIELDS = {
     json: verbatim,
     initial: ({ byUid }, { at }) => [{ status: 'pending', at, byUid }],
   },
-  changes: { schema: arrayOf(orderChange), json: verbatim, initial: () => [] },
+  changes: { schema: arrayOf(orderChange), json: verbatim, initial: (draft) => draft.changes ?? [] },
   createdAt: { schema: string, json: plain, initial: (_, { at }) => at },
   updatedAt: { schema: string, json: plain, initial: (_, { at }) => at },
 };

@@ -16,7 +16,7 @@ import { followChange, takeSteps } from './follow.js';
 import { lockInputs } from './inputs.js';
 import { DUE_AT_ONCE } from './queries.js';
 import { standingOrderNotFound } from './read.js';
-import { withdrawNewsOf } from './tell.js';
+import { withdrawNewsOf, withdrawReopenings } from './tell.js';
 import { deleteRow, updateStandingOrder } from './write-queries.js';
 
 /** Notices on what the standing order does with an item, in its slot or on a date go once that has changed. */
@@ -37,6 +37,7 @@ async function withdrawOutdated(tx, before, after, inputs) {
   const stopped = before.outcomes.filter(({ state }) => state !== 'ordered').map(({ date }) => date);
   const outdated = stopped.filter((date) => !keepsSlot || stateOn(before, date) !== stateOn(after, date));
   await withdrawNewsOf(tx, before, outdated);
+  if (after) await withdrawReopenings(tx, inputs, { standingOrders: [after] });
 }
 
 /** Takes another of the pair's standing orders into this one. Returns it, and the ScheduleInputs, as they then are. */

@@ -2,7 +2,7 @@
 import { isTaken } from '../../rules/schedule-follow.js';
 import { slotTaken, staysAsItIs } from '../../rules/schedule-words.js';
 import { datesAfter, isToBeOrdered, keeperOf, repetitionOn, wantedOn } from '../../rules/schedule.js';
-import { reviseOrder } from '../orders/edit.js';
+import { reviseOrder, withEdit } from '../orders/edit.js';
 import { insertOrders } from '../orders/insert.js';
 import { cancelOrders } from '../orders/moves.js';
 import { placedPush } from '../orders/pushes.js';
@@ -42,8 +42,11 @@ const ACTIONS = {
     const { order, lines, orderedLines } = step;
     const { slot } = standingOrder;
     const byUid = keeperOf(order);
+    const edited = withEdit(tx, order, { lines, orderedLines, note: order.note, byUid });
+    // The new order's first version holds all of them already.
+    const changes = edited.changes.map((change) => ({ ...change, version: 1 }));
     // Made first, since an order placed at this very moment may win the slot.
-    const made = await insertOrders(tx, [{ ...order, id: null, slot, lines, orderedLines, byUid }]);
+    const made = await insertOrders(tx, [{ ...edited, id: null, slot, changes, byUid }]);
     if (made.length === 0) return staysAsItIs(order, slotTaken(slot));
     await cancelOrders(tx, { id: order.id }, { byUid, reason: `Moved to the ${slot}`, cause: 'moved' });
     await pushPlaced(tx, made);

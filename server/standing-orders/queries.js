@@ -112,6 +112,12 @@ const selectOfDistributor = (db, uid) =>
 export const readWithOutcomes = (db, uid) =>
   fetchAll(selectOfDistributor(db, uid).where('outcomes', '!=', '[]'));
 
+/** Those of a distributor's connected shops that made these orders. */
+export function readMakersOf(db, uid, orders) {
+  const ids = orders.flatMap(({ standingOrderId }) => standingOrderId ?? []);
+  return fetchAll(selectOfDistributor(db, uid).where(isAnyOf(db, 'standingOrders.id', ids)));
+}
+
 /** Those of a distributor's connected shops in that slot, unless they are paused without an end. */
 export const readInSlot = (db, uid, slot) =>
   fetchAll(selectOfDistributor(db, uid).where('slot', '=', slot).where('dueAt', 'is not', null));
@@ -125,7 +131,15 @@ export const readClosedOut = (db, uid, from) =>
         .onRef('connections.retailerUid', '=', 'orders.retailerUid')
         .onRef('connections.distributorUid', '=', 'orders.distributorUid'),
     )
-    .select(['orders.id', 'orders.retailerUid', 'orders.distributorUid', 'deliveryDate', 'slot', 'endCause'])
+    .select([
+      'orders.id',
+      'orders.retailerUid',
+      'orders.distributorUid',
+      'deliveryDate',
+      'slot',
+      'endCause',
+      'standingOrderId',
+    ])
     .where('orders.distributorUid', '=', uid)
     .where('deliveryDate', '>=', from)
     .where('endCause', '=', 'closed')

@@ -2,7 +2,7 @@
 import { isListedShop } from '../../rules/listed-shops.js';
 import { indexItems, isOnSale } from '../../rules/order-lines.js';
 import { isReopened, keeperOf, repetitionOn } from '../../rules/schedule.js';
-import { SLOTS, isOffered, isSlotOpen } from '../../rules/slots.js';
+import { SLOTS, isOffered, takesEdits } from '../../rules/slots.js';
 import { readDistributor } from '../accounts/user-queries.js';
 import { calendarOf } from '../calendar/calendar.js';
 import { pairKey, pairOf } from '../connections/pair-queries.js';
@@ -14,7 +14,7 @@ import { readHolidays } from './holiday-queries.js';
 import { calendarForShop } from './inputs.js';
 import { standingItemIds } from './lines.js';
 import { itemBackNews, offeringNews, reopenedCount, reopenedNews } from './notices.js';
-import { readClosedOut, readInSlot, readWithOutcomes } from './queries.js';
+import { readClosedOut, readInSlot, readMakersOf, readWithOutcomes } from './queries.js';
 import { tell } from './tell.js';
 
 /**
@@ -62,13 +62,19 @@ async function compareShortfalls(tx, before, after) {
         };
       }),
   );
-  const ofOrders = closedOut.map((order) => ({
-    pair: pairOf(order),
-    date: order.deliveryDate,
-    slot: order.slot,
-    wasReopened: isReopened(order, inputsBefore(order)),
-    isReopened: isReopened(order, inputsAfter(order)),
-  }));
+  const makers = new Map((await readMakersOf(tx.db, uid, closedOut)).map((each) => [each.id, [each]]));
+  const ofOrders = closedOut.map((order) => {
+    const [was, is] = [inputsBefore, inputsAfter].map((of) =>
+      isReopened(order, { ...of(order), standingOrders: makers.get(order.standingOrderId) }),
+    );
+    return {
+      pair: pairOf(order),
+      date: order.deliveryDate,
+      slot: order.slot,
+      wasReopened: was,
+      isReopened: is,
+    };
+  });
   return [...ofStandingOrders, ...ofOrders];
 }
 
@@ -128,7 +134,7 @@ export async function tellOfItemChange(tx, item, before) {
 
   const isBack = ({ itemId, unit }) => itemId === item.id && isOnSale(item, unit) && !isOnSale(before, unit);
   const calendar = calendarOf(distributor, tx.now);
-  const mayAdd = ({ date, slot, order }) => order?.status === 'pending' && isSlotOpen(calendar, date, slot);
+  const mayAdd = ({ date, slot, order }) => order?.status === 'pending' && takesEdits(calendar, date, slot);
   const without = shortfalls.filter(
     ({ repetition }) => repetition && mayAdd(repetition) && repetition.dropped.some(isBack),
   );

@@ -1,6 +1,6 @@
 import { isListedShop } from '../../rules/listed-shops.js';
 import { firstNames } from '../../rules/schedule-words.js';
-import { keeperOf } from '../../rules/schedule.js';
+import { isReopened, keeperOf } from '../../rules/schedule.js';
 import { sendAll, withdrawNotices } from '../push/send.js';
 import { aboutSlot } from '../push/topics.js';
 import { readShopNames } from './queries.js';
@@ -49,6 +49,13 @@ export async function tell(tx, allNews) {
     ...allNews.filter((news) => !isListed(news)).map(toShop),
     ...[...groups.values()].map((same) => toDistributor(same, nameOf)),
   ]);
+}
+
+/** Takes back "You can order after all" for each order that a change of the shop's own leaves unwanted. */
+export async function withdrawReopenings(tx, inputs, changes) {
+  const now = { ...inputs, ...changes };
+  for (const order of inputs.orders.filter((each) => isReopened(each, inputs) && !isReopened(each, now)))
+    await withdrawNewsOf(tx, order, [order.deliveryDate]);
 }
 
 /** Takes back what was said of those dates of a standing order, such as that one can be ordered again. */

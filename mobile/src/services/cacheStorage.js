@@ -4,6 +4,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const FOLDER = 'cache/';
 // Where releases up to 1.1.0 kept the whole cache.
 const FORMER_KEY = 'persist:cache';
+// Those of its queries that ordering and delivering need. Their answers have only gained fields since.
+const FORMER_QUERIES = [
+  'connections',
+  'calendar',
+  'items',
+  'standingOrders',
+  'upcomingOrders',
+  'recentOrders',
+  'dayOrders',
+];
 
 // Android's AsyncStorage holds 6 MB and a browser's about 5 MB. The rest is left for the queue and the drafts.
 const MOST_BYTES = 4_000_000;
@@ -35,10 +45,25 @@ function parse(text) {
   }
 }
 
+/**
+ * The answers that 1.1.0 kept for this account, so that a shop can order although it has had no signal since the
+ * upgrade. A day of thousands of orders was packed, name and all, and is fetched again.
+ */
+async function readFormerAnswers(uid) {
+  const former = parse(await AsyncStorage.getItem(FORMER_KEY));
+  if (!uid || !former || parse(former.ownerUid) !== uid) return {};
+  const kept = Object.entries(parse(former.answers) ?? {}).filter(([, answer]) =>
+    FORMER_QUERIES.includes(answer.endpointName),
+  );
+  // There were no holidays then, and nothing is offered until they are known.
+  return { 'holidays null': { endpointName: 'holidays', data: [] }, ...Object.fromEntries(kept) };
+}
+
 /** An account's answers by key, oldest first. One that cannot be read is left out. */
 export async function readAnswers(uid) {
   const folder = folderOf(uid);
   const allKeys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(folder));
+  if (allKeys.length === 0) return readFormerAnswers(uid);
   const rows = new Map(await AsyncStorage.multiGet(allKeys));
   const found = [];
   for (const key of allKeys.filter((each) => !each.endsWith('+'))) {

@@ -33,6 +33,7 @@ import { selectServerMinute } from './server/clock';
  * @property {import('./queue/entries').QueueEntry[]} entries Its orders and edits in the queue.
  * @property {import('./queue/entries').QueueEntry[]} allEntries Those, and the ones that have been sent.
  * @property {object[]} unsent The `order` of each entry that has not been sent.
+ * @property {object[]} waiting Those of them that will go out by themselves.
  */
 
 const NONE = [];
@@ -47,6 +48,7 @@ export const queuePartsOf = (entries) => ({
   entries: entries.filter(({ state }) => state !== 'sent'),
   allEntries: entries,
   unsent: entries.filter(isUnsent).map((entry) => entry.order),
+  waiting: entries.filter(({ state }) => state === 'waiting').map((entry) => entry.order),
 });
 
 function gatherPartner(party, answers, queue, now) {

@@ -16,7 +16,13 @@ function rowsWith(orderedQuantity, entryDetails) {
     order: { ...inSlot, lines: linesOf(10) },
     ...entryDetails,
   };
-  const partner = { uid: 'dairy', orders: [order], entries: [entry], unsent: [entry.order] };
+  const partner = {
+    uid: 'dairy',
+    orders: [order],
+    entries: [entry],
+    unsent: [entry.order],
+    waiting: [entry.order],
+  };
   return arrangeDays([partner], [], TODAY).days[0].cards[0].rows.map(({ key }) => key);
 }
 
@@ -48,6 +54,7 @@ const regular = (uid, { closedDates = [], hours = DEFAULT_HOURS, orders = [deliv
   standingOrders: [],
   entries: [],
   unsent: [],
+  waiting: [],
 });
 
 const tomorrowsCards = (...partners) => arrangeDays(partners, [], TODAY).days[0].cards;
@@ -67,6 +74,16 @@ test('a cut-off that passes is missed only when nothing is ordered', () => {
   expect(tomorrowsCards(regular('late', { hours }), regular('in time', { hours, orders }))).toMatchObject([
     { offers: [], missed: ['morning'] },
     { offers: [], missed: [] },
+  ]);
+});
+
+test('a distributor that no longer delivers in the usual slot says so, until the other is ordered', () => {
+  const hours = { ...DEFAULT_HOURS, morning: { ...DEFAULT_HOURS.morning, offered: false } };
+  const evening = { ...delivered(inSlot.deliveryDate, 10), slot: 'evening', status: 'pending' };
+  const orders = [delivered(TODAY, 10), evening];
+  expect(tomorrowsCards(regular('empty', { hours }), regular('ordered', { hours, orders }))).toMatchObject([
+    { offers: [], stopped: 'morning' },
+    { stopped: null },
   ]);
 });
 

@@ -46,6 +46,8 @@ const inputsWith = (orders, standingOrder = daily) => ({
   orders,
   standingOrders: [standingOrder],
   holidays: [],
+  unsent: [],
+  waiting: [],
   connected: true,
 });
 
@@ -82,6 +84,33 @@ test('"Nothing comes" is said only when no order comes at all', () => {
   const remarkWith = (orders) => nextDays(paused, inputsWith(orders, paused)).remark;
   expect(remarkWith([])).toBe('Nothing comes in the next 14 days.');
   expect(remarkWith([orderFor(TODAY)])).toMatch(/Still coming from Sahyadri Dairy: Wed 6 Jan \(evening\)\.$/);
+});
+
+test('an order that waits in the queue is spoken of, on its own day or beside the days', () => {
+  const queued = (slot) => ({ deliveryDate: '2027-01-09', slot, lines: linesOf(20) });
+  const withQueued = (slot, standingOrder) => ({ ...inputsWith([], standingOrder), waiting: [queued(slot)] });
+  const paused = { ...daily, paused: true };
+  expect(nextDays(daily, withQueued('morning')).remark).toBe(
+    'Also coming from Sahyadri Dairy: Sat 9 Jan (morning).',
+  );
+  expect(nextDays(paused, withQueued('morning', paused)).remark).toContain('Sat 9 Jan (morning)');
+  expect(askBeforePause(daily, { paused: true }, withQueued('evening')).message).toContain(
+    'Sat 9 Jan (evening)',
+  );
+
+  const { rows, remark } = nextDays(daily, withQueued('evening'));
+  expect(rows.find(({ date }) => date === '2027-01-09')).toMatchObject({
+    state: 'waiting',
+    lines: linesOf(20),
+  });
+  expect(remark).toBeNull();
+});
+
+test('an edit that does different things to two orders names each', () => {
+  const inputs = inputsWith([orderFor(TOMORROW), orderFor('2027-01-08')]);
+  const { message, choices } = askBeforeEdit(daily, { weekdays: [5], lines: linesOf(12) }, inputs);
+  expect(choices[0].label).toBe('Save and change Thu 7 Jan and Fri 8 Jan');
+  expect(message).toContain('Thu 7 Jan would be cancelled. The order for Fri 8 Jan would be updated.');
 });
 
 test('days that get other quantities leave their old group, and are added if they are new', () => {

@@ -64,3 +64,21 @@ test('a shop starts a standing order with other quantities on Sunday, and sets a
     { lines: [{ quantity: 12 }], weekdayLines: [{ weekdays: [0], lines: [{ quantity: 13 }] }] },
   ]);
 });
+
+test('a day whose order a closing had ended is ordered again in one tap', async () => {
+  const { shop, dairy, toned, calendar, ordersOnServer } = await startTrade(network.server.url);
+  const { date } = calendar.days[1];
+  const order = { deliveryDate: date, slot: 'morning', lines: [{ itemId: toned.id, quantity: 12 }] };
+  await ok(shop.post('/orders', { ...order, distributorUid: dairy.uid, repeat: { weekdays: WEEK } }));
+  await ok(dairy.put(`/me/closed-dates/${date}`, { reason: 'No van' }));
+  await ok(dairy.delete(`/me/closed-dates/${date}`));
+
+  await renderApp(shop);
+  await tap('Distributors', 'tab');
+  await tap(/Sahyadri Dairy/);
+  await tap(/Morning · Every day/);
+  await tap(`Order for ${dateLabel(date)}`);
+  await screen.findByText(/^Order placed for/);
+  expect(await ordersOnServer()).toMatchObject([{ status: 'pending', total: 67200 }, { status: 'rejected' }]);
+  screen.unmount();
+});

@@ -106,6 +106,10 @@ withJobOnBothDatabases('Orders that follow a change', (server) => {
     const moved = (await change({ slot: 'evening', ...FOLLOW })).orders.find(
       ({ slot }) => slot === 'evening',
     );
+    assert.deepEqual(
+      moved.changes,
+      orders[0].changes.map((each) => ({ ...each, version: moved.version })),
+    );
     assert.deepEqual([moved.lines, moved.orderedLines].map(briefLines), [
       '8 Toned milk, 2 Curd 400 g',
       '15 Toned milk, 2 Curd 400 g',

@@ -83,6 +83,17 @@ withJobOnBothDatabases('A shop holiday', (server) => {
     assert.deepEqual(statuses(await orders()), ['07 cancelled', '07 pending']);
   });
 
+  test('shortened, names the cancelled orders that nothing brings back, and no others', async () => {
+    const { shop, change, order } = await runningShop(server);
+    await change({ paused: true });
+    await order(day(2));
+    const { id } = await ok(shop.post('/holidays', dates(1, 3)));
+    await order(day(2));
+    assert.deepEqual((await ok(shop.patch(`/holidays/${id}`, dates(3, 3)))).warnings, [
+      'The order with Sahyadri Dairy for Thu 7 Jan, morning was cancelled, and is not placed again.',
+    ]);
+  });
+
   test('set while the job runs, leaves no order on its dates', async () => {
     const { shop, stand, orders } = await openShop(server.url);
     await stand();

@@ -32,6 +32,12 @@ withJobOnBothDatabases('A day that can be ordered again', (server) => {
     return { ...pair, change: (fields) => pair.change(standingOrder, fields) };
   }
 
+  async function closedOut() {
+    const pair = await runningShop(server);
+    await ok(pair.dairy.put(TOMORROW_CLOSED, { reason: 'No van' }));
+    return pair;
+  }
+
   const ofTomorrow = async ({ notices }) =>
     (await notices()).filter((notice) => notice.includes('Thu 7 Jan'));
 
@@ -76,9 +82,13 @@ withJobOnBothDatabases('A day that can be ordered again', (server) => {
   test('is no longer spoken of once the shop does not want it', async () => {
     const goOnHoliday = ({ shop }) => ok(shop.post('/holidays', { from: day(1), to: day(2) }));
     for (const refuse of [({ change }) => change({ paused: true }), goOnHoliday]) {
-      const pair = await reopened(STOPS.date);
-      await refuse(pair);
-      assert.deepEqual([await ofTomorrow(pair), offersOn(await pair.partner(), day(1))], [[], []]);
+      const neverMade = await reopened(STOPS.date);
+      const [refusedLate, refusedEarly] = [await closedOut(), await closedOut()];
+      await refuse(refusedEarly);
+      for (const pair of [refusedLate, refusedEarly]) await STOPS.date(pair, true);
+      for (const pair of [neverMade, refusedLate]) await refuse(pair);
+      for (const pair of [neverMade, refusedLate, refusedEarly])
+        assert.deepEqual([await ofTomorrow(pair), offersOn(await pair.partner(), day(1))], [[], []]);
     }
   });
 
@@ -133,6 +143,18 @@ withJobOnBothDatabases('A slot that is not offered', (server) => {
     }
     const neither = { ...morning(false), evening: { ...DEFAULT_HOURS.evening, offered: false } };
     await refused(dairy.put('/me/ordering', neither), 400, 'invalid');
+  });
+
+  test('lets its orders be edited until their cut-off, by hand and with the standing order', async () => {
+    const { shop, made, toned, change, setHours, ledger } = await runningShop(server);
+    const edit = (version) => shop.put(`/orders/${made.id}`, { lines: [line(toned, 9)], version });
+    await setHours(morning(false));
+    await ok(edit(1));
+    assert.deepEqual((await change({ day: { date: day(1), lines: [line(toned, 7)] } })).warnings, []);
+    assert.deepEqual(await ledger(), ['01-07 pending 7 Toned milk']);
+
+    server.clock.set('2027-01-07T00:30:00.000Z');
+    assert.match((await refused(edit(3), 422, 'slot_closed')).message, /^Ordering has closed/);
   });
 
   test('keeps its orders, and stops its standing orders with one notice until they move', async () => {

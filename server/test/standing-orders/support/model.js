@@ -155,7 +155,8 @@ export class Model {
 
   update(order, before, after) {
     const rows = this.rowsAfter(order, before, after);
-    if (this.isOpen(order.date, order.slot) && rows.length > 0) order.rows = rows;
+    const isInTime = !this.closedDates.has(order.date) && this.isInTime(order.date, order.slot);
+    if (isInTime && rows.length > 0) order.rows = rows;
   }
 
   move(order, slot, rows) {

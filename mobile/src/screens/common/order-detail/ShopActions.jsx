@@ -5,7 +5,7 @@ import { Text } from '@/components/base/Text';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOpen } from '@/hooks/useOpen';
 import { useCalendar } from '@/store/api/calendar';
-import { isSlotOpen } from '@rules/slots';
+import { takesEdits } from '@rules/slots';
 import { useOrderMove } from '../orders/useOrderMove';
 
 /** What a shop may do with an open order. `queuedEdit` is its unsent change, if it has one. */
@@ -24,7 +24,7 @@ export function ShopActions({ order, queuedEdit }) {
     );
   }
 
-  const editable = !calendar || isSlotOpen(calendar, order.deliveryDate, order.slot);
+  const editable = !calendar || takesEdits(calendar, order.deliveryDate, order.slot);
   const edit = () => open('OrderForm', queuedEdit ? { entryKey: queuedEdit.id } : { editOrderId: order.id });
   return (
     <>

@@ -6,7 +6,7 @@ import { colors, radius, space, tones } from '@/constants/theme';
 import { useServerNow } from '@/hooks/useServerNow';
 import { momentLabel } from '@/services/deviceFormat';
 import { ADJUST_REASON_LABELS } from '@rules/adjustments';
-import { EDITED, changesOf } from '@rules/order-changes';
+import { EDITED, changesOf, changesSince } from '@rules/order-changes';
 import { ChangeLines } from '../orders/ChangeLines';
 
 const DOT = 28;
@@ -28,7 +28,9 @@ function changeLook({ reason }) {
 /** An order's moves and changes in the order in which they happened. Versions decide, as clocks can tie. */
 function eventsOf(order) {
   const moves = [...order.history];
-  const changes = changesOf(order);
+  const changes = changesSince(order, 1);
+  // An order that moved from the other slot brought these along.
+  const earlier = changesOf(order).filter((change) => !changes.includes(change));
   // Each event raises the version by one. An edit from before changes were kept has left no event.
   const unrecorded = Math.max(0, order.version - moves.length - changes.length);
   const events = moves.splice(0, 1);
@@ -38,7 +40,7 @@ function eventsOf(order) {
     }
     events.push(change);
   }
-  return [...events, ...moves];
+  return [...earlier, ...events, ...moves];
 }
 
 /** What has happened to an order, and in grey what is still to come. */

@@ -1,4 +1,4 @@
-import { isSlotOpen, slotLabel } from '@rules/slots';
+import { slotLabel, takesEdits } from '@rules/slots';
 import { closesInFull } from '../slots/slotWords';
 import { DateStrip } from './DateStrip';
 import { DistributorChoice } from './DistributorChoice';
@@ -10,7 +10,7 @@ const NONE = [];
 export function DeliveryChoice({ partner, partners, date, slot, fixed, onEdit, onSwitch }) {
   const { calendar } = partner;
   if (fixed) {
-    const closing = calendar && isSlotOpen(calendar, date, slot) && closesInFull(calendar, date, slot);
+    const closing = calendar && takesEdits(calendar, date, slot) && closesInFull(calendar, date, slot);
     const subtitle = [slotLabel(date, slot), closing].filter(Boolean).join(' · ');
     return <DistributorChoice partner={partner} partners={NONE} subtitle={subtitle} />;
   }

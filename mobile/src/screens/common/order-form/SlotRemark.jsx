@@ -8,7 +8,7 @@ import { NO_REPEAT_ON_EDIT } from './questions';
 
 const ITEMS_NAMED = 2;
 
-const already = (done, { lines }) => `Already ${done} for then: ${linesLabel(lines, ITEMS_NAMED)}`;
+const inBrief = ({ lines }) => linesLabel(lines, ITEMS_NAMED);
 
 /**
  * Says early what else is in the chosen slot: an existing `order` or `entry`, a delivered order or a standing
@@ -20,9 +20,15 @@ export function SlotRemark({ partner, date, slot, order, entry, repeats, onEdit 
   if (order || entry) {
     const existing = { order, entry };
     if (order?.status === 'confirmed') {
-      return <Banner kind="info" text={already('confirmed', contentsOf(existing))} action={see(order)} />;
+      return (
+        <Banner
+          kind="info"
+          text={`Already confirmed for then: ${inBrief(contentsOf(existing))}`}
+          action={see(order)}
+        />
+      );
     }
-    const text = already('ordered', contentsOf(existing));
+    const text = `Already ordered for then: ${inBrief(contentsOf(existing))}`;
     return (
       <Banner
         kind="info"
@@ -35,7 +41,7 @@ export function SlotRemark({ partner, date, slot, order, entry, repeats, onEdit 
   if (delivered) {
     return (
       <Banner
-        text={`${already('delivered', delivered)}. This would be a second order.`}
+        text={`Already delivered for then: ${inBrief(delivered)}. This would be a second order.`}
         action={see(delivered)}
       />
     );

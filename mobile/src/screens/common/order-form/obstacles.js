@@ -1,6 +1,6 @@
 import { dateLabel } from '@rules/dates';
 import { isOpenOrder } from '@rules/order-status';
-import { SLOTS, dayOf, isOffered, isSlotOpen, slotLabel } from '@rules/slots';
+import { SLOTS, dayOf, isOffered, isSlotOpen, slotLabel, takesEdits } from '@rules/slots';
 import { weekdayLabel } from '../slots/slotWords';
 import { editedOrder } from './draft';
 
@@ -14,10 +14,10 @@ function nearestOpenSlots(calendar, { date, slot }) {
   ].map((change) => ({ label: `Use ${weekdayLabel(change.date)} ${change.slot}`, change }));
 }
 
-function closedReason({ calendar, name, isShop }, { date, slot }) {
+function closedReason({ calendar, name, isShop }, { date, slot, editOrderId }) {
   const day = dayOf(calendar, date);
   if (!day) return `${dateLabel(date)} ${date < calendar.today ? 'has passed' : 'is too far ahead'}.`;
-  if (!isOffered(calendar, slot)) return `There are no deliveries in the ${slot}.`;
+  if (!editOrderId && !isOffered(calendar, slot)) return `There are no deliveries in the ${slot}.`;
   if (day.closed && isShop) return `You are closed on ${dateLabel(date)}.`;
   return day.closed
     ? `${name} is closed on ${dateLabel(date)}.`
@@ -40,7 +40,8 @@ export function obstacleOf(draft, partner) {
       ? { text: `${text} You can call ${partner.name} from the order.`, options: [openOrder] }
       : { text, options: [orderAnew] };
   }
-  if (!partner.calendar || isSlotOpen(partner.calendar, draft.date, draft.slot)) return null;
+  const isOpen = draft.editOrderId ? takesEdits : isSlotOpen;
+  if (!partner.calendar || isOpen(partner.calendar, draft.date, draft.slot)) return null;
   const text = closedReason(partner, draft);
   return draft.editOrderId
     ? { text: `${text} The order can no longer be changed.`, options: [openOrder] }

@@ -17,7 +17,8 @@ function confirmationOf({ state, result }, { party, date, slot, editOrderId, rep
   const once = editOrderId && lostRepeat ? ' An edit does not repeat.' : '';
   if (state === 'waiting')
     return { kind: 'info', text: `Saved for ${when}. It will be sent by itself.${once}` };
-  const done = `${editOrderId ? 'Order changed' : 'Order placed'} for ${when} · ${money(result.total, result.currency)}`;
+  const total = money(result.total, result.currency);
+  const done = editOrderId ? `Order changed for ${when} · ${total}` : `Order placed for ${when} · ${total}`;
   if (once) return { kind: 'info', text: `${done}.${once}` };
   return { text: repeat ? `${done}. It will repeat.` : done };
 }

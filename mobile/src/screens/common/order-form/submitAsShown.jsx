@@ -1,7 +1,8 @@
 import { totalOf } from '@rules/order-lines';
 import { listOf } from '@rules/text';
 import { money } from '@/services/deviceFormat';
-import { submit } from '@/store/queue/actions';
+import { discard, submit } from '@/store/queue/actions';
+import { newOrderEntry } from '@/store/queue/entries';
 import { LineList } from '../quantities/LineList';
 
 /** What could be ordered in place of what the server refused, with the question to ask about it. */
@@ -42,4 +43,14 @@ export const submitAsShown = (shown, entryOf, confirm, replaces) => async (dispa
   const { question, ...terms } = alternative;
   if (!(await confirm(question))) return { ...outcome, declined: true };
   return dispatch(submitAsShown({ ...shown, ...terms }, entryOf, confirm, outcome.entryId));
+};
+
+/** As `submitAsShown`, for a one-tap offer. `party` is as in a Draft. */
+export const submitOffer = (offer, party, confirm) => async (dispatch) => {
+  const shown = { lines: offer.lines, total: offer.total, currency: party.currency };
+  const entryOf = (lines) => newOrderEntry({ ...offer, ...party, lines });
+  const outcome = await dispatch(submitAsShown(shown, entryOf, confirm));
+  // Nothing was typed, and the offer comes back on today's terms.
+  if (outcome.declined) await dispatch(discard(outcome.entryId));
+  return outcome;
 };

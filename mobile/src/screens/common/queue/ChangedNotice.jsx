@@ -1,5 +1,5 @@
 import { linesLabel } from '@rules/order-lines';
-import { isSlotOpen, slotLabel } from '@rules/slots';
+import { slotLabel, takesEdits } from '@rules/slots';
 import { listOf } from '@rules/text';
 import { Banner } from '@/components/feedback/Banner';
 import { useQueueActions } from '@/hooks/useQueue';
@@ -36,7 +36,7 @@ export function ChangedNotice({ partner, entry }) {
   // A distributor adjusts or rejects it from the order's page.
   const mayChange = order?.status === 'pending' && !isForShop(entry);
   const isEditable =
-    mayChange && partner.calendar && isSlotOpen(partner.calendar, order.deliveryDate, order.slot);
+    mayChange && partner.calendar && takesEdits(partner.calendar, order.deliveryDate, order.slot);
   const started = shown.repeat && partner.standingOrders.find(({ id }) => id === order?.standingOrderId);
   const [saw, total] = [shown, accepted].map((each) => money(each.total, each.currency));
 

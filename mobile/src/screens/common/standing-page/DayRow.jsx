@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { dateLabel } from '@rules/dates';
 import { requestedLines } from '@rules/order-lines';
-import { bringsMilk, isOnSchedule, isReopened, isToBeOrdered, overrideOn } from '@rules/schedule';
+import { bringsMilk, isOnSchedule, isToBeOrdered, overrideOn } from '@rules/schedule';
 import { repetitionReason } from '@rules/schedule-words';
-import { isSlotOpen } from '@rules/slots';
+import { isSlotOpen, takesEdits } from '@rules/slots';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { useTextScale } from '@/components/base/useTextScale';
@@ -15,6 +15,7 @@ import { mainPart, space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 import { partyParams } from '../standing/words';
 import { otherDeliveryRemark, summaryOf } from './days';
+import { useOrderAgain } from './useOrderAgain';
 
 const NARROWEST = { words: 130, date: 88 };
 
@@ -24,10 +25,12 @@ const NOT_ORDERED = { label: 'Not ordered', icon: 'alert-circle-outline', tone: 
 /** Skip has the end of the row to itself, and what brings a day back stands before a chip. So neither undoes the other. */
 function DayButtons({ repetition, standingOrder, inputs, actions }) {
   const open = useOpen();
-  const { date, state, order } = repetition;
+  const orderAgain = useOrderAgain(standingOrder);
+  const { date, state, order, offer } = repetition;
   const day = dateLabel(date);
   const link = (props) => <Button variant="link" busy={actions.busy === date} {...props} />;
   const orderLink = (onPress) => link({ title: 'Order', label: `Order for ${day}`, onPress });
+  if (state === 'waiting') return <StatusChip status="waiting" />;
   if (state === 'skipped') {
     return (
       <Row gap={space.xl}>
@@ -40,7 +43,9 @@ function DayButtons({ repetition, standingOrder, inputs, actions }) {
     const lines = overrideOn(standingOrder, date)?.lines;
     return (
       <>
-        {orderLink(() => actions.orderDay(date, lines ? requestedLines(lines) : null))}
+        {orderLink(() =>
+          offer ? orderAgain(offer) : actions.orderDay(date, lines ? requestedLines(lines) : null),
+        )}
         <StatusChip {...NOT_ORDERED} />
       </>
     );
@@ -51,9 +56,10 @@ function DayButtons({ repetition, standingOrder, inputs, actions }) {
   const isOpen = inputs.connected && isSlotOpen(inputs.calendar, date, slot);
   const isPending = state === 'ordered' && order.status === 'pending' && isOnSchedule(standingOrder, date);
   const maySkip = isToBeOrdered(repetition) || isPending;
-  const mayChange = isOpen && (maySkip || state === 'unavailable');
+  const mayChange = isPending
+    ? inputs.connected && takesEdits(inputs.calendar, date, slot)
+    : isOpen && (maySkip || state === 'unavailable');
   const mayOrder = isOpen && !mayChange && !bringsMilk(repetition) && state !== 'paused';
-  const fromOrderId = order && isReopened(order, inputs) ? order.id : undefined;
   return (
     <>
       {mayChange ? (
@@ -73,9 +79,7 @@ function DayButtons({ repetition, standingOrder, inputs, actions }) {
             onPress: () => actions.skip(repetition),
           })
         : null}
-      {mayOrder
-        ? orderLink(() => open('OrderForm', { ...partyParams(standingOrder), date, slot, fromOrderId }))
-        : null}
+      {mayOrder ? orderLink(() => open('OrderForm', { ...partyParams(standingOrder), date, slot })) : null}
     </>
   );
 }
@@ -86,7 +90,7 @@ export function DayRow(props) {
   const open = useOpen();
   const scale = useTextScale();
   const { date, state, order } = repetition;
-  const comes = bringsMilk(repetition);
+  const comes = state === 'waiting' || bringsMilk(repetition);
   const summary = summaryOf(repetition, standingOrder);
   const reason = state === 'skipped' ? null : repetitionReason(repetition);
   const other = comes ? null : otherDeliveryRemark(repetition, inputs);

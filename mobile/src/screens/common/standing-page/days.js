@@ -2,6 +2,7 @@
 import { linesLabel } from '@rules/order-lines';
 import { bringsMilk, deliveriesAhead, deliveriesOn, repetitionsAhead, usualOn } from '@rules/schedule';
 import { changedLines } from '@rules/usual-lines';
+import { isFor, offersOn } from '@rules/usual-offer';
 import { alsoComing, stillComing } from '../standing/words';
 
 const NAMED_LINES = 3;
@@ -24,12 +25,27 @@ function rowsOf(repetitions) {
   return rows;
 }
 
+/**
+ * A repetition as this phone knows it. It is "waiting" while the queue holds an order or an edit for its slot. One
+ * whose order a closing had ended is "reopened", with the `offer` that places that again.
+ */
+function asKnownHere(repetition, inputs) {
+  const { date, slot, order } = repetition;
+  const waiting = inputs.waiting.find(isFor(date, slot));
+  if (waiting) return { date, slot, state: 'waiting', order: null, lines: waiting.lines, dropped: [] };
+  const isAgain = (offer) => offer.reopened && offer.fromOrderId === order.id;
+  const offer = order?.endCause === 'closed' && offersOn(inputs, date).find(isAgain);
+  return offer ? { ...repetition, state: 'reopened', order: null, lines: offer.lines, offer } : repetition;
+}
+
 const isOwn = (standingOrder) => (delivery) =>
   (delivery.standingOrder?.id ?? delivery.order.standingOrderId) === standingOrder.id;
 
 /** `{ rows, remark }`. The remark speaks for whatever else comes from that distributor. */
 export function nextDays(standingOrder, inputs) {
-  const ahead = repetitionsAhead(standingOrder, inputs).filter(({ date }) => date > inputs.calendar.today);
+  const ahead = repetitionsAhead(standingOrder, inputs)
+    .filter(({ date }) => date > inputs.calendar.today)
+    .map((repetition) => (repetition.holiday ? repetition : asKnownHere(repetition, inputs)));
   const coming = deliveriesAhead(inputs);
   if (ahead.every(isLasting)) {
     const remark =
@@ -38,7 +54,12 @@ export function nextDays(standingOrder, inputs) {
         : 'Nothing comes in the next 14 days.';
     return { rows: [], remark };
   }
-  const isShown = ({ order }) => order && ahead.some((repetition) => repetition.order?.id === order.id);
+  const isShown = ({ date, slot, order }) =>
+    ahead.some((row) =>
+      row.state === 'waiting'
+        ? row.date === date && row.slot === slot
+        : row.order && row.order.id === order?.id,
+    );
   const others = coming.filter((delivery) => !isOwn(standingOrder)(delivery) && !isShown(delivery));
   return { rows: rowsOf(ahead), remark: others.length > 0 ? alsoComing(standingOrder, others) : null };
 }
@@ -47,7 +68,7 @@ export function nextDays(standingOrder, inputs) {
 export function summaryOf(repetition, standingOrder) {
   const { state, date, slot, order, lines } = repetition;
   const all = linesLabel(lines, NAMED_LINES);
-  if (state === 'reopened') return all;
+  if (state === 'reopened' || state === 'waiting') return all;
   if (state === 'replaced' || !bringsMilk(repetition)) return null;
   if (order) return slot === standingOrder.slot ? `Ordered: ${all}` : `Ordered for the ${slot}: ${all}`;
   // A line that is left out is named by the day's reason.

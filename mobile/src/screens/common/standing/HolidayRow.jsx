@@ -5,14 +5,14 @@ import { ListRow } from '@/components/layout/ListRow';
 import { useOpen } from '@/hooks/useOpen';
 import { useQueue } from '@/hooks/useQueue';
 import { useUpcomingOrders } from '@/store/api/orders';
-import { isUnsent } from '@/store/queue/entries';
+import { queuePartsOf } from '@/store/partners';
 import { holidayRemark } from './words';
 
 /** One of the shop's own holidays, with what it means for the milk from every distributor. */
 export function HolidayRow({ holiday }) {
   const open = useOpen();
   const { data: orders = [] } = useUpcomingOrders();
-  const unsent = useQueue().filter((entry) => entry.kind === 'order' && isUnsent(entry));
+  const { waiting } = queuePartsOf(useQueue().filter(({ kind }) => kind === 'order'));
   const dates = holidayLabel(holiday);
   return (
     <ListRow
@@ -28,7 +28,7 @@ export function HolidayRow({ holiday }) {
       }
     >
       <Text variant="chip" color="notice">
-        {holidayRemark(holiday, [...orders, ...unsent.map((entry) => entry.order)])}
+        {holidayRemark(holiday, [...orders, ...waiting])}
       </Text>
     </ListRow>
   );

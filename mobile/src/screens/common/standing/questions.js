@@ -20,28 +20,35 @@ const LABELS = {
   save: {
     plain: 'Save',
     keep: (count) => (count > 1 ? 'Save and keep the orders' : 'Save and keep the order'),
-    follow: (steps) => `Save and ${steps}`,
+    cancel: (dates) => `Save and cancel ${dates}`,
+    move: (dates) => `Save and move ${dates}`,
+    update: (dates) => `Save and update ${dates}`,
   },
   pause: {
     plain: 'Pause',
     keep: (count) => (count > 1 ? 'Pause and keep the orders' : 'Pause and keep the order'),
-    follow: (steps) => `Pause and ${steps}`,
+    cancel: (dates) => `Pause and cancel ${dates}`,
   },
   delete: {
     plain: 'Delete',
     keep: (count) => (count > 1 ? 'Delete and keep the orders' : 'Delete and keep the order'),
-    follow: (steps) => `Delete and ${steps}`,
+    cancel: (dates) => `Delete and cancel ${dates}`,
   },
 };
 
 const datesOf = (steps) => listOf(steps.map(({ order }) => dateLabel(order.deliveryDate)));
 
-const stepsLabel = (steps) =>
-  ['move', 'cancel', 'update']
-    .map((action) => [action, steps.filter((step) => step.action === action)])
-    .filter(([, some]) => some.length > 0)
-    .map(([action, some]) => `${action} ${datesOf(some)}`)
-    .join(', ');
+const STEP_SENTENCES = {
+  cancel: (date) => `The order for ${date} would be cancelled.`,
+  move: (date) => `The order for ${date} would be moved.`,
+  update: (date) => `The order for ${date} would be updated.`,
+};
+
+// Only an edit can do one thing to one order and another to the next. Its question then names each.
+const areAlike = (steps) => steps.every(({ action }) => action === steps[0].action);
+
+const followLabel = (steps, labels) =>
+  areAlike(steps) ? labels[steps[0].action](datesOf(steps)) : `Save and change ${datesOf(steps)}`;
 
 function choicesFor(possible, labels, inputs) {
   const fromTomorrow = followFromTomorrow(inputs);
@@ -49,8 +56,8 @@ function choicesFor(possible, labels, inputs) {
   // Today's milk is usually still wanted, so it gets a choice of its own.
   const later = possible.filter(({ order }) => order.deliveryDate > inputs.calendar.today);
   return [
-    later.length > 0 && { label: labels.follow(stepsLabel(later)), value: fromTomorrow },
-    later.length < possible.length && { label: labels.follow(stepsLabel(possible)), value: FOLLOW },
+    later.length > 0 && { label: followLabel(later, labels), value: fromTomorrow },
+    later.length < possible.length && { label: followLabel(possible, labels), value: FOLLOW },
     { label: labels.keep(possible.length), value: KEEP },
   ].filter(Boolean);
 }
@@ -69,6 +76,7 @@ function aboutMadeOrders(standingOrder, request, inputs, labels) {
     steps,
     sentences: [
       ...(possible.length > 0 ? [alreadyMade(possible)] : []),
+      ...(areAlike(possible) ? [] : possible.map((step) => STEP_SENTENCES[step.action](datesOf([step])))),
       ...possible.filter((step) => step.shortfall).map((step) => `${step.shortfall}.`),
       ...steps.filter((step) => step.obstacle).map((step) => staysAsItIs(step.order, step.obstacle)),
     ],
@@ -140,7 +148,7 @@ export function askBeforeDelete(standingOrder, inputs) {
 
 export const askBeforeFinalSkip = (date) => ({
   title: `Skip ${dateLabel(date)}?`,
-  message: 'Ordering has closed for that day, so you cannot undo this.',
+  message: 'It can no longer be ordered, so you cannot undo this.',
   choices: [{ label: 'Skip and cancel the order', value: {}, variant: 'danger' }],
 });
 

@@ -1,6 +1,7 @@
 import { isListedShop } from '@rules/listed-shops';
 import { indexItems } from '@rules/order-lines';
 import { withoutOwnHours } from '@rules/slots';
+import { useQueue } from '@/hooks/useQueue';
 import { useUser } from '@/hooks/useUser';
 import { useCalendar } from '@/store/api/calendar';
 import { useConnections } from '@/store/api/connections';
@@ -8,6 +9,8 @@ import { useHolidays } from '@/store/api/holidays';
 import { useItems } from '@/store/api/items';
 import { useUpcomingOrders } from '@/store/api/orders';
 import { useStandingOrder, useStandingOrders } from '@/store/api/standingOrders';
+import { queuePartsOf } from '@/store/partners';
+import { partnerOf } from '@/store/queue/entries';
 
 /**
  * A query whose data is the ScheduleInputs (rules/schedule.js) of this account and one other party: a shop names
@@ -27,6 +30,8 @@ export function useScheduleInputs(party) {
   const isTheirs = (each) => each.distributorUid === distributorUid;
   const connected = !isShop || connections.data?.find(isTheirs)?.status === 'accepted';
   const items = useItems(distributorUid, { skip: !connected });
+  const otherUid = retailerUid ?? distributorUid;
+  const entries = useQueue().filter((entry) => entry.order && partnerOf(entry).uid === otherUid);
 
   const queries = [standingOrders, orders, holidays, calendar, isShop && connections, connected && items];
   const needed = skip ? [] : queries.filter(Boolean);
@@ -40,6 +45,7 @@ export function useScheduleInputs(party) {
           standingOrders: standingOrders.data.filter(isTheirs),
           holidays: holidays.data,
           connected,
+          ...queuePartsOf(entries),
         }
       : undefined,
     error: needed.find((query) => query.error)?.error,

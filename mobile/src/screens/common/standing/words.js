@@ -4,6 +4,7 @@ import { isListedShop } from '@rules/listed-shops';
 import { isOpenOrder } from '@rules/order-status';
 import { holidayOn, unavailableAmong } from '@rules/schedule';
 import { firstNames, weekdaysLabel } from '@rules/schedule-words';
+import { inDeliveryOrder } from '@rules/slots';
 
 const UNAVAILABLE = { inactive: 'not available', unit: 'now in another unit' };
 
@@ -24,8 +25,14 @@ export const unavailableRemarks = (lines, itemsById) =>
   Object.fromEntries(unavailableAmong(lines, itemsById).map(({ itemId, why }) => [itemId, UNAVAILABLE[why]]));
 
 /** "Sun 10 Jan (morning) and Sun 17 Jan (morning)", for deliveries, repetitions or orders. */
-export const deliveriesLabel = (deliveries) =>
-  firstNames(deliveries.map(({ deliveryDate, date = deliveryDate, slot }) => `${dateLabel(date)} (${slot})`));
+export function deliveriesLabel(deliveries) {
+  const labels = deliveries
+    .map(({ deliveryDate, date = deliveryDate, slot }) => ({ date, slot }))
+    .sort(inDeliveryOrder(({ date }) => date))
+    .map(({ date, slot }) => `${dateLabel(date)} (${slot})`);
+  // Two distributors may share a slot.
+  return firstNames([...new Set(labels)]);
+}
 
 /** Names deliveries that come between the two parties of this standing order, whatever it does itself. */
 export function stillComing(standingOrder, deliveries) {

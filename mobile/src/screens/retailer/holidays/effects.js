@@ -9,7 +9,7 @@ import { deliveriesLabel } from '@/screens/common/standing/words';
 export function effectsInWords(holiday, partner, previous) {
   const effects = holidayEffects(holiday, partner, previous);
   const { cancelled, stopped, restored } = effects;
-  const unsent = partner.unsent.filter(
+  const waiting = partner.waiting.filter(
     (order) => !order.id && holiday && holidayOn([holiday], order.deliveryDate),
   );
   return {
@@ -20,8 +20,8 @@ export function effectsInWords(holiday, partner, previous) {
     ].filter(Boolean),
     warnings: [
       ...holidayWarnings(effects, partner.name),
-      ...(unsent.length > 0
-        ? [`Waiting to sync, and will still be ordered: ${deliveriesLabel(unsent)}.`]
+      ...(waiting.length > 0
+        ? [`Waiting to sync, and will still be ordered: ${deliveriesLabel(waiting)}.`]
         : []),
     ],
   };

@@ -16,9 +16,10 @@ import { WaitingRow } from '@/screens/common/queue/WaitingRow';
 const NONE = [];
 
 /** Why less is coming than the shop may expect. `hasMore` says that the card has something else to show. */
-function warningsOf({ partner: { connected, calendar }, date, isClosed, missed = NONE }, hasMore) {
+function warningsOf({ partner: { connected, calendar }, date, isClosed, stopped, missed = NONE }, hasMore) {
   if (!connected) return ['No longer connected'];
   if (isClosed) return ['Closed on this day'];
+  if (stopped) return [`No more deliveries in the ${stopped}. No milk is ordered.`];
   return missed.map((slot) => {
     const closed = closedAt(calendar, date, slot);
     return hasMore || missed.length > 1

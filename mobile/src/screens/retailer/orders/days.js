@@ -2,7 +2,7 @@
 import { dateAfter } from '@rules/dates';
 import { isCountedOrder } from '@rules/order-status';
 import { holidayOn, isWithdrawn, repetitionsOn } from '@rules/schedule';
-import { SLOTS, dayAt, dayOf, inDeliveryOrder, isSlotOpen } from '@rules/slots';
+import { SLOTS, dayAt, dayOf, inDeliveryOrder, isOffered, isSlotOpen } from '@rules/slots';
 import { usualSlots } from '@rules/usual';
 import { isFor, offersOn } from '@rules/usual-offer';
 import { isOnItsWay, needsAttention } from '@/screens/common/queue/entryStates';
@@ -10,11 +10,11 @@ import { isCancelling, looksLike } from '@/store/queue/entries';
 
 const earliestFirst = inDeliveryOrder((order) => order.deliveryDate);
 
-/** A repetition needs no row where its order, the day's holiday or an offer already speaks for it. */
+/** A repetition needs no row where an order, sent or waiting, the day's holiday or an offer already speaks for it. */
 function needsRow({ state, date, slot, order, dropped }, partner, offers) {
   if (order) return dropped.length > 0;
-  if (state !== 'reopened') return state !== 'holiday';
-  return !offers.some(({ offer }) => offer.slot === slot) && !partner.unsent.some(isFor(date, slot));
+  if (state === 'holiday' || partner.waiting.some(isFor(date, slot))) return false;
+  return state !== 'reopened' || !offers.some(({ offer }) => offer.slot === slot);
 }
 
 const activeOrders = ({ unsent, orders }) => [...unsent, ...orders.filter(isCountedOrder)];
@@ -51,6 +51,15 @@ function missedSlots(partner, date) {
     .filter((slot) => !isSlotOpen(calendar, date, slot));
 }
 
+/** The shop's one usual slot, if the distributor has stopped offering it and no standing order's row says so. */
+function stoppedSlot(partner, date) {
+  const [slot, other] = usualSlots(partner.orders);
+  const isUnexplained =
+    partner.connected && !holidayOn(partner.holidays, date) && partner.standingOrders.length === 0;
+  const isOrdered = activeOrders(partner).some(({ deliveryDate }) => deliveryDate >= date);
+  return slot && !other && !isOffered(partner.calendar, slot) && isUnexplained && !isOrdered ? slot : null;
+}
+
 function dayCard(partner, date, justOrdered) {
   const tappedOffers = justOrdered
     .filter(({ uid, offer }) => uid === partner.uid && offer.deliveryDate === date)
@@ -76,6 +85,7 @@ function dayCard(partner, date, justOrdered) {
       dayOf(partner.calendar, date).closed &&
       !holidayOn(partner.holidays, date) &&
       usualSlots(partner.orders).length > 0,
+    stopped: partner.complete && date > partner.calendar.today ? stoppedSlot(partner, date) : null,
     missed: partner.complete ? missedSlots(partner, date) : [],
     // While a tapped offer keeps its place, a row with the same lines would look like a second order.
     rows: rowsOf(partner, (shown) => shown === date).filter(
@@ -87,8 +97,8 @@ function dayCard(partner, date, justOrdered) {
   };
 }
 
-const hasContent = ({ isClosed, offers, missed, rows, repetitions }) =>
-  isClosed || offers.length + missed.length + rows.length + repetitions.length > 0;
+const hasContent = ({ isClosed, stopped, offers, missed, rows, repetitions }) =>
+  isClosed || stopped || offers.length + missed.length + rows.length + repetitions.length > 0;
 
 const offersFirst = (a, b) => (b.offers.length > 0) - (a.offers.length > 0);
 

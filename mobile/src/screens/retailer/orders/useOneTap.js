@@ -4,8 +4,7 @@ import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useQueueActions } from '@/hooks/useQueue';
 import { partyOf } from '@/screens/common/order-form/draft';
-import { submitAsShown } from '@/screens/common/order-form/submitAsShown';
-import { newOrderEntry } from '@/store/queue/entries';
+import { submitOffer } from '@/screens/common/order-form/submitAsShown';
 
 const UNDO_MS = 10_000;
 
@@ -38,16 +37,11 @@ export function useOneTap() {
   }, [justOrdered]);
 
   async function order(partner, offer) {
-    const { uid, currency } = partner;
+    const { uid } = partner;
     const tappedOffer = { key: keyOf(uid, offer), uid, offer };
     keep(tappedOffer);
-    const entryOf = (lines) => newOrderEntry({ ...offer, ...partyOf(partner), lines });
-    const { state, entryId, error, result, declined } = await dispatch(
-      submitAsShown({ lines: offer.lines, total: offer.total, currency }, entryOf, confirm),
-    );
+    const { state, entryId, error, result } = await dispatch(submitOffer(offer, partyOf(partner), confirm));
     if (state === 'failed') showToast({ kind: 'error', text: error.message });
-    // Nothing was typed, and the offer comes back on today's terms.
-    if (declined) await discard(entryId);
     if (state === 'failed' || state === 'refused') forget(tappedOffer.key);
     else if (entryId)
       keep({ ...tappedOffer, offer: { ...offer, lines: result?.lines ?? offer.lines }, entryId });
