@@ -72,7 +72,7 @@ export const takesPlaceOf = (order, standingOrder, holidays) =>
   order.slot === standingOrder.slot &&
   isWantedOn(standingOrder, order.deliveryDate, holidays);
 
-/** Cancelled only to follow something else, such as a skip. Once that is undone, the day can be ordered afresh. */
+/** Ended only to follow something else, such as a skip, or as a mistake. It does not keep its slot from being filled. */
 export const isReleased = ({ endCause }) => Boolean(endCause) && endCause !== 'closed';
 
 /** Whether closing its date ended this order, and its slot is now open and still wanted, with no order since. */
@@ -258,9 +258,10 @@ export const clashingStandingOrder = (standingOrders, { id, slot, weekdays }) =>
     (other) => other.id !== id && other.slot === slot && other.weekdays.some((day) => weekdays.includes(day)),
   );
 
-/** Cancelled before it was confirmed. */
+/** Cancelled before it was confirmed, or taken back by the distributor that had entered it. */
 export const isWithdrawn = (order) =>
-  order.status === 'cancelled' && !order.history.some((entry) => entry.status === 'confirmed');
+  order.endCause === 'mistake' ||
+  (order.status === 'cancelled' && !order.history.some((entry) => entry.status === 'confirmed'));
 
 /** The dates after `first`, up to and including `last`. */
 export const datesAfter = (first, last) =>

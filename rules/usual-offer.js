@@ -88,7 +88,9 @@ function usualOffer(partner, date, slot, earlier) {
 /** What was to come in a slot that had been stopped, and can be had again. */
 function reopenedOffer(partner, date, slot) {
   if (partner.unsent.some(isFor(date, slot))) return null;
-  const ended = partner.orders.filter(isFor(date, slot)).find((order) => isReopened(order, partner));
+  // Like any offer, it comes back after Undo.
+  const orders = partner.orders.filter(isFor(date, slot)).filter((order) => !isWithdrawn(order));
+  const ended = orders.find((order) => isReopened(order, { ...partner, orders }));
   if (ended)
     return { reopened: true, fromOrderId: ended.id, ...repriced(wantedLines(ended), partner.itemsById) };
   const repetition = repetitionsOn(partner, date).find(

@@ -64,7 +64,7 @@ export const STORED_FIELDS = {
   endCause: {
     schema: {
       ...nullable(string),
-      description: 'What the server ended it for: schedule, moved, holiday, disconnect or closed',
+      description: 'What the server ended it for: schedule, moved, holiday, disconnect, closed or mistake',
     },
     json: plain,
   },

@@ -53,7 +53,7 @@ function obstacleTo(order, caller, status, version) {
 }
 
 /** Moves each of the caller's `orders` (`{ id, version? }`) that may move: `{ moved: Order[], skipped }`. */
-export async function moveOrders(tx, caller, { status, reason, orders }) {
+export async function moveOrders(tx, caller, { status, reason, orders, mistake }) {
   const versions = new Map(orders.map(({ id, version }) => [id, version]));
   const found = await lockOrders(tx, { ids: [...versions.keys()] });
   const foundById = new Map(found.map((order) => [order.id, order]));
@@ -66,11 +66,15 @@ export async function moveOrders(tx, caller, { status, reason, orders }) {
     else movable.push(foundById.get(id));
   }
   if (status === 'rejected' && movable.length > 0) accepted('reason', readText('reason', reason ?? ''));
-  return { moved: await applyMove(tx, movable, { status, byUid: caller.uid, reason }, movedPushes), skipped };
+  const isOwnEntry = (order) => order.history[0].byUid === caller.uid && !order.standingOrderId;
+  const cause = mistake && status === 'rejected' && movable.every(isOwnEntry) ? 'mistake' : null;
+  const move = { status, byUid: caller.uid, reason, cause };
+  return { moved: await applyMove(tx, movable, move, movedPushes), skipped };
 }
 
-export async function moveOrder(tx, caller, id, { status, reason, version }) {
-  const { moved, skipped } = await moveOrders(tx, caller, { status, reason, orders: [{ id, version }] });
+export async function moveOrder(tx, caller, id, { version, ...move }) {
+  const { status } = move;
+  const { moved, skipped } = await moveOrders(tx, caller, { ...move, orders: [{ id, version }] });
   if (moved.length > 0) return moved[0];
   const [{ code, status: current }] = skipped;
   if (code === 'not_found') throw notFound('This order');

@@ -2,6 +2,7 @@ import { LIMITS } from '../../rules/limits.js';
 import { notFound } from '../base/refusals.js';
 import {
   arrayOf,
+  boolean,
   date,
   id,
   idParams,
@@ -23,6 +24,12 @@ import { expectedTotal, note, skippedOrders, slot, status, version, wantedLines 
 
 // Only a rejection needs one, which `moveOrders` sees to.
 const reason = nullable(text('note'));
+
+const mistake = {
+  ...boolean,
+  description:
+    'With a rejection of an order that the distributor entered: its slot is then as if it never had been',
+};
 
 export function orderRoutes(app, context) {
   const { db, clock } = context;
@@ -50,7 +57,7 @@ export function orderRoutes(app, context) {
     schema: {
       summary: 'Confirm, reject, deliver or cancel an order',
       params: idParams,
-      body: object({ status }, { reason, version }),
+      body: object({ status }, { reason, version, mistake }),
       response: { 200: orderSchema },
     },
     handler: ({ caller, params, body, write }) => write((tx) => moveOrder(tx, caller, params.id, body)),

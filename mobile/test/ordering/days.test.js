@@ -87,6 +87,31 @@ test('a distributor that no longer delivers in the usual slot says so, until the
   ]);
 });
 
+test('an ended order has no row where a move, a holiday or the offer to order it again speaks for it', () => {
+  const ended = (status, endCause) => ({
+    ...delivered(inSlot.deliveryDate, 10),
+    status,
+    endCause,
+    history: [],
+  });
+  const rowsWhen = (order, fields) =>
+    tomorrowsCards({ ...regular('dairy', { orders: [order] }), ...fields }).flatMap(({ rows }) => rows);
+  const holidays = [{ from: TODAY, to: inSlot.deliveryDate }];
+  expect(rowsWhen(ended('cancelled', 'moved'))).toEqual([]);
+  expect(rowsWhen(ended('cancelled', 'holiday'), { holidays })).toEqual([]);
+  expect(rowsWhen(ended('rejected', 'closed'))).toEqual([]);
+  expect(rowsWhen(ended('cancelled', 'holiday'))).toHaveLength(1);
+  expect(rowsWhen(ended('rejected', null), { holidays })).toHaveLength(1);
+});
+
+test("a distributor's mistaken order leaves the offer, and any other rejection takes it away", () => {
+  const offersAfter = (endCause) => {
+    const rejected = { ...delivered(inSlot.deliveryDate, 3), status: 'rejected', endCause };
+    return tomorrowsCards(regular('dairy', { orders: [delivered(TODAY, 10), rejected] }))[0].offers;
+  };
+  expect([offersAfter('mistake').length, offersAfter(null).length]).toEqual([1, 0]);
+});
+
 test("the offer is the usual order, not a festival's", () => {
   const orders = [delivered('2027-01-04', 10), delivered('2027-01-05', 11), delivered(TODAY, 60)];
   const [{ offers }] = tomorrowsCards(regular('dairy', { orders }));

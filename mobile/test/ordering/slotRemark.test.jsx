@@ -18,7 +18,7 @@ test('a delivered order in the slot is pointed out, and never offered for editin
   const order = orderThatIs('delivered');
   renderInFrame(<SlotRemark {...when} partner={{ orders: [order] }} />);
   expect(screen.getByText(/^Already delivered for then: 12 L of Toned milk/)).toBeTruthy();
-  expect(askAboutExistingOrder({ order }, when, { requested: lines }).choices).toEqual([
-    { label: 'Open order', value: 'open' },
-  ]);
+  expect(
+    askAboutExistingOrder({ order }, { ...when, party: {}, note: '' }, { requested: lines }).choices,
+  ).toEqual([{ label: 'Open order', value: 'open' }]);
 });

@@ -59,6 +59,23 @@ withJobOnBothDatabases('Orders that follow a change', (server) => {
     }
   });
 
+  test('an order that the distributor entered by mistake keeps no milk away once it is taken back', async () => {
+    const { shop, dairy, toned, order, orders } = await runningShop(server);
+    const lines = [line(toned, 3)];
+    const entered = await ok(
+      dairy.post('/orders', { retailerUid: shop.uid, deliveryDate: day(2), slot: 'morning', lines }),
+    );
+    const takeBack = { status: 'rejected', reason: 'Wrong shop', mistake: true };
+    for (const { id } of [entered, await order(day(3))])
+      await ok(dairy.patch(`/orders/${id}/status`, takeBack));
+    await server.passDays(2);
+    const repeated = (await orders()).filter(({ standingOrderId }) => standingOrderId);
+    assert.deepEqual(
+      repeated.map(({ deliveryDate }) => deliveryDate),
+      [day(1), day(2)],
+    );
+  });
+
   test('an edit leaves the lines that it does not touch, whatever became of their items', async () => {
     const edits = {
       usual: (lines) => ({ lines, ...FOLLOW }),

@@ -44,7 +44,7 @@ withJobOnBothDatabases('A day that can be ordered again', (server) => {
   async function takeOffer({ partner, order }) {
     const [{ reopened: isReopened, slot, lines, total }] = offersOn(await partner(), day(1));
     assert.ok(isReopened);
-    await order(day(1), { slot, lines: requestedLines(lines), expectedTotal: total });
+    return order(day(1), { slot, lines: requestedLines(lines), expectedTotal: total });
   }
 
   for (const [name, switchOn] of Object.entries(STOPS)) {
@@ -101,9 +101,10 @@ withJobOnBothDatabases('A day that can be ordered again', (server) => {
     assert.equal((await ofTomorrow(pair)).length, 2);
     assert.match((await pair.notices(pair.dairy)).join(), /^1 shop can order/);
 
+    await pair.move(pair.shop, await takeOffer(pair), 'cancelled');
     await takeOffer(pair);
     await takeOffer(pair);
-    assert.deepEqual((await pair.ledger()).slice(2), [PENDING, '01-07 pending 4 Curd 400 g']);
+    assert.deepEqual((await pair.ledger()).slice(3), [PENDING, '01-07 pending 4 Curd 400 g']);
   });
 
   test('an order that was made without an item stays so when that is back, and the shop is told', async () => {

@@ -15,7 +15,7 @@ const WHY_KEPT = {
 };
 
 // A distributor has no other way to end a pending order.
-const REJECTION = { status: 'rejected', reason: 'Entered by mistake' };
+const REJECTION = { status: 'rejected', reason: 'Entered by mistake', mistake: true };
 
 const done = (entry) => async (dispatch) =>
   (await dispatch(advanceEntry(entry, () => null))) && { state: 'discarded' };

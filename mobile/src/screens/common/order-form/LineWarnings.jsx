@@ -1,7 +1,8 @@
-import { amountLabel, linesLabel } from '@rules/order-lines';
+import { linesLabel } from '@rules/order-lines';
 import { droppedReason } from '@rules/schedule-words';
 import { repriced } from '@rules/usual-lines';
 import { Banner } from '@/components/feedback/Banner';
+import { CappedLines } from '../quantities/CappedLines';
 import { withLeftOut, withoutLines } from './pricing';
 
 /** The typed lines that the total does not hold in full. `onChange` is given an updater of `lines`. */
@@ -22,9 +23,7 @@ export function LineWarnings({ lines, capped, itemsById, onChange }) {
           actions={[addBack, remove(back)]}
         />
       ) : null}
-      {capped.map(({ itemId, name, unit, quantity }) => (
-        <Banner key={itemId} text={`Only ${amountLabel(quantity, unit)} of ${name} can be supplied.`} />
-      ))}
+      <CappedLines lines={capped} />
     </>
   );
 }

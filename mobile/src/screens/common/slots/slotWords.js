@@ -29,6 +29,14 @@ export function closesInFull(calendar, date, slot) {
   return `closes at ${closing.time} ${day}${closing.whose}`;
 }
 
+/** As `closesInFull`, where the delivery date is on show: "closes at 06:00", unless that is on the day before. */
+export function closesUnderDate(calendar, date, slot) {
+  const closing = closingOf(calendar, date, slot);
+  return closing.date === date
+    ? `closes at ${closing.time}${closing.whose}`
+    : closesInFull(calendar, date, slot);
+}
+
 /** "Closed at 22:00" */
 export function closedAt(calendar, date, slot) {
   const { time, whose } = closingOf(calendar, date, slot);

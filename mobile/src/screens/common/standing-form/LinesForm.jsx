@@ -13,6 +13,7 @@ import { TotalBar } from '@/components/layout/TotalBar';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
 import { money } from '@/services/deviceFormat';
+import { CappedLines } from '../quantities/CappedLines';
 import { confirmLargeQuantities } from '../quantities/largeQuantities';
 import { QuantityList } from '../quantities/QuantityList';
 import { UnavailableLines } from '../standing/UnavailableLines';
@@ -20,7 +21,7 @@ import { UnavailableLines } from '../standing/UnavailableLines';
 /** As `repriced`. On an order that is already made, a line that is left alone stays as it was agreed. */
 function priceOf(lines, order, itemsById) {
   const today = repriced(lines, itemsById);
-  if (!order) return today;
+  if (!order) return { ...today, capped: [] };
   const edited = editedLines(order, requestedLines(lines), itemsById);
   const stays = ({ itemId }) => !edited.unavailable.some((line) => line.itemId === itemId);
   return {
@@ -91,6 +92,7 @@ export function LinesForm({
       back
       footer={
         <>
+          <CappedLines lines={priced.capped} />
           <FieldError>{hasTried ? problem : null}</FieldError>
           <TotalBar
             caption={order ? items : `${items} · today's prices`}

@@ -69,7 +69,9 @@ export function summaryOf(repetition, standingOrder) {
   const { state, date, slot, order, lines } = repetition;
   const all = linesLabel(lines, NAMED_LINES);
   if (state === 'reopened' || state === 'waiting') return all;
-  if (state === 'replaced' || !bringsMilk(repetition)) return null;
+  if (!bringsMilk(repetition)) return null;
+  if (state === 'replaced') return linesLabel(order.lines, NAMED_LINES);
+  if (order?.orderedLines && slot === standingOrder.slot) return `Adjusted to: ${all}`;
   if (order) return slot === standingOrder.slot ? `Ordered: ${all}` : `Ordered for the ${slot}: ${all}`;
   // A line that is left out is named by the day's reason.
   const changes = changedLines(usualOn(standingOrder, date), [...lines, ...repetition.dropped]);

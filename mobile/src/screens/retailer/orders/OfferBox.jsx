@@ -10,13 +10,12 @@ import { mainPart, size, space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 import { money } from '@/services/deviceFormat';
 import { LineList } from '@/screens/common/quantities/LineList';
-import { closesInFull, weekdayLabel } from '@/screens/common/slots/slotWords';
+import { closesUnderDate, weekdayLabel } from '@/screens/common/slots/slotWords';
 
 const NARROWEST = { main: 170, side: 92 };
 
 const SENDING = { icon: 'ellipsis-horizontal-circle', color: 'secondary', words: 'One moment…' };
 const SAVED = { icon: 'cloud-upload-outline', color: 'neutral', words: 'Waiting to sync' };
-const NOT_SENT = { icon: 'alert-circle', color: 'danger', words: 'Could not be sent' };
 
 function progressOf({ offer, entryId }, partner) {
   if (!entryId) return SENDING;
@@ -26,7 +25,7 @@ function progressOf({ offer, entryId }, partner) {
     color: 'success',
     words: `Ordered for ${weekdayLabel(offer.deliveryDate)}`,
   };
-  return { waiting: SAVED, refused: NOT_SENT }[state] ?? ordered;
+  return state === 'waiting' ? SAVED : ordered;
 }
 
 function Progress({ tappedOffer, partner }) {
@@ -56,7 +55,7 @@ function Places({ main, side }) {
 export function OfferBox({ partner, offer, title, tappedOffer, isMain, onOrder, onUndo }) {
   const open = useOpen();
   const { deliveryDate: date, slot, fromOrderId, lines, dropped, total, reopened } = offer;
-  const closing = closesInFull(partner.calendar, date, slot);
+  const closing = closesUnderDate(partner.calendar, date, slot);
 
   function change() {
     // A stopped repetition has no order to start from, so its standing order's own form opens on that day.

@@ -17,7 +17,14 @@ function needsRow({ state, date, slot, order, dropped }, partner, offers) {
   return state !== 'reopened' || !offers.some(({ offer }) => offer.slot === slot);
 }
 
-const activeOrders = ({ unsent, orders }) => [...unsent, ...orders.filter(isCountedOrder)];
+const activeOrders = ({ waiting, orders }) => [...waiting, ...orders.filter(isCountedOrder)];
+
+/** Whether an order that has ended would only repeat what its day's holiday, or the order in its place, says. */
+function isSuperseded(order, partner) {
+  const { deliveryDate: date, slot, endCause } = order;
+  if (endCause === 'moved' || (endCause && holidayOn(partner.holidays, date))) return true;
+  return (isWithdrawn(order) || endCause === 'closed') && activeOrders(partner).some(isFor(date, slot));
+}
 
 /**
  * Orders and due entries on those dates, as `{ order, entry }`. A waiting edit stands in for its order, and so does
@@ -29,10 +36,8 @@ function rowsOf(partner, isShown) {
     due.some(
       (entry) => (entry.state === 'waiting' && entry.order.id === order.id) || isCancelling(entry, order),
     );
-  const isOrderedAgain = (order) =>
-    isWithdrawn(order) && activeOrders(partner).some(isFor(order.deliveryDate, order.slot));
   const orders = partner.orders
-    .filter((order) => !hasStandIn(order) && !isOrderedAgain(order))
+    .filter((order) => !hasStandIn(order) && !isSuperseded(order, partner))
     .sort((a, b) => isCountedOrder(b) - isCountedOrder(a));
   return [
     ...due.map((entry) => ({ key: entry.id, order: entry.order, entry })),
@@ -56,14 +61,14 @@ function stoppedSlot(partner, date) {
   const [slot, other] = usualSlots(partner.orders);
   const isUnexplained =
     partner.connected && !holidayOn(partner.holidays, date) && partner.standingOrders.length === 0;
-  const isOrdered = activeOrders(partner).some(({ deliveryDate }) => deliveryDate >= date);
+  const isOrdered = activeOrders(partner).some(({ deliveryDate }) => deliveryDate === date);
   return slot && !other && !isOffered(partner.calendar, slot) && isUnexplained && !isOrdered ? slot : null;
 }
 
 function dayCard(partner, date, justOrdered) {
   const tappedOffers = justOrdered
     .filter(({ uid, offer }) => uid === partner.uid && offer.deliveryDate === date)
-    // Once its order is changed or cancelled, the offer no longer says what will come.
+    // Once its order is refused, changed or cancelled, the offer no longer says what will come.
     .filter(
       ({ offer, entryId }) => !entryId || activeOrders(partner).some((order) => looksLike(offer, order)),
     );
@@ -74,6 +79,11 @@ function dayCard(partner, date, justOrdered) {
     const offer = tappedOffer?.offer ?? fresh.find((each) => each.slot === slot);
     return offer ? [{ offer, tappedOffer }] : [];
   });
+  // Under an offer that was just ordered, or that brings this very order back, a row would look like a second order.
+  const isOnOffer = (order) =>
+    offers.some(({ offer, tappedOffer }) =>
+      tappedOffer ? offer.slot === order.slot : offer.reopened && offer.fromOrderId === order.id,
+    );
   return {
     partner,
     date,
@@ -87,10 +97,7 @@ function dayCard(partner, date, justOrdered) {
       usualSlots(partner.orders).length > 0,
     stopped: partner.complete && date > partner.calendar.today ? stoppedSlot(partner, date) : null,
     missed: partner.complete ? missedSlots(partner, date) : [],
-    // While a tapped offer keeps its place, a row with the same lines would look like a second order.
-    rows: rowsOf(partner, (shown) => shown === date).filter(
-      ({ order }) => !tappedOffers.some(({ offer }) => offer.slot === order.slot),
-    ),
+    rows: rowsOf(partner, (shown) => shown === date).filter(({ order }) => !isOnOffer(order)),
     repetitions: partner.complete
       ? repetitionsOn(partner, date).filter((each) => needsRow(each, partner, offers))
       : [],
