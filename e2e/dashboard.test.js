@@ -129,7 +129,7 @@ inBrowser('The dashboard and ordering hours', (server) => {
     await phone.tap('Reject or cancel');
     await phone.tap('Closed for a holiday');
     await phone.tap('Cancel 2 orders');
-    await phone.waitForText('The shops have been told');
+    await phone.waitForText('Shops with the app have been told');
     assert.equal((await trade.read(pending)).rejectReason, 'Closed for a holiday');
     assert.equal((await trade.read(confirmed)).cancelReason, 'Closed for a holiday');
 

@@ -162,26 +162,37 @@ export function useShop(party) {
 }
 
 /**
- * Fetches once a day what a phoned order will need when there is no signal.
+ * Fetches what a phoned order for that date needs, and resolves to whether it all came.
  * It does not subscribe, since these lists are long.
  */
+const fetchBook = (date) => async (dispatch, getState) => {
+  const fetch = (endpoint, arg) => dispatch(endpoint.initiate(arg, { subscribe: false }));
+  // The usual orders cost the server most, and hardly move within a day.
+  const hasUsual = usualOrderQueries.usualOrders.selectAnswer(getState(), date);
+  const answers = await Promise.all([
+    fetch(connectionQueries.connections, 'accepted'),
+    fetch(itemQueries.items, selectUid(getState())),
+    fetch(holidayQueries.holidays),
+    fetch(roundQueries.stops),
+    fetch(orderQueries.dayOrders, date),
+    hasUsual ? {} : fetch(usualOrderQueries.usualOrders, date),
+  ]);
+  return !answers.some(({ error }) => error);
+};
+
+/** Gets ready to order without a signal: at launch, for each new date, and after a failure when the signal returns. */
 export function useShopsReadyForOffline() {
   const dispatch = useDispatch();
-  const uid = useSelector(selectUid);
   const isOnline = useSelector(selectIsOnline);
   const date = useOrderingDate();
   const fetchedFor = useRef(null);
-  calendarQueries.calendar.useQuerySubscription(uid);
+  calendarQueries.calendar.useQuerySubscription(useSelector(selectUid));
 
   useEffect(() => {
     if (!date || !isOnline || fetchedFor.current === date) return;
     fetchedFor.current = date;
-    const fetch = (endpoint, arg) => dispatch(endpoint.initiate(arg, { subscribe: false }));
-    fetch(connectionQueries.connections, 'accepted');
-    fetch(itemQueries.items, uid);
-    fetch(holidayQueries.holidays);
-    fetch(roundQueries.stops);
-    fetch(usualOrderQueries.usualOrders, date);
-    fetch(orderQueries.dayOrders, date);
-  }, [dispatch, uid, date, isOnline]);
+    dispatch(fetchBook(date)).then((hasCome) => {
+      if (!hasCome) fetchedFor.current = null;
+    });
+  }, [dispatch, date, isOnline]);
 }

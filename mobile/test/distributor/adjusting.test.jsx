@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ok } from '../../../server/test/support/client';
+import { listShop } from '../../../server/test/support/people';
 import { startDay, untilHeard } from '../support/day';
 import { withRealServer } from '../support/device';
 import { control, renderApp, switchPhone, tap, type } from '../support/renderApp';
@@ -64,6 +65,30 @@ test('an order that changes during an adjustment keeps the typing, and the shopâ
   await tap('Save my quantities');
   await screen.findByText('Order adjusted');
   expect(await day.quantitiesOf(order)).toEqual([18, 9]);
+});
+
+test('an adjustment that gets no reply says that it was saved once the order shows it', async () => {
+  const day = await startDay(network.server.url);
+  const order = await day.place(day.shop, { toned: 12 });
+  await openAt(day.dairy, `orders/${order.id}/adjust?lines=${day.toned.id}:18`);
+
+  network.proxy.faultFor = ({ url }) => (url === '/orders/adjust' ? 'badGatewayAfterSaving' : 'none');
+  await tap('Save');
+  await screen.findByText(/^It was saved/);
+  expect(screen.queryByText(/may or may not/)).toBeNull();
+});
+
+test('a shortage points out the shops that no message reaches', async () => {
+  const day = await startDay(network.server.url);
+  const { deliveryDate, slot, lines } = await day.place(day.shop, { toned: 10 });
+  const { retailerUid } = await listShop(day.dairy);
+  await ok(day.dairy.post('/orders', { retailerUid, deliveryDate, slot, lines }));
+  await openAt(day.dairy, 'orders');
+
+  await tap('Van load');
+  await tap('Share out Toned milk, L');
+  await screen.findByText('Joshi Tea Stall has no app, so tell them yourself.');
+  expect(screen.getAllByText(/^ordered 10\sL Â· no\sapp$/)).toHaveLength(1);
 });
 
 test('an open order that is emptied says first how it will end', async () => {

@@ -1,4 +1,4 @@
-// A distributor's orders for a listed shop, which joins its account while they wait on the phone.
+// A distributor's orders for a shop that joins its account, or acts itself, while they wait on the phone.
 import { discard, submit } from '@/store/queue/actions';
 import { sendQueue } from '@/store/queue/sender';
 import { ok } from '../../../server/test/support/client';
@@ -33,4 +33,22 @@ test('each reaches the account once, and one that is discarded is taken back the
     ['pending', 20],
     ['rejected', 10],
   ]);
+});
+
+test('one that is discarded stays if the shop has changed it meanwhile', async () => {
+  const { dairy, shop, toned, draft } = phone.trade;
+  phone.app.kill();
+  phone.app = await launchStore(dairy);
+  phone.network.proxy.faultFor = ({ method }) => (method === 'GET' ? 'none' : 'replyLost');
+  const forShop = { distributorUid: undefined, retailerUid: shop.uid, retailerName: shop.businessName };
+  const { entryId } = await phone.app.dispatch(submit(draft({ toned: 10 }, forShop)));
+  await phone.app.dispatch(sendQueue());
+  phone.loseSignal();
+  await phone.app.dispatch(discard(entryId, 'order'));
+  const [{ id, version }] = (await ok(shop.get('/orders'))).data;
+  await ok(shop.put(`/orders/${id}`, { version, lines: [{ itemId: toned.id, quantity: 12 }] }));
+  await phone.regainSignal();
+
+  expect(phone.queue()).toMatchObject([{ state: 'kept', refusal: { code: 'editedByShop' } }]);
+  expect((await ok(shop.get(`/orders/${id}`))).status).toBe('pending');
 });

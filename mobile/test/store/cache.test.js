@@ -187,6 +187,16 @@ describe('on disk', () => {
     expect(dates.filter((date) => day(date))).toEqual([DAY, '2027-01-09']);
   });
 
+  test('the list of shops is stored even when a long day on screen would fill the room', async () => {
+    const { connections } = connectionQueries;
+    await (
+      await view(connections, 'accepted', listOf(dayOfBytes(1_000_000)))
+    )();
+    await viewDay(dayOfBytes(3_500_000));
+    await restart();
+    expect(connections.selectAnswer(app.getState(), 'accepted')).toHaveLength(1000);
+  });
+
   test("an unreadable answer and the former release's cache are cleared, and the rest opens", async () => {
     await viewDay([order('a', 1)]);
     await app.persistor.flush();

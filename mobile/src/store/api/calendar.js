@@ -19,6 +19,7 @@ export const calendarQueries = defineQueries({
     providesTags: ['Calendar'],
     // A shop needs every distributor's to order without a signal.
     keep: Infinity,
+    isVital: true,
   },
   orderingHours: {
     query: () => ({ path: '/me/ordering' }),

@@ -18,6 +18,7 @@ export const connectionQueries = defineQueries({
   connections: {
     queryFn: allConnections,
     providesTags: ['Connections'],
+    isVital: true,
     patches: {
       [connectionChanged.type]: (rows, changed, status) =>
         updatedRows(rows.some(({ id }) => id === changed.id) ? rows : [...rows, changed], changed, status),

@@ -61,7 +61,7 @@ function buildQuery(build, declaration, name) {
 }
 
 /**
- * Declares queries by name. Each takes RTK Query's options, and `keep` and `patches` from `CachePolicy`.
+ * Declares queries by name. Each takes RTK Query's options, and those of `CachePolicy`.
  * It gives back their endpoints, each with two more members:
  * - `useAnswer(arg, { skip })` keeps the answer fresh and gives `{ data, error, refetch }`. For a `pagedList`,
  *   `data` is the rows so far, beside `hasMore` and `loadMore`;
@@ -69,8 +69,8 @@ function buildQuery(build, declaration, name) {
  */
 export function defineQueries(declarations) {
   return mapValues(inject(declarations, buildQuery), (endpoint, name) => {
-    const { keep = USUALLY_KEPT, patches = {}, infiniteQueryOptions } = declarations[name];
-    registerPolicy({ endpoint, keep, patches });
+    const { keep = USUALLY_KEPT, isVital = false, patches = {}, infiniteQueryOptions } = declarations[name];
+    registerPolicy({ endpoint, keep, isVital, patches });
     const selectAnswer = (state, arg) => dataIn(selectAnswers(state), endpoint, arg);
     const hookFor = infiniteQueryOptions ? pagesHook : answerHook;
     return { ...endpoint, selectAnswer, useAnswer: hookFor(endpoint, selectAnswer) };

@@ -7,6 +7,7 @@ export const itemQueries = defineQueries({
     providesTags: ['Items'],
     // A shop needs every distributor's to order without a signal.
     keep: Infinity,
+    isVital: true,
   },
   item: {
     query: (id) => ({ path: `/items/${encodeURIComponent(id)}` }),

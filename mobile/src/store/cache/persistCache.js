@@ -1,14 +1,15 @@
 import { readAnswers, writeAnswers } from '@/services/cacheStorage';
 import { selectUid } from '../session/slice';
-import { answersLoaded, isSubscribedTo, selectAnswers } from './slice';
+import { answersLoaded, isSubscribedTo, isVital, selectAnswers } from './slice';
 
 const WRITE_EVERY_MS = 500;
 
-/** Answers by key in the order in which they get room on disk: those on screen, then the most recently used. */
+/** Answers by key in the order in which they get room on disk: the vital, those on screen, the latest used. */
 function byImportance(state) {
   const latestFirst = Object.entries(selectAnswers(state)).reverse();
   const onScreen = latestFirst.filter(([, answer]) => isSubscribedTo(state, answer));
-  return new Map([...onScreen, ...latestFirst]);
+  const vital = latestFirst.filter(([, answer]) => isVital(answer));
+  return new Map([...vital, ...onScreen, ...latestFirst]);
 }
 
 /** Keeps the cache on disk. `start` reads it for the signed-in account; `flush` and `pause` are as redux-persist's. */

@@ -10,6 +10,7 @@ import { sessionClosed } from '../session/slice';
  * @typedef {object} CachePolicy How one query's answers are kept.
  * @property {object} endpoint Its RTK Query endpoint.
  * @property {number} keep How many answers stay once no screen is subscribed to them.
+ * @property {boolean} isVital Nothing can be ordered without it, so it gets room on disk first.
  * @property {Record<string, (data: any, payload: any, arg: any) => any>} patches By action type: the data after that
  *   action, or the same data if it is not affected.
  */
@@ -86,6 +87,8 @@ export function cacheReducer(cache = EMPTY, action) {
 export const selectAnswers = (state) => state.cache.answers;
 
 export const dataIn = (answers, endpoint, arg) => answers[keyOf(endpoint.name, arg)]?.data;
+
+export const isVital = ({ endpointName }) => policies.get(endpointName)?.isVital;
 
 /** RTK Query holds an entry for just as long as something is subscribed to it. */
 export const isSubscribedTo = (state, { endpointName, arg }) =>

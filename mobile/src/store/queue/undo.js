@@ -1,4 +1,5 @@
 // Undoes a write that had arrived when its entry was discarded, or says why that cannot be done.
+import { changesOf } from '@rules/order-changes';
 import { isCountedOrder } from '@rules/order-status';
 import { api } from '../api/base';
 import { callAndShow, callAsOwner, fetchResult } from './calls';
@@ -10,6 +11,7 @@ const WHY_KEPT = {
   confirmed: 'It had already arrived and been confirmed.',
   delivered: 'It had already arrived and been delivered.',
   replacedRepetition: 'It had already taken the place of your standing order for that day.',
+  editedByShop: 'It had already arrived, and the shop has changed it since.',
   arrived: 'It had already arrived. Open the order to change it.',
   accepted: 'Your request had already been accepted.',
 };
@@ -69,9 +71,12 @@ const undoOrder = (entry, arrived) => async (dispatch) => {
   if (order.status !== 'pending') return dispatch(keep(entry, order.status));
   // Cancelling would take away the day's usual milk as well.
   if (order.standingOrderId && !repeats) return dispatch(keep(entry, 'replacedRepetition'));
-  return dispatch(
-    move(entry, `/orders/${order.id}/status`, isForShop(entry) ? REJECTION : { status: 'cancelled' }),
-  );
+  const path = `/orders/${order.id}/status`;
+  if (!isForShop(entry)) return dispatch(move(entry, path, { status: 'cancelled' }));
+  // By changing it, the shop has made it an order of its own.
+  if (changesOf(order).some(({ byUid }) => byUid === order.retailerUid))
+    return dispatch(keep(entry, 'editedByShop'));
+  return dispatch(move(entry, path, { ...REJECTION, version: order.version }));
 };
 
 const UNDO_BY_KIND = { order: undoOrder, edit: undoEdit, request: undoRequest };

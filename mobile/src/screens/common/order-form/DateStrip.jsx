@@ -10,7 +10,6 @@ import { colors, radius, size, space } from '@/constants/theme';
 import { weekdayLabel } from '../slots/slotWords';
 
 const DAYS_IN_STRIP = 5;
-const NARROW_SCREEN = 360;
 
 function Tile({ top, date, selected, closed }) {
   const accent = useAccent();
@@ -39,7 +38,7 @@ function Tile({ top, date, selected, closed }) {
 
 /** The next few days in one tap, and the rest of the calendar behind "More". */
 export function DateStrip({ calendar, value, onChange }) {
-  const gap = useWindowDimensions().width < NARROW_SCREEN ? space.xs : space.sm;
+  const gap = useWindowDimensions().width < size.narrowScreen ? space.xs : space.sm;
   const cell = [styles.cell, { flexBasis: size.touch * useTextScale() }];
   const { today, days } = calendar;
   const strip = days.slice(0, DAYS_IN_STRIP);

@@ -1,3 +1,4 @@
+import { isListedShop } from '@rules/listed-shops';
 import { amountLabel, totalOf } from '@rules/order-lines';
 import { slotLabel } from '@rules/slots';
 
@@ -14,6 +15,16 @@ export const otherParty = (order, role) =>
   role === 'retailer'
     ? { name: order.distributorName, phone: order.distributorPhone }
     : { name: order.retailerName, phone: order.retailerPhone, area: order.retailerArea };
+
+/** Points out those of the orders' shops that no message reaches. Null when all have the app. */
+export function untoldSentence(orders) {
+  const listed = orders.filter((order) => isListedShop(order.retailerUid));
+  const count = new Set(listed.map((order) => order.retailerUid)).size;
+  if (count === 0) return null;
+  return count === 1
+    ? `${listed[0].retailerName} has no app, so tell them yourself.`
+    : `${count} of these shops have no app, so tell them yourself.`;
+}
 
 /** Each move's words, by the status that it leads to. A move with `reasons` asks for one. */
 export const MOVES = {

@@ -15,7 +15,7 @@ import { TotalBar } from '@/components/layout/TotalBar';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { Callout } from '@/screens/common/orders/Callout';
 import { ChangeLines } from '@/screens/common/orders/ChangeLines';
-import { NO_SIGNAL, deliveryLabel } from '@/screens/common/orders/orderWords';
+import { NO_SIGNAL, deliveryLabel, untoldSentence } from '@/screens/common/orders/orderWords';
 import { useToday } from '@/screens/common/orders/useToday';
 import { money } from '@/services/deviceFormat';
 import { useItems } from '@/store/api/items';
@@ -25,6 +25,8 @@ import { AddItem } from './AddItem';
 import { EMPTIED, changesCaption, whyClosed } from './adjustWords';
 import { StepperRow } from './StepperRow';
 import { useAdjustForm } from './useAdjustForm';
+
+const PRICES_KEPT = 'Items already on the order keep their price.';
 
 function detailOf({ unitPrice, unit, wanted }, currency) {
   const price = `${money(unitPrice, currency)} / ${unitLabel(unit)}`;
@@ -91,19 +93,20 @@ export function AdjustForm({ order, lines, note }) {
         error={form.noteProblem}
         onChangeText={form.setNote}
       />
-      <Text variant="meta">A shop with the app is told. Items already on the order keep their price.</Text>
+      <Text variant="meta">{`${untoldSentence([order]) ?? 'The shop is told.'} ${PRICES_KEPT}`}</Text>
     </Screen>
   );
 }
 
-function Footer({ form: { shown, result, changed, failure, busy, save } }) {
+function Footer({ form: { shown, result, changed, failure, hasArrived, busy, save } }) {
   const offline = useIsOffline();
   const closed = !mayAdjust(shown, useToday()) && whyClosed(shown);
   const emptied =
     !closed && !changed.some((row) => row.problem) && EMPTIED[statusAfterAdjusting(shown, result.lines)];
   return (
     <>
-      {closed || failure ? <Banner kind="error" text={closed || failure} /> : null}
+      {hasArrived ? <Banner kind="success" text="It was saved: the order now has these quantities." /> : null}
+      {!hasArrived && (closed || failure) ? <Banner kind="error" text={closed || failure} /> : null}
       {emptied ? <Banner text={emptied.text} /> : null}
       <TotalBar
         caption={changesCaption(changed)}

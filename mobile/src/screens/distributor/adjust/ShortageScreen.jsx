@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/base/Text';
 import { Button } from '@/components/buttons/Button';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -12,7 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { TotalBar } from '@/components/layout/TotalBar';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOpen } from '@/hooks/useOpen';
-import { NO_SIGNAL, deliveryLabel } from '@/screens/common/orders/orderWords';
+import { NO_SIGNAL, deliveryLabel, untoldSentence } from '@/screens/common/orders/orderWords';
 import { useToday } from '@/screens/common/orders/useToday';
 import { useDayOrders } from '@/store/api/orders';
 import { together } from '@/store/partners';
@@ -25,7 +26,7 @@ import { narrowed, onlyTicked, readFilters, withStatus } from '../orders/filters
 import { Narrowing } from '../orders/Narrowing';
 import { NO_FILTERS } from '../orders/useDayView';
 import { useRounds } from '../rounds/useRounds';
-import { emptiedWarning } from './adjustWords';
+import { emptiedWarning, withNoApp } from './adjustWords';
 import { claimsOn } from './shares';
 import { StepperRow } from './StepperRow';
 import { useShortage } from './useShortage';
@@ -54,6 +55,7 @@ export function ShortageScreen({ navigation, route: { params } }) {
   const shortage = useShortage(live);
   const { claims, report } = shortage;
   const { name = 'Share out', unit } = (claims[0] ?? live[0])?.row ?? {};
+  const untold = untoldSentence(claims.map(({ order }) => order));
 
   function countAll() {
     navigation.setParams({ ...NO_FILTERS, ticked: undefined });
@@ -64,7 +66,7 @@ export function ShortageScreen({ navigation, route: { params } }) {
     <CardSlice isFirst={index === 0} isLast={index === claims.length - 1}>
       <StepperRow
         title={order.retailerName}
-        detail={`ordered ${amountLabel(row.wanted, unit)}`}
+        detail={withNoApp(`ordered ${amountLabel(row.wanted, unit)}`, order)}
         typed={share}
         most={Math.max(row.wanted, row.quantity)}
         onChange={(typed) => shortage.setShare(id, typed)}
@@ -84,6 +86,7 @@ export function ShortageScreen({ navigation, route: { params } }) {
           unit={unit}
         />
       ) : null}
+      {untold ? <Text variant="meta">{untold}</Text> : null}
       {delivered > 0 ? (
         <Banner kind="neutral" text={`Not counted here: ${countOf(delivered, 'delivered order')}.`} />
       ) : null}

@@ -12,15 +12,19 @@ import { Screen } from '@/components/layout/Screen';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOpen } from '@/hooks/useOpen';
-import { NO_SIGNAL, deliveryLabel } from '@/screens/common/orders/orderWords';
+import { NO_SIGNAL, deliveryLabel, untoldSentence } from '@/screens/common/orders/orderWords';
 import { useItemOrders } from '@/store/api/orders';
+import { LIMITS } from '@rules/limits';
 import { amountLabel } from '@rules/order-lines';
 import { isOpenOrder } from '@rules/order-status';
 import { inDeliveryOrder } from '@rules/slots';
 import { countOf } from '@rules/text';
+import { byShopName } from '../orders/filters';
 import { shortOf } from './adjustment';
-import { adjustedSentence, emptiedWarning, leftSentence } from './adjustWords';
+import { adjustedSentence, emptiedWarning, leftSentence, withNoApp } from './adjustWords';
 import { useAdjust } from './useAdjust';
+
+const WHO_IS_TOLD = 'If you take it off, shops with the app are told that it is short.';
 
 const earliestFirst = inDeliveryOrder((order) => order.deliveryDate);
 
@@ -37,11 +41,12 @@ export function TakeOffItemScreen({ navigation, route }) {
   const lineOf = (order) => order.lines.find((line) => line.itemId === itemId);
   const orders = (query.data ?? [])
     .filter((order) => isOpenOrder(order) && lineOf(order))
-    .sort(earliestFirst);
-  const count = countOf(orders.length, 'order');
+    .sort((a, b) => earliestFirst(a, b) || byShopName(a, b));
+  const offered = orders.slice(0, LIMITS.ordersPerMove);
+  const count = countOf(offered.length, 'order');
 
   async function takeOff() {
-    const without = orders.map((order) => shortOf(order, itemId, 0));
+    const without = offered.map((order) => shortOf(order, itemId, 0));
     const message = emptiedWarning(without);
     const question = {
       title: `Take it off ${count}?`,
@@ -56,19 +61,23 @@ export function TakeOffItemScreen({ navigation, route }) {
     const skipped = new Set(data.skipped.map(({ id }) => id));
     if (skipped.size > 0)
       return setReport({ title, text: leftSentence(orders.filter(({ id }) => skipped.has(id))) });
+    setReport(null);
     showToast({ text: title });
-    navigation.goBack();
+    if (offered.length === orders.length) navigation.goBack();
   }
+
+  // A try whose reply was lost may turn out to have worked.
+  const isMoot = report?.kind === 'error' && orders.length === 0;
 
   // The buttons are at the top, away from Save item, which has just been tapped.
   const header = (
     <>
-      {report ? <Banner {...report} /> : null}
+      {report && !isMoot ? <Banner {...report} /> : null}
       {orders.length > 0 ? (
         <Card>
           <Text variant="cardTitle">{`${lineOf(orders[0]).name} is still on ${countOf(orders.length, 'open order')}`}</Text>
           <Text color="secondary">
-            {offline ? NO_SIGNAL : 'If you take it off, the shops are told that it is short.'}
+            {offline ? NO_SIGNAL : [WHO_IS_TOLD, untoldSentence(orders)].filter(Boolean).join(' ')}
           </Text>
           <Button title={`Take it off ${count}`} busy={busy} disabled={offline} onPress={takeOff} />
           <Button
@@ -86,7 +95,7 @@ export function TakeOffItemScreen({ navigation, route }) {
     <Card rows onPress={() => open('OrderDetail', { orderId: order.id })}>
       <ListRow
         title={order.retailerName}
-        subtitle={deliveryLabel(order)}
+        subtitle={withNoApp(deliveryLabel(order), order)}
         right={<Text variant="strong">{amountLabel(lineOf(order).quantity, lineOf(order).unit)}</Text>}
       />
     </Card>

@@ -1,6 +1,7 @@
 import { changeFigure } from '@/screens/common/orders/orderWords';
 import { statusAfterAdjusting } from '@rules/adjustments';
 import { LIMITS } from '@rules/limits';
+import { isListedShop } from '@rules/listed-shops';
 import { countOf, listOf } from '@rules/text';
 
 const MOST_NAMED = 10;
@@ -58,5 +59,9 @@ export function leftSentence(orders) {
     names.length > MOST_NAMED ? [...names.slice(0, MOST_NAMED), `${names.length - MOST_NAMED} more`] : names;
   return `These changed meanwhile, and were left alone: ${listOf(named)}.`;
 }
+
+/** A row's `detail`, which also marks a shop that must be told by hand. */
+export const withNoApp = (detail, order) =>
+  isListedShop(order.retailerUid) ? `${detail} · no\u00a0app` : detail;
 
 export const adjustedSentence = (count) => `${countOf(count, 'order')} adjusted`;

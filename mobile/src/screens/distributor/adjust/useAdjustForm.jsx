@@ -6,6 +6,7 @@ import { useLeaveGuard } from '@/components/overlays/useLeaveGuard';
 import { ChangeLines } from '@/screens/common/orders/ChangeLines';
 import { netChange } from '@/screens/common/orders/netChange';
 import { markSeen, selectSeenVersion } from '@/store/seen';
+import { OUTCOME_UNKNOWN } from '@/store/server/callToWrite';
 import { indexItems, linesProblem } from '@rules/order-lines';
 import { readText } from '@rules/text-fields';
 import { adjusted, isChanged, obviousReason, rowsToAdjust } from './adjustment';
@@ -42,6 +43,7 @@ export function useAdjustForm(order, items, start) {
   const [failure, setFailure] = useState(null);
   // The order holds still while it is saved, so that the adjustment does not show as someone else's change.
   const [saving, setSaving] = useState(null);
+  const [isInDoubt, setInDoubt] = useState(false);
   const shown = saving ?? order;
 
   const itemsById = indexItems(items ?? []);
@@ -50,7 +52,9 @@ export function useAdjustForm(order, items, start) {
   const reason = chosenReason ?? obviousReason(rows);
   const result = adjusted(shown, rows, reason, itemsById);
   const change = netChange(shown, openedVersion);
-  const leave = useLeaveGuard(changed.length > 0 || note.trim() !== '');
+  // The order itself can show that a save whose reply was lost has worked.
+  const hasArrived = isInDoubt && changed.length === 0;
+  const leave = useLeaveGuard(!hasArrived && (changed.length > 0 || note.trim() !== ''));
   const { value: noteToSend, problem: noteProblem } = readText('note', note);
 
   async function save() {
@@ -67,6 +71,7 @@ export function useAdjustForm(order, items, start) {
       return leave();
     }
     setSaving(null);
+    setInDoubt(error?.code === OUTCOME_UNKNOWN.code);
     setFailure(error?.message ?? whySkipped(data.skipped[0].code));
   }
 
@@ -74,6 +79,7 @@ export function useAdjustForm(order, items, start) {
     (set) =>
     (...values) => {
       setFailure(null);
+      setInDoubt(false);
       set(...values);
     };
 
@@ -87,6 +93,7 @@ export function useAdjustForm(order, items, start) {
     note,
     noteProblem,
     failure,
+    hasArrived,
     busy,
     save,
     setQuantity: clearingFailure((itemId, next) => setTyped((all) => ({ ...all, [itemId]: next }))),

@@ -1,4 +1,5 @@
 import { showToast } from '@/components/feedback/toast';
+import { untoldSentence } from '@/screens/common/orders/orderWords';
 import { useReason } from '@/screens/common/orders/useReason';
 import { useCloseDate } from '@/store/api/calendar';
 import { useFetchDayOrders } from '@/store/api/orders';
@@ -7,6 +8,7 @@ import { isOpenOrder } from '@rules/order-status';
 import { countOf } from '@rules/text';
 
 const REASONS = ['We are closed that day', 'Closed for a holiday', 'No supply that day'];
+const WHAT_HAPPENS = 'Give a reason to reject the pending orders and cancel the confirmed ones.';
 const NOT_CHECKED = 'The date is closed, but its orders could not be loaded. They are unchanged.';
 
 /** Gives `offer(date)`: to reject that date's pending orders and cancel its confirmed ones, if it has any. */
@@ -25,8 +27,7 @@ export function useClearDate() {
       status: 'cancelled',
       count: orders.length,
       title: `${dateLabel(date)} has ${countOf(orders.length, 'open order')}`,
-      message:
-        'Give a reason to reject the pending orders and cancel the confirmed ones. The shops will see it.',
+      message: `${WHAT_HAPPENS} ${untoldSentence(orders) ?? 'The shops will see it.'}`,
       reasons: REASONS,
       // This sheet comes up unasked, and ends a whole day's orders: no single tap may do that.
       verb: null,
@@ -39,6 +40,6 @@ export function useClearDate() {
   return async (date) => {
     const { data, error } = (await ask(date)) ?? {};
     if (error) showToast({ kind: 'error', text: error.message });
-    else if (data) showToast({ text: 'The shops have been told' });
+    else if (data) showToast({ text: 'Shops with the app have been told' });
   };
 }

@@ -73,7 +73,8 @@ export function PasteShopsScreen() {
 
   const footer = (
     <>
-      <FieldError>{error?.message}</FieldError>
+      {/* After a lost reply, the rows may turn out to be there. */}
+      <FieldError>{shops.length > 0 ? error?.message : undefined}</FieldError>
       <TotalBar title={`${shops.length} to add`} detail={`${rows.length - shops.length} left out`}>
         <Button
           title={shops.length > 0 ? `Add ${countOf(shops.length, 'shop')}` : 'Add shops'}

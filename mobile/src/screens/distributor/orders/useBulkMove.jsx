@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { showToast } from '@/components/feedback/toast';
 import { useConfirm } from '@/components/overlays/useConfirm';
-import { MOVES, deliveryLabel } from '@/screens/common/orders/orderWords';
+import { MOVES, deliveryLabel, untoldSentence } from '@/screens/common/orders/orderWords';
 import { useReason } from '@/screens/common/orders/useReason';
 import { useMoveOrders } from '@/store/api/orders';
 import { markSeen } from '@/store/seen';
@@ -63,7 +63,7 @@ export function useBulkMove({ matching, marksOf, loadMarks, slotIsOpen, isDue, v
     if (!orders) return null;
     if (!needsReason) return moveOrders({ status, orders });
 
-    const message = `${scopeOf(orders)} · ${worthOf(orders)}. The shops will see your reason.`;
+    const message = `${scopeOf(orders)} · ${worthOf(orders)}. ${untoldSentence(orders) ?? 'The shops will see your reason.'}`;
     const send = (reason) => moveOrders({ status, reason, orders });
     // The reasons come up where the question's buttons were, so after a question they only fill in the field.
     return withReason({ status, count: orders.length, message, send, ...(asksFirst && { verb: null }) });

@@ -26,7 +26,9 @@ export function useMarks(date, orders, visit) {
   const dispatch = useDispatch();
   const focused = useIsFocused();
   const seen = useSelector((state) => selectSeenVersions(state, date));
-  const { largeLinesOf, load } = useLargeLines(date);
+  // Only pending orders are checked, so the usual quantities wait for those, and never hold up the list.
+  const hasPending = orders?.some((order) => order.status === 'pending');
+  const { largeLinesOf, load } = useLargeLines(hasPending ? date : undefined);
 
   const [first, setFirst] = useState(null);
   if (orders && first?.visit !== visit) setFirst({ visit, ids: new Set(orders.map(({ id }) => id)) });
