@@ -30,11 +30,12 @@ function wordsStickingOut() {
 export async function assertFitsWidth(page, width) {
   await page.setViewportSize({ width, height: page.viewportSize().height });
   await page.waitForFunction((wanted) => document.documentElement.clientWidth === wanted, width);
-  await page.evaluate(async () => {
+  // Unlike `evaluate`, this gives up in the end if a font or a frame never comes.
+  await page.waitForFunction(async () => {
     await document.fonts.ready;
     // One frame for the app to hear of the new size, and one to draw it.
     await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
+    return new Promise(requestAnimationFrame);
   });
   assert.deepEqual(await page.evaluate(wordsStickingOut), [], `Words stick out at ${width} px`);
   const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);

@@ -73,7 +73,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, gutter: 16
 export const radius = { control: 8, button: 12, card: 16, pill: 20, sheet: 24, hero: 28, round: 999 };
 
 /** `barZone` is the foot of a screen, which holds its tab bar and the buttons of its footer. */
-export const size = { barZone: 176, touch: 44, control: 48, header: 64, column: 520, narrowScreen: 360 };
+export const size = { barZone: 176, touch: 44, control: 48, header: 64, column: 520 };
 
 /**
  * For the main part of a row that wraps: it takes the spare room, and below its `flexBasis` sends the rest to

@@ -1,8 +1,9 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { dateLabel, nearDayName } from '@rules/dates';
 import { useAccent } from '@/components/base/Accent';
 import { DatePicker } from '@/components/pickers/DatePicker';
 import { Icon } from '@/components/base/Icon';
+import { useNarrowScreen } from '@/components/base/useNarrowScreen';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { useTextScale } from '@/components/base/useTextScale';
@@ -38,7 +39,7 @@ function Tile({ top, date, selected, closed }) {
 
 /** The next few days in one tap, and the rest of the calendar behind "More". */
 export function DateStrip({ calendar, value, onChange }) {
-  const gap = useWindowDimensions().width < size.narrowScreen ? space.xs : space.sm;
+  const gap = useNarrowScreen() ? space.xs : space.sm;
   const cell = [styles.cell, { flexBasis: size.touch * useTextScale() }];
   const { today, days } = calendar;
   const strip = days.slice(0, DAYS_IN_STRIP);

@@ -6,6 +6,7 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { useLargeText } from '@/components/base/useLargeText';
+import { useNarrowScreen } from '@/components/base/useNarrowScreen';
 import { space } from '@/constants/theme';
 import { useOpen } from '@/hooks/useOpen';
 import { isOpenOrder } from '@rules/order-status';
@@ -21,8 +22,9 @@ import { NO_FILTERS, useDayView } from './useDayView';
 import { useKeyboardShown } from './useKeyboardShown';
 
 export function DayOrdersScreen() {
-  // Under large text, filters that stayed in place would leave no room for the orders.
-  const filtersScroll = useLargeText();
+  // Under large text or on a small phone, filters that stayed in place would leave no room for the orders.
+  const [isLargeText, isNarrow] = [useLargeText(), useNarrowScreen()];
+  const filtersScroll = isLargeText || isNarrow;
   const open = useOpen();
   const day = useDayView();
   const list = useDayList(day);
