@@ -45,12 +45,18 @@ const firstFound = (places) => places.map((place) => which.sync(place, { nothrow
 export const findChromium = (preferred = []) =>
   process.env.CHROMIUM_PATH || firstFound([...preferred, ...USUAL_PLACES]);
 
-function launch(executablePath, flags) {
+function launchOptions(executablePath, flags) {
   if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH.');
-  return chromium.launch({ executablePath, args: flags });
+  return { executablePath, args: flags };
 }
 
+const launch = (executablePath, flags) => chromium.launch(launchOptions(executablePath, flags));
+
 export const launchChromium = () => launch(findChromium(), QUIET_FLAGS);
+
+/** One context on a throwaway profile on disk. Other contexts are private, and keep no compiled code. */
+export const launchProfile = (contextOptions) =>
+  chromium.launchPersistentContext('', { ...launchOptions(findChromium(), QUIET_FLAGS), ...contextOptions });
 
 /** For tests, whose many short visits cost a fifth less without the browser's own parts and V8's optimiser. */
 export const launchLightChromium = () =>

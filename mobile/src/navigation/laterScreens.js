@@ -36,3 +36,4 @@ export { RoundsScreen } from '@/screens/distributor/rounds/RoundsScreen';
 export { DistributorListScreen } from '@/screens/retailer/distributors/DistributorListScreen';
 export { DistributorScreen } from '@/screens/retailer/distributors/DistributorScreen';
 export { HolidayScreen } from '@/screens/retailer/holidays/HolidayScreen';
+export { ReminderToggle } from '@/screens/retailer/orders/ReminderToggle';

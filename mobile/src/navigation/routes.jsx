@@ -1,6 +1,5 @@
 // Every screen of the app. The navigators, the addresses and `useOpen` are all made from this table.
 import { SignInScreen } from '@/screens/auth/SignInScreen';
-import { ReminderToggle } from '@/screens/retailer/orders/ReminderToggle';
 import { ShopOrdersScreen } from '@/screens/retailer/orders/ShopOrdersScreen';
 import { laterPart, laterScreen } from './later';
 
@@ -21,6 +20,7 @@ const SIGN_IN_PARTS = {
 const SignInWithParts = () => <SignInScreen parts={SIGN_IN_PARTS} />;
 
 const ProfileScreen = laterScreen('ProfileScreen');
+const ReminderToggle = laterPart('ReminderToggle');
 const ShopProfileScreen = () => <ProfileScreen notificationRows={<ReminderToggle />} />;
 
 const STANDING_ORDER = {
