@@ -79,7 +79,6 @@ inBrowser('Profile', (server) => {
     await phone.waitForText(/You were signed out/);
     await phone.page.reload();
     await phone.waitForText('1 order is waiting on this phone');
-    await phone.screenshot('q-signin');
 
     await signInByEmail(phone, shop.email);
     await phone.waitForText('Pending');

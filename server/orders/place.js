@@ -5,7 +5,7 @@ import { inBatches } from '../db/batches.js';
 import { isUnavailable } from '../db/unavailable.js';
 import { onceEach } from '../idempotency/once.js';
 import { markOrdered } from '../items/queries.js';
-import { sendAll, withdrawReminders } from '../push/send.js';
+import { remindersFor, sendAll } from '../push/send.js';
 import { MOST_ANNOUNCED_WHOLE, announceOrders } from './announce.js';
 import { applyEdit } from './edit.js';
 import { addParties, newOrder } from './fields.js';
@@ -106,9 +106,8 @@ export async function placePriced(tx, unchecked) {
   }
   const placed = [...stored];
   await markOrdered(tx, neverOrdered);
-  await withdrawReminders(tx, placed);
   announceOrders(tx, placed);
-  await sendAll(tx, placed.map(placedPush));
+  await sendAll(tx, placed.map(placedPush), remindersFor(placed));
   return outcomes;
 }
 

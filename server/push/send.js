@@ -43,12 +43,11 @@ export async function withdrawNotices(tx, topics) {
   if (gone.length > 0) announceNotices(tx, [...new Set(gone.map(({ uid }) => uid))]);
 }
 
-/** Removes the reminder to order for each `{ retailerUid, distributorUid, deliveryDate }`, such as an order. */
-export const withdrawReminders = (tx, days) =>
-  withdrawNotices(
-    tx,
-    days.map((day) => ({ uid: day.retailerUid, about: aboutReminder(day) })),
-  );
+/** The reminder to order for each `{ retailerUid, distributorUid, deliveryDate }`, such as an order. */
+export const remindersFor = (days) =>
+  days.map((day) => ({ uid: day.retailerUid, about: aboutReminder(day) }));
+
+export const withdrawReminders = (tx, days) => withdrawNotices(tx, remindersFor(days));
 
 /** Gives `expiryOf(push)` for these stored pushes. */
 async function readExpiries(tx, pushes) {
@@ -73,9 +72,9 @@ function rowOf(tx, { uid, title, body, target, from, lifetimeMs, quiet = false }
   return { id: newId(), uid, fromUid: from?.uid, message, createdAt: tx.at };
 }
 
-/** Stores Pushes in the transaction of their cause, and shows them on open streams. */
-export async function sendAll(tx, news) {
-  await withdrawNotices(tx, news.flatMap(topicsOf));
+/** Stores Pushes in the transaction of their cause, and shows them on open streams. `outdated` notices go too. */
+export async function sendAll(tx, news, outdated = []) {
+  await withdrawNotices(tx, [...news.flatMap(topicsOf), ...outdated]);
   // A listed shop has no phone to tell.
   const pushes = news.filter(({ uid }) => !isListedShop(uid));
   if (pushes.length === 0) return;

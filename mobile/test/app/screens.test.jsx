@@ -5,7 +5,7 @@ import { listShop } from '../../../server/test/support/people';
 import { withRealServer } from '../support/device';
 import { control, expectNoStrayText, renderApp, tap, type } from '../support/renderApp';
 import { openLink, pressBack } from '../support/system';
-import { startTrade } from '../support/trade';
+import { startTrade, weekdayIn } from '../support/trade';
 
 const network = withRealServer();
 
@@ -49,8 +49,7 @@ const SHOWN = {
     RoundSheet: 'To load',
     Rounds: 'No rounds yet',
     Round: 'No area',
-    // On the eve of its weekdays, the job may already have made the standing order's next one.
-    TakeOffItem: /^Take it off \d orders?$/,
+    TakeOffItem: 'Take it off 1 order',
     OrderForm: 'Asha Stores',
     UnsentOrders: 'Nothing is waiting',
     OrderingHours: 'Closed dates',
@@ -64,7 +63,7 @@ async function tradeWithOrders() {
   const trade = await startTrade(network.server.url);
   const { body } = trade.draft(
     { toned: 10 },
-    { daysAhead: 0, slot: 'evening', repeat: { weekdays: [1, 4] } },
+    { daysAhead: 0, slot: 'evening', repeat: { weekdays: [weekdayIn(3), weekdayIn(5)] } },
   ).request;
   const order = await ok(trade.shop.post('/orders', body));
   const [standingOrder] = (await ok(trade.shop.get('/standing-orders'))).data;

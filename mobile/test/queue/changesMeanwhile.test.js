@@ -8,6 +8,7 @@ import { noteClockOffset } from '@/store/server/clock';
 import { loadQueue } from '@/store/queue/stored';
 import { ok } from '../../../server/test/support/client';
 import { withQueue } from '../support/queue';
+import { weekdayIn } from '../support/trade';
 
 const phone = withQueue();
 const { network, queue, place, loseSignal, regainSignal, quantitiesOnServer } = phone;
@@ -16,7 +17,7 @@ const changeItem = (name, change) => ok(phone.trade.dairy.patch(`/items/${phone.
 
 test('missing curd never costs the milk, and litres never become crates', async () => {
   loseSignal();
-  await place({ toned: 10, fullCream: 12, curd: 6 }, { repeat: { weekdays: [1] } });
+  await place({ toned: 10, fullCream: 12, curd: 6 }, { repeat: { weekdays: [weekdayIn(5)] } });
   await changeItem('curd', { active: false });
   await changeItem('fullCream', { unit: 'crate' });
   await regainSignal();

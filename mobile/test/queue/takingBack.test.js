@@ -9,6 +9,7 @@ import { ok, refused } from '../../../server/test/support/client';
 import { IS_LONG_RUN } from '../../../server/test/support/length';
 import { signUp } from '../../../server/test/support/people';
 import { withQueue } from '../support/queue';
+import { weekdayIn } from '../support/trade';
 
 const phone = withQueue();
 const { network, queue, place, loseSignal, regainSignal, restart } = phone;
@@ -61,7 +62,9 @@ test('a discarded order that had not arrived is not sent after a restart, and ca
 });
 
 test('a discarded order that had arrived is cancelled with its Repeat, before the next is placed', async () => {
-  await takeBack(await inDoubt('replyLost', () => place({ toned: 10 }, { repeat: { weekdays: [1] } })));
+  await takeBack(
+    await inDoubt('replyLost', () => place({ toned: 10 }, { repeat: { weekdays: [weekdayIn(5)] } })),
+  );
   await place({ toned: 4 });
   await regainSignal();
   expect(queue()).toEqual([]);
@@ -72,9 +75,12 @@ test('a discarded order that had arrived is cancelled with its Repeat, before th
 test("discarding an order with Repeat that replaced a day's repetition spares the older standing order", async () => {
   const { shop, draft } = phone.trade;
   const older = await ok(
-    shop.post('/orders', draft({ toned: 5 }, { repeat: { weekdays: [1] } }).request.body),
+    shop.post('/orders', draft({ toned: 5 }, { repeat: { weekdays: [weekdayIn(5)] } }).request.body),
   );
-  const { entryId } = await place({ toned: 10 }, { repeat: { weekdays: [2] }, replacesRepetition: true });
+  const { entryId } = await place(
+    { toned: 10 },
+    { repeat: { weekdays: [weekdayIn(6)] }, replacesRepetition: true },
+  );
   expect(await takeBack(entryId)).toMatchObject({ state: 'kept', error: { code: 'replacedRepetition' } });
   await ok(shop.get(`/standing-orders/${older.standingOrderId}`));
 });
@@ -133,7 +139,7 @@ test('a change to an order that had arrived is "Not sent" if it was confirmed, o
 });
 
 test('a change to an order with Repeat that had arrived says that it reached that day only', async () => {
-  const repeat = { weekdays: [1] };
+  const repeat = { weekdays: [weekdayIn(5)] };
   const replaces = await inDoubt('replyLost', () => place({ toned: 10 }, { repeat }));
   await place({ toned: 12 }, { repeat }, { replaces });
   await regainSignal();

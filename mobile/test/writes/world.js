@@ -4,7 +4,7 @@ import { startGoogle } from '../../../server/test/support/google';
 import { startMailServer } from '../../../server/test/support/mail';
 import { RELAY_SECRET, startRelay } from '../../../server/test/support/relay';
 import { withRealServer } from '../support/device';
-import { startTrade } from '../support/trade';
+import { startTrade, weekdayIn } from '../support/trade';
 
 /** How many rows of the list at `path` have these fields. A path that gives one thing is a list of one. */
 export async function count(person, path, fields = {}) {
@@ -53,7 +53,7 @@ export function withWorld() {
         ok(
           shop.post('/standing-orders', {
             distributorUid: dairy.uid,
-            weekdays: [1],
+            weekdays: [weekdayIn(5)],
             slot: 'morning',
             lines,
             ...details,

@@ -1,5 +1,6 @@
 import { orderEditEntry } from '@/store/queue/entries';
 import { count } from '../world';
+import { weekdayIn } from '../../support/trade';
 
 const forShop = (shop) => ({
   distributorUid: undefined,
@@ -32,12 +33,12 @@ export const cases = {
   }),
   'newOrderEntry, with Repeat': ({ shop, draft }) => ({
     by: shop,
-    draft: draft({ toned: 10 }, { repeat: { weekdays: [1] } }),
+    draft: draft({ toned: 10 }, { repeat: { weekdays: [weekdayIn(5)] } }),
     effects: () => count(shop, '/standing-orders'),
   }),
   'newOrderEntry, with Repeat, undone': ({ shop, draft }) => ({
     by: shop,
-    draft: draft({ toned: 10 }, { repeat: { weekdays: [1] } }),
+    draft: draft({ toned: 10 }, { repeat: { weekdays: [weekdayIn(5)] } }),
     takesBack: true,
     effects: () => count(shop, '/orders', { status: 'cancelled' }),
   }),

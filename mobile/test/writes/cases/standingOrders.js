@@ -1,4 +1,5 @@
 import { count, lacks } from '../world';
+import { weekdayIn } from '../../support/trade';
 
 const DAILY = { repeat: { weekdays: [0, 1, 2, 3, 4, 5, 6] } };
 
@@ -8,7 +9,7 @@ export const cases = {
     arg: {
       distributorUid: dairy.uid,
       slot: 'morning',
-      weekdays: [1],
+      weekdays: [weekdayIn(5)],
       lines: [{ itemId: toned.id, quantity: 10 }],
     },
     effects: () => count(shop, '/standing-orders'),
@@ -32,11 +33,11 @@ export const cases = {
     };
   },
   async 'changeStandingOrder, to join another'({ shop, stand }) {
-    const [{ id }, other] = [await stand(), await stand({ weekdays: [0] })];
+    const [{ id }, other] = [await stand(), await stand({ weekdays: [weekdayIn(4)] })];
     return {
       by: shop,
       arg: { id, joins: other.id },
-      effects: () => count(shop, '/standing-orders', { weekdays: [0, 1] }),
+      effects: () => count(shop, '/standing-orders', { weekdays: [weekdayIn(4), weekdayIn(5)].sort() }),
     };
   },
   async 'deleteStandingOrder, and cancel its order'({ shop, place }) {
