@@ -69,6 +69,11 @@ inBrowser('Ordering for a shop', (server) => {
     assert.ok((await answered).ok());
     assert.deepEqual(await ordersOn(dairy, TOMORROW), [ASHAS_USUAL, 'morning pending: 8 Full cream']);
     await assertFitsWidth(phone.page, 320);
+
+    await phone.openTab('Orders');
+    const title = await phone.control('heading', 'Orders').boundingBox();
+    const plus = await phone.control('button', 'Order for a shop').boundingBox();
+    assert.ok(plus.y < title.y + title.height, 'The header stays on one line');
   });
 
   test('without a signal, orders wait, and can be edited and discarded; one that clashes is adjusted', async () => {

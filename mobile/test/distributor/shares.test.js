@@ -1,5 +1,5 @@
 import { obviousReason } from '@/screens/distributor/adjust/adjustment';
-import { claimsLeft, claimsOn } from '@/screens/distributor/adjust/shares';
+import { claimsLeft, claimsOn, withShares } from '@/screens/distributor/adjust/shares';
 
 const TODAY = '2027-01-06';
 const MILK = { itemId: 'milk', unit: 'L' };
@@ -30,6 +30,16 @@ test('a shortage is shared among open orders in one unit, also those that were l
 test('with none open, delivered orders share it through the third day', () => {
   const claimsBy = (today) => idsOf(claimsOn([order('served', 'delivered', 7)], MILK, today).claims);
   expect([claimsBy('2027-01-09'), claimsBy('2027-01-10')]).toEqual([['served'], []]);
+});
+
+test.each([
+  [50, [20, 10]],
+  [26, [20, 6]],
+  [15, [15, 0]],
+])('milk given in place of another is taken back only as far as it must be: %d L', (available, shares) => {
+  const orders = [order('own', 'pending', 20), order('instead', 'pending', 10, { orderedLines: [] })];
+  const { claims } = claimsOn(orders, MILK, TODAY);
+  expect(withShares(claims, available, {}).map(({ share }) => share.quantity)).toEqual(shares);
 });
 
 test('orders that were skipped, or changed or arrived without being sent, have not had their share', () => {

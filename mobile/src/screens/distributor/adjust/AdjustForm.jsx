@@ -109,7 +109,7 @@ function Footer({ form: { shown, result, changed, failure, hasArrived, busy, sav
       {!hasArrived && (closed || failure) ? <Banner kind="error" text={closed || failure} /> : null}
       {emptied ? <Banner text={emptied.text} /> : null}
       <TotalBar
-        caption={changesCaption(changed)}
+        caption={hasArrived ? 'Saved' : changesCaption(changed)}
         total={money(result.total, shown.currency)}
         detail={offline && NO_SIGNAL}
       >

@@ -2,6 +2,7 @@
 import { mayAdjust, shareOut } from '@rules/adjustments';
 import { supplyRows } from '@rules/order-changes';
 import { isOpenOrder } from '@rules/order-status';
+import { sumOf } from '@rules/sums';
 import { byShopName } from '../orders/filters';
 
 /** @typedef {{ id: string, order: object, row: import('@rules/order-changes').SupplyRow }} Claim */
@@ -25,18 +26,26 @@ export function claimsOn(orders, { itemId, unit }, today) {
   return { claims, delivered: all.length - claims.length };
 }
 
+/** What was wanted comes first. An extra, such as milk given in place of another, stays as far as the rest reaches. */
+function fairShares(rows, available) {
+  const shares = shareOut(
+    available,
+    rows.map((row) => row.wanted),
+  );
+  const extras = shareOut(
+    available - sumOf(shares, (share) => share),
+    rows.map((row) => Math.max(row.quantity - row.wanted, 0)),
+  );
+  return shares.map((share, place) => share + extras[place]);
+}
+
 /**
  * Each Claim with its `share`, a value of Typed: the one in `own`, or else its part of what is `available`.
  * Until that is known, it is what the order supplies now.
  */
 export function withShares(claims, available, own) {
-  const fair =
-    available === undefined
-      ? claims.map(({ row }) => row.quantity)
-      : shareOut(
-          available,
-          claims.map(({ row }) => row.wanted),
-        );
+  const rows = claims.map(({ row }) => row);
+  const fair = available === undefined ? rows.map((row) => row.quantity) : fairShares(rows, available);
   return claims.map((claim, place) => ({ ...claim, share: own[claim.id] ?? { quantity: fair[place] } }));
 }
 
