@@ -20,6 +20,17 @@ const iconsWithoutGlyph = ({ page }) =>
         .map((icon) => icon.dataset.icon),
     );
 
+/** Gives `tryAgain()`. The script gets through only after that tap, since the app also tries by itself. */
+async function withholdLaterScreens({ page, tap }) {
+  await page.route(LATER_SCREENS, async (route) =>
+    (await page.evaluate(() => window.wasTapped).catch(() => false)) ? route.continue() : route.abort(),
+  );
+  return async function tryAgain() {
+    await page.evaluate(() => addEventListener('click', () => (window.wasTapped = true), { capture: true }));
+    await tap('Try again');
+  };
+}
+
 /** The fonts with which Chromium really drew an element's text, or its icon. */
 async function fontsDrawing(devtools, selector) {
   await devtools.send('DOM.enable');
@@ -38,7 +49,7 @@ inBrowser('A first visit', (server) => {
     const phone = await server.openPhone(pair.shop, { path: BLANK_PAGE, serviceWorkers: 'block' });
     const devtools = await phone.context.newCDPSession(phone.page);
     const kilobytes = await watchTraffic(devtools);
-    await phone.page.route(LATER_SCREENS, (route) => route.abort());
+    const tryAgain = await withholdLaterScreens(phone);
     await phone.goTo('');
     await phone.waitForText(/₹560\.00/);
     await waitUntilReadyForOffline(phone);
@@ -61,8 +72,7 @@ inBrowser('A first visit', (server) => {
     await phone.tap('New order');
     await phone.waitForText(/not on this phone yet/);
     await phone.assertAccessible();
-    await phone.page.unroute(LATER_SCREENS);
-    await phone.tap('Try again');
+    await tryAgain();
     await phone.control('button', 'Add Toned milk').waitFor();
   });
 
@@ -73,13 +83,12 @@ inBrowser('A first visit', (server) => {
     await phone.page.locator('#splash svg').waitFor();
 
     await phone.page.unroute(/\.js$/);
-    await phone.page.route(LATER_SCREENS, (route) => route.abort());
+    const tryAgain = await withholdLaterScreens(phone);
     await phone.goTo('');
     await phone.field('Email').waitFor();
     await phone.tap('Mobile number');
     await phone.waitForText(/not on this phone yet/);
-    await phone.page.unroute(LATER_SCREENS);
-    await phone.tap('Try again');
+    await tryAgain();
     await phone.control('button', 'Send code').waitFor();
   });
 

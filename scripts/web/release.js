@@ -42,12 +42,11 @@ export async function finishRelease(folder) {
 
   const fonts = await addFonts(addAsset);
   const draft = read('index.html').replace('<!-- fonts -->', fonts).replace('<!-- logo -->', logoHtml());
-  // The page names its script, which names the later ones, so this changes whenever any file does.
-  const id = hashOf(draft);
+  const files = filesIn(folder, /^_expo.*\.js$|\.woff2$/).map((file) => `/app/${file}`);
+  const id = hashOf(draft + files);
   const html = draft.replace('<!-- release -->', `<meta name="release" content="${id}" />`);
   write('index.html', html);
 
-  const files = filesIn(folder, /^_expo.*\.js$|\.woff2$/).map((file) => `/app/${file}`);
   const release = { id, page: addAsset('index.html', html), files };
   write('offline-worker.js', `self.release = ${JSON.stringify(release)};\n${read('offline-worker.js')}`);
 

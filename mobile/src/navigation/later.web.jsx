@@ -6,6 +6,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { createObservable } from '@/services/browser/observable';
 import { areFilesKept, isReleaseOutdated, keepFilesOffline } from '@/services/browser/release';
 import { selectIsFetching } from '@/store/api/base';
@@ -20,7 +21,6 @@ const later = createObservable({ screens: undefined, failed: false });
 
 async function fetchScreens() {
   if (later.get().screens) return;
-  later.set({ failed: false });
   try {
     later.set({ screens: await import('./laterScreens') });
   } catch (error) {
@@ -31,9 +31,14 @@ async function fetchScreens() {
   keepFilesOffline();
 }
 
+function fetchInView() {
+  later.set({ ...later.get(), failed: false });
+  return fetchScreens();
+}
+
 // A server that has been upgraded no longer has this release's script.
 async function tryAgain() {
-  await fetchScreens();
+  await fetchInView();
   if (later.get().failed && (await isReleaseOutdated())) location.reload();
 }
 
@@ -65,10 +70,16 @@ const WaitingPart = ({ failed }) =>
     <ActivityIndicator aria-label="Loading" size="large" />
   );
 
+function Fetching({ Waiting, failed }) {
+  // On a signal that passes nothing, the browser takes minutes to give up.
+  const isOutOfReach = useIsOffline() && !areFilesKept();
+  useEffect(() => void fetchInView(), []);
+  return <Waiting failed={failed || isOutOfReach} />;
+}
+
 function Later({ name, Waiting, props }) {
   const { screens, failed } = useSyncExternalStore(later.subscribe, later.get);
-  useEffect(() => void fetchScreens(), []);
-  if (!screens) return <Waiting failed={failed} />;
+  if (!screens) return <Fetching Waiting={Waiting} failed={failed} />;
   const Component = screens[name];
   return <Component {...props} />;
 }
