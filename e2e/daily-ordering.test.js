@@ -107,7 +107,7 @@ inBrowser('Daily ordering', (server) => {
     await phone.waitForText('Left out: Curd 400 g is not available. Full cream is now sold in another unit');
 
     await moveClockTo('2027-01-06T23:00:00.000Z', pair);
-    await phone.waitForText('Your usual morning order · closes at 06:00');
+    await phone.waitForText('Order Fri · ₹600.00');
     const offers = () => phone.text(/^Order \w+ · /).allInnerTexts();
     assert.deepEqual(await offers(), ['Order Thu · ₹600.00', 'Order Fri · ₹600.00']);
 

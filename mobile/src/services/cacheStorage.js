@@ -13,6 +13,7 @@ const FORMER_QUERIES = [
   'upcomingOrders',
   'recentOrders',
   'dayOrders',
+  'summary',
 ];
 
 // Android's AsyncStorage holds 6 MB and a browser's about 5 MB. The rest is left for the queue and the drafts.

@@ -8,18 +8,20 @@ import { startTrade } from '../support/trade';
 
 const network = withRealServer();
 
-test('a shop that has had no signal since the upgrade orders from what 1.1.0 had cached', async () => {
-  const { shop, dairy, calendar, draft } = await startTrade(network.server.url);
-  const placed = await ok(
-    shop.post('/orders', draft({ toned: 10 }, { daysAhead: 0, slot: 'evening' }).request.body),
-  );
-  const { changes, orderedLines, endCause, ...order } = placed;
-  const rowsOf = async (path) => (await ok(shop.get(path))).data;
+/** Opens the app without a signal, on what 1.1.0 had cached for that party of a pair with an order for today. */
+async function openAfterUpgrade(party) {
+  const trade = await startTrade(network.server.url);
+  const { shop, dairy, calendar, draft, [party]: person } = trade;
+  const { body } = draft({ toned: 10 }, { daysAhead: 0, slot: 'evening' }).request;
+  const { changes, orderedLines, endCause, ...order } = await ok(shop.post('/orders', body));
+  const rowsOf = async (path) => (await ok(person.get(path))).data;
   const answers = [
     ['connections', undefined, await rowsOf('/connections')],
     ['standingOrders', undefined, []],
     ['upcomingOrders', undefined, [order]],
     ['recentOrders', dairy.uid, [order]],
+    ['dayOrders', calendar.today, [order]],
+    ['summary', undefined, await ok(dairy.get('/summary'))],
     ['calendar', dairy.uid, calendar],
     ['items', dairy.uid, await rowsOf(`/items?distributorUid=${dairy.uid}`)],
   ].map(([endpointName, arg, data]) => [
@@ -27,14 +29,27 @@ test('a shop that has had no signal since the upgrade orders from what 1.1.0 had
     { endpointName, arg, data },
   ]);
 
-  (await launchStore(shop)).kill();
-  const former = { ownerUid: JSON.stringify(shop.uid), answers: JSON.stringify(Object.fromEntries(answers)) };
+  (await launchStore(person)).kill();
+  const former = {
+    ownerUid: JSON.stringify(person.uid),
+    answers: JSON.stringify(Object.fromEntries(answers)),
+  };
   await AsyncStorage.setItem('persist:cache', JSON.stringify(former));
   network.proxy.faultFor = () => 'requestLost';
   setConnected(false);
-
   await renderApp();
+}
+
+test('a shop that has had no signal since the upgrade orders in one tap', async () => {
+  await openAfterUpgrade('shop');
   await tap(/^Order \w+ · ₹560.00$/);
-  await screen.findByText('Waiting to sync');
+  expect(await screen.findByText('Waiting to sync')).toBeTruthy();
+  screen.unmount();
+});
+
+test("a distributor that has had none still sees the day's orders", async () => {
+  await openAfterUpgrade('dairy');
+  await tap(/^Orders/, 'tab');
+  expect(await screen.findByText('Asha Stores')).toBeTruthy();
   screen.unmount();
 });

@@ -118,8 +118,8 @@ test("a distributor's order for a shop goes through the same queue, once, and ca
   await regainSignal();
   expect(await phone.trade.ordersOnServer()).toMatchObject([{ retailerUid: shop.uid, status: 'pending' }]);
   expect((await phone.app.dispatch(discard(entryId))).state).toBe('discarded');
-  const [{ id, status }] = await phone.trade.ordersOnServer();
-  expect(status).toBe('rejected');
+  const [{ id, status, endCause }] = await phone.trade.ordersOnServer();
+  expect([status, endCause]).toEqual(['rejected', 'mistake']);
 
   const again = await phone.app.dispatch(submit(entry));
   const changed = await phone.app.dispatch(submit(entry, { replaces: again.entryId }));
