@@ -4,7 +4,7 @@ import { HOUR_MS } from '../../../rules/dates.js';
 import { smtpGateway } from '../../push/mail.js';
 import { readSettings } from '../../settings.js';
 import { serveInChild } from '../operations/support/command.js';
-import { freshKey, together } from '../orders/support.js';
+import { freshKey, several, together } from '../orders/support.js';
 import { makeCertificate } from '../support/certificate.js';
 import { clientFor, ok, refused } from '../support/client.js';
 import { startMailServer } from '../support/mail.js';
@@ -131,7 +131,7 @@ onBothDatabases(
       await refused(guess('2001:DB8:0:1:ffff::1'), 429, 'rate_limited');
       await refused(guess('2001:db8:0:2::1'), 401, 'unauthorized');
 
-      await together(300, (n) => askBySms(server, '+447400123456', from(`2001:db8:0:1::${n}`)));
+      await several(300, (n) => askBySms(server, '+447400123456', from(`2001:db8:0:1::${n}`)));
       await refused(askByMail(email, from('2001:db8:0:1:ffff::1')), 429, 'rate_limited');
       await ok(askByMail(email, from('2001:db8:0:2::1')));
     });

@@ -83,7 +83,7 @@ withJobOnBothDatabases('likely quantities', (server) => {
   test("remember many shops' usual orders for ten minutes, but never who has ordered", async () => {
     const { dairy, toned, postFor, adjusted } = await trade(server.url);
     const shops = await several(SHOPS_PER_READ + 2, (n) => listShop(dairy, { businessName: `Shop ${n}` }));
-    const orders = await Promise.all(shops.map(({ retailerUid }) => ok(postFor(retailerUid))));
+    const orders = await several(shops.length, (n) => ok(postFor(shops[n].retailerUid)));
     assert.deepEqual(await likelyFor(dairy), [['Toned milk', 1020, 0]]);
 
     await ok(postFor(shops[0].retailerUid, { deliveryDate: DATE }));

@@ -74,15 +74,16 @@ onBothDatabases('a distributor ordering for a shop', (server) => {
     assert.equal(standingOrder.retailerUid, retailerUid);
   });
 
-  test('sending and replaying orders for 50 shops at once makes 50', async () => {
+  test('sending and replaying orders for 50 shops, each three times at once, makes 50', async () => {
     const { dairy, postFor, orders } = await trade(server.url);
     const shops = await several(50, (n) => listShop(dairy, { businessName: `Shop ${n}` }));
     const keys = shops.map(freshKey);
-    const answers = await together(150, (n) => ok(postFor(shops[n % 50].retailerUid, {}, keys[n % 50])));
+    const sendThrice = (n) => together(3, () => ok(postFor(shops[n].retailerUid, {}, keys[n])));
 
-    answers.forEach(({ id, retailerUid }, n) =>
-      assert.deepEqual([id, retailerUid], [answers[n % 50].id, shops[n % 50].retailerUid]),
-    );
+    for (const [n, answers] of (await several(50, sendThrice)).entries()) {
+      for (const { id, retailerUid } of answers)
+        assert.deepEqual([id, retailerUid], [answers[0].id, shops[n].retailerUid]);
+    }
     assert.equal((await orders()).length, 50);
     await refused(postFor(shops[1].retailerUid, {}, keys[0]), 422, 'key_reused');
   });

@@ -10,7 +10,7 @@ import { IS_LONG_RUN } from '../support/length.js';
 import { listShop } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';
 import { follow } from '../support/streams.js';
-import { line, several, together, trade } from './support.js';
+import { line, several, trade } from './support.js';
 
 const holds = (runs, ...parts) =>
   fc.assert(fc.asyncProperty(...parts), { seed: 2027, numRuns: IS_LONG_RUN ? runs * 10 : runs });
@@ -78,7 +78,7 @@ onBothDatabases('totals', (server) => {
     // More than are announced one by one.
     const shops = await several(105, (n) => listShop(dairy, { businessName: `Shop ${n}` }));
     const linesOf = (n) => [line(toned, 1 + ((n * 7) % 40)), line(curd, 1)];
-    await together(shops.length, (n) => ok(postFor(shops[n].retailerUid, { lines: linesOf(n) })));
+    await several(shops.length, (n) => ok(postFor(shops[n].retailerUid, { lines: linesOf(n) })));
     const placed = await orders();
     const wanted = placed.map(({ lines }) => quantityOf(lines, toned));
     const stream = await follow(server.url, dairy);

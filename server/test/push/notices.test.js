@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { send } from '../../push/send.js';
 import { pruneExpiredRows } from '../../workflows/pruning.js';
-import { line, trade } from '../orders/support.js';
+import { line, several, trade } from '../orders/support.js';
 import { ok, refused } from '../support/client.js';
 import { START, TODAY, TOMORROW } from '../support/clock.js';
 import { connect, signUp } from '../support/people.js';
@@ -45,7 +45,7 @@ onBothDatabases('Notices and the local push version', (server) => {
 
   it('dismisses them all, or all that were on show', async () => {
     const [shop, other] = [await signUp(server.url, 'retailer'), await signUp(server.url, 'retailer')];
-    await Promise.all(Array.from({ length: 60 }, () => tell(shop, 'Old', true)));
+    await several(60, () => tell(shop, 'Old', true));
     const [newest] = (await ok(shop.get('/notices'))).data;
     for (const person of [shop, other]) await tell(person, 'New', true);
     await ok(shop.delete(`/notices?through=${newest.id}`));
