@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { Banner } from '@/components/feedback/Banner';
 import { Button } from '@/components/buttons/Button';
 import { ButtonRow } from '@/components/buttons/ButtonRow';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/base/Text';
-import { colors, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useUser } from '@/hooks/useUser';
 import { useOpen } from '@/hooks/useOpen';
 import { copyText, shareText } from '@/screens/common/sharing';
@@ -14,6 +13,7 @@ import { unbrokenPhone } from '@/screens/common/connections/words';
 import { inviteLink } from '@/services/invites';
 import { InviteBySms } from './InviteBySms';
 import { linkReach } from './linkReach';
+import { QrCode } from './QrCode';
 
 const CODE_SIZE = 208;
 
@@ -61,7 +61,7 @@ export function InviteScreen({ route }) {
           {businessName}
         </Text>
         <View accessible role="img" aria-label="QR code of your invite link" style={styles.code}>
-          <QRCode value={link} size={CODE_SIZE} color={colors.text} backgroundColor={colors.card} />
+          <QrCode text={link} size={CODE_SIZE} />
         </View>
         <Text align="center">Scan with a phone’s camera to send a request</Text>
         <Text variant="meta" align="center" selectable style={styles.link}>
