@@ -29,6 +29,8 @@ const project = (platform, testMatch) => ({
   resolver: '<rootDir>/test/setup/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/standIns.js'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/patience.js'],
+  // Inside Jest's sandbox, each look-up of a global is slow.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
   // The status bar would pass a fake immediate to Node's real clearImmediate, after which Node runs none.
   fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   transform: { '\\.[jt]sx?$': ['<rootDir>/test/setup/transform.js', { platform }] },

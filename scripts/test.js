@@ -1,6 +1,6 @@
 // npm test [part...]
 import { rmSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, getPriority, setPriority } from 'node:os';
 import pLimit from 'p-limit';
 import { exitOnSignals } from '../server/operations/terminal.js';
 import { IS_LONG_RUN } from '../server/test/support/length.js';
@@ -40,11 +40,15 @@ async function checkBundles() {
   if (megabytes > LARGEST_ANDROID_MB) throw new Error(`They must stay under ${LARGEST_ANDROID_MB} MB`);
 }
 
-const runJest = () =>
-  runNode([inAppPackage('jest/bin/jest'), `--maxWorkers=${HALF_THE_CORES}`], {
+function runJest() {
+  const running = runNode([inAppPackage('jest/bin/jest'), `--maxWorkers=${HALF_THE_CORES}`], {
     cwd: inProject('mobile'),
     env: { NODE_OPTIONS: BABEL_NODE_OPTIONS },
   });
+  // Jest is the longest job, so all that start after it give way a little.
+  setPriority(Math.min(getPriority() + 3, 19));
+  return running;
+}
 
 // The long jobs that cannot be split come first, so that short ones fill the cores at the end.
 const PARTS = {

@@ -19,6 +19,8 @@ function ajvWith(options) {
     // Strict mode still refuses a mistaken schema, and the server starts sooner.
     meta: false,
     validateSchema: false,
+    // Tidying the generated code costs a third of its compilation, and makes it no faster.
+    code: { optimize: false },
     formats: { date: isDate },
     ...options,
   }).addKeyword({

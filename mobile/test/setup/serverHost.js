@@ -1,11 +1,17 @@
 // One process holds the servers of all this worker's test files, since loading the code costs ten times a start.
 const { fork } = require('node:child_process');
 const { once } = require('node:events');
+const { pathToFileURL } = require('node:url');
+
+const LIGHT_HASHES = pathToFileURL(require.resolve('../../../server/test/support/light-hashes.js'));
 
 let host;
 
 function startHost() {
-  const child = fork(require.resolve('./serverProcess.mjs'), { env: {}, execArgv: [] });
+  const child = fork(require.resolve('./serverProcess.mjs'), {
+    env: { LONG_TESTS: process.env.LONG_TESTS },
+    execArgv: [`--import=${LIGHT_HASHES}`],
+  });
   child.unref();
   child.channel.unref();
   return { child, exited: once(child, 'exit').finally(() => (host = undefined)) };

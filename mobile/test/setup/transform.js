@@ -3,6 +3,8 @@ const babelJest = require('babel-jest');
 
 const compiled = new Map();
 
+const isLibrary = (path) => path.includes('/node_modules/');
+
 // Each test file would parse the libraries' maps anew, for stack frames that nobody reads.
 const withoutSourceMap = ({ code }) => ({ code: code.replace(/\n\/\/# sourceMappingURL=.*$/, '') });
 
@@ -11,17 +13,27 @@ const withoutSourceMap = ({ code }) => ({ code: code.replace(/\n\/\/# sourceMapp
  * name is compiled once for both presets.
  */
 exports.createTransformer = ({ platform }) => {
-  const babel = babelJest.createTransformer({
-    configFile: join(__dirname, '../../babel.config.js'),
-    caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
-  });
-  function process(source, path, options) {
-    const key = [path, source.includes('EXPO_OS') && platform, source].join();
-    if (!compiled.has(key)) {
-      const result = babel.process(source, path, options);
-      compiled.set(key, path.includes('/node_modules/') ? withoutSourceMap(result) : result);
-    }
-    return compiled.get(key);
-  }
-  return { ...babel, process };
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true };
+  const [forApp, forLibraries] = [false, true].map((isNodeModule) =>
+    babelJest.createTransformer({
+      configFile: join(__dirname, '../../babel.config.js'),
+      // The React Compiler leaves libraries alone only if it is told which they are.
+      caller: { ...caller, isNodeModule },
+    }),
+  );
+  const compile = (source, path, options) =>
+    isLibrary(path)
+      ? withoutSourceMap(forLibraries.process(source, path, options))
+      : forApp.process(source, path, options);
+
+  return {
+    canInstrument: true,
+    getCacheKey: (source, path, options) =>
+      (isLibrary(path) ? forLibraries : forApp).getCacheKey(source, path, options),
+    process(source, path, options) {
+      const key = [path, source.includes('EXPO_OS') && platform, source].join();
+      if (!compiled.has(key)) compiled.set(key, compile(source, path, options));
+      return compiled.get(key);
+    },
+  };
 };

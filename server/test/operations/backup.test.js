@@ -5,6 +5,7 @@ import { describe, test } from 'node:test';
 import { sqliteFileIn } from '../../db/sqlite.js';
 import { backUp } from '../../operations/backup.js';
 import { clientFor, ok } from '../support/client.js';
+import { IS_LONG_RUN } from '../support/length.js';
 import { listShop } from '../support/people.js';
 import { startTestServer } from '../support/server.js';
 import { runCommand, serveInChild } from './support/command.js';
@@ -17,6 +18,9 @@ import {
   withSqlite,
 } from './support/installation.js';
 import { openMarket, startLoad, storedOrders } from './support/load.js';
+
+// Enough for the copy to take several steps.
+const EXTRA_ORDERS = IS_LONG_RUN ? 60_000 : 30_000;
 
 const countOrders = (file) =>
   withSqlite(file, (db) => db.prepare('select count(*) from orders').pluck().get());
@@ -44,7 +48,7 @@ describe('backup and restore', () => {
     const load = startLoad(market, () => server.url);
     t.after(load.abandon);
     await load.moreOrders(20);
-    enlarge(settings, 60_000);
+    enlarge(settings, EXTRA_ORDERS);
 
     const before = [...load.acknowledged];
     const fractions = [];
@@ -71,7 +75,7 @@ describe('backup and restore', () => {
       before.filter((order) => !orders.includes(order)),
       [],
     );
-    assert.equal(countOrders(sqliteFileIn(DATA_DIR)), 60_000 + orders.length);
+    assert.equal(countOrders(sqliteFileIn(DATA_DIR)), EXTRA_ORDERS + orders.length);
   });
 
   test('backup never overwrites a file, and leaves nothing behind when the disk fills', async (t) => {
