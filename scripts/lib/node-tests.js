@@ -23,5 +23,7 @@ export async function runGroup(files, env) {
   const path = join(scratch, 'group.mjs');
   writeFileSync(path, files.map((file) => `import ${JSON.stringify(pathToFileURL(file))};\n`).join(''));
   const args = ['--test', '--test-reporter=spec', `--test-timeout=${GROUP_TIMEOUT_MS}`, path];
-  await runNode([`--import=${LIGHT_HASHES}`, ...args], { env }).finally(() => rmSync(scratch, { recursive: true }));
+  await runNode([`--import=${LIGHT_HASHES}`, ...args], { env }).finally(() =>
+    rmSync(scratch, { recursive: true }),
+  );
 }

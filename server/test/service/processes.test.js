@@ -118,7 +118,7 @@ for (const dialect of DIALECTS) {
 
     test("a newer release's database is refused, untouched", async (t) => {
       const { settings, start } = await installation(t, dialect);
-      await (await openContext({ settings, log })).close();
+      await (await openContext({ settings: readSettings(settings), log })).close();
       const { writer, close } =
         dialect === 'sqlite' ? openSqlite(settings.DATA_DIR) : openPostgres(settings.DATABASE_URL, log);
       await writer
