@@ -16,7 +16,7 @@ const UNCOMPILED = [
 ];
 
 const EVERY_TEST = ['<rootDir>/test/**/*.test.js?(x)'];
-// The rest neither draw nor call the phone's system, so they run the same code under either preset.
+// The rest run no code that differs between the presets, or only screens that these open too.
 const PLATFORM_TESTS = ['<rootDir>/test/**/*.test.jsx', '<rootDir>/test/app/**/*.test.js'];
 
 const project = (platform, testMatch) => ({

@@ -41,6 +41,7 @@ test('a crash in a screen or over the whole app offers a way on, and the queue g
   await tap('Try again');
   await screen.findByRole('heading', { name: 'History' });
 
+  network.proxy.faultFor = () => 'requestLost';
   setConnected(false);
   await app.dispatch(submit(trade.draft({ toned: 10 })));
   await tap('Orders', 'tab');
@@ -50,6 +51,7 @@ test('a crash in a screen or over the whole app offers a way on, and the queue g
   expect(screen.queryByRole('tab')).toBeNull();
   expect(await trade.ordersOnServer()).toEqual([]);
 
+  network.proxy.faultFor = () => 'none';
   setConnected(true);
   await waitFor(async () => expect(await trade.ordersOnServer()).toHaveLength(1));
   await tap('Try again');
