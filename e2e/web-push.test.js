@@ -4,7 +4,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { launchChromium } from '../scripts/lib/chromium.js';
 import { trade } from '../server/test/orders/support.js';
-import { drained, rowsIn } from '../server/test/push/support.js';
+import { drained, never, rowsIn } from '../server/test/push/support.js';
 import { ok } from '../server/test/support/client.js';
 import { signUp } from '../server/test/support/people.js';
 import { REACHING, startPushService } from '../server/test/support/push-service.js';
@@ -146,9 +146,15 @@ function declareTests(server) {
     await phone.tap('Notifications', 'switch');
     await leadsAre([60]);
 
+    // Signing out does not wait for a registration that hangs.
+    await phone.page.route('**/devices', never);
+    const registering = phone.page.waitForRequest('**/devices');
+    await phone.tap('Order reminder', 'switch');
+    const registration = await registering;
     await phone.tap('Sign out');
-    await leadsAre([]);
     await eventually(async () => !(await isSubscribed()));
+    assert.equal(registration.failure(), null);
+    await leadsAre([]);
   });
 
   test('Profile says why a browser cannot take pushes', async () => {

@@ -4,11 +4,11 @@ import { buildApp } from './app.js';
 import { openContext } from './context.js';
 import { startPushDelivery } from './push/delivery.js';
 import { startStandingOrderJob } from './standing-orders/job.js';
-import { startOrderReminders } from './workflows/order-reminders.js';
+import { isOutdatedReminder, startOrderReminders } from './workflows/order-reminders.js';
 import { startPruning } from './workflows/pruning.js';
 
 const BACKGROUND_WORK = [
-  startPushDelivery,
+  (context) => startPushDelivery(context, { isOutdated: isOutdatedReminder }),
   startStandingOrderJob,
   startOrderReminders,
   startPruning,

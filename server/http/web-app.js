@@ -30,7 +30,8 @@ const protections = (https) => ({
     },
   },
   strictTransportSecurity: https,
-  // Google's pop-up comes back to this same page. Under any such policy it would lose its opener on the way.
+  // Google's pop-up comes back to this same page, and under any such policy it would lose its opener on the way.
+  // Excepting that one address would guard nothing, since the whole app runs there too.
   crossOriginOpenerPolicy: false,
 });
 

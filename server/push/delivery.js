@@ -1,5 +1,5 @@
 import { inBatches } from '../db/batches.js';
-import { wakeQueues } from './outbox-queries.js';
+import { hasPushWork, wakeQueues } from './outbox-queries.js';
 import { dispatchNewPushes } from './outbox.js';
 import { claimQueues, finishAttempts, sendQueue } from './queues.js';
 
@@ -12,9 +12,9 @@ const POOLS = [
 ];
 const ATTEMPTS_PER_WRITE = 200;
 
-/** Sends the outbox on, until the function that it returns is awaited. */
-export function startPushDelivery(context) {
-  const { clock, log, push, webPush, write } = context;
+/** Sends the outbox on, until the function that it returns is awaited. `isOutdated(context, row)` drops a push. */
+export function startPushDelivery(context, { isOutdated }) {
+  const { clock, db, log, push, webPush, write } = context;
   const pools = POOLS.map((pool) => ({ ...pool, attempts: new Set() }));
   const stopping = new AbortController();
   const { signal } = stopping;
@@ -30,6 +30,7 @@ export function startPushDelivery(context) {
   const delivery = {
     signal,
     warn,
+    isOutdated,
     finishAttempt: inBatches((attempts) => write((tx) => finishAttempts(tx, attempts)).then(() => attempts), {
       most: ATTEMPTS_PER_WRITE,
     }),
@@ -48,6 +49,7 @@ export function startPushDelivery(context) {
   }
 
   async function look() {
+    if (!(await hasPushWork(db, clock.now()))) return;
     if (await dispatchNewPushes(context)) wake();
     for (const pool of pools) await startAttempts(pool);
   }

@@ -37,6 +37,9 @@ export const readNoticePage = (db, uid, at, { limit, cursor }) =>
     cursor,
   });
 
+export const hasNotice = async (db, id) =>
+  Boolean(await db.selectFrom('notices').select('id').where('id', '=', id).executeTakeFirst());
+
 /** Whether the account had that notice. */
 export async function deleteNotice(tx, uid, id) {
   const { numDeletedRows } = await tx.db

@@ -18,6 +18,19 @@ export const removePushes = (db, rows) => db.deleteFrom('outbox').where(position
 export const hasNewPushes = async (db) =>
   Boolean(await db.selectFrom('outbox').select('position').where(isNew).limit(1).executeTakeFirst());
 
+const selectWork = prepared((db, { at }) =>
+  db.selectNoFrom(({ exists, or, selectFrom }) =>
+    or([
+      exists(selectFrom('outbox').select('position').where(isNew)),
+      exists(selectFrom('pushQueues').select('recipient').where('dueAt', '<=', at)),
+    ]).as('found'),
+  ),
+);
+
+/** Whether a push is new or a queue is due. It is all that an idle server asks. */
+export const hasPushWork = async (db, now) =>
+  Boolean((await selectWork(db, { at: new Date(now).toISOString() }))[0].found);
+
 const COPIED = ['id', 'uid', 'fromUid', 'message', 'createdAt'];
 
 export function lockNewPushes(tx, most) {

@@ -41,7 +41,7 @@ async function dispatchIfAny({ db, write, push }) {
 const lastDispatch = new WeakMap();
 
 /**
- * Dispatches a batch of new pushes, and says whether more may be waiting. An idle outbox costs one read.
+ * Dispatches a batch of new pushes, and says whether more may be waiting.
  * Calls run one after another, so that the local version hears of pushes in order.
  */
 export function dispatchNewPushes(context) {

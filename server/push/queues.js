@@ -37,7 +37,8 @@ export async function finishAttempts(tx, attempts) {
 }
 
 /** Sends a claimed queue's oldest pushes one by one, until one fails. */
-export async function sendQueue(context, { recipient, failures }, { signal, warn, finishAttempt }) {
+export async function sendQueue(context, { recipient, failures }, delivery) {
+  const { signal, warn, isOutdated, finishAttempt } = delivery;
   const { db, clock } = context;
   const startedAt = clock.now();
   const done = [];
@@ -47,7 +48,7 @@ export async function sendQueue(context, { recipient, failures }, { signal, warn
     const send = rows.length > 0 && (await kindOf(recipient).senderFor(context, rows, warn));
     for (const row of rows) {
       signal.throwIfAborted();
-      await send(row);
+      if (!(await isOutdated(context, row))) await send(row);
       done.push(row);
       if (clock.now() - startedAt > LONGEST_ATTEMPT_MS) break;
     }

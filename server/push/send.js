@@ -26,6 +26,7 @@ import { aboutReminder } from './topics.js';
  * @property {boolean} [noticeOnly] It is stored without being pushed, as when another push sums it up.
  * @property {string} [lastDay] The notice goes when this date ends for the distributor, or else after a week.
  * @property {number} [lifetimeMs] How long it is worth sending to a browser, if less than a day.
+ * @property {{ deliveryDate: string, slot?: string }} [reminds] It asks for that order, and is checked before it is sent.
  * @property {string} [about] One of topics.js. Earlier notices on it go, the receiver's and the sender's.
  */
 
@@ -67,8 +68,8 @@ async function readExpiries(tx, pushes) {
 
 const topicsOf = (push) => (push.about ? partiesTo(push).map((uid) => ({ uid, about: push.about })) : []);
 
-function rowOf(tx, { uid, title, body, target, from, lifetimeMs, quiet = false }) {
-  const message = { title, body, target, quiet, lifetimeMs, fromName: from?.name };
+function rowOf(tx, { uid, title, body, target, from, lifetimeMs, reminds, quiet = false }) {
+  const message = { title, body, target, quiet, lifetimeMs, reminds, fromName: from?.name };
   return { id: newId(), uid, fromUid: from?.uid, message, createdAt: tx.at };
 }
 

@@ -5,6 +5,7 @@ import { holidayOn } from '../../rules/schedule.js';
 import { SLOTS, dayOf, isSlotOpen } from '../../rules/slots.js';
 import { readDistributor } from '../accounts/user-queries.js';
 import { lockSelf } from '../accounts/users.js';
+import { BROWSER_PUSH_LIFETIME_MS } from '../base/lifetimes.js';
 import { unprocessable } from '../base/refusals.js';
 import { calendarOf } from '../calendar/calendar.js';
 import { lockConnectionsOf } from '../connections/queries.js';
@@ -43,7 +44,14 @@ async function shopsToRemind(tx, distributorUid, { date, retailerUids }) {
   return shops.filter((shop) => !holidayOn(holidaysOf(shop), date));
 }
 
-function reminderPush(reminder, name, note) {
+/** How long shops can still order for the date. */
+function timeLeft(calendar, date) {
+  const open = SLOTS.filter((slot) => isSlotOpen(calendar, date, slot));
+  const closings = open.map((slot) => Date.parse(dayOf(calendar, date)[slot].closesAt));
+  return Math.max(...closings) - Date.parse(calendar.now);
+}
+
+function reminderPush(reminder, { name, note, lifetimeMs }) {
   const { retailerUid, distributorUid, deliveryDate } = reminder;
   const sentence = `${name} has no order from you for ${dateLabel(deliveryDate)} yet.`;
   return {
@@ -54,6 +62,8 @@ function reminderPush(reminder, name, note) {
     target: { type: 'day', id: deliveryDate },
     stored: true,
     lastDay: deliveryDate,
+    lifetimeMs,
+    reminds: { deliveryDate },
     about: aboutReminder(reminder),
   };
 }
@@ -62,7 +72,8 @@ function reminderPush(reminder, name, note) {
 export async function remindShops(tx, caller, asked) {
   const { date, note } = asked;
   const distributor = await lockSelf(tx, caller, 'share');
-  checkDate(calendarOf(distributor, tx.now), date);
+  const calendar = calendarOf(distributor, tx.now);
+  checkDate(calendar, date);
   // An order, a holiday and another reminder each lock the connection too, so they come wholly before or after.
   await lockConnectionsOf(tx, caller.uid);
 
@@ -73,9 +84,10 @@ export async function remindShops(tx, caller, asked) {
     createdAt: tx.at,
   }));
   await insertReminders(tx, reminders);
+  const lifetimeMs = Math.min(timeLeft(calendar, date), BROWSER_PUSH_LIFETIME_MS);
   await sendAll(
     tx,
-    reminders.map((reminder) => reminderPush(reminder, distributor.businessName, note)),
+    reminders.map((reminder) => reminderPush(reminder, { name: distributor.businessName, note, lifetimeMs })),
   );
   if (reminders.length > 0) tx.emit([caller.uid], 'reminders', { date });
   return { reminded: reminders.length };

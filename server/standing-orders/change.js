@@ -12,6 +12,7 @@ import { aboutItem, aboutOffering } from '../push/topics.js';
 import { lockKept, pairNotConnected } from './access.js';
 import { announceChange } from './announce.js';
 import { checkLists, checkPause, checkStandingOrder, listsIn } from './checks.js';
+import { withdrawCoveredReminders } from './expected.js';
 import { followChange, takeSteps } from './follow.js';
 import { lockInputs } from './inputs.js';
 import { DUE_AT_ONCE } from './queries.js';
@@ -88,6 +89,7 @@ export async function changeStandingOrder(tx, caller, id, request) {
   const warnings = await followChange(tx, { before, distributor, inputs, ...preview });
 
   await updateStandingOrder(tx, { ...after, dueAt: dueAtAfter(before, after) });
+  await withdrawCoveredReminders(tx, pair);
   announceChange(tx, after);
   const orders = await findOrders(tx.db, { ...pair, from: today });
   return { orders: orders.filter((order) => order.standingOrderId === id), warnings };

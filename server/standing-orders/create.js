@@ -12,6 +12,7 @@ import { newId } from '../db/ids.js';
 import { pairFor, pairNotConnected } from './access.js';
 import { announceChange } from './announce.js';
 import { checkLists, checkStandingOrder, listsIn } from './checks.js';
+import { withdrawCoveredReminders } from './expected.js';
 import { lockCatalogue } from './lines.js';
 import { DUE_AT_ONCE, readOfPair } from './queries.js';
 import { insertStandingOrder } from './write-queries.js';
@@ -44,6 +45,7 @@ const newStandingOrder = (tx, { weekdays, lines, weekdayLines = [], ...fields },
 
 async function insert(tx, standingOrder) {
   await insertStandingOrder(tx, standingOrder);
+  await withdrawCoveredReminders(tx, pairOf(standingOrder));
   announceChange(tx, standingOrder);
   return standingOrder.id;
 }

@@ -5,10 +5,11 @@ import { readDistributor } from '../accounts/user-queries.js';
 import { calendarOf } from '../calendar/calendar.js';
 import { readItems } from '../items/queries.js';
 import { readOrdersBetween } from '../orders/queries.js';
+import { withdrawReminders } from '../push/send.js';
 import { readHolidays } from './holiday-queries.js';
 import { calendarForShop } from './inputs.js';
 import { standingItemIds } from './lines.js';
-import { fromRow, readUndecided } from './queries.js';
+import { fromRow, readOfPair, readRemindersAfter, readUndecided } from './queries.js';
 
 const CHUNK = 500;
 
@@ -59,4 +60,15 @@ export async function shopsExpectedOn(db, date, terms) {
     for (const { retailerUid } of repetitions) uids.add(retailerUid);
   }
   return [...uids];
+}
+
+/** Takes back the reminders for dates that a pair's standing orders, as now stored, will order for. */
+export async function withdrawCoveredReminders(tx, pair) {
+  const terms = { distributor: await readDistributor(tx.db, pair.distributorUid), now: tx.now };
+  const reminders = await readRemindersAfter(tx.db, pair, calendarOf(terms.distributor, tx.now).today);
+  const standingOrders = reminders.length > 0 ? await readOfPair(tx.db, pair) : [];
+  for (const reminder of reminders) {
+    const coming = await repetitionsToOrder(tx.db, standingOrders, reminder.deliveryDate, terms);
+    if (coming.length > 0) await withdrawReminders(tx, [reminder]);
+  }
 }

@@ -67,6 +67,15 @@ export const readOfPair = (db, pair) => fetchAll(selectOfPair(db, pair));
 
 export const lockOfPair = (tx, pair) => fetchAll(tx.locking(selectOfPair(tx.db, pair)));
 
+/** The distributor's reminders to that shop, for dates after `date`. */
+export const readRemindersAfter = (db, { retailerUid, distributorUid }, date) =>
+  db
+    .selectFrom('reminders')
+    .selectAll()
+    .where((where) => where.and({ retailerUid, distributorUid }))
+    .where('deliveryDate', '>', date)
+    .execute();
+
 export const hasAnyStandingOrder = async (db, distributorUid) =>
   Boolean(
     await selectStandingOrders(db).where('distributorUid', '=', distributorUid).limit(1).executeTakeFirst(),

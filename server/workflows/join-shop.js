@@ -21,6 +21,7 @@ import { transferNotices } from '../push/message-queries.js';
 import { withdrawReminders } from '../push/send.js';
 import { passOnPlace } from '../rounds/rounds.js';
 import { announceChange } from '../standing-orders/announce.js';
+import { withdrawCoveredReminders } from '../standing-orders/expected.js';
 import { lockStandingOrdersOfShops, transferStandingOrders } from '../standing-orders/transfer-queries.js';
 
 /** Accepts the request `id` as the listed connection `joins`. A connection that is already accepted can join too. */
@@ -87,6 +88,7 @@ async function passToAccount(tx, listed, account) {
   const orders = await transferOrders(tx, listed, account.retailerUid);
   await transferNotices(tx, listed, account.retailerUid);
   await withdrawReminders(tx, orders.filter(isOpenOrder));
+  await withdrawCoveredReminders(tx, pairOf(account));
   await saveJoin(tx, listed, account.retailerUid);
   await deleteUsers(tx, [listed.retailerUid]);
 

@@ -5,13 +5,16 @@ import { indexItems } from '../../rules/order-lines.js';
 import { wantedLines } from '../../rules/order-changes.js';
 import { DAYS_REMINDED, reminderInstant, reminderPush, remindersFor } from '../../rules/reminders.js';
 import { SLOTS } from '../../rules/slots.js';
+import { offersOn } from '../../rules/usual-offer.js';
 import { RECENT_ORDERS } from '../../rules/usual.js';
-import { readDistributors } from '../accounts/user-queries.js';
+import { readDistributor, readDistributors } from '../accounts/user-queries.js';
 import { repeatEvery } from '../base/periodic.js';
 import { calendarOf } from '../calendar/calendar.js';
+import { pairStatus } from '../connections/pair-queries.js';
 import { readItems } from '../items/queries.js';
 import { findLatestOrdersOfPair } from '../orders/queries.js';
 import { markReminded } from '../push/device-queries.js';
+import { hasNotice } from '../push/message-queries.js';
 import { sendToBrowser } from '../push/send.js';
 import { readHolidays } from '../standing-orders/holiday-queries.js';
 import { standingItemIds } from '../standing-orders/lines.js';
@@ -74,6 +77,7 @@ async function pushesFor(db, { retailerUid, reminderLead, after, distributors },
         uid: retailerUid,
         from: { uid, name },
         lifetimeMs: reminder.at + LATEST_MS - now,
+        reminds: { deliveryDate: reminder.deliveryDate, slot: reminder.slot },
       });
     }
   }
@@ -91,6 +95,19 @@ export async function remindBrowsers({ db, write, clock }, signal) {
     });
     await yieldToEventLoop();
   }
+}
+
+/** Whether a row of the outbox is a reminder to order that has stopped being true while it waited. */
+export async function isOutdatedReminder({ db, clock }, { id, uid, fromUid, message }) {
+  const { reminds } = JSON.parse(message);
+  if (!reminds) return false;
+  // A distributor's reminder is for a whole day, and its notice goes once it is untrue.
+  if (!reminds.slot) return !(await hasNotice(db, id));
+
+  const pair = { retailerUid: uid, distributorUid: fromUid };
+  if ((await pairStatus(db, pair)) !== 'accepted') return true;
+  const partner = await readPartner(db, pair, calendarOf(await readDistributor(db, fromUid), clock.now()));
+  return !offersOn(partner, reminds.deliveryDate).some(({ slot }) => slot === reminds.slot);
 }
 
 export function startOrderReminders(context) {

@@ -3,7 +3,7 @@ import { sheetText } from '@/screens/distributor/round-sheet/sheet';
 import { sheetPage } from '@/screens/distributor/round-sheet/sheetPage';
 import { groupByArea } from '@/screens/distributor/rounds/areas';
 import { NO_ROUND, roundBookOf } from '@/screens/distributor/rounds/roundBook';
-import { renumbered, stopsToSave } from '@/screens/distributor/rounds/stopOrder';
+import { renumbered, stopsToSave, takenElsewhere } from '@/screens/distributor/rounds/stopOrder';
 
 const stop = (id, round, number, status = 'accepted') => ({
   id,
@@ -71,15 +71,33 @@ test('a save renames the whole round, and takes off only the shops that were unt
     stop('a', 'Van', 1),
     stop('b', 'Van', 2),
     stop('new', 'Van', 3),
+    stop('left', 'Van', 1, 'disconnected'),
     stop('c', 'Other', 1),
   ]);
   const connections = [stop('c'), stop('a')];
-  expect(stopsToSave({ book, before: 'Van', openedWith: ['a', 'b'], name: 'Baner', connections })).toEqual([
+  const own = { names: ['Van'], ids: ['a', 'b'] };
+  expect(stopsToSave({ book, own, name: 'Baner', connections })).toEqual([
     stop('c', 'Baner', 1),
     stop('a', 'Baner', 2),
+    stop('left', 'Baner', 3, 'disconnected'),
+    stop('new', 'Baner', 4),
     stop('b', null, null),
-    stop('new', 'Baner', 3),
   ]);
+});
+
+test('a second save makes up for one whose reply was lost', () => {
+  const book = roundBookOf([stop('a', 'Vna', 1), stop('b', 'Vna', 2)]);
+  const own = { names: ['Vna'], ids: ['a', 'b'] };
+  expect(stopsToSave({ book, own, name: 'Van', connections: [stop('a')] })).toEqual([
+    stop('a', 'Van', 1),
+    stop('b', null, null),
+  ]);
+});
+
+test('a form lets go of shops that another phone moves, but not of a round that it renames', () => {
+  const goneFrom = (...stops) => takenElsewhere(roundBookOf(stops), { names: ['Van'] }, [...'abc']);
+  expect(goneFrom(stop('a', 'Van', 1), stop('b', 'Other', 1))).toEqual(['b', 'c']);
+  expect(goneFrom(stop('a', 'Baner', 1), stop('b', 'Baner', 2), stop('c', 'Baner', 3))).toEqual([]);
 });
 
 test('what people typed stays text, on paper and in a chat', () => {

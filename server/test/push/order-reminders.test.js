@@ -7,7 +7,8 @@ import { line, trade } from '../orders/support.js';
 import { ok } from '../support/client.js';
 import { TOMORROW } from '../support/clock.js';
 import { DIALECTS } from '../support/databases.js';
-import { drained, serverWithBrowsers } from './support.js';
+import { eventually } from '../support/pushes.js';
+import { drained, rowsIn, serverWithBrowsers } from './support.js';
 
 const FRIDAY = dateAfter(TOMORROW, 1);
 
@@ -49,6 +50,36 @@ for (const dialect of DIALECTS) {
       // The shop has not opened the app for four days.
       await runAt(server, dateAfter(FRIDAY, 2), '21:00');
       assert.deepEqual(counts(), [1, 2, 0]);
+    });
+
+    it("is dropped, as the distributor's is, if it stops being true while it waits", async (t) => {
+      const { server, addBrowser } = await serverWithBrowsers(t, { dialect });
+      const { dairy, place, anotherShop } = await trade(server.url);
+      const shops = [await anotherShop(), await anotherShop(), await anotherShop()];
+      for (const shop of shops) await place({}, shop);
+      const browsers = await Promise.all(shops.map((shop) => addBrowser(shop, { reminderLead: 60 })));
+      await drained(server);
+      for (const browser of browsers) browser.answer = () => [503];
+      server.clock.set(`${FRIDAY}T05:00+05:30`);
+      await remindBrowsers(server.context);
+      await ok(dairy.post('/reminders', { date: FRIDAY }));
+      await eventually(async () => {
+        const failing = (await rowsIn(server, 'pushQueues')).filter(({ failures }) => failures > 0);
+        return failing.length === shops.length;
+      });
+
+      await place({ deliveryDate: FRIDAY }, shops[1]);
+      await ok(shops[2].post('/holidays', { from: FRIDAY, to: FRIDAY }));
+      for (const browser of browsers) browser.answer = () => [201];
+      await runAt(server, FRIDAY, '05:01');
+      assert.deepEqual(
+        browsers.map(({ taken }) =>
+          taken.filter(({ target }) => target.id === FRIDAY).map(({ title }) => title),
+        ),
+        [['You have not ordered yet', 'Reminder to order'], [], []],
+      );
+      // A phone that is off is not reminded after ordering has closed, at midnight.
+      assert.equal(browsers[0].tried.at(-1).headers.ttl, String((19 * 60 - 1) * 60));
     });
 
     it('never comes for a day that is ordered, paused, skipped or a holiday', async (t) => {

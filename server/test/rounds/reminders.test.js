@@ -19,11 +19,11 @@ const remindersOf = async (shop) => (await rowsAt(shop, '/notices')).filter(isRe
 const remind = async (dairy, body, headers) =>
   (await ok(dairy.post('/reminders', { date: TOMORROW, ...body }, headers))).reminded;
 
-const standFor = (shop, { dairy, toned }) =>
+const standFor = (shop, { dairy, toned }, weekdays = EVERY_DAY) =>
   ok(
     shop.post('/standing-orders', {
       distributorUid: dairy.uid,
-      weekdays: EVERY_DAY,
+      weekdays,
       slot: 'morning',
       lines: [line(toned, 5, 'L')],
     }),
@@ -78,7 +78,7 @@ withJobOnBothDatabases('reminders', (server) => {
   const ENDINGS = {
     'the shop orders': ({ place }) => place({ slot: 'evening' }),
     'the distributor orders for it': ({ postFor, shop }) => ok(postFor(shop.uid)),
-    'a standing order orders': (world) => standFor(world.shop, world),
+    'a standing order orders': (world) => standFor(world.shop, world, [4]),
     'the shop takes a holiday': ({ shop }) => ok(shop.post('/holidays', { from: TOMORROW, to: TOMORROW })),
     'the date is closed': ({ dairy }) => ok(dairy.put(`/me/closed-dates/${TOMORROW}`)),
   };
@@ -94,6 +94,21 @@ withJobOnBothDatabases('reminders', (server) => {
       );
     });
   }
+
+  test('go as soon as a standing order covers their date, however far off', async () => {
+    const world = await trade(server.url);
+    const { dairy, shop, place } = world;
+    const [saturday, sunday, monday, tuesday] = [0, 1, 2, 3].map((days) => dateAfter(LATER, days));
+    for (const date of [saturday, sunday, monday, tuesday]) await remind(dairy, { date });
+    const datesLeft = async () => (await remindersOf(shop)).map(({ target }) => target.id).sort();
+
+    const { id } = await standFor(shop, world, [6]);
+    assert.deepEqual(await datesLeft(), [sunday, monday, tuesday]);
+    await ok(shop.patch(`/standing-orders/${id}`, { weekdays: [1, 2, 6], skipDates: [tuesday] }));
+    assert.deepEqual(await datesLeft(), [sunday, tuesday]);
+    await place({ slot: 'evening', repeat: { weekdays: [2] } });
+    assert.deepEqual(await datesLeft(), [sunday]);
+  });
 
   test('go with the connection, with the distributor, and when a join brings an order', async () => {
     const [ended, deleted] = await together(2, () => trade(server.url));

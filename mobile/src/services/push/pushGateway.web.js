@@ -46,6 +46,15 @@ function onOpen(handler) {
 
 const quietly = (step) => void withWorker(step).catch(console.warn);
 
+const leave = (worker) => Promise.all([unsubscribe(worker), emptyTray(worker)]);
+
+/** Unsubscribing holds even if the server never hears of the sign-out. */
+function forget() {
+  // At once, since a step may be waiting on a dead signal, and again after whatever that step does.
+  navigator.serviceWorker.ready.then(leave).catch(console.warn);
+  quietly(leave);
+}
+
 function createWebPushGateway(call) {
   async function dataOf(request) {
     const { data, error } = await call(request);
@@ -57,6 +66,7 @@ function createWebPushGateway(call) {
     let isStopped = false;
     async function offerToken(worker) {
       const { webPushKey } = await dataOf({ path: '/auth/options' });
+      if (isStopped) return;
       const subscription = await subscribe(worker, webPushKey);
       if (!isStopped) await handler(JSON.stringify(subscription));
     }
@@ -80,8 +90,7 @@ function createWebPushGateway(call) {
     unregister: () =>
       quietly(async (worker) => (await unsubscribe(worker)) && call({ method: 'DELETE', path: '/devices' })),
     clear: () => quietly(emptyTray),
-    // Unsubscribing holds even if the server never hears of the sign-out.
-    forget: () => quietly((worker) => Promise.all([unsubscribe(worker), emptyTray(worker)])),
+    forget,
     onOpen,
   };
 }

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/buttons/Button';
 import { ChipRow } from '@/components/layout/ChipRow';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { FilterChip } from '@/components/forms/FilterChip';
@@ -8,7 +7,6 @@ import { QueryState } from '@/components/feedback/QueryState';
 import { SearchField } from '@/components/forms/SearchField';
 import { space } from '@/constants/theme';
 import { useFollowOrders } from '@/hooks/useFollowOrders';
-import { useOpen } from '@/hooks/useOpen';
 import { useUser } from '@/hooks/useUser';
 import { useCalendar } from '@/store/api/calendar';
 import { useConnectionPages, useConnections } from '@/store/api/connections';
@@ -82,7 +80,6 @@ function ShopsOnRound({ filters: { book, round, search }, tomorrow }) {
 
 /** `filters` is what `useShopFilters` gives. `searchable` is false while there is no shop to search for. */
 export function ConnectedList({ filters, searchable }) {
-  const open = useOpen();
   const calendar = useCalendar(useUser().uid);
   const { typed, search, book, round, show } = filters;
   const onlyMissing = Boolean(filters.notOrderedFor);
@@ -113,11 +110,7 @@ export function ConnectedList({ filters, searchable }) {
               selected={onlyMissing}
               onPress={() => show({ notOrderedFor: filters.notOrderedFor ?? NEXT_DATE })}
             />
-            {book.names.length > 0 ? (
-              <RoundPicker book={book} round={round} onChange={(value) => show({ round: value })} />
-            ) : (
-              <Button variant="link" icon="bus-outline" title="Rounds" onPress={() => open('Rounds')} />
-            )}
+            <RoundPicker book={book} round={round} onChange={(value) => show({ round: value })} />
           </ChipRow>
           <UnsentBanner />
         </View>

@@ -25,11 +25,11 @@ export function RemindBar({ filters }) {
 
   const slot = SLOTS.find((each) => isSlotOpen(calendar, date, each));
   const due = slot ? shops.filter(({ listed, remindedAt }) => !listed && !remindedAt) : [];
-  const title = due.length > 0 ? `Remind ${countOf(due.length, 'shop')}` : 'None to remind';
+  const label = `Remind ${countOf(due.length, 'shop')}`;
 
   async function remind() {
     const isSure = await confirm({
-      title: `${title}?`,
+      title: `${label}?`,
       message: `Each is told that you have no order from it for ${dateLabel(date)}. A shop is reminded only once for a day. Shops without the app need a call.`,
       choices: [{ label: 'Send reminders' }],
     });
@@ -44,7 +44,13 @@ export function RemindBar({ filters }) {
       total={`${shops.length} to go`}
       detail={offline && due.length > 0 && NO_SIGNAL}
     >
-      <Button title={title} busy={isLoading} disabled={offline || due.length === 0} onPress={remind} />
+      <Button
+        title={due.length > 0 ? `Remind ${due.length}` : 'Remind'}
+        label={label}
+        busy={isLoading}
+        disabled={offline || due.length === 0}
+        onPress={remind}
+      />
     </TotalBar>
   );
 }

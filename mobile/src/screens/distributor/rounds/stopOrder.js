@@ -19,22 +19,37 @@ export function renumbered(ids, typed) {
 }
 
 /**
- * The Stops that save the round `before` under `name`, with those `connections` in order. A shop that the form
- * never had, as one that has left or was added on another phone, only follows the name.
+ * What a round's form answers for: the `names` and the connection `ids` that it opened with, or has sent since.
+ * A save whose reply was lost may have put those shops under any of those names.
+ * @typedef {{ names: string[], ids: string[] }} Own
  */
-export function stopsToSave({ book, before, openedWith, name, connections }) {
+
+/** Those of the shops that a form opened with which another phone has since taken off its round. */
+export function takenElsewhere(book, own, openedWith) {
+  const staying = new Set(book.stops.filter(({ round }) => own.names.includes(round)).map(({ id }) => id));
+  // A round that was renamed or cleared has lost them all, and saving brings it back.
+  return staying.size > 0 ? openedWith.filter((id) => !staying.has(id)) : [];
+}
+
+/**
+ * The Stops that save a form's round under `name`, with those `connections` in order. A shop that the form never
+ * had, as one that has left or was added on another phone, follows them, so that no two share a number.
+ */
+export function stopsToSave({ book, own, name, connections }) {
   const chosen = new Set(connections.map(({ id }) => id));
-  const hadBefore = new Set(openedWith);
-  const others = book.stops.filter(({ id, round }) => round === before && !chosen.has(id));
+  const had = new Set(own.ids);
+  const others = book.stops.filter(({ id, round }) => own.names.includes(round) && !chosen.has(id));
+  const isUnticked = ({ id, status }) => had.has(id) && status === 'accepted';
+  const kept = [...connections, ...others.filter((stop) => !isUnticked(stop)).sort(book.byStop)];
   return [
-    ...connections.map(({ id, retailerUid, status }, index) => ({
+    ...kept.map(({ id, retailerUid, status }, index) => ({
       id,
       retailerUid,
       status,
       round: name,
       stop: index + 1,
     })),
-    ...others.map((stop) => (hadBefore.has(stop.id) ? offRound(stop) : { ...stop, round: name })),
+    ...others.filter(isUnticked).map(offRound),
   ];
 }
 

@@ -7,7 +7,7 @@ import { useSaveStops } from '@/store/api/rounds';
 import { LIMITS } from '@rules/limits';
 import { searchForm } from '@rules/text';
 import { readText } from '@rules/text-fields';
-import { offRound, readStopNumber, renumbered, stopsToSave } from './stopOrder';
+import { offRound, readStopNumber, renumbered, stopsToSave, takenElsewhere } from './stopOrder';
 
 const NOTHING_TYPED = {};
 
@@ -21,25 +21,22 @@ function readName(text, otherNames) {
 export function useRoundForm({ before, book, shops }) {
   const confirm = useConfirm();
   const [saveStops, { isLoading }] = useSaveStops();
-  const [opened] = useState(() => ({
-    ids: before
-      ? book
-          .on(before, shops)
-          .sort(book.byStop)
-          .map(({ id }) => id)
-      : [],
-    // Taken now, so that a save whose reply was lost does not clash with itself.
-    otherNames: book.names.filter((name) => name !== before),
-  }));
+  const [openedWith] = useState(() =>
+    (before ? book.on(before, shops).sort(book.byStop) : []).map(({ id }) => id),
+  );
+  const [own, setOwn] = useState({ names: before ? [before] : [], ids: openedWith });
+  const [tickedHere, setTickedHere] = useState([]);
+  const otherNames = book.names.filter((name) => !own.names.includes(name));
   const form = useForm(
-    { name: before ?? '', ids: opened.ids, typed: NOTHING_TYPED },
-    { name: (text) => readName(text, opened.otherNames) },
+    { name: before ?? '', ids: openedWith, typed: NOTHING_TYPED },
+    { name: (text) => readName(text, otherNames) },
   );
   const leave = useLeaveGuard(form.hasChanges);
 
   const { typed } = form.values;
   const shopOf = new Map(shops.map((shop) => [shop.id, shop]));
-  const ids = form.values.ids.filter((id) => shopOf.has(id));
+  const gone = new Set(takenElsewhere(book, own, openedWith).filter((id) => !tickedHere.includes(id)));
+  const ids = form.values.ids.filter((id) => shopOf.has(id) && !gone.has(id));
   const problemOf = (id) => readStopNumber(typed[id] ?? '').problem;
 
   function arrange(order) {
@@ -52,6 +49,7 @@ export function useRoundForm({ before, book, shops }) {
     const had = new Set(ids);
     const added = [...changed].filter((id) => !had.has(id));
     form.set('ids', isOn ? [...ids, ...added] : ids.filter((id) => !changed.has(id)));
+    if (isOn) setTickedHere([...tickedHere, ...added]);
     if (isOn && area && form.values.name === '') form.set('name', [...area].slice(0, LIMITS.round).join(''));
   }
 
@@ -69,7 +67,8 @@ export function useRoundForm({ before, book, shops }) {
     const mistyped = shopOf.get(ids.find(problemOf));
     if (mistyped) return form.refuse({ message: `${mistyped.retailerName}: ${problemOf(mistyped.id)}` });
     const connections = renumbered(ids, typed).map((id) => shopOf.get(id));
-    send(stopsToSave({ book, before, openedWith: opened.ids, name, connections }), `${name} is saved`);
+    setOwn({ names: [...own.names, name], ids: [...own.ids, ...ids] });
+    send(stopsToSave({ book, own, name, connections }), `${name} is saved`);
   }
 
   async function clear() {
@@ -78,7 +77,8 @@ export function useRoundForm({ before, book, shops }) {
       message: 'Its shops will be on no round, and the order of its stops is lost. No order changes.',
       choices: [{ label: 'Clear the round', variant: 'danger' }],
     });
-    if (isSure) send(book.on(before, book.stops).map(offRound), `${before} is cleared`);
+    if (isSure)
+      send(book.stops.filter(({ round }) => own.names.includes(round)).map(offRound), `${before} is cleared`);
   }
 
   return {
