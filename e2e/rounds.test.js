@@ -186,6 +186,9 @@ inBrowser('Rounds', (server) => {
     await chooseRound(phone, 'Kothrud van');
     await chooseRound(phone, 'Edit rounds…');
     await phone.tap(/^Kothrud van/);
+    await phone.field('Stop number of Asha Stores').waitFor();
+    await ok(dairy.put('/rounds', { connections: [{ id: connection.id, round: null, stop: null }] }));
+    await phone.waitForNoText('Asha Stores');
     await phone.tap('Clear round');
     await phone.tap('Clear the round');
     await phone.waitForText('No rounds yet');
