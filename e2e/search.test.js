@@ -88,6 +88,7 @@ inBrowser('Distributor search', (server) => {
     const { phone, dairy } = await newShop(CLIPBOARD);
     for (const copied of [
       '+91 98200 12345\n',
+      'Ph: 98200 12345\nEmail: orders@godavari.example',
       `Order your milk from us:\n${server.url}/app/invite/${dairy.uid}`,
     ]) {
       await phone.page.evaluate((text) => navigator.clipboard.writeText(text), copied);
@@ -96,6 +97,8 @@ inBrowser('Distributor search', (server) => {
       await phone.waitForText('Godavari Milk Agency');
       await phone.tap('Clear search');
     }
+    await phone.type(BOX, '98200 12345 or sai@example.com');
+    await phone.waitForText('Search for sai@example.com');
   });
 
   test('a match says whether its key is verified, and offers Open once connected', async () => {

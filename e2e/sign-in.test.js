@@ -4,6 +4,7 @@ import { clientFor, ok } from '../server/test/support/client.js';
 import { PASSWORD, signUp } from '../server/test/support/people.js';
 import { otherThan } from '../server/test/support/sms.js';
 import { enterSmsCode, fillRoleSetup, signInByEmail, signUpByEmail } from './support/account.js';
+import { waitUntilStored } from './support/storage.js';
 import { inBrowser } from './support/suite.js';
 
 inBrowser('Signing in', (server) => {
@@ -97,7 +98,12 @@ inBrowser('Signing in', (server) => {
     await zone.selectOption({ label: 'Asia/Kolkata' });
 
     await phone.tap('Verify by SMS');
-    await enterSmsCode(phone, server);
+    await phone.tap('Send code');
+    await waitUntilStored(phone, 'awaitedCode', 'Godavari');
+    await phone.goTo('');
+    await phone.field('Code').fill(server.context.sms.sent.at(-1).code);
+    await phone.waitForText('This number is now yours');
+    assert.equal(await zone.inputValue(), 'Asia/Kolkata');
     await phone.tap('Continue');
     await phone.control('button', 'Total orders: 0').waitFor();
     assert.equal((await ok(squatter.get('/me'))).foundByPhone, false);

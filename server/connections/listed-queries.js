@@ -67,6 +67,15 @@ export async function findJoinedUid(db, distributorUid, shop) {
   return row?.retailerUid;
 }
 
+/** The listed shops that became this account, in the books of those distributors. */
+export const readJoinsOf = (db, retailerUid, distributorUids) =>
+  db
+    .selectFrom('joinedShops')
+    .select(['listedUid', 'distributorUid'])
+    .where(isAnyOf(db, 'distributorUid', distributorUids))
+    .where('retailerUid', '=', retailerUid)
+    .execute();
+
 /** The `listedUid` of each listed shop that became one of these accounts, beside its `retailerUid`. */
 export const readJoins = (db, distributorUid, retailerUids) =>
   db

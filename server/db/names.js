@@ -19,6 +19,8 @@ export async function noteRename(tx, { id, uid, sortName }) {
   await tx.db.insertInto('renames').values({ id, uid, sortName, createdAt: tx.at }).execute();
 }
 
+export const forgetNamesOfRow = (tx, id) => tx.db.deleteFrom('renames').where('id', '=', id).execute();
+
 export const forgetNames = (tx, uid) => tx.db.deleteFrom('renames').where('uid', '=', uid).execute();
 
 /** One page of `query` by the `sortName` of `table`, whose key is `key`, and then by the selected column `id`. */

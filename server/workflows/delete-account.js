@@ -5,10 +5,11 @@ import { passOnSearchPhone } from '../accounts/search-phone.js';
 import { endSessions } from '../accounts/sessions.js';
 import { partnersOf } from '../accounts/user-queries.js';
 import { blankUser, findSelf, lockSelf } from '../accounts/users.js';
+import { readJoinsOf } from '../connections/listed-queries.js';
 import { deleteListedShops } from '../connections/listed-shops.js';
 import { endConnectionsOf } from '../connections/moves.js';
 import { ownedBy } from '../connections/queries.js';
-import { forgetNames } from '../db/names.js';
+import { forgetNames, forgetNamesOfRow } from '../db/names.js';
 import { deleteHolidaysOf } from '../holidays/queries.js';
 import { forgetAnswersNaming, deleteKeysOf } from '../idempotency/queries.js';
 import { deleteItemsOf } from '../items/queries.js';
@@ -20,6 +21,14 @@ import { forgetSender, withdrawReminders } from '../push/send.js';
 import { deleteRemindersOf } from '../reminders/queries.js';
 import { deleteRoundsOf } from '../rounds/queries.js';
 import { removeStandingOrdersOf } from '../standing-orders/upkeep.js';
+
+/** A shop that was listed before it took up the app was known by another uid then. */
+async function forgetListings(tx, uid, partners) {
+  for (const { listedUid, distributorUid } of await readJoinsOf(tx.db, uid, partners)) {
+    await forgetAnswersNaming(tx, listedUid, [distributorUid]);
+    await forgetNamesOfRow(tx, listedUid);
+  }
+}
 
 async function endTrade(tx, user, mentions) {
   const { uid, role } = user;
@@ -39,6 +48,7 @@ async function endTrade(tx, user, mentions) {
   await cancelOrders(tx, { ...ownedBy(user), statuses }, { byUid: uid, reason: 'The account was deleted' });
   const partners = await partnersOf(tx.db, user);
   await forgetAnswersNaming(tx, uid, partners);
+  if (role === 'retailer') await forgetListings(tx, uid, partners);
   announceToPartners(tx, user, partners);
 }
 

@@ -15,6 +15,11 @@ export const decimalMark = locale.decimalSeparator ?? '.';
 /** An amount in the distributor's currency, written as this device writes numbers. */
 export const money = (minorUnits, currency) => formatMoney(minorUnits, currency, locale.languageTag);
 
+const numberFormat = new Intl.NumberFormat(locale.languageTag);
+
+/** A count with its digits grouped, as this device writes numbers. */
+export const wholeNumber = (count) => numberFormat.format(count);
+
 /** "today, 09:12" or "Thu 7 Jan, 09:12", in this device's zone. */
 export function momentLabel(instant, now) {
   const date = fromLocalTime(instant);

@@ -42,16 +42,18 @@ test('an item that says how many go in a crate is counted in crates on the Dashb
   screen.unmount();
 });
 
-test("a large dairy's whole past is added up only once it is narrowed", async () => {
+test("a large dairy's History opens on this month, added up", async () => {
   const { dairy, shop, draft } = await startTrade(network.server.url);
-  await ok(shop.post('/orders', draft({ toned: 1 }).request.body));
+  for (const slot of ['morning', 'evening']) {
+    const { id } = await ok(shop.post('/orders', { ...draft({ toned: 600 }).request.body, slot }));
+    for (const status of ['confirmed', 'delivered'])
+      await ok(dairy.patch(`/orders/${id}/status`, { status }));
+  }
   const shops = Array.from({ length: 200 }, (_, n) => ({ businessName: `Shop ${n}` }));
   await ok(dairy.post('/shops/import', { shops }));
   await renderApp(dairy);
   await tap('Order history');
-  await screen.findByText('Choose dates or a shop to add up what was delivered.');
-  await tap('All shops');
-  await tap('Asha Stores');
-  expect(await screen.findByText('Nothing delivered')).toBeOnTheScreen();
+  expect(await screen.findByText('1,200 L')).toBeOnTheScreen();
+  expect(screen.getByText('1 to 31 Jan')).toBeOnTheScreen();
   screen.unmount();
 });

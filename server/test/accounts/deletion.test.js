@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, it } from 'node:test';
 import { DAY_MS } from '../../../rules/dates.js';
+import { freshKey } from '../orders/support.js';
 import { ok, refused } from '../support/client.js';
 import { TOMORROW } from '../support/clock.js';
 import { connect, signUp, tradingPair } from '../support/people.js';
@@ -168,6 +169,41 @@ onBothDatabases(
             [left, left],
           ],
         );
+      });
+    }
+
+    for (const leaver of ['shop', 'dairy']) {
+      it(`leaves nothing of a ${leaver} in stored answers, or from a join, a reminder or a holiday`, async () => {
+        const name = `Wombat ${leaver}`;
+        const people = {
+          dairy: await signUp(server.url, 'distributor'),
+          shop: await signUp(server.url, 'retailer'),
+        };
+        const { role, email, phone } = people[leaver];
+        const [asDairy, asShop] = [people.dairy, people.shop].map(
+          (person) => (method, path, body) => ok(person[method](path, body, freshKey())),
+        );
+        await ok(people[leaver].put('/me', { role, phone, businessName: name }, freshKey()));
+        const shop = await asShop('get', '/me');
+
+        const item = await asDairy('post', '/items', { name: 'Toned milk', unit: 'L', price: 5600 });
+        const listing = { businessName: shop.businessName, phone: shop.phone };
+        const listed = await asDairy('post', '/shops', listing);
+        await asDairy('patch', `/shops/${listed.id}`, { businessName: `${shop.businessName} 2` });
+        const lines = [{ itemId: item.id, quantity: 10 }];
+        const wanted = { deliveryDate: TOMORROW, slot: 'morning', lines, note: `For ${name}` };
+        const placed = await asDairy('post', '/orders', { ...wanted, retailerUid: listed.retailerUid });
+        await asDairy('patch', `/orders/${placed.id}/status`, { status: 'confirmed' });
+        const { id } = await asShop('post', '/connections', { distributorUid: people.dairy.uid });
+        await asDairy('patch', `/connections/${id}`, { status: 'accepted', joins: listed.id });
+        await asDairy('put', '/rounds', { connections: [{ id, round: 'North', stop: 1 }] });
+        await asDairy('post', '/reminders', { date: '2027-01-08', note: `${name}, ${phone}, ${email}` });
+        await asShop('post', '/holidays', { from: TOMORROW, to: TOMORROW });
+
+        await ok(people[leaver].delete('/account', undefined, freshKey()));
+        for (const trace of [name, email, phone.slice(3)]) {
+          assert.deepEqual(await tablesHolding(server.context, trace), [], trace);
+        }
       });
     }
 

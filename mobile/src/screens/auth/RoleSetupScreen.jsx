@@ -8,6 +8,8 @@ import { Screen } from '@/components/layout/Screen';
 import { SectionTitle } from '@/components/layout/SectionTitle';
 import { Text } from '@/components/base/Text';
 import { space } from '@/constants/theme';
+import { useAwaitedCode } from '@/hooks/useAwaitedCode';
+import { useSaved } from '@/hooks/useSaved';
 import { deviceTimeZone } from '@/services/deviceFormat';
 import { keptInvite } from '@/services/invites';
 import { signOut } from '@/store/account';
@@ -35,15 +37,25 @@ const ROLE_CARDS = [
 export function RoleSetupScreen() {
   const dispatch = useDispatch();
   const { phone } = useSelector(selectSession);
-  const form = useBusinessForm({
-    phone,
-    timeZone: deviceTimeZone ?? DEFAULT_LOCALE.timeZone,
-  });
+  const [awaited] = useAwaitedCode();
+  const awaitsCode = awaited?.purpose === 'verify';
+  const [kept, setKept] = useSaved('roleSetup');
+  const form = useBusinessForm(
+    awaitsCode && kept
+      ? { ...kept, phone: awaited.to }
+      : { phone, timeZone: deviceTimeZone ?? DEFAULT_LOCALE.timeZone },
+  );
   const [, setOffered] = useVerifyOffer();
 
   async function finish() {
     if (await form.save()) setOffered(true);
   }
+
+  // A phone may close the app while its owner reads the SMS.
+  const keepTyped = useEffectEvent(() => setKept(awaitsCode ? form.values : undefined));
+  useEffect(() => {
+    keepTyped();
+  }, [awaitsCode]);
 
   // Only shops are sent invites.
   const chooseRetailer = useEffectEvent(() => form.values.role || form.set('role', 'retailer'));
@@ -81,7 +93,7 @@ export function RoleSetupScreen() {
       ) : (
         <Text variant="meta">This cannot be changed later.</Text>
       )}
-      <BusinessFields form={form} />
+      <BusinessFields form={form} awaitsCode={awaitsCode} />
     </Screen>
   );
 }

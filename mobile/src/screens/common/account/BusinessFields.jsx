@@ -5,7 +5,6 @@ import { Field } from '@/components/forms/Field';
 import { Select } from '@/components/pickers/Select';
 import { Sheet } from '@/components/overlays/Sheet';
 import { showToast } from '@/components/feedback/toast';
-import { useAwaitedCode } from '@/hooks/useAwaitedCode';
 import { useSignInOptions } from '@/store/api/auth';
 import { formatPhone } from '@rules/contact';
 import { ContactVerification } from './ContactVerification';
@@ -38,11 +37,9 @@ function ZoneAndCurrency({ form }) {
   );
 }
 
-/** The fields of `useBusinessForm`. */
-export function BusinessFields({ form }) {
-  const [awaited] = useAwaitedCode();
-  // In Role setup, which has no other screen on which to carry on with a code.
-  const [verifying, setVerifying] = useState(!form.values.role && awaited?.purpose === 'verify');
+/** The fields of `useBusinessForm`. With `awaitsCode`, they open on the check of a number. */
+export function BusinessFields({ form, awaitsCode = false }) {
+  const [verifying, setVerifying] = useState(awaitsCode);
   const isDistributor = form.values.role === 'distributor';
 
   function takeVerified(phone) {

@@ -20,6 +20,7 @@ import { PARTIES } from './parties';
 import { PartyTotal } from './PartyTotal';
 import { StatementCard } from './StatementCard';
 import { statementText } from './statementWords';
+import { useRange } from './useRange';
 import { useTotals } from './useTotals';
 
 const monthOf = ({ deliveryDate }) =>
@@ -42,7 +43,7 @@ export function HistoryScreen({ navigation, route }) {
   const party = PARTIES[role];
   const partyUid = route.params?.partyUid;
   const [picked, setPicked] = useState(null);
-  const [range, setRange] = useState({});
+  const [range, setRange] = useRange(partyUid);
   const [view, setView] = useState('orders');
   const filters = { [`${party.role}Uid`]: partyUid, ...range };
   const query = useHistory(filters);

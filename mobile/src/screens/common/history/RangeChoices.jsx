@@ -31,13 +31,13 @@ export function RangeChoices({ range, today, onChange, onDone }) {
       <ButtonRow>
         <DatePicker
           label="From"
-          placeholder="Any date"
+          placeholder="Any"
           value={from}
           onChange={(date) => onChange({ from: date, to: to < date ? undefined : to })}
         />
         <DatePicker
           label="To"
-          placeholder="Any date"
+          placeholder="Any"
           value={to}
           onChange={(date) => onChange({ from: from > date ? undefined : from, to: date })}
         />

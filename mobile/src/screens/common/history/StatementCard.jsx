@@ -6,11 +6,9 @@ import { Banner } from '@/components/feedback/Banner';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Card } from '@/components/layout/Card';
 import { Row } from '@/components/layout/Row';
-import { amountLabel } from '@rules/order-lines';
-import { countOf } from '@rules/text';
 import { QuantityTable } from '../quantities/QuantityTable';
 import { CsvButton } from './CsvButton';
-import { amountOf, ordersIn, sellerOf, stillOpenSentence } from './statementWords';
+import { amountOf, ordersIn, ordersLabel, quantityOf, sellerOf, stillOpenSentence } from './statementWords';
 
 const FIRST_ITEMS = 8;
 
@@ -26,7 +24,7 @@ function Items({ statement }) {
     ...item,
     title: item.name,
     remark: sellerOf(item, statement),
-    quantity: amountLabel(item.quantity, item.unit),
+    quantity: quantityOf(item),
     amount: amountOf(item),
   }));
   return (
@@ -48,7 +46,7 @@ function Figures({ statement, filters }) {
           <Text variant="cardTitle" role="heading" aria-level={2}>
             {totals.length > 0 ? 'Delivered' : 'Nothing delivered'}
           </Text>
-          {totals.length > 0 ? <Text variant="meta">{countOf(ordersIn(statement), 'order')}</Text> : null}
+          {totals.length > 0 ? <Text variant="meta">{ordersLabel(ordersIn(statement))}</Text> : null}
         </View>
         <View>
           {totals.map((total) => (
@@ -71,9 +69,6 @@ function Figures({ statement, filters }) {
 
 /** `query` is what `useTotals` gives for those `filters`. */
 export function StatementCard({ query, filters }) {
-  if (query.isTooWide) {
-    return <Banner kind="info" text="Choose dates or a shop to add up what was delivered." />;
-  }
   const failure = query.error && (
     <Banner
       kind="neutral"

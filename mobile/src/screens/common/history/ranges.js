@@ -3,7 +3,7 @@ import { dateAfter, dayAndMonth } from '@rules/dates';
 
 const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
 
-function monthAround(date) {
+export function monthAround(date) {
   const from = firstOfMonth(date);
   return { from, to: dateAfter(firstOfMonth(dateAfter(from, 31)), -1) };
 }

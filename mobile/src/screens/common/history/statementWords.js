@@ -1,4 +1,4 @@
-import { money } from '@/services/deviceFormat';
+import { money, wholeNumber } from '@/services/deviceFormat';
 import { amountLabel } from '@rules/order-lines';
 import { sumOf } from '@rules/sums';
 import { countOf } from '@rules/text';
@@ -8,6 +8,12 @@ import { rangeLabel } from './ranges';
 const MOST_PARTIES_IN_TEXT = 300;
 
 export const amountOf = ({ amount, currency }) => money(amount, currency);
+
+const grouped = (label) => label.replace(/\d+/, (digits) => wholeNumber(Number(digits)));
+
+export const quantityOf = ({ quantity, unit }) => grouped(amountLabel(quantity, unit));
+
+export const ordersLabel = (count) => grouped(countOf(count, 'order'));
 
 export const ordersIn = ({ totals }) => sumOf(totals, (total) => total.orders);
 
@@ -23,10 +29,10 @@ export const sellerOf = ({ distributorUid }, { parties }) =>
 function itemLine(item, statement) {
   const seller = sellerOf(item, statement);
   const name = seller ? `${item.name} (${seller})` : item.name;
-  return `${name}: ${amountLabel(item.quantity, item.unit)}, ${amountOf(item)}`;
+  return `${name}: ${quantityOf(item)}, ${amountOf(item)}`;
 }
 
-const ordersLine = (name, row) => `${name}: ${countOf(row.orders, 'order')}, ${amountOf(row)}`;
+const ordersLine = (name, row) => `${name}: ${ordersLabel(row.orders)}, ${amountOf(row)}`;
 
 function partyLines(parties) {
   const lines = parties.slice(0, MOST_PARTIES_IN_TEXT).map((party) => ordersLine(party.name, party));

@@ -6,15 +6,20 @@ import { useLargeText } from '@/components/base/useLargeText';
 import { useTextScale } from '@/components/base/useTextScale';
 import { colors, size, space } from '@/constants/theme';
 import { unitLabel } from '@rules/order-lines';
+import { sumOf } from '@rules/sums';
 
 const DIGIT_WIDTH = 8.5;
+const MARK_WIDTH = 4;
 const NARROWEST_NAME = 80;
 const AROUND_TABLE = 2 * (space.gutter + space.lg);
 
 const titleOf = ({ title, name, unit }) => title ?? `${name}, ${unitLabel(unit)}`;
 
+const textWidth = (text) =>
+  sumOf([...String(text)], (character) => (/[\s.,]/.test(character) ? MARK_WIDTH : DIGIT_WIDTH));
+
 const widthOf = ({ key, width }, rows) =>
-  rows.reduce((widest, row) => Math.max(widest, String(row[key]).length * DIGIT_WIDTH + space.sm), width);
+  rows.reduce((widest, row) => Math.max(widest, textWidth(row[key]) + space.sm), width);
 
 /**
  * Quantities by item and unit. Each of `columns` is `{ key, title, width, strong }`, and widens to its figures.

@@ -11,6 +11,7 @@ import { useOpen } from '@/hooks/useOpen';
 import { useUser } from '@/hooks/useUser';
 import { QuantityTable } from '@/screens/common/quantities/QuantityTable';
 import { shareText } from '@/screens/common/sharing';
+import { wholeNumber } from '@/services/deviceFormat';
 import { useItems } from '@/store/api/items';
 import { indexItems } from '@rules/order-lines';
 import { SLOTS } from '@rules/slots';
@@ -30,7 +31,10 @@ function columnsFor(rows, slot) {
   return slot ? [{ ...ORDERED, strong: true }] : [...BY_SLOT, IN_ALL];
 }
 
-const asShown = (row) => ({ ...row, remark: row.crates, likely: row.likely > 0 ? `~${row.likely}` : 0 });
+function asShown(row, columns) {
+  const figure = (key) => `${key === 'likely' && row.likely > 0 ? '~' : ''}${wholeNumber(row[key])}`;
+  return { ...row, remark: row.crates, ...Object.fromEntries(columns.map(({ key }) => [key, figure(key)])) };
+}
 
 const estimateSentence = (shops) =>
   shops === 1
@@ -44,6 +48,7 @@ export function Quantities({ figures }) {
   const itemsById = indexItems(useItems(uid).data ?? []);
   const [slot, setSlot] = useState(null);
   const rows = plantRows(figures, slot, itemsById);
+  const columns = columnsFor(rows, slot);
   const hasAny = rows.length > 0 || plantRows(figures, null, itemsById).length > 0;
   const likelyShops = figures.likelyShops?.[slot ?? 'total'];
 
@@ -77,7 +82,7 @@ export function Quantities({ figures }) {
         </Row>
       ) : null}
       {rows.length > 0 ? (
-        <QuantityTable label="Quantities" rows={rows.map(asShown)} columns={columnsFor(rows, slot)} />
+        <QuantityTable label="Quantities" rows={rows.map((row) => asShown(row, columns))} columns={columns} />
       ) : (
         <Text color="secondary">{hasAny ? 'No orders for this slot' : 'No orders for this day'}</Text>
       )}

@@ -20,8 +20,9 @@ function readWanted(text, invite, region) {
   return { key: pair ? `${pair.phone}, ${pair.email}` : value, ...reading };
 }
 
-const isSame = (one, other) =>
-  one.key === other.key && one.uid === other.uid && one.problem === other.problem;
+const isSameSearch = (one, other) => one.key === other.key && one.uid === other.uid;
+
+const isSame = (one, other) => isSameSearch(one, other) && one.problem === other.problem;
 
 /**
  * The search box and its answer; an empty box looks up `invite`, a distributor's uid.
@@ -36,7 +37,8 @@ export function useDistributorSearch(invite) {
 
   const wanted = readWanted(box.text, invite, region);
   const { key, uid, kind, problem } = wanted;
-  const { data: match, error } = lookup.originalArgs && isSame(lookup.originalArgs, wanted) ? lookup : {};
+  const { data: match, error } =
+    lookup.originalArgs && isSameSearch(lookup.originalArgs, wanted) ? lookup : {};
   const searchable = Boolean(key ?? uid);
   const due = searchable && !box.typing && !offline;
 
