@@ -38,6 +38,15 @@ inBrowser('Signing in', (server) => {
     assert.equal(await currencyWith('+977 984 1234567'), 'KES');
   });
 
+  test('the tabs stay in place while their forms load and change', async () => {
+    const phone = await server.openPhone();
+    const tab = phone.control('tab', 'Email');
+    const place = await tab.boundingBox();
+    await phone.tap('Mobile number', 'tab');
+    await phone.field('Mobile number').waitFor();
+    assert.deepEqual(await tab.boundingBox(), place);
+  });
+
   test('an unreachable server asks to try again', async () => {
     const phone = await server.openPhone();
     await phone.control('button', 'Forgot your password?').waitFor();

@@ -6,7 +6,7 @@ import { accents, colors, radius, shadows, space } from '@/constants/theme';
 
 const TILE = 128;
 
-/** Fills whatever room the sign-in card leaves. */
+/** Its height is fixed, so that the tabs below stay under a finger while their form loads or changes. */
 export function SignInArt() {
   const { top } = useSafeAreaInsets();
   return (
@@ -31,9 +31,7 @@ export function SignInArt() {
 
 const styles = StyleSheet.create({
   art: {
-    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingBottom: radius.hero + space.xxl,
     marginBottom: -radius.hero,
   },
