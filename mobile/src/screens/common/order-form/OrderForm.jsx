@@ -95,6 +95,30 @@ export function OrderForm({ partner, first, partners = NONE, onSwitch, onStartAg
     if (!problem) place(draft);
   });
 
+  // Apart from whatever reads the whole draft, or each step would re-render the list and measure its rows.
+  const repeatAndNote = (
+    <>
+      {mayRepeat ? (
+        <RepeatCard
+          value={repeat}
+          onChange={(next) => edit((before) => ({ ...before, repeat: next }))}
+          date={date}
+          slot={slot}
+          today={partner.calendar.today}
+        />
+      ) : null}
+      <Field
+        label={words.note}
+        hideLabel
+        placeholder={words.note}
+        value={note}
+        onChangeText={(next) => edit((before) => ({ ...before, note: next }))}
+        error={noteProblem}
+        enterKeyHint="done"
+      />
+    </>
+  );
+
   const footer = (
     <FormFooter
       date={date}
@@ -175,26 +199,7 @@ export function OrderForm({ partner, first, partners = NONE, onSwitch, onStartAg
           toAdjust ? (
             <OrderToAdjust order={toAdjust} draft={draft} shop={partner} onLeave={keeping.forget} />
           ) : (
-            <>
-              {mayRepeat ? (
-                <RepeatCard
-                  value={repeat}
-                  onChange={(next) => edit((before) => ({ ...before, repeat: next }))}
-                  date={date}
-                  slot={slot}
-                  today={partner.calendar.today}
-                />
-              ) : null}
-              <Field
-                label={words.note}
-                hideLabel
-                placeholder={words.note}
-                value={note}
-                onChangeText={(next) => edit((before) => ({ ...before, note: next }))}
-                error={noteProblem}
-                enterKeyHint="done"
-              />
-            </>
+            repeatAndNote
           )
         }
       />
