@@ -48,6 +48,15 @@ try {
   await photograph('day-orders', dairy, `orders?date=${TOMORROW}`, (phone) =>
     phone.waitForText(/^Confirm all/),
   );
+  await photograph('shortage', dairy, `orders?date=${TOMORROW}`, async (phone) => {
+    await phone.tap('Van load');
+    await phone
+      .control('button', /Full cream/)
+      .last()
+      .tap();
+    await phone.waitForText('I have');
+  });
+  await photograph('history', dairy, 'history', (phone) => phone.waitForText('Spreadsheet (CSV)'));
 } finally {
   await browser.close();
   await demo.stop();
