@@ -32,6 +32,7 @@ test('a mark outlasts another order, the Dashboard and a restart, and Confirm al
   await restartApp(app);
   await tap(/^Orders/, 'tab');
   await screen.findByText('Changed');
+  await screen.findByText('1 changed');
 
   await tap('Confirm all 2');
   await screen.findByText('2 → 30 kg');

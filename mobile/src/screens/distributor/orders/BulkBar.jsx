@@ -24,7 +24,7 @@ function useMoveButton({ moving, run }) {
 }
 
 /** The next step for all that the filters show. `isDue` says that the day of delivery has come. */
-export function BulkBar({ orders, isDue, bulk }) {
+export function BulkBar({ orders, marksOf, isDue, bulk }) {
   const { offline, propsFor } = useMoveButton(bulk);
   const pending = withStatus(orders, 'pending');
   const confirmed = withStatus(orders, 'confirmed');
@@ -46,8 +46,12 @@ export function BulkBar({ orders, isDue, bulk }) {
   }
 
   const next = pending.length > 0 ? pending : confirmed;
+  const changed = next.filter((order) => marksOf(order).change).length;
+  const detail = offline ? NO_SIGNAL : worthOf(next);
+  // One line or the other, so that the bar keeps its height.
+  const words = changed > 0 && !offline ? { caption: `${changed} changed` } : { detail };
   return (
-    <TotalBar title={`${next.length} ${next[0].status}`} detail={offline ? NO_SIGNAL : worthOf(next)}>
+    <TotalBar title={`${next.length} ${next[0].status}`} {...words}>
       {next === pending ? confirmAll : deliverAll(isDue ? 'primary' : 'outline')}
     </TotalBar>
   );

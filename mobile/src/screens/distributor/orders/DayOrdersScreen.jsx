@@ -79,7 +79,9 @@ export function DayOrdersScreen() {
       {elsewhere.length > 0 ? <OtherDays days={elsewhere} today={today} onOpen={show} /> : null}
       {bulk.report ? <Banner {...bulk.report} action={showLeft} onDismiss={bulk.dismissReport} /> : null}
       {selection.active ? <SelectionBar selection={selection} bulk={bulk} /> : null}
-      {!selection.active && hasWork ? <BulkBar orders={matching} isDue={list.isDue} bulk={bulk} /> : null}
+      {!selection.active && hasWork ? (
+        <BulkBar orders={matching} marksOf={list.marksOf} isDue={list.isDue} bulk={bulk} />
+      ) : null}
     </>
   );
 
