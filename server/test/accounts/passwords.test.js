@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { DAY_MS, MINUTE_MS } from '../../../rules/dates.js';
 import { hashPassword } from '../../accounts/hashing.js';
+import { several } from '../orders/support.js';
 import { clientFor, ok, refused } from '../support/client.js';
 import { PASSWORD, signUp } from '../support/people.js';
 import { onBothDatabases } from '../support/server.js';
@@ -75,7 +76,7 @@ onBothDatabases(
 
     it('answers 100 wrong passwords from anywhere', async () => {
       const { email } = await signUp(server.url, 'retailer');
-      const guesses = times(102, (index) => logIn(email, 'wrong', `192.0.2.${index}`));
+      const guesses = await several(102, (index) => logIn(email, 'wrong', `192.0.2.${index}`));
       assert.deepEqual(await countByStatus(guesses), { 401: 100, 429: 2 });
       await refused(logIn(email, PASSWORD, '192.0.2.200'), 429, 'rate_limited');
     });
