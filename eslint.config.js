@@ -118,6 +118,7 @@ const SQL_IN_QUERY_FILES = [
 const ZONES = [
   ...SERVER_ZONES,
   zone('rules', ['server', 'mobile', 'scripts', 'e2e', 'bench'], 'Rules stand alone.'),
+  zone('rules/*.js', 'rules/planning', 'The rules of what will come build on the others.'),
   zone('server', ['mobile', 'e2e', 'bench'], 'The server shares only rules/ with the rest.'),
   zone(['mobile/src', 'mobile/index.js'], 'server', 'The app reaches the server over HTTP only.'),
   zone('mobile/src', 'rules/zoned-calendar.js', "Hermes lacks time zones: use the server's calendar."),
@@ -208,7 +209,8 @@ export default defineConfig([
   { files: ['e2e/**', 'scripts/**', 'bench/**'], languageOptions: { globals: globals.browser } },
 
   {
-    files: ['rules/*.js'],
+    files: ['rules/**/*.js'],
+    ignores: ['rules/test/**'],
     rules: {
       ...forbid(HEAVY_BARRELS, { regex: '^(node:|react)', message: 'Rules do no I/O and know no React.' }),
       'no-restricted-properties': [

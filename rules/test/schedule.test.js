@@ -10,8 +10,8 @@ import {
   repetitionOn,
   repetitionsAhead,
   takesPlaceOf,
-} from '../schedule.js';
-import { firstFreeDay, joined, weekOf } from '../schedule-week.js';
+} from '../planning/schedule.js';
+import { firstFreeDay, joined, weekOf } from '../planning/schedule-week.js';
 import {
   cancelRemark,
   outlookOf,
@@ -19,7 +19,7 @@ import {
   repetitionReason,
   resumeSentence,
   weekdaysLabel,
-} from '../schedule-words.js';
+} from '../planning/schedule-words.js';
 import { DEFAULT_HOURS } from '../slots.js';
 import { calendarFor } from '../zoned-calendar.js';
 import { holds } from './support.js';

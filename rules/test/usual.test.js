@@ -4,10 +4,10 @@ import fc from 'fast-check';
 import { HOUR_MS, dateAfter } from '../dates.js';
 import { indexItems, totalOf } from '../order-lines.js';
 import { ORDER_STATUSES, isCountedOrder } from '../order-status.js';
-import { remindersFor } from '../reminders.js';
+import { remindersFor } from '../planning/reminders.js';
 import { DEFAULT_HOURS, SLOTS, isSlotOpen } from '../slots.js';
 import { chosenLinesProblem, comparedLines, mergedLines, withQuantity } from '../usual-lines.js';
-import { isFor, likelySlot, likelyPartner, offersOn } from '../usual-offer.js';
+import { isFor, likelySlot, likelyPartner, offersOn } from '../planning/usual-offer.js';
 import { farAboveUsual, ordersUpTo, usualLines, usualOrder, usualSlots } from '../usual.js';
 import { calendarFor } from '../zoned-calendar.js';
 

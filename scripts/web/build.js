@@ -17,7 +17,7 @@ function sourcesDigest() {
   const files = [
     inProject('package-lock.json'),
     ...['mobile', 'rules'].flatMap(filesIn),
-    ...['mobile/src', 'mobile/assets', 'mobile/public', 'scripts/web'].flatMap(filesUnder),
+    ...['mobile/src', 'mobile/assets', 'mobile/public', 'rules/planning', 'scripts/web'].flatMap(filesUnder),
   ];
   const hash = createHash('sha256');
   for (const file of files) hash.update(relative(inProject(), file)).update(readFileSync(file));

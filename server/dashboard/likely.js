@@ -2,7 +2,7 @@
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS, dateAfter } from '../../rules/dates.js';
 import { indexItems, isOnSale } from '../../rules/order-lines.js';
-import { isOnSchedule, isPausedOn } from '../../rules/schedule.js';
+import { isOnSchedule, isPausedOn } from '../../rules/planning/schedule.js';
 import { SLOTS, isSlotOpen } from '../../rules/slots.js';
 import { latestCalendarOf } from '../calendar/calendar.js';
 import { readItems } from '../items/queries.js';

@@ -1,6 +1,6 @@
-import { holidayEffects, holidayOn, holidayProblem, holidayWarnings } from '../../rules/holidays.js';
+import { holidayEffects, holidayOn, holidayProblem, holidayWarnings } from '../../rules/planning/holidays.js';
 import { LIMITS } from '../../rules/limits.js';
-import { holidayLabel } from '../../rules/schedule-words.js';
+import { holidayLabel } from '../../rules/planning/schedule-words.js';
 import { todayIn } from '../../rules/zoned-calendar.js';
 import { findSelf, lockSelf } from '../accounts/users.js';
 import { invalid, notFound } from '../base/refusals.js';

@@ -1,5 +1,5 @@
 import { COUNTED_STATUSES, OPEN_STATUSES, isCountedOrder } from '../../rules/order-status.js';
-import { isFor } from '../../rules/usual-offer.js';
+import { isFor } from '../../rules/planning/usual-offer.js';
 import { conflict } from '../base/refusals.js';
 import { inBatches } from '../db/batches.js';
 import { isUnavailable } from '../db/unavailable.js';

@@ -1,4 +1,4 @@
-import { REMINDER_LEADS } from '../../rules/reminders.js';
+import { REMINDER_LEADS } from '../../rules/planning/reminders.js';
 import { invalid } from '../base/refusals.js';
 import { id, idParams, integer, noContent, object, pageOf, pageQuery, string } from '../http/schemas.js';
 import { registerDevice, removeDevice } from './device-queries.js';

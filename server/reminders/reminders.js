@@ -1,7 +1,7 @@
 // A distributor reminds shops to order, each at most once for a date.
 import { dateLabel } from '../../rules/dates.js';
 import { LIMITS } from '../../rules/limits.js';
-import { holidayOn } from '../../rules/schedule.js';
+import { holidayOn } from '../../rules/planning/schedule.js';
 import { SLOTS, dayOf, isSlotOpen } from '../../rules/slots.js';
 import { readDistributor } from '../accounts/user-queries.js';
 import { lockSelf } from '../accounts/users.js';

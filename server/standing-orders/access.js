@@ -1,6 +1,6 @@
 // Who keeps a standing order: the shop, or the distributor of a listed one.
 import { isListedShop } from '../../rules/listed-shops.js';
-import { keeperOf } from '../../rules/schedule.js';
+import { keeperOf } from '../../rules/planning/schedule.js';
 import { forbidden, invalid, notConnected } from '../base/refusals.js';
 import { lockPair } from '../connections/pair-queries.js';
 import { findRowOf, lockOfPair } from './queries.js';

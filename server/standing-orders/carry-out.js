@@ -1,4 +1,4 @@
-import { isToBeOrdered, keeperOf } from '../../rules/schedule.js';
+import { isToBeOrdered, keeperOf } from '../../rules/planning/schedule.js';
 import { insertOrders } from '../orders/insert.js';
 import { missedNews, shortfallNews } from './notices.js';
 import { tell } from './tell.js';

@@ -1,7 +1,7 @@
-import { hasNewSchedule, linesDiffer } from '../../rules/schedule-change.js';
-import { previewChange } from '../../rules/schedule-follow.js';
-import { joinProblem, joined } from '../../rules/schedule-week.js';
-import { everyLineOf, keeperOf, repetitionOn } from '../../rules/schedule.js';
+import { hasNewSchedule, linesDiffer } from '../../rules/planning/schedule-change.js';
+import { previewChange } from '../../rules/planning/schedule-follow.js';
+import { joinProblem, joined } from '../../rules/planning/schedule-week.js';
+import { everyLineOf, keeperOf, repetitionOn } from '../../rules/planning/schedule.js';
 import { conflict } from '../base/refusals.js';
 import { pairOf } from '../connections/pair-queries.js';
 import { announceDates } from '../orders/announce.js';

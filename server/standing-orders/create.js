@@ -1,8 +1,8 @@
 import { dateAfter } from '../../rules/dates.js';
 import { LIMITS } from '../../rules/limits.js';
 import { requestedLines } from '../../rules/order-lines.js';
-import { agreedLines, agreedWeekdayLines } from '../../rules/schedule-change.js';
-import { everyLineOf } from '../../rules/schedule.js';
+import { agreedLines, agreedWeekdayLines } from '../../rules/planning/schedule-change.js';
+import { everyLineOf } from '../../rules/planning/schedule.js';
 import { sortedUnique } from '../../rules/sorting.js';
 import { readDistributor } from '../accounts/user-queries.js';
 import { invalid } from '../base/refusals.js';

@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { indexItems } from '../../rules/order-lines.js';
-import { isToBeOrdered, repetitionOn } from '../../rules/schedule.js';
+import { isToBeOrdered, repetitionOn } from '../../rules/planning/schedule.js';
 import { readDistributor } from '../accounts/user-queries.js';
 import { calendarOf } from '../calendar/calendar.js';
 import { readItems } from '../items/queries.js';

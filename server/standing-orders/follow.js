@@ -1,7 +1,13 @@
 // Does to the orders what `previewChange` says that a change to a standing order does.
-import { isTaken } from '../../rules/schedule-follow.js';
-import { slotTaken, staysAsItIs } from '../../rules/schedule-words.js';
-import { datesAfter, isToBeOrdered, keeperOf, repetitionOn, wantedOn } from '../../rules/schedule.js';
+import { isTaken } from '../../rules/planning/schedule-follow.js';
+import { slotTaken, staysAsItIs } from '../../rules/planning/schedule-words.js';
+import {
+  datesAfter,
+  isToBeOrdered,
+  keeperOf,
+  repetitionOn,
+  wantedOn,
+} from '../../rules/planning/schedule.js';
 import { reviseOrder, withEdit } from '../orders/edit.js';
 import { insertOrders } from '../orders/insert.js';
 import { cancelOrders } from '../orders/moves.js';

@@ -1,4 +1,4 @@
-import { weekOf } from '../../rules/schedule-week.js';
+import { weekOf } from '../../rules/planning/schedule-week.js';
 import { readDistributor } from '../accounts/user-queries.js';
 import { priceNews } from './notices.js';
 import { readUsing } from './queries.js';

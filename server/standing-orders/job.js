@@ -2,7 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Cron } from 'croner';
 import { indexItems } from '../../rules/order-lines.js';
-import { datesAfter, isPausedOn, isToBeOrdered, repetitionOn } from '../../rules/schedule.js';
+import { datesAfter, isPausedOn, isToBeOrdered, repetitionOn } from '../../rules/planning/schedule.js';
 import { readDistributors } from '../accounts/user-queries.js';
 import { isUnavailable } from '../db/unavailable.js';
 import { readItems } from '../items/queries.js';

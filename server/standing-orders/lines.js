@@ -1,5 +1,5 @@
 import { indexItems } from '../../rules/order-lines.js';
-import { everyLineOf } from '../../rules/schedule.js';
+import { everyLineOf } from '../../rules/planning/schedule.js';
 import { lockItems } from '../items/queries.js';
 
 export const standingItemIds = (standingOrders) => [

@@ -2,7 +2,7 @@
 import { dateLabel } from '../../rules/dates.js';
 import { formatMoney } from '../../rules/money.js';
 import { unitLabel } from '../../rules/order-lines.js';
-import { droppedReason } from '../../rules/schedule-words.js';
+import { droppedReason } from '../../rules/planning/schedule-words.js';
 import { otherSlot, slotLabel } from '../../rules/slots.js';
 import { countOf, listOf } from '../../rules/text.js';
 import { aboutItem, aboutOffering, aboutReopening, aboutSlot } from '../push/topics.js';

@@ -1,7 +1,7 @@
 // What shops are told when a date, a slot or an item comes back. Nothing is ordered: they may have bought elsewhere.
 import { isListedShop } from '../../rules/listed-shops.js';
 import { indexItems, isOnSale } from '../../rules/order-lines.js';
-import { isReopened, keeperOf, repetitionOn } from '../../rules/schedule.js';
+import { isReopened, keeperOf, repetitionOn } from '../../rules/planning/schedule.js';
 import { SLOTS, isOffered, takesEdits } from '../../rules/slots.js';
 import { readDistributor } from '../accounts/user-queries.js';
 import { calendarOf } from '../calendar/calendar.js';

@@ -1,6 +1,6 @@
 import { isListedShop } from '../../rules/listed-shops.js';
-import { firstNames } from '../../rules/schedule-words.js';
-import { isReopened, keeperOf } from '../../rules/schedule.js';
+import { firstNames } from '../../rules/planning/schedule-words.js';
+import { isReopened, keeperOf } from '../../rules/planning/schedule.js';
 import { sendAll, withdrawNotices } from '../push/send.js';
 import { aboutSlot } from '../push/topics.js';
 import { readShopNames } from './queries.js';

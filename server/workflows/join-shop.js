@@ -1,10 +1,10 @@
 // A listed shop takes up the app: all that the distributor kept for it passes to its account.
 import { isListedShop } from '../../rules/listed-shops.js';
 import { OPEN_STATUSES, isOpenOrder } from '../../rules/order-status.js';
-import { weekdaysLabel } from '../../rules/schedule-words.js';
-import { clashingStandingOrder } from '../../rules/schedule.js';
+import { weekdaysLabel } from '../../rules/planning/schedule-words.js';
+import { clashingStandingOrder } from '../../rules/planning/schedule.js';
 import { slotLabel } from '../../rules/slots.js';
-import { isFor } from '../../rules/usual-offer.js';
+import { isFor } from '../../rules/planning/usual-offer.js';
 import { deleteUsers, lockUser } from '../accounts/user-queries.js';
 import { lockSelf } from '../accounts/users.js';
 import { conflict, invalid, notFound } from '../base/refusals.js';

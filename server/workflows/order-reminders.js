@@ -3,9 +3,14 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS } from '../../rules/dates.js';
 import { indexItems } from '../../rules/order-lines.js';
 import { wantedLines } from '../../rules/order-changes.js';
-import { DAYS_REMINDED, reminderInstant, reminderPush, remindersFor } from '../../rules/reminders.js';
+import {
+  DAYS_REMINDED,
+  reminderInstant,
+  reminderPush,
+  remindersFor,
+} from '../../rules/planning/reminders.js';
 import { SLOTS } from '../../rules/slots.js';
-import { offersOn } from '../../rules/usual-offer.js';
+import { offersOn } from '../../rules/planning/usual-offer.js';
 import { RECENT_ORDERS } from '../../rules/usual.js';
 import { readDistributor, readDistributors } from '../accounts/user-queries.js';
 import { repeatEvery } from '../base/periodic.js';
@@ -26,7 +31,7 @@ const LATEST_MS = 15 * MINUTE_MS;
 
 const instant = (milliseconds) => new Date(milliseconds).toISOString();
 
-/** The distributor as the shop's app would know it: the `partner` of rules/usual-offer.js. */
+/** The distributor as the shop's app would know it: the `partner` of rules/planning/usual-offer.js. */
 async function readPartner(db, pair, calendar) {
   const orders = await findLatestOrdersOfPair(db, pair, RECENT_ORDERS);
   const standingOrders = await readOfPair(db, pair);

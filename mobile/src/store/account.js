@@ -1,7 +1,7 @@
 // Signing in and out: what spans the session and the queue.
 import { addListener } from '@reduxjs/toolkit';
 import { request } from '@/services/http';
-import { readSecret, removeSecret, writeSecret } from '@/services/secrets';
+import { readSecret, removeSecret, writeSecret } from '@/services/storage/secrets';
 import { defineWrites } from './api/define';
 import { clearQueue, loadQueue } from './queue/stored';
 import { SESSION_SECRET, accountDeleted, selectSession, sessionClosed, sessionOpened } from './session/slice';

@@ -29,7 +29,7 @@ import { selectServerMinute } from './server/clock';
  * @property {Map<string, object>} itemsById
  * @property {object[]} orders The recent and the upcoming ones.
  * @property {object[]} standingOrders
- * @property {import('@rules/schedule').Holiday[]} holidays The shop's, which hold with every distributor.
+ * @property {import('@rules/planning/schedule').Holiday[]} holidays The shop's, which hold with every distributor.
  * @property {import('./queue/entries').QueueEntry[]} entries Its orders and edits in the queue.
  * @property {import('./queue/entries').QueueEntry[]} allEntries Those, and the ones that have been sent.
  * @property {object[]} unsent The `order` of each entry that has not been sent.

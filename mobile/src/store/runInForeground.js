@@ -1,9 +1,9 @@
 import { addListener } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { setBackgroundWork } from '@/services/backgroundWork';
-import { askForLastingStorage } from '@/services/lastingStorage';
+import { askForLastingStorage } from '@/services/storage/lastingStorage';
 import { watchOtherTabs } from '@/services/otherTabs';
-import { isQueueKey } from '@/services/queueStorage';
+import { isQueueKey } from '@/services/storage/queueStorage';
 import { watchSignal } from '@/services/signal';
 import { api } from './api/base';
 import { probeServer } from './server/callServer';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { dateLabel } from '@rules/dates';
-import { WEEK } from '@rules/schedule-words';
+import { WEEK } from '@rules/planning/schedule-words';
 import { ok } from '../../../server/test/support/client';
 import { withRealServer } from '../support/device';
 import { renderApp, tap, type } from '../support/renderApp';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { previewChange } from '../../../rules/schedule-follow.js';
-import { offersOn } from '../../../rules/usual-offer.js';
+import { previewChange } from '../../../rules/planning/schedule-follow.js';
+import { offersOn } from '../../../rules/planning/usual-offer.js';
 import { ok } from '../support/client.js';
 import { briefLines } from '../support/lines.js';
 import { withJobOnBothDatabases } from './support/server.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { holidayEffects } from '../../../rules/holidays.js';
+import { holidayEffects } from '../../../rules/planning/holidays.js';
 import { LIMITS } from '../../../rules/limits.js';
 import { ok, refused } from '../support/client.js';
 import { connect } from '../support/people.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { requestedLines } from '../../../rules/order-lines.js';
 import { DEFAULT_HOURS } from '../../../rules/slots.js';
-import { offersOn } from '../../../rules/usual-offer.js';
+import { offersOn } from '../../../rules/planning/usual-offer.js';
 import { ok, refused } from '../support/client.js';
 import { withJobOnBothDatabases } from './support/server.js';
 import { EVERY_DAY, day, line, openShop, runningShop } from './support/shop.js';

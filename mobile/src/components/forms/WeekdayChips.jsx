@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { WEEKDAY_NAMES } from '@rules/dates';
-import { WEEK } from '@rules/schedule-words';
+import { WEEK } from '@rules/planning/schedule-words';
 import { colors, radius } from '@/constants/theme';
 import { useAccent } from '../base/Accent';
 import { Text } from '../base/Text';

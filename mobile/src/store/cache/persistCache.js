@@ -1,4 +1,4 @@
-import { readAnswers, writeAnswers } from '@/services/cacheStorage';
+import { readAnswers, writeAnswers } from '@/services/storage/cacheStorage';
 import { selectUid } from '../session/slice';
 import { answersLoaded, isSubscribedTo, isVital, selectAnswers } from './slice';
 

@@ -1,6 +1,6 @@
 // What a person can do with the queue. Each is stored at once, whatever the network is doing.
 import { v4 as newId } from 'uuid';
-import { isFor } from '@rules/usual-offer';
+import { isFor } from '@rules/planning/usual-offer';
 import { selectKnownOrder, selectKnownOrders } from '../api/orders';
 import { selectUid } from '../session/slice';
 import { firstOutcome } from './callers';

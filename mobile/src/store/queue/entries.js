@@ -1,7 +1,7 @@
 // What can be queued, as plain values.
 import { requestedLines, totalOf } from '@rules/order-lines';
 import { changedLines } from '@rules/usual-lines';
-import { isFor } from '@rules/usual-offer';
+import { isFor } from '@rules/planning/usual-offer';
 
 /**
  * @typedef {object} QueueEntry What a person last asked for about one subject, and how far it has got.

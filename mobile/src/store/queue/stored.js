@@ -1,5 +1,11 @@
 // Each change goes to disk first, and to the screen only if its account is still the one signed in.
-import { readEntries, readEntry, removeEntries, removeEntry, writeEntry } from '@/services/queueStorage';
+import {
+  readEntries,
+  readEntry,
+  removeEntries,
+  removeEntry,
+  writeEntry,
+} from '@/services/storage/queueStorage';
 import { earliestToday } from '@rules/dates';
 import { selectServerMinute } from '../server/clock';
 import { selectUid } from '../session/slice';

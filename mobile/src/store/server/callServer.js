@@ -1,5 +1,5 @@
 import { request } from '@/services/http';
-import { removeSecret } from '@/services/secrets';
+import { removeSecret } from '@/services/storage/secrets';
 import { noteClockOffset } from './clock';
 import { selectIsOnline, serverAnswered, serverSilent } from './reachability';
 import { SESSION_SECRET, selectToken, sessionClosed } from '../session/slice';

@@ -1,4 +1,4 @@
-import { writeSecret } from '@/services/secrets';
+import { writeSecret } from '@/services/storage/secrets';
 import { SESSION_SECRET, selectSession, sessionOpened } from './slice';
 
 /** Puts the server's copy of the user into the session. */

@@ -1,6 +1,6 @@
 // What may happen during a simulated year. Each is done to the real server and to the model alike.
 import { requestedLines } from '../../../../rules/order-lines.js';
-import { offersOn } from '../../../../rules/usual-offer.js';
+import { offersOn } from '../../../../rules/planning/usual-offer.js';
 import { ok } from '../../support/client.js';
 import { connect } from '../../support/people.js';
 import { stands } from './model.js';

@@ -1,7 +1,7 @@
 // What the app says of the coming days, by the rules that its screens call, held against what then comes.
 import assert from 'node:assert/strict';
-import { bringsMilk, deliveriesOn, repetitionsAhead } from '../../../../rules/schedule.js';
-import { offersOn } from '../../../../rules/usual-offer.js';
+import { bringsMilk, deliveriesOn, repetitionsAhead } from '../../../../rules/planning/schedule.js';
+import { offersOn } from '../../../../rules/planning/usual-offer.js';
 import { stands } from './model.js';
 
 const inWords = (slot, lines) =>

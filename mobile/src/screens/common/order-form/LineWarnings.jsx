@@ -1,5 +1,5 @@
 import { linesLabel } from '@rules/order-lines';
-import { droppedReason } from '@rules/schedule-words';
+import { droppedReason } from '@rules/planning/schedule-words';
 import { repriced } from '@rules/usual-lines';
 import { Banner } from '@/components/feedback/Banner';
 import { CappedLines } from '../quantities/CappedLines';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { dateAfter, fromLocalTime } from '@rules/dates';
-import { likelyPartner } from '@rules/usual-offer';
+import { likelyPartner } from '@rules/planning/usual-offer';
 import { QueryState } from '@/components/feedback/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { useQueue } from '@/hooks/useQueue';

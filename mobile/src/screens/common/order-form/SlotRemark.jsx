@@ -1,6 +1,6 @@
 import { linesLabel } from '@rules/order-lines';
-import { holidayOn } from '@rules/schedule';
-import { awaitsRepetition, isFor } from '@rules/usual-offer';
+import { holidayOn } from '@rules/planning/schedule';
+import { awaitsRepetition, isFor } from '@rules/planning/usual-offer';
 import { Banner } from '@/components/feedback/Banner';
 import { useOpen } from '@/hooks/useOpen';
 import { contentsOf, joining } from './draft';

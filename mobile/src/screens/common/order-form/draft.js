@@ -25,7 +25,7 @@ import { v4 as newId } from 'uuid';
 import { wantedLines } from '@rules/order-changes';
 import { isOpenOrder } from '@rules/order-status';
 import { changedLines, mergedLines } from '@rules/usual-lines';
-import { isFor, likelySlot, tomorrowOf } from '@rules/usual-offer';
+import { isFor, likelySlot, tomorrowOf } from '@rules/planning/usual-offer';
 import {
   isCancelling,
   isSent,

@@ -2,7 +2,7 @@
 import { isCountedOrder } from '@rules/order-status';
 import { SLOTS, isSlotOpen, nextMorning } from '@rules/slots';
 import { changedLines } from '@rules/usual-lines';
-import { isFor } from '@rules/usual-offer';
+import { isFor } from '@rules/planning/usual-offer';
 import { isUnsent } from '@/store/queue/entries';
 import { existingOrderFor, firstDraft, newDraft } from './draft';
 

@@ -1,5 +1,5 @@
 // What the order form asks before it sends, each as a question for `confirm`.
-import { rhythmOf } from '@rules/schedule-words';
+import { rhythmOf } from '@rules/planning/schedule-words';
 import { slotLabel } from '@rules/slots';
 import { Text } from '@/components/base/Text';
 import { money } from '@/services/deviceFormat';

@@ -1,5 +1,5 @@
 import { dayOf, slotLabel } from '@rules/slots';
-import { awaitsRepetition } from '@rules/usual-offer';
+import { awaitsRepetition } from '@rules/planning/usual-offer';
 import { showToast } from '@/components/feedback/toast';
 import { money } from '@/services/deviceFormat';
 import { discard, dismiss } from '@/store/queue/actions';

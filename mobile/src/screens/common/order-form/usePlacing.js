@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { clashingStandingOrder } from '@rules/schedule';
+import { clashingStandingOrder } from '@rules/planning/schedule';
 import { farAboveRanges, farAboveUsual } from '@rules/usual';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useOpen } from '@/hooks/useOpen';

@@ -6,7 +6,7 @@ import { useHolidays } from '@/store/api/holidays';
 import { useMoveOrder, useUpcomingOrders } from '@/store/api/orders';
 import { useStandingOrders } from '@/store/api/standingOrders';
 import { linesLabel } from '@rules/order-lines';
-import { cancelRemark } from '@rules/schedule-words';
+import { cancelRemark } from '@rules/planning/schedule-words';
 import { MOVES, NEEDS_CONNECTION, deliveryLabel, otherParty } from './orderWords';
 import { useReason } from './useReason';
 

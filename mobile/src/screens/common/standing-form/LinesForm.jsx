@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { editedLines } from '@rules/order-changes';
 import { linesProblem, requestedLines } from '@rules/order-lines';
-import { linesDiffer } from '@rules/schedule-change';
+import { linesDiffer } from '@rules/planning/schedule-change';
 import { countOf } from '@rules/text';
 import { farAboveUsual } from '@rules/usual';
 import { chosenLinesProblem, mistypedLineProblem, repriced } from '@rules/usual-lines';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { dateLabel } from '@rules/dates';
-import { clashingStandingOrder } from '@rules/schedule';
-import { firstFreeDay } from '@rules/schedule-week';
-import { WEEK, rhythmOf, weekdaysLabel } from '@rules/schedule-words';
+import { clashingStandingOrder } from '@rules/planning/schedule';
+import { firstFreeDay } from '@rules/planning/schedule-week';
+import { WEEK, rhythmOf, weekdaysLabel } from '@rules/planning/schedule-words';
 import { offeredSlots } from '@rules/slots';
 import { sortedUnique } from '@rules/sorting';
 import { usualLines, usualSlots } from '@rules/usual';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { dateLabel } from '@rules/dates';
 import { wantedLines } from '@rules/order-changes';
-import { bringsMilk, overrideOn, repetitionOn, usualOn, wantedOn } from '@rules/schedule';
-import { linesDiffer } from '@rules/schedule-change';
+import { bringsMilk, overrideOn, repetitionOn, usualOn, wantedOn } from '@rules/planning/schedule';
+import { linesDiffer } from '@rules/planning/schedule-change';
 import { Banner } from '@/components/feedback/Banner';
 import { LinesForm } from './LinesForm';
 

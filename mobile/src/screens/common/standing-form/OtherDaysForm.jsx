@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { linesDiffer } from '@rules/schedule-change';
-import { weekOf } from '@rules/schedule-week';
+import { linesDiffer } from '@rules/planning/schedule-change';
+import { weekOf } from '@rules/planning/schedule-week';
 import { Text } from '@/components/base/Text';
 import { WeekdayChips } from '@/components/forms/WeekdayChips';
 import { Card } from '@/components/layout/Card';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { linesDiffer } from '@rules/schedule-change';
-import { weekOf } from '@rules/schedule-week';
-import { rhythmOf } from '@rules/schedule-words';
+import { linesDiffer } from '@rules/planning/schedule-change';
+import { weekOf } from '@rules/planning/schedule-week';
+import { rhythmOf } from '@rules/planning/schedule-words';
 import { daysTitle } from '../standing/words';
 import { LinesForm } from './LinesForm';
 import { SlotAndWeekdays } from './SlotAndWeekdays';

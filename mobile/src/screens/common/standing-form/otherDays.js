@@ -1,6 +1,6 @@
 import { requestedLines } from '@rules/order-lines';
-import { weekdayLinesOf } from '@rules/schedule';
-import { linesDiffer } from '@rules/schedule-change';
+import { weekdayLinesOf } from '@rules/planning/schedule';
+import { linesDiffer } from '@rules/planning/schedule-change';
 import { sortedUnique } from '@rules/sorting';
 
 /**

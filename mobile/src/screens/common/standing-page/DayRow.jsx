@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { dateLabel } from '@rules/dates';
 import { requestedLines } from '@rules/order-lines';
-import { bringsMilk, isOnSchedule, isToBeOrdered, overrideOn } from '@rules/schedule';
-import { repetitionReason } from '@rules/schedule-words';
+import { bringsMilk, isOnSchedule, isToBeOrdered, overrideOn } from '@rules/planning/schedule';
+import { repetitionReason } from '@rules/planning/schedule-words';
 import { isSlotOpen, takesEdits } from '@rules/slots';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { dateLabel } from '@rules/dates';
-import { repetitionReason } from '@rules/schedule-words';
+import { repetitionReason } from '@rules/planning/schedule-words';
 import { Text } from '@/components/base/Text';
 import { Button } from '@/components/buttons/Button';
 import { Card } from '@/components/layout/Card';

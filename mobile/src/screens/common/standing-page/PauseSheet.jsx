@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { dateAfter, dateLabel } from '@rules/dates';
 import { LIMITS } from '@rules/limits';
-import { resumeSentence } from '@rules/schedule-words';
+import { resumeSentence } from '@rules/planning/schedule-words';
 import { Button } from '@/components/buttons/Button';
 import { DatePicker } from '@/components/pickers/DatePicker';
 import { FilterChip } from '@/components/forms/FilterChip';

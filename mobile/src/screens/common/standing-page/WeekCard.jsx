@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { weekOf } from '@rules/schedule-week';
-import { outlookOf } from '@rules/schedule-words';
+import { weekOf } from '@rules/planning/schedule-week';
+import { outlookOf } from '@rules/planning/schedule-words';
 import { Button } from '@/components/buttons/Button';
 import { Toggle } from '@/components/forms/Toggle';
 import { Card } from '@/components/layout/Card';

@@ -1,5 +1,5 @@
-import { joinableWith } from '@rules/schedule-week';
-import { weekdaysLabel } from '@rules/schedule-words';
+import { joinableWith } from '@rules/planning/schedule-week';
+import { weekdaysLabel } from '@rules/planning/schedule-words';
 import { isOffered, otherSlot } from '@rules/slots';
 import { Banner } from '@/components/feedback/Banner';
 import { useConfirm } from '@/components/overlays/useConfirm';

@@ -1,8 +1,14 @@
 // Sorts a standing order's repetitions into what "Next 14 days" shows.
 import { linesLabel } from '@rules/order-lines';
-import { bringsMilk, deliveriesAhead, deliveriesOn, repetitionsAhead, usualOn } from '@rules/schedule';
+import {
+  bringsMilk,
+  deliveriesAhead,
+  deliveriesOn,
+  repetitionsAhead,
+  usualOn,
+} from '@rules/planning/schedule';
 import { changedLines } from '@rules/usual-lines';
-import { isFor, offersOn } from '@rules/usual-offer';
+import { isFor, offersOn } from '@rules/planning/usual-offer';
 import { alsoComing, stillComing } from '../standing/words';
 
 const NAMED_LINES = 3;

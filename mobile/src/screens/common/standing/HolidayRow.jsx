@@ -1,4 +1,4 @@
-import { holidayLabel } from '@rules/schedule-words';
+import { holidayLabel } from '@rules/planning/schedule-words';
 import { Text } from '@/components/base/Text';
 import { Button } from '@/components/buttons/Button';
 import { ListRow } from '@/components/layout/ListRow';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { weekdayOf } from '@rules/dates';
-import { WEEK, repeatSentence } from '@rules/schedule-words';
+import { WEEK, repeatSentence } from '@rules/planning/schedule-words';
 import { Card } from '@/components/layout/Card';
 import { FilterChip } from '@/components/forms/FilterChip';
 import { Row } from '@/components/layout/Row';

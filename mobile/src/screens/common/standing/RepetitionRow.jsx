@@ -1,6 +1,6 @@
 import { linesLabel } from '@rules/order-lines';
-import { isToBeOrdered } from '@rules/schedule';
-import { repetitionReason } from '@rules/schedule-words';
+import { isToBeOrdered } from '@rules/planning/schedule';
+import { repetitionReason } from '@rules/planning/schedule-words';
 import { Icon } from '@/components/base/Icon';
 import { ListRow } from '@/components/layout/ListRow';
 import { StatusChip } from '@/components/display/StatusChip';

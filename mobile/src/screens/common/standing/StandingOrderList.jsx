@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { linesLabel } from '@rules/order-lines';
-import { weekOf } from '@rules/schedule-week';
-import { outlookOf, weekdaysLabel } from '@rules/schedule-words';
+import { weekOf } from '@rules/planning/schedule-week';
+import { outlookOf, weekdaysLabel } from '@rules/planning/schedule-words';
 import { Text } from '@/components/base/Text';
 import { Button } from '@/components/buttons/Button';
 import { QueryState } from '@/components/feedback/QueryState';

@@ -1,8 +1,8 @@
 // What to ask before a standing order is changed. `previewChange` says what would happen, as the server does it.
 import { dateAfter, dateLabel } from '@rules/dates';
 import { isListedShop } from '@rules/listed-shops';
-import { previewChange } from '@rules/schedule-follow';
-import { staysAsItIs } from '@rules/schedule-words';
+import { previewChange } from '@rules/planning/schedule-follow';
+import { staysAsItIs } from '@rules/planning/schedule-words';
 import { dayOf } from '@rules/slots';
 import { listOf } from '@rules/text';
 import { otherPartyName, stillComing } from './words';

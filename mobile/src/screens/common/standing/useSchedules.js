@@ -13,7 +13,7 @@ import { queuePartsOf } from '@/store/partners';
 import { partnerOf } from '@/store/queue/entries';
 
 /**
- * A query whose data is the ScheduleInputs (rules/schedule.js) of this account and one other party: a shop names
+ * A query whose data is the ScheduleInputs (rules/planning/schedule.js) of this account and one other party: a shop names
  * the `distributorUid`, and a distributor the `retailerUid`. All of it is cached, so days can be looked at offline.
  */
 export function useScheduleInputs(party) {

@@ -2,8 +2,8 @@
 import { WEEKDAY_NAMES, dateLabel } from '@rules/dates';
 import { isListedShop } from '@rules/listed-shops';
 import { isOpenOrder } from '@rules/order-status';
-import { holidayOn, unavailableAmong } from '@rules/schedule';
-import { firstNames, weekdaysLabel } from '@rules/schedule-words';
+import { holidayOn, unavailableAmong } from '@rules/planning/schedule';
+import { firstNames, weekdaysLabel } from '@rules/planning/schedule-words';
 import { inDeliveryOrder } from '@rules/slots';
 
 const UNAVAILABLE = { inactive: 'not available', unit: 'now in another unit' };

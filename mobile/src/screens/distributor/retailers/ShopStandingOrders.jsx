@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { dayAndMonth } from '@rules/dates';
-import { weekOf } from '@rules/schedule-week';
-import { holidayLabel, pauseLabel } from '@rules/schedule-words';
+import { weekOf } from '@rules/planning/schedule-week';
+import { holidayLabel, pauseLabel } from '@rules/planning/schedule-words';
 import { isOffered } from '@rules/slots';
 import { compareText } from '@rules/sorting';
 import { listOf } from '@rules/text';

@@ -1,4 +1,4 @@
-import { holidayOn } from '@rules/holidays';
+import { holidayOn } from '@rules/planning/holidays';
 import { isCountedOrder } from '@rules/order-status';
 import { dayOf } from '@rules/slots';
 import { useUser } from '@/hooks/useUser';

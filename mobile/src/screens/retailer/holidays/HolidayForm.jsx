@@ -1,9 +1,9 @@
 import { Fragment, useState } from 'react';
 import { dateAfter } from '@rules/dates';
-import { holidayProblem } from '@rules/holidays';
+import { holidayProblem } from '@rules/planning/holidays';
 import { LIMITS } from '@rules/limits';
-import { holidayLabel } from '@rules/schedule-words';
-import { datesAfter } from '@rules/schedule';
+import { holidayLabel } from '@rules/planning/schedule-words';
+import { datesAfter } from '@rules/planning/schedule';
 import { countOf } from '@rules/text';
 import { Text } from '@/components/base/Text';
 import { Button } from '@/components/buttons/Button';

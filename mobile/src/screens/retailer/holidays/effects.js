@@ -1,5 +1,5 @@
-import { holidayEffects, holidayWarnings } from '@rules/holidays';
-import { holidayOn } from '@rules/schedule';
+import { holidayEffects, holidayWarnings } from '@rules/planning/holidays';
+import { holidayOn } from '@rules/planning/schedule';
 import { deliveriesLabel } from '@/screens/common/standing/words';
 
 /**

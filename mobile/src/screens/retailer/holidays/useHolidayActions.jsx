@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { holidayLabel } from '@rules/schedule-words';
+import { holidayLabel } from '@rules/planning/schedule-words';
 import { useConfirm } from '@/components/overlays/useConfirm';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { showOutcome } from '@/screens/common/standing/outcome';

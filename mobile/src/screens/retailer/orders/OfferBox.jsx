@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { repetitionsOn } from '@rules/schedule';
-import { droppedReason } from '@rules/schedule-words';
+import { repetitionsOn } from '@rules/planning/schedule';
+import { droppedReason } from '@rules/planning/schedule-words';
 import { Button } from '@/components/buttons/Button';
 import { Icon } from '@/components/base/Icon';
 import { Row } from '@/components/layout/Row';

@@ -9,7 +9,7 @@ import { useReminderLead } from '@/hooks/useReminderLead';
 import { useUser } from '@/hooks/useUser';
 import { askToAlert, openAlertSettings } from '@/services/alertPermission';
 import { HAS_LOCAL_ALERTS } from '@/services/localAlerts';
-import { REMINDER_LEADS } from '@rules/reminders';
+import { REMINDER_LEADS } from '@rules/planning/reminders';
 
 const FIRST_LEAD = 60;
 

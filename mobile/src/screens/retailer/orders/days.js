@@ -1,10 +1,10 @@
 // Sorts a shop's partners into what the Orders tab shows.
 import { dateAfter } from '@rules/dates';
 import { isCountedOrder } from '@rules/order-status';
-import { holidayOn, isWithdrawn, repetitionsOn } from '@rules/schedule';
+import { holidayOn, isWithdrawn, repetitionsOn } from '@rules/planning/schedule';
 import { SLOTS, dayAt, dayOf, inDeliveryOrder, isOffered, isSlotOpen } from '@rules/slots';
 import { usualSlots } from '@rules/usual';
-import { isFor, offersOn } from '@rules/usual-offer';
+import { isFor, offersOn } from '@rules/planning/usual-offer';
 import { isOnItsWay, needsAttention } from '@/screens/common/queue/entryStates';
 import { isCancelling, looksLike } from '@/store/queue/entries';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { reminderPush, remindersFor } from '@rules/reminders';
+import { reminderPush, remindersFor } from '@rules/planning/reminders';
 import { useReminderLead } from '@/hooks/useReminderLead';
 import { useUser } from '@/hooks/useUser';
 import { setLocalAlerts } from '@/services/localAlerts';

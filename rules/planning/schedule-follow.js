@@ -1,8 +1,8 @@
 // What a change to a standing order does to the orders around it. The app shows this, and the server does it.
-import { dateAfter, dateLabel, weekdayOf } from './dates.js';
-import { editedLines, linesChanged, mayChangeAgain, wantedLines } from './order-changes.js';
-import { isOnSale, linesSummary, requestedLines } from './order-lines.js';
-import { isCountedOrder, isOpenOrder } from './order-status.js';
+import { dateAfter, dateLabel, weekdayOf } from '../dates.js';
+import { editedLines, linesChanged, mayChangeAgain, wantedLines } from '../order-changes.js';
+import { isOnSale, linesSummary, requestedLines } from '../order-lines.js';
+import { isCountedOrder, isOpenOrder } from '../order-status.js';
 import { asksFor, itemsChanged, linesDiffer, withChange } from './schedule-change.js';
 import { droppedReason, moveObstacle, nothingComes, statusObstacle, staysAsItIs } from './schedule-words.js';
 import {
@@ -19,7 +19,7 @@ import {
   unavailableAmong,
   wantedOn,
 } from './schedule.js';
-import { inDeliveryOrder, slotLabel, takesEdits } from './slots.js';
+import { inDeliveryOrder, slotLabel, takesEdits } from '../slots.js';
 
 /**
  * What would make one order match the change.

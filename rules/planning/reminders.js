@@ -1,6 +1,6 @@
 // When a shop is reminded of its usual order. A phone sets its own alarms, and the server reminds browsers.
-import { MINUTE_MS } from './dates.js';
-import { slotLabel } from './slots.js';
+import { MINUTE_MS } from '../dates.js';
+import { slotLabel } from '../slots.js';
 import { offersOn } from './usual-offer.js';
 
 /** A shop that has stopped opening the app is not reminded for ever. */

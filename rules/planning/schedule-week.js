@@ -1,9 +1,9 @@
 // One standing order holds a whole week. These show that week, and make one of two.
-import { dateAfter, weekdayOf } from './dates.js';
+import { dateAfter, weekdayOf } from '../dates.js';
 import { linesDiffer } from './schedule-change.js';
 import { datesAfter, isReleased, isWantedOn, weekdayLinesOf } from './schedule.js';
-import { isSlotOpen } from './slots.js';
-import { compareText, sortedUnique } from './sorting.js';
+import { isSlotOpen } from '../slots.js';
+import { compareText, sortedUnique } from '../sorting.js';
 
 /** Its weekdays, grouped by their lines: `{ weekdays, lines, isUsual }`, with the usual lines first. */
 export function weekOf(standingOrder) {

@@ -1,11 +1,11 @@
 // What a standing order does on a date. The job, the preview and the dashboard all ask here.
-import { DAY_MS, dateAfter, datesFrom, weekdayOf } from './dates.js';
-import { LIMITS } from './limits.js';
-import { isListedShop } from './listed-shops.js';
-import { priceLines } from './order-lines.js';
-import { isCountedOrder } from './order-status.js';
-import { dayOf, isOffered, isSlotOpen } from './slots.js';
-import { repriced } from './usual-lines.js';
+import { DAY_MS, dateAfter, datesFrom, weekdayOf } from '../dates.js';
+import { LIMITS } from '../limits.js';
+import { isListedShop } from '../listed-shops.js';
+import { priceLines } from '../order-lines.js';
+import { isCountedOrder } from '../order-status.js';
+import { dayOf, isOffered, isSlotOpen } from '../slots.js';
+import { repriced } from '../usual-lines.js';
 
 /**
  * @typedef {object} StandingOrder

@@ -1,7 +1,7 @@
 // A standing order as a request leaves it. The server refuses bad requests; nothing here does.
-import { dateAfter } from './dates.js';
+import { dateAfter } from '../dates.js';
 import { everyLineOf, overrideOn, repetitionOn, usualOn, wantedOn, weekdayLinesOf } from './schedule.js';
-import { compareText, sortedUnique } from './sorting.js';
+import { compareText, sortedUnique } from '../sorting.js';
 
 /** The body of PATCH /standing-orders/:id. @typedef {object} ChangeRequest */
 

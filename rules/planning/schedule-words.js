@@ -1,6 +1,6 @@
-import { dateAfter, dateLabel, datesFrom, nearDayName, shortWeekdayName, weekdayOf } from './dates.js';
-import { isListedShop } from './listed-shops.js';
-import { isCountedOrder } from './order-status.js';
+import { dateAfter, dateLabel, datesFrom, nearDayName, shortWeekdayName, weekdayOf } from '../dates.js';
+import { isListedShop } from '../listed-shops.js';
+import { isCountedOrder } from '../order-status.js';
 import {
   deliveriesAhead,
   deliveriesOn,
@@ -9,8 +9,8 @@ import {
   repetitionOn,
   takesPlaceOf,
 } from './schedule.js';
-import { isOffered, isSlotOpen } from './slots.js';
-import { listOf } from './text.js';
+import { isOffered, isSlotOpen } from '../slots.js';
+import { listOf } from '../text.js';
 
 /** Monday first, as weekdays are shown. */
 export const WEEK = [1, 2, 3, 4, 5, 6, 0];

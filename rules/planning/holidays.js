@@ -1,7 +1,7 @@
 // A shop holiday: dates on which nothing comes from any distributor, unless it is ordered by hand afterwards.
-import { dateAfter } from './dates.js';
-import { LIMITS } from './limits.js';
-import { isCountedOrder, isOpenOrder } from './order-status.js';
+import { dateAfter } from '../dates.js';
+import { LIMITS } from '../limits.js';
+import { isCountedOrder, isOpenOrder } from '../order-status.js';
 import {
   bringsMilk,
   datesAfter,
@@ -13,7 +13,7 @@ import {
   repetitionsOn,
 } from './schedule.js';
 import { repetitionReason } from './schedule-words.js';
-import { inDeliveryOrder, slotLabel } from './slots.js';
+import { inDeliveryOrder, slotLabel } from '../slots.js';
 
 export { holidayOn };
 

@@ -1,8 +1,8 @@
 // What to offer a shop. A `partner` is one distributor as that shop knows it: the
 // ScheduleInputs, its `uid`, the `standingOrders`, and the `{ deliveryDate, slot }` of orders still `unsent`.
-import { dateAfter } from './dates.js';
-import { wantedLines } from './order-changes.js';
-import { isCountedOrder } from './order-status.js';
+import { dateAfter } from '../dates.js';
+import { wantedLines } from '../order-changes.js';
+import { isCountedOrder } from '../order-status.js';
 import {
   deliveriesOn,
   holidayOn,
@@ -12,10 +12,10 @@ import {
   isWithdrawn,
   repetitionsOn,
 } from './schedule.js';
-import { SLOTS, dayOf, inDeliveryOrder, isSlotOpen, offeredSlots, otherSlot } from './slots.js';
-import { compareText } from './sorting.js';
-import { repriced } from './usual-lines.js';
-import { usualOrder, usualSlots } from './usual.js';
+import { SLOTS, dayOf, inDeliveryOrder, isSlotOpen, offeredSlots, otherSlot } from '../slots.js';
+import { compareText } from '../sorting.js';
+import { repriced } from '../usual-lines.js';
+import { usualOrder, usualSlots } from '../usual.js';
 
 export const isFor = (date, slot) => (order) => order.deliveryDate === date && order.slot === slot;
 
