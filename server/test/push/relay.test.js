@@ -19,7 +19,7 @@ const titlesTo = (messages, person) => messagesTo(messages, person).map(({ title
 
 /** A relay, a database and a clock, and a way to start any number of servers on them. */
 async function installation(t, dialect) {
-  const [relay, database, clock] = [await startRelay(), await createDatabase(dialect), createClock()];
+  const [database, relay, clock] = [await createDatabase(dialect), await startRelay(), createClock()];
   const settings = readSettings({ PORT: 0, PUSH_RELAY_URL: relay.url, RELAY_SECRET, ...database.settings });
   const servers = [];
   t.after(async () => {

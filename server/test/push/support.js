@@ -30,8 +30,8 @@ export const drained = (server) =>
 export async function serverWithBrowsers(t, options) {
   const warnings = [];
   const log = pino({ level: 'warn' }, { write: (line) => warnings.push(JSON.parse(line).reason) });
-  const service = await startPushService();
   const server = await startTestServer({ pushNetwork: REACHING, log, ...options });
+  const service = await startPushService();
   t.after(() => server.stop().finally(service.stop));
   const anyone = clientFor(server.url);
   const { webPushKey } = await ok(anyone.get('/auth/options'));
