@@ -41,6 +41,20 @@ async function fontsDrawing(devtools, selector) {
   return fonts.map(({ familyName, isCustomFont }) => (isCustomFont ? familyName : 'system'));
 }
 
+// Runs in the page. Notes, for each request for orders, whether a frame had shown an order by then.
+function watchOrderRequests() {
+  let wasDrawn = false;
+  requestAnimationFrame(function onFrame() {
+    wasDrawn = Boolean(document.body?.textContent.includes('Pending'));
+    if (!wasDrawn) requestAnimationFrame(onFrame);
+  });
+  const send = window.fetch;
+  window.fetch = (url, options) => {
+    if (String(url).includes('/orders?')) (window.drawnBeforeRequests ??= []).push(wasDrawn);
+    return send(url, options);
+  };
+}
+
 inBrowser('A first visit', (server) => {
   test(`shows a shop its Orders within ${FIRST_VISIT_KILOBYTES} kB, and says what has not come yet`, async (t) => {
     const pair = await tradingPair(server.url, { dairy: { businessName: 'साई डेअरी' } });
@@ -74,6 +88,17 @@ inBrowser('A first visit', (server) => {
     await phone.assertAccessible();
     await tryAgain();
     await phone.control('button', 'Add Toned milk').waitFor();
+  });
+
+  test('lets the next start draw the saved orders before it fetches them again', async () => {
+    const pair = await tradingPair(server.url);
+    await orderElsewhere(pair, TOMORROW, [[pair.toned, 10]]);
+    const phone = await server.openPhone(pair.shop);
+    await waitUntilReadyForOffline(phone);
+    await phone.page.addInitScript(watchOrderRequests);
+    await phone.goTo('');
+    await phone.page.waitForFunction(() => window.drawnBeforeRequests);
+    assert.equal(await phone.page.evaluate(() => window.drawnBeforeRequests[0]), true);
   });
 
   test('shows the logo before any script, and Sign in before the later screens', async () => {

@@ -1,7 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
+import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
+import { afterNextFrame } from '@/components/base/afterFrame';
 import { colors } from '@/constants/theme';
+import { BeforeFirstFrameContext } from '@/store/api/firstFrame';
 import { useFreshProfile } from '@/store/api/profile';
 import { selectSession } from '@/store/session/slice';
 import { LaterScreensLoader } from './later';
@@ -14,6 +17,9 @@ import { useUnfinishedVerifying } from './useUnfinishedVerifying';
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const DOCUMENT_TITLE = { formatter: () => 'Milk Orders' };
+
+// A hidden page draws no frames.
+const onceDrawn = (work) => (AppState.currentState === 'background' ? work() : afterNextFrame(work));
 
 function InviteLinks({ role }) {
   useInviteLinks(role);
@@ -29,7 +35,7 @@ function AccountListeners() {
 }
 
 function Navigation({ token, role }) {
-  // What can open a screen waits until there are screens to open.
+  // What can open a screen waits until there are screens to open, and no request holds up their first frame.
   const [ready, setReady] = useState(false);
 
   return (
@@ -37,9 +43,11 @@ function Navigation({ token, role }) {
       linking={linkingFor(role)}
       theme={THEME}
       documentTitle={DOCUMENT_TITLE}
-      onReady={() => setReady(true)}
+      onReady={() => onceDrawn(() => setReady(true))}
     >
-      {role ? <RoleNavigator role={role} /> : <SignedOutNavigator needsProfile={Boolean(token)} />}
+      <BeforeFirstFrameContext value={!ready}>
+        {role ? <RoleNavigator role={role} /> : <SignedOutNavigator needsProfile={Boolean(token)} />}
+      </BeforeFirstFrameContext>
       {ready && <LaterScreensLoader />}
       {ready && <InviteLinks role={role} />}
       {ready && role && <AccountListeners />}

@@ -1,9 +1,10 @@
 // How endpoints are declared. docs/architecture.md has an example of a query and of a write.
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { dataIn, registerPolicy, releaseAnswer, selectAnswers } from '../cache/slice';
 import { api } from './base';
+import { BeforeFirstFrameContext } from './firstFrame';
 import { createSender, performWrite } from './intents';
 
 const USUALLY_KEPT = 20;
@@ -21,11 +22,15 @@ function inject(declarations, define) {
 // Leaving out the fetching flags spares a render on every background refresh.
 const onlyError = ({ error }) => ({ error });
 
+// RTK Query refuses to refetch what has not started. A held query starts with the next frame.
+const fetchedAnyway = async () => ({});
+
 function answerHook({ useQuery }, selectAnswer) {
   return function useAnswer(arg, { skip = false } = {}) {
-    const { error, refetch } = useQuery(skip ? skipToken : arg, { selectFromResult: onlyError });
     const data = useSelector((state) => (skip ? undefined : selectAnswer(state, arg)));
-    return { data, error, refetch };
+    const isHeld = use(BeforeFirstFrameContext) && data !== undefined;
+    const { error, refetch } = useQuery(skip || isHeld ? skipToken : arg, { selectFromResult: onlyError });
+    return { data, error, refetch: isHeld ? fetchedAnyway : refetch };
   };
 }
 
