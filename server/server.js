@@ -7,7 +7,7 @@ import { startStandingOrderJob } from './standing-orders/job.js';
 import { isOutdatedReminder, startOrderReminders } from './workflows/order-reminders.js';
 import { startPruning } from './workflows/pruning.js';
 
-const BACKGROUND_WORK = [
+export const BACKGROUND_WORK = [
   (context) => startPushDelivery(context, { isOutdated: isOutdatedReminder }),
   startStandingOrderJob,
   startOrderReminders,
@@ -16,7 +16,14 @@ const BACKGROUND_WORK = [
 ];
 
 /** Migrates, listens and starts the background work. Returns `{ url, app, context, stop }`. */
-export async function startServer({ settings, clock, webDir, pushNetwork, log = pino() }) {
+export async function startServer({
+  settings,
+  clock,
+  webDir,
+  pushNetwork,
+  log = pino(),
+  backgroundWork = BACKGROUND_WORK,
+}) {
   const context = await openContext({ settings, clock, log, pushNetwork });
   const stops = [context.close];
   async function stop() {
@@ -27,7 +34,7 @@ export async function startServer({ settings, clock, webDir, pushNetwork, log = 
     stops.push(await context.followOtherProcesses());
     const app = await buildApp(context, { webDir });
     const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-    for (const start of BACKGROUND_WORK) stops.push(start(context));
+    for (const start of backgroundWork) stops.push(start(context));
     stops.push(() => app.close());
     return { url, app, context, stop };
   } catch (error) {

@@ -2,13 +2,14 @@
 import pino from 'pino';
 import { startServer } from '../../../server/server.js';
 import { readSettings } from '../../../server/settings.js';
+import { WITHOUT_THE_JOB } from '../../../server/test/support/background.js';
 
+const options = { log: pino({ level: 'error' }), backgroundWork: WITHOUT_THE_JOB };
 let server;
 
 process.on('message', async ({ settings }) => {
   await server?.stop();
-  server =
-    settings && (await startServer({ settings: readSettings(settings), log: pino({ level: 'error' }) }));
+  server = settings && (await startServer({ settings: readSettings(settings), ...options }));
   process.send({ url: server?.url });
 });
 

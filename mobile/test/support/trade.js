@@ -4,7 +4,7 @@ import { ok } from '../../../server/test/support/client';
 import { tradingPair } from '../../../server/test/support/people';
 import { middayZone } from './realServer';
 
-/** The weekday that many days from now. The server is on the real clock, and orders on the eve of a weekday. */
+/** The weekday that many days from now. The server is on the real clock, so a fixed one could be tomorrow's. */
 export const weekdayIn = (days) => (new Date().getUTCDay() + days) % 7;
 
 /** A dairy and its shop, with the dairy's `calendar` and `draft(quantities, details)` for the queue. */

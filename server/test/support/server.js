@@ -2,6 +2,7 @@ import { after, before, beforeEach, describe } from 'node:test';
 import pino from 'pino';
 import { startServer } from '../../server.js';
 import { readSettings } from '../../settings.js';
+import { WITHOUT_THE_JOB } from './background.js';
 import { START, createClock } from './clock.js';
 import { DIALECTS, createDatabase } from './databases.js';
 
@@ -18,6 +19,7 @@ export async function startTestServer({
     settings: readSettings({ PORT: 0, REQUESTS_PER_MINUTE: 1_000_000, ...database.settings, ...settings }),
     clock,
     log: pino({ level: 'error' }),
+    backgroundWork: WITHOUT_THE_JOB,
     ...options,
   });
   return { ...server, dialect, clock, database, stop: () => server.stop().then(database.remove) };
