@@ -137,7 +137,8 @@ inBrowser('Connection requests', (server) => {
 
     await shopPhone.tap('Withdraw request: Sahyadri Dairy');
     await dairyPhone.tap('Accept Asha Stores');
-    await dairyPhone.waitForText('Accepted');
+    // One message shows at a time, so the news must not come after the answer to Withdraw.
+    await shopPhone.waitForText(/^Request accepted/);
     await shopPhone.tap('Withdraw');
     await shopPhone.waitForText('Your request had already been accepted, so it was not withdrawn.');
     assert.deepEqual(await statusesOf(dairy, '/connections'), ['accepted']);

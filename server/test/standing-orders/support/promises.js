@@ -1,5 +1,6 @@
 // What the app says of the coming days, by the rules that its screens call, held against what then comes.
 import assert from 'node:assert/strict';
+import { weekdayOf } from '../../../../rules/dates.js';
 import { bringsMilk, deliveriesOn, repetitionsAhead } from '../../../../rules/planning/schedule.js';
 import { offersOn } from '../../../../rules/planning/usual-offer.js';
 import { stands } from './model.js';
@@ -31,8 +32,10 @@ export async function notePromises(world) {
   }));
 }
 
-function checkOffer({ slot, standsIn }, date, came, model) {
-  const isPaused = model.plans.some((plan) => plan.slot === slot && date < plan.pausedUntil);
+function checkOffer({ slot, standsIn, reopened }, date, came, model) {
+  // A reopened day is its own standing order's. One for other weekdays does not pause it.
+  const bearsOnIt = (plan) => plan.slot === slot && (!reopened || plan.weekdays.includes(weekdayOf(date)));
+  const isPaused = model.plans.some((plan) => bearsOnIt(plan) && date < plan.pausedUntil);
   assert.ok(!model.isHoliday(date), `${date} was offered on a holiday`);
   assert.ok(!isPaused, `${date} was offered during a pause`);
   // An offer that stands in for a standing order's order would double one in either slot.
