@@ -26,8 +26,12 @@ function InviteLinks({ role }) {
   return null;
 }
 
-function AccountListeners() {
+function FreshProfile() {
   useFreshProfile();
+  return null;
+}
+
+function AccountListeners() {
   useNoticeToasts();
   usePushes();
   useUnfinishedVerifying();
@@ -35,22 +39,30 @@ function AccountListeners() {
 }
 
 function Navigation({ token, role }) {
-  // What can open a screen waits until there are screens to open, and no request holds up their first frame.
+  // What can open a screen waits until there are screens to open, but no longer, or a link could be missed.
   const [ready, setReady] = useState(false);
+  // No request holds up their first frame.
+  const [drawn, setDrawn] = useState(false);
+
+  function onReady() {
+    setReady(true);
+    onceDrawn(() => setDrawn(true));
+  }
 
   return (
     <NavigationContainer
       linking={linkingFor(role)}
       theme={THEME}
       documentTitle={DOCUMENT_TITLE}
-      onReady={() => onceDrawn(() => setReady(true))}
+      onReady={onReady}
     >
-      <BeforeFirstFrameContext value={!ready}>
+      <BeforeFirstFrameContext value={!drawn}>
         {role ? <RoleNavigator role={role} /> : <SignedOutNavigator needsProfile={Boolean(token)} />}
       </BeforeFirstFrameContext>
-      {ready && <LaterScreensLoader />}
+      {drawn && <LaterScreensLoader />}
       {ready && <InviteLinks role={role} />}
       {ready && role && <AccountListeners />}
+      {drawn && role && <FreshProfile />}
     </NavigationContainer>
   );
 }
